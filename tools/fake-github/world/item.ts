@@ -1,0 +1,159 @@
+import { Comment, type InlineComment, type Review } from './comments';
+import { Post } from './post';
+import type { Label, Repo } from './repo';
+import type { Login } from './world';
+
+export interface ItemOptions {
+  /** The author; `other` unless given. */
+  by?: Login;
+  title?: string;
+  body?: string;
+  /** The next free number unless given. */
+  number?: number;
+  labels?: string[];
+  assignees?: string[];
+  milestone?: string;
+}
+
+export interface TimelineEvent {
+  type:
+    | 'AssignedEvent'
+    | 'UnassignedEvent'
+    | 'ClosedEvent'
+    | 'MergedEvent'
+    | 'ReopenedEvent'
+    | 'ReviewRequestedEvent'
+    | 'ReviewRequestRemovedEvent';
+  serial: number;
+  createdAt: number;
+  actor: Login;
+  /** Who was assigned or asked. */
+  subject: Login;
+}
+
+/** What issues and pull requests share. */
+export abstract class Item extends Post {
+  readonly repo: Repo;
+  readonly number: number;
+  title: string;
+  state: 'OPEN' | 'CLOSED' | 'MERGED' = 'OPEN';
+  stateReason: 'COMPLETED' | 'NOT_PLANNED' | 'REOPENED' | null = null;
+  closedAt: number | null = null;
+  milestone: string | null;
+  labels: Label[];
+  assignees: string[] = [];
+  comments: Comment[] = [];
+  events: TimelineEvent[] = [];
+
+  constructor(
+    repo: Repo,
+    idPrefix: string,
+    number: number,
+    { by = 'other', body = '', ...options }: ItemOptions,
+  ) {
+    super(repo.world, idPrefix, by, body);
+    this.repo = repo;
+    this.number = number;
+    this.title = options.title ?? `Item ${number}`;
+    this.milestone = options.milestone ?? null;
+    this.labels = (options.labels ?? []).map(name => repo.label(name));
+    options.assignees?.forEach(login => this.assign(login, by));
+  }
+
+  /** `owner/name#number` */
+  get ref(): string {
+    return `${this.repo.fullName}#${this.number}`;
+  }
+
+  /** Every published comment, review and inline comment. */
+  get replies(): (Comment | Review | InlineComment)[] {
+    return this.comments;
+  }
+
+  comment(by: Login = 'other', body = 'A comment'): Comment {
+    const comment = new Comment(this, 'IC', by, body);
+    this.comments.push(comment);
+    this.world.nodes.set(comment.id, comment);
+    return comment.touch();
+  }
+
+  retitle(title: string): this {
+    this.title = title;
+    return this.touch();
+  }
+
+  label(...names: string[]): this {
+    const added = names.map(name => this.repo.label(name));
+    this.unlabel(...names).labels.push(...added);
+    return this;
+  }
+
+  unlabel(...names: string[]): this {
+    this.labels = this.labels.filter(label => !names.includes(label.name));
+    return this.touch();
+  }
+
+  setMilestone(title: string | null): this {
+    this.milestone = title;
+    return this.touch();
+  }
+
+  assign(login: string, by: Login = 'other'): this {
+    if (this.assignees.includes(login)) {
+      return this;
+    }
+    this.assignees.push(login);
+    return this.record('AssignedEvent', by, login);
+  }
+
+  unassign(login: string, by: Login = 'other'): this {
+    if (!this.assignees.includes(login)) {
+      return this;
+    }
+    this.assignees = this.assignees.filter(other => other !== login);
+    return this.record('UnassignedEvent', by, login);
+  }
+
+  /** Does nothing unless the item is open. */
+  close(
+    by: Login = 'other',
+    reason: 'COMPLETED' | 'NOT_PLANNED' = 'COMPLETED',
+  ): this {
+    if (this.state !== 'OPEN') {
+      return this;
+    }
+    this.state = 'CLOSED';
+    this.stateReason = reason;
+    this.closedAt = this.world.time();
+    return this.record('ClosedEvent', by);
+  }
+
+  /** Does nothing unless the item is closed and not merged. */
+  reopen(by: Login = 'other'): this {
+    if (this.state !== 'CLOSED') {
+      return this;
+    }
+    this.state = 'OPEN';
+    this.stateReason = 'REOPENED';
+    this.closedAt = null;
+    return this.record('ReopenedEvent', by);
+  }
+
+  /** Leaves no tombstone: the item and its comments simply stop resolving. */
+  delete(): void {
+    const { repo, world } = this;
+    [this, ...this.replies].forEach(post => world.nodes.delete(post.id));
+    repo.issues = repo.issues.filter(issue => issue.id !== this.id);
+    repo.pulls = repo.pulls.filter(pull => pull.id !== this.id);
+  }
+
+  protected record(
+    type: TimelineEvent['type'],
+    actor: Login,
+    subject: Login = null,
+  ): this {
+    const [serial, createdAt] = [this.world.serial(), this.world.time()];
+    this.events.push({ type, serial, createdAt, actor, subject });
+    return this.touch();
+  }
+}
