@@ -1,0 +1,21 @@
+export const common = {
+  appName: 'PR Tracker',
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  loading: 'Loading…',
+  off: 'Off',
+  on: 'On',
+  remove: 'Remove',
+  retry: 'Try again',
+  save: 'Save',
+  undo: 'Undo',
+  saveFailed: 'Could not save. Free some storage and try again.',
+  crash: {
+    title: 'This screen stopped working',
+    message: 'Your servers, settings and read marks are safe.',
+  },
+} as const;

@@ -1,0 +1,27 @@
+import { alerts } from './alerts';
+import { common } from './common';
+import { display } from './display';
+import { filter } from './filter';
+import { glance } from './glance';
+import { health } from './health';
+import { item } from './item';
+import { lists } from './lists';
+import { onboarding } from './onboarding';
+import { repositories } from './repositories';
+import { servers } from './servers';
+import { settings } from './settings';
+
+export const en = {
+  common,
+  lists,
+  filter,
+  display,
+  item,
+  alerts,
+  health,
+  onboarding,
+  servers,
+  repositories,
+  settings,
+  glance,
+};

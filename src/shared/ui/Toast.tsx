@@ -1,0 +1,130 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, size, space, stylesHook } from '../theme';
+import type { Action } from './Button';
+import { screenTurns, useIsTaken } from './sheetTurns';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+
+interface Toast {
+  message: string;
+  tone?: 'danger';
+  action?: Action;
+}
+
+const GLANCE_MS = 4000;
+/** For a toast that must be read or answered. */
+const LINGER_MS = 8000;
+const TAB_BAR_CLEARANCE = 72;
+
+const ToastContext = createContext<Toast | undefined>(undefined);
+const SetToastContext = createContext<
+  ((toast: Toast | undefined) => void) | undefined
+>(undefined);
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<Toast>();
+  // An open sheet covers the screen, so it shows the toast itself.
+  const covered = useIsTaken(screenTurns);
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (toast) {
+      const timer = setTimeout(
+        () => setToast(undefined),
+        toast.action || toast.tone ? LINGER_MS : GLANCE_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [toast]);
+
+  return (
+    <SetToastContext value={setToast}>
+      <ToastContext value={toast}>
+        {children}
+        <View
+          style={[styles.dock, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}
+        >
+          {!covered && <CurrentToast />}
+        </View>
+      </ToastContext>
+    </SetToastContext>
+  );
+}
+
+/** Returns a stable function that shows a toast in place of the current one. */
+export function useToast(): (toast: Toast) => void {
+  const setToast = useContext(SetToastContext);
+  if (!setToast) {
+    throw new Error('useToast needs a ToastProvider above it');
+  }
+  return setToast;
+}
+
+export function CurrentToast() {
+  const styles = useStyles();
+  const toast = useContext(ToastContext);
+  const setToast = useContext(SetToastContext);
+  if (!toast) {
+    return null;
+  }
+  const { message, tone, action } = toast;
+  return (
+    <View
+      role="alert"
+      testID="toast"
+      style={[styles.toast, tone && styles[tone]]}
+    >
+      <Text variant="tab" tone="onStrong" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          feedback="shrink"
+          onPress={() => {
+            setToast?.(undefined);
+            action.onPress();
+          }}
+        >
+          <Text variant="label" tone="onStrong" style={styles.action}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = stylesHook(({ colors }) => ({
+  dock: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    width: '100%',
+    maxWidth: size.readable,
+    minHeight: size.touch,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+    backgroundColor: colors.text,
+  },
+  danger: { backgroundColor: colors.danger },
+  message: { flex: 1, paddingVertical: space.sm },
+  action: { textAlign: 'center', textDecorationLine: 'underline' },
+}));
