@@ -1,0 +1,51 @@
+export type ProblemKind =
+  | 'unreachable'
+  | 'timeout'
+  /** Something answered, but not GitHub's API: a login page or a proxy. */
+  | 'notGitHub'
+  | 'tokenRejected'
+  | 'tokenMissing'
+  | 'keychain'
+  | 'rateLimited'
+  | 'refused'
+  | 'sso'
+  | 'notFound'
+  | 'moved'
+  | 'serverError'
+  | 'badReply'
+  | 'tooLarge'
+  | 'tooManyItems'
+  | 'itemsUnreadable'
+  | 'storage'
+  | 'duplicateAccount'
+  | 'badRepositoryName'
+  | 'badValue'
+  | 'stopped'
+  | 'unexpected';
+
+export interface Problem {
+  kind: ProblemKind;
+  /** Device time at which it first occurred. */
+  since: number;
+}
+
+/** The core's one error. It never wraps a request, because that would hold the token. */
+export class TrackerError extends Error {
+  readonly kind: ProblemKind;
+
+  constructor(kind: ProblemKind, detail?: string) {
+    super(detail ? `${kind}: ${detail}` : kind);
+    this.name = 'TrackerError';
+    this.kind = kind;
+  }
+}
+
+export const kindOf = (error: unknown): ProblemKind =>
+  error instanceof TrackerError ? error.kind : 'unexpected';
+
+/** Keeps the age of a problem that goes on. */
+export const ongoing = (
+  previous: Problem | null,
+  kind: ProblemKind,
+  now: number,
+): Problem => (previous?.kind === kind ? previous : { kind, since: now });

@@ -1,0 +1,50 @@
+import type { Problem } from './problem';
+
+export interface Bases {
+  apiBase: string;
+  graphBase: string;
+  webBase: string;
+}
+
+export interface Server extends Bases {
+  id: string;
+  label: string;
+  tokenRef: string;
+  login: string;
+  /** The account's node id, which outlasts a change of login. */
+  userId: string;
+  /** A disabled server neither syncs nor counts. */
+  enabled: boolean;
+  /** Stops syncing until a new token is saved. What was synced stays listed. */
+  tokenRejected: boolean;
+}
+
+export type Bucket = 'rest' | 'graphql';
+
+export interface Quota {
+  remaining: number;
+  resetAt: number;
+}
+
+/** Why the watch list may be shorter than the user expects. */
+export type WatchListGap = 'empty' | 'refused' | 'missingScope' | 'sso';
+
+export interface ServerStatus {
+  lastSyncAt: number | null;
+  lastError: Problem | null;
+  /** A bucket is absent where the server sets no limit. */
+  quota: Partial<Record<Bucket, Quota>>;
+  pausedUntil: number | null;
+  watchListGap: WatchListGap | null;
+  watchListAt: number | null;
+  /** Where the rotating share of the CI poll goes on. */
+  ciTurn: number;
+}
+
+export const LONGEST_PAUSE_MS = 3_600_000;
+
+/** A pause that ends too far ahead was recorded under a wrong device clock. */
+export const isPaused = ({ pausedUntil }: ServerStatus, now: number) =>
+  pausedUntil !== null &&
+  pausedUntil > now &&
+  pausedUntil - now <= LONGEST_PAUSE_MS;

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { between, oneOf, setting, toggle } from './setting';
+
+export const generalSettings = {
+  language: oneOf(['system', 'en', 'zh'], 'system'),
+  /** The share of a wide window that the lists take. */
+  splitRatio: setting(z.number().min(0).max(1), 0.42),
+  syncIntervalMin: between(5, 60, 15),
+  backgroundSync: toggle(true),
+  backgroundWifiOnly: toggle(false),
+  autoAddRepos: toggle(true),
+  retentionDays: between(1, 90, 7),
+  syncComments: toggle(true),
+  syncStatuses: toggle(true),
+  syncLabels: toggle(true),
+  syncReviews: toggle(false),
+  syncLinks: toggle(false),
+};
