@@ -1,8 +1,15 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { ItemKey } from '../../core/model/item';
 
 export type Routes = {
   QuickStart: undefined;
   Home: undefined;
+  /** An item opened from a page other than the lists. */
+  Item: { itemKey: ItemKey };
   Settings: undefined;
   Servers: undefined;
   /** Without an id it adds a server. */
@@ -23,3 +30,6 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
   Routes,
   Name
 >;
+
+export const useRootNavigation = () =>
+  useNavigation<NativeStackNavigationProp<Routes>>();

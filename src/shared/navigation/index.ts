@@ -1,0 +1,8 @@
+export { ReportOrderContext, useReportOrder } from './listOrder';
+export {
+  OpenItemContext,
+  OpenItemKeyContext,
+  useOpenItem,
+  useOpenItemKey,
+} from './openItem';
+export { useRootNavigation, type Routes, type ScreenProps } from './routes';
