@@ -10,6 +10,11 @@ describe("replies against GitHub's OpenAPI description", () => {
       require.resolve('@octokit/openapi/generated/api.github.com.json'),
       'utf8',
     ),
+    // Ajv takes OpenAPI's `nullable` only beside a `type`.
+    (_, schema) =>
+      schema?.nullable === true && !schema.type
+        ? { anyOf: [{ type: 'null' }, { ...schema, nullable: undefined }] }
+        : schema,
   );
   const ajv = new Ajv({ strict: false, validateFormats: false });
   ajv.addSchema({ components: { schemas: api.components.schemas } }, 'api');
@@ -29,8 +34,12 @@ describe("replies against GitHub's OpenAPI description", () => {
     ['/user/subscriptions', '/user/subscriptions', 200],
     ['/repos/{owner}/{repo}', '/repos/acme/app', 200],
     ['/repos/{owner}/{repo}', '/repos/acme/none', 404],
+    ['/repos/{owner}/{repo}/issues', '/repos/acme/app/issues', 200],
   ])('%s as %s, %d', async (template, path, status) => {
-    const reply = await setUp().http.get(path);
+    const { http, repo } = setUp();
+    repo.openPull({ assignees: ['me'], labels: ['bug'] });
+    repo.openIssue({ by: null });
+    const reply = await http.get(path);
     expect(reply.status).toBe(status);
     expect(faultsOf(template, status, reply.data)).toBeNull();
     expect(faultsOf(template, status, 'something else')).not.toBeNull();
@@ -66,6 +75,27 @@ it('answers 304 for free, to the same token only', async () => {
   expect((await again(other)).status).toBe(200);
   github.addRepo('acme/new');
   expect((await again()).status).toBe(200);
+});
+
+it('lists the last updated item, with an ETag that ignores CI', async () => {
+  const { http, repo, tick } = setUp();
+  const [pull, issue] = [repo.openPull(), repo.openIssue()];
+  const probe = (etag = '') =>
+    http.get('/repos/acme/app/issues?state=all&sort=updated&per_page=1', {
+      headers: { 'If-None-Match': etag },
+    });
+  const { data, headers } = await probe();
+  expect(data).toMatchObject([{ node_id: issue.id }]);
+  tick();
+  pull.check('build', 'FAILURE');
+  expect((await probe(headers.etag)).status).toBe(304);
+  pull.merge();
+  repo.rename('acme/renamed');
+  expect((await probe(headers.etag)).data).toMatchObject([
+    { node_id: pull.id, state: 'closed' },
+  ]);
+  Object.assign(repo, { hasIssues: false, issuesGone: true });
+  expect((await probe()).status).toBe(410);
 });
 
 it('redirects a renamed repository, which looks missing if the token is dropped', async () => {

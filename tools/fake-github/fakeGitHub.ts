@@ -18,6 +18,8 @@ export interface FakeGitHubOptions extends WorldOptions {
   oldSchema?: boolean;
   /** False for a server with no limits, and so no rate headers. */
   rateLimits?: boolean;
+  /** GraphQL gives avatars as `data:` addresses, for a host that does not resolve. */
+  inlineAvatars?: boolean;
 }
 
 /** A world that answers requests as GitHub does. */
@@ -26,6 +28,7 @@ export class FakeGitHub extends World {
   readonly token: string;
   oldSchema: boolean;
   rateLimits: boolean;
+  readonly inlineAvatars: boolean;
   /** Every API request since `clearLog`. Preflights and avatars are left out. */
   requests: LoggedRequest[] = [];
   /** Awaited before each API request is answered. */
@@ -40,6 +43,7 @@ export class FakeGitHub extends World {
     this.token = this.addToken(options.token ?? 'ghp_fake');
     this.oldSchema = options.oldSchema ?? false;
     this.rateLimits = options.rateLimits ?? true;
+    this.inlineAvatars = options.inlineAvatars ?? false;
   }
 
   /** Adds or replaces a token, and gives its value back. */

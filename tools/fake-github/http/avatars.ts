@@ -21,6 +21,10 @@ function drawAvatar(id: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="96" height="96" viewBox="0 0 9 9"><path d="M0 0h9v9H0z" fill="hsl(${hue},55%,90%)"/><path d="${squares}" fill="hsl(${hue},55%,45%)"/></svg>`;
 }
 
+export function inlineAvatar(login: string): string {
+  return `data:image/svg+xml;base64,${btoa(drawAvatar(String(numberFor(login))))}`;
+}
+
 export function answerAvatar({ pathname }: URL): FakeResponse | undefined {
   const id = /^(?:\/avatars)?\/u\/(\d+)$/.exec(pathname)?.[1];
   const headers = { 'content-type': 'image/svg+xml' };

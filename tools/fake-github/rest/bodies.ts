@@ -11,7 +11,7 @@ const USER_COUNTS = 'followers following public_gists public_repos';
 const REPO_COUNTS =
   'forks forks_count network_count size stargazers_count subscribers_count watchers watchers_count';
 
-const links = (names: string, url: string) =>
+export const links = (names: string, url: string) =>
   Object.fromEntries(
     names.split(' ').map(name => [`${name}_url`, `${url}/${name}`]),
   );
@@ -19,7 +19,11 @@ const links = (names: string, url: string) =>
 const zeros = (names: string) =>
   Object.fromEntries(names.split(' ').map(name => [name, 0]));
 
-function account(site: Site, login: string, type: 'User' | 'Organization') {
+export function account(
+  site: Site,
+  login: string,
+  type: 'User' | 'Organization',
+) {
   const url = `${site.api}/users/${login}`;
   return {
     login,

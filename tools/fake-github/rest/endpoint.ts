@@ -2,57 +2,47 @@ import type { Exchange } from '../http/exchange';
 import { spend } from '../http/quota';
 import { json, notFound, problem } from '../http/replies';
 import { canSee, SSO_MESSAGE, TOKEN_REFUSED } from '../http/tokens';
-import type { FakeResponse, HeaderMap } from '../http/types';
+import type { FakeResponse } from '../http/types';
 import { iso, sha1 } from '../world/ids';
-import type { Repo } from '../world/repo';
 import { repoBody, userBody } from './bodies';
+import { listIssues } from './issues';
+import { pageOf } from './page';
 
-function linkHeader(address: URL, page: number, last: number): HeaderMap {
-  const relations = {
-    ...(page > 1 && { prev: page - 1 }),
-    ...(page < last && { next: page + 1, last }),
-    ...(page > 1 && { first: 1 }),
-  };
-  const link = Object.entries(relations).map(([relation, target]) => {
-    address.searchParams.set('page', String(target));
-    return `<${address.href}>; rel="${relation}"`;
-  });
-  return link.length > 0 ? { link: link.join(', ') } : {};
-}
+const REPO_PATH =
+  /^\/(?:repos\/([^/]+\/[^/]+)|repositories\/(\d+))(\/issues)?$/;
 
 function watchList({ github, request, site, token }: Exchange): FakeResponse {
   if (!token?.watchList) {
     return problem(403, TOKEN_REFUSED);
   }
-  const address = new URL(request.url);
-  const size = Math.min(
-    Number(address.searchParams.get('per_page')) || 30,
-    100,
-  );
-  const page = Number(address.searchParams.get('page')) || 1;
   const watched = github.repos.filter(
     repo => repo.watched && canSee(token, repo),
   );
   const listed = watched.filter(repo => !repo.ssoHidden);
-  const hidden = Array.from(
-    new Set(watched.filter(repo => repo.ssoHidden).map(repo => repo.ownerId)),
+  const reply = pageOf(request.url, listed, repo => repoBody(site, repo));
+  const hidden = new Set(
+    watched.filter(repo => repo.ssoHidden).map(repo => repo.ownerId),
   );
-  const rows = listed.slice((page - 1) * size, page * size);
-  return json(
-    200,
-    rows.map(repo => repoBody(site, repo)),
-    {
-      ...linkHeader(address, page, Math.ceil(listed.length / size)),
-      ...(hidden.length > 0 && {
-        'x-github-sso': `partial-results; organizations=${hidden.join(',')}`,
-      }),
-    },
-  );
+  if (hidden.size > 0) {
+    reply.headers['x-github-sso'] =
+      `partial-results; organizations=${Array.from(hidden).join(',')}`;
+  }
+  return reply;
 }
 
-function repository({ site, token }: Exchange, repo?: Repo): FakeResponse {
+function repository(exchange: Exchange): FakeResponse {
+  const { github, request, site, token } = exchange;
+  const [, name, serial, rest = ''] = REPO_PATH.exec(request.path) ?? [];
+  const repo = name
+    ? github.findRepo(name)
+    : github.repos.find(known => known.serial === Number(serial));
   if (!repo || !canSee(token, repo)) {
     return notFound();
+  }
+  if (name && name.toLowerCase() !== repo.fullName.toLowerCase()) {
+    const { search } = new URL(request.url);
+    const url = `${site.api}/repositories/${repo.serial}${rest}${search}`;
+    return json(301, { message: 'Moved Permanently', url }, { location: url });
   }
   if (repo.blocked) {
     return json(451, {
@@ -65,37 +55,23 @@ function repository({ site, token }: Exchange, repo?: Repo): FakeResponse {
       'x-github-sso': `required; url=${site.web}/orgs/${repo.owner}/sso?authorization_request=A1`,
     });
   }
-  return json(200, repoBody(site, repo));
+  return rest ? listIssues(exchange, repo) : json(200, repoBody(site, repo));
 }
 
 function route(exchange: Exchange): FakeResponse {
-  const { github, request, site, token } = exchange;
+  const { request, site, token } = exchange;
   if (request.method !== 'GET') {
     return notFound();
   }
-  if (request.path === '/user' || request.path === '/user/subscriptions') {
-    if (!token) {
-      return problem(401, 'Requires authentication');
-    }
-    return request.path === '/user'
-      ? json(200, userBody(site, token.login))
-      : watchList(exchange);
+  if (request.path !== '/user' && request.path !== '/user/subscriptions') {
+    return repository(exchange);
   }
-  const serial = Number(/^\/repositories\/(\d+)$/.exec(request.path)?.[1]);
-  const name = /^\/repos\/([^/]+\/[^/]+)$/.exec(request.path)?.[1];
-  if (!name) {
-    return repository(
-      exchange,
-      github.repos.find(repo => repo.serial === serial),
-    );
+  if (!token) {
+    return problem(401, 'Requires authentication');
   }
-  const repo = github.findRepo(name);
-  const moved = repo && repo.fullName.toLowerCase() !== name.toLowerCase();
-  if (moved && canSee(token, repo)) {
-    const url = `${site.api}/repositories/${repo.serial}`;
-    return json(301, { message: 'Moved Permanently', url }, { location: url });
-  }
-  return repository(exchange, repo);
+  return request.path === '/user'
+    ? json(200, userBody(site, token.login))
+    : watchList(exchange);
 }
 
 export function answerRest(exchange: Exchange): FakeResponse {

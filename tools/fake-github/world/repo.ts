@@ -20,6 +20,7 @@ export type RepoOptions = Partial<
     | 'archived'
     | 'fork'
     | 'hasIssues'
+    | 'issuesGone'
     | 'ssoHidden'
     | 'blocked'
   >
@@ -39,6 +40,8 @@ export class Repo {
   archived = false;
   fork = false;
   hasIssues = true;
+  /** With issues off, REST answers 410 as older servers do, instead of listing pull requests. */
+  issuesGone = false;
   /** In an organisation whose single sign-on no token is authorised for. */
   ssoHidden = false;
   /** Taken down: REST answers 451. */
