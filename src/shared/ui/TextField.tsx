@@ -1,36 +1,16 @@
-import { StyleSheet, View } from 'react-native';
-import { space } from '../theme';
+import { Field, type FieldProps } from './Field';
 import { InputBox, type InputProps } from './InputBox';
-import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
-interface Props extends InputProps {
-  label: string;
-  /** Shown under the field while it has no error. */
-  help?: string;
-  error?: string;
-}
-
-export function TextField({ label, help, error, style, ...rest }: Props) {
-  useAnnouncement(error);
+export function TextField({
+  label,
+  help,
+  error,
+  style,
+  ...input
+}: FieldProps & InputProps) {
   return (
-    <View style={[styles.field, style]}>
-      <Text variant="meta" aria-hidden>
-        {label}
-      </Text>
-      <InputBox aria-label={label} invalid={!!error} {...rest} />
-      {!!error && (
-        <Text variant="meta" tone="danger" role="alert">
-          {error}
-        </Text>
-      )}
-      {!error && !!help && (
-        <Text variant="caption" tone="quiet">
-          {help}
-        </Text>
-      )}
-    </View>
+    <Field label={label} help={help} error={error} style={style}>
+      <InputBox aria-label={label} invalid={!!error} {...input} />
+    </Field>
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: space.xs } });

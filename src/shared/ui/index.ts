@@ -8,6 +8,7 @@ export * from './ChoiceRow';
 export * from './ConfirmPrompt';
 export * from './CountBadge';
 export * from './CrashBoundary';
+export * from './DateTimeField';
 export * from './Icon';
 export * from './IconButton';
 export * from './LinkRow';

@@ -1,0 +1,31 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+
+export interface Connection {
+  online: boolean;
+  /** Wi-Fi or a cable. */
+  wifi: boolean;
+}
+
+export interface Network {
+  current(): Promise<Connection>;
+  /** Reports the present state, then each change. Returns the function that stops it. */
+  subscribe(listener: (connection: Connection) => void): () => void;
+}
+
+// NetInfo would otherwise test the connection against a third party's server.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+function connectionOf({ isConnected, type }: NetInfoState): Connection {
+  // While the state is unknown, a request is the best test.
+  return {
+    online: isConnected !== false,
+    wifi: type === 'wifi' || type === 'ethernet',
+  };
+}
+
+export const network: Network = {
+  // The cached state goes stale while the app is in the background.
+  current: async () => connectionOf(await NetInfo.refresh()),
+  subscribe: listener =>
+    NetInfo.addEventListener(state => listener(connectionOf(state))),
+};

@@ -1,0 +1,4 @@
+import { App } from '../src/app/App';
+import { mount } from './mount';
+
+mount(App);
