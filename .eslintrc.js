@@ -1,5 +1,5 @@
-const { globSync } = require('node:fs');
-const { basename, join } = require('node:path');
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
 
 /** The folders of `src` that each layer may import, besides its own. */
 const layers = {
@@ -18,10 +18,10 @@ const zones = [
     except: [layer, ...allowed],
     message: 'Imports run one way: app > features > shared > core.',
   })),
-  ...globSync(join(__dirname, 'src/features/*')).map(feature => ({
-    target: feature,
+  ...readdirSync(join(__dirname, 'src/features')).map(feature => ({
+    target: `src/features/${feature}`,
     from: 'src/features',
-    except: [basename(feature)],
+    except: [feature],
     message:
       'A feature never reaches into another. Move what they share to src/shared.',
   })),

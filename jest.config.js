@@ -1,4 +1,5 @@
-const headlessAreas = 'core|query|alerts|fake-github|glance|native|support';
+const headlessAreas =
+  'core|query|alerts|fake-github|glance|native|support|tooling';
 const headlessTests = `/__tests__/(${headlessAreas})/`;
 
 // Packages that ship only ES modules or untranspiled React Native source.

@@ -17,7 +17,7 @@ const light = {
   /** Ink on a tone's strong colour. */
   onStrong: '#ffffff',
   quiet: '#5c6570',
-  quietTint: '#e9ecf0',
+  quietTint: '#edf0f3',
   success: '#047857',
   successTint: '#daf8e7',
   warning: '#a84c08',

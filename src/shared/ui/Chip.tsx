@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radius, useTheme, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -7,6 +8,8 @@ interface Props extends ViewProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  /** In place of an icon. */
+  leading?: ReactNode;
   /** Overrides `tone`, for colours that are not the theme's. */
   paint?: { ground: string; ink: string; border?: string };
 }
@@ -16,6 +19,7 @@ export function Chip({
   label,
   tone = 'quiet',
   icon,
+  leading,
   paint,
   style,
   ...rest
@@ -35,6 +39,7 @@ export function Chip({
       ]}
       {...rest}
     >
+      {leading}
       {icon && <Icon name={icon} size={13} color={ink} />}
       <Text
         variant="chip"

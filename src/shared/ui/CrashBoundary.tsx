@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from '../../i18n';
 import { Page } from './Page';
 import { StateCard } from './StateCard';
@@ -7,29 +7,31 @@ import { StateCard } from './StateCard';
 interface Props {
   /** Offers a way out of a screen that keeps failing. */
   onBack?: () => void;
-  children: ReactNode;
 }
 
 /** Turns a crash while rendering into a page with "Try again". */
-export function CrashBoundary({ onBack, children }: Props) {
-  const { t } = useTranslation();
+export function CrashBoundary({
+  onBack,
+  children,
+}: Props & { children: ReactNode }) {
   return (
-    <ErrorBoundary
-      fallbackRender={({ resetErrorBoundary }) => (
-        <Page title={t('common.appName')} onBack={onBack} layout="centred">
-          <StateCard
-            kind="error"
-            title={t('common.crash.title')}
-            message={t('common.crash.message')}
-            action={{
-              label: t('common.retry'),
-              onPress: () => resetErrorBoundary(),
-            }}
-          />
-        </Page>
-      )}
-    >
+    <ErrorBoundary fallback={<CrashPage onBack={onBack} />}>
       {children}
     </ErrorBoundary>
+  );
+}
+
+function CrashPage({ onBack }: Props) {
+  const { t } = useTranslation();
+  const { resetBoundary } = useErrorBoundary();
+  return (
+    <Page title={t('common.appName')} onBack={onBack} layout="centred">
+      <StateCard
+        kind="error"
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}
+        action={{ label: t('common.retry'), onPress: resetBoundary }}
+      />
+    </Page>
   );
 }
