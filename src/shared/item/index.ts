@@ -1,0 +1,10 @@
+export { CiDot } from './CiDot';
+export { emojiFor, withEmoji } from './emoji';
+export { ItemRow } from './ItemRow';
+export { LabelChip, LabelFace, type LabelFilter } from './LabelChip';
+export { arrangeLabels, labelKey } from './labelLayout';
+export { StateChip, TurnChip } from './MarkChip';
+export { SnoozeSheet } from './SnoozeSheet';
+export { dateTime, timeAgo } from './time';
+export { useItemActions } from './useItemActions';
+export { useNow, useTimeText } from './useNow';

@@ -1,0 +1,57 @@
+import type { Label } from '../../core/model/item';
+import { withEmoji } from './emoji';
+
+/** Labels with equal names are one label, whatever their repository or letter case. */
+export const labelKey = ({ name }: Label) => name.toLowerCase();
+
+/** Pinned labels first, in the order of pinning; hidden ones left out. */
+export function arrangeLabels(
+  labels: readonly Label[],
+  pinned: readonly string[],
+  hidden: readonly string[] = [],
+): Label[] {
+  const rank = (label: Label) => {
+    const place = pinned.indexOf(labelKey(label));
+    return place < 0 ? pinned.length : place;
+  };
+  return labels
+    .filter(label => !hidden.includes(labelKey(label)))
+    .sort((a, b) => rank(a) - rank(b));
+}
+
+export const LABEL_GAP = 4;
+const LETTER_WIDTH = 6.2;
+const OVERFLOW_WIDTH = 22;
+/** Where CJK and emoji begin, which are twice as wide as a letter. */
+const FIRST_WIDE_CHARACTER = '\u2600';
+
+const textWidth = (text: string) =>
+  [...text].reduce(
+    (sum, character) =>
+      sum + (character >= FIRST_WIDE_CHARACTER ? 2 : 1) * LETTER_WIDTH,
+    0,
+  );
+
+interface Room {
+  width: number;
+  fontScale: number;
+  /** The width of a chip around its text. */
+  frame: number;
+}
+
+/**
+ * How many chips fit on one line beside "+N"; always at least one. Widths are estimated, because
+ * measuring would draw every row twice, and a chip shortens its text if the estimate falls short.
+ */
+export function countFitting(
+  labels: readonly Label[],
+  { width, fontScale, frame }: Room,
+): number {
+  let used = 0;
+  const firstLeftOut = labels.findIndex((label, index) => {
+    used += textWidth(withEmoji(label.name)) * fontScale + frame + LABEL_GAP;
+    const reserved = index < labels.length - 1 ? OVERFLOW_WIDTH * fontScale : 0;
+    return index > 0 && used + reserved > width;
+  });
+  return firstLeftOut < 0 ? labels.length : firstLeftOut;
+}

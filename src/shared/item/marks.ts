@@ -1,0 +1,45 @@
+import type { Item, Row, Turn } from '../../core/model/item';
+import type { Tone } from '../theme';
+import type { IconName } from '../ui';
+import type { RowSettings } from './useRowSettings';
+
+/** The short facts that a row can carry as chips. */
+export const markLooks = {
+  open: { icon: 'adjust', tone: 'success' },
+  merged: { icon: 'merge', tone: 'merged' },
+  closed: { icon: 'block', tone: 'quiet' },
+  draft: { icon: 'edit', tone: 'quiet' },
+  review: { icon: 'rate-review', tone: 'accent' },
+  mention: { icon: 'alternate-email', tone: 'accent' },
+  ci: { icon: 'build', tone: 'danger' },
+  conflict: { icon: 'warning', tone: 'warning' },
+  changes: { icon: 'edit-note', tone: 'warning' },
+  muted: { icon: 'notifications-off', tone: 'quiet' },
+  archived: { icon: 'archive', tone: 'quiet' },
+} as const satisfies Record<string, { icon: IconName; tone: Tone }>;
+
+export type Mark = keyof typeof markLooks;
+
+export const stateOf = ({ state, pull }: Row) =>
+  state === 'open' && pull?.draft ? 'draft' : state;
+
+export function marksOf(
+  { row, repo, turn, muted }: Item,
+  show: RowSettings,
+): Mark[] {
+  const open = row.state === 'open';
+  const isTurn = (reason: Turn) => turn === reason && show.showTurn;
+  const applies: [Mark, boolean | undefined][] = [
+    ['review', show.showReviewRequest && open && row.pull?.reviewRequested],
+    ['mention', isTurn('mention')],
+    ['ci', isTurn('ci')],
+    ['changes', isTurn('changes')],
+    ['conflict', show.showConflict && open && row.pull?.conflict],
+    ['draft', show.showDraft && stateOf(row) === 'draft'],
+    ['merged', row.state === 'merged'],
+    ['closed', row.state === 'closed'],
+    ['archived', repo.isArchived],
+    ['muted', muted],
+  ];
+  return applies.filter(([, shown]) => shown).map(([mark]) => mark);
+}
