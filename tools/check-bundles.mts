@@ -33,6 +33,7 @@ function build(platform: string): { bytes: number; sources: string[] } {
     minify: false,
     'entry-file': values.entry,
     'bundle-output': bundle,
+    'assets-dest': join(values.out, platform),
     'sourcemap-output': `${bundle}.map`,
   };
   const args = Object.entries(flags).map(
@@ -60,14 +61,13 @@ function build(platform: string): { bytes: number; sources: string[] } {
       stdio: 'inherit',
     },
   );
-  const map: { sources: string[] } = JSON.parse(
-    readFileSync(`${bundle}.map`, 'utf8'),
-  );
+  const { sections }: { sections: { map: { sources: string[] } }[] } =
+    JSON.parse(readFileSync(`${bundle}.map`, 'utf8'));
   return {
     bytes: statSync(`${bundle}.hbc`).size,
-    sources: map.sources.map(source =>
-      relative('.', source).replaceAll(sep, '/'),
-    ),
+    sources: sections
+      .flatMap(({ map }) => map.sources)
+      .map(source => relative('.', source).replaceAll(sep, '/')),
   };
 }
 

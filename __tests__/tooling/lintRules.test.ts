@@ -18,7 +18,7 @@ test.each([
   ['core', "import 'react-native';"],
   ['platform', "import '../shared/theme';"],
   ['shared', "import '../app/App';"],
-  ['features/lists', "import '../../app/App';"],
+  ['features/item', "import '../../app/App';"],
   ['app', "import '../../tools/fake-github';"],
   ['core', '[2, 1].toSorted();'],
   ['shared', 'structuredClone({});'],
@@ -29,10 +29,7 @@ test.each([
 });
 
 test.each([
-  [
-    'features/lists',
-    "import '../../shared/ui'; import '../../platform/links';",
-  ],
+  ['features/item', "import '../../shared/ui'; import '../../platform/links';"],
   ['shared', "import '../core/ports'; import '../i18n';"],
   [
     'core',
@@ -43,10 +40,10 @@ test.each([
 });
 
 test('only its own feature may import a file', async () => {
-  const [file] = globSync('src/features/settings/**/*.{ts,tsx}');
+  const [file] = globSync('src/features/onboarding/**/*.{ts,tsx}');
   const code = `import ${JSON.stringify(`../../../${file}`)};`;
   expect(await restrictionsBroken('src/features/item/sample.ts', code)).toBe(1);
   expect(
-    await restrictionsBroken('src/features/settings/sample.ts', code),
+    await restrictionsBroken('src/features/onboarding/sample.ts', code),
   ).toBe(0);
 });
