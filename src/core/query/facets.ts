@@ -1,0 +1,126 @@
+import type { Finder, Scope } from './finder';
+import { fold } from './fold';
+import { parse, print, type Qualifier, type Term } from './syntax';
+import { tally } from './tally';
+
+export const FACETS = ['repo', 'label', 'author', 'state'] as const;
+export type Facet = (typeof FACETS)[number];
+
+export type MatchMode = 'any' | 'all' | 'none';
+
+/** What a query says about one facet. */
+export interface Choice {
+  mode: MatchMode;
+  values: string[];
+  /** Values that are ruled out besides, as in `label:bug -label:stale`. */
+  excluded: string[];
+}
+
+export interface FacetOption {
+  value: string;
+  count: number;
+}
+
+export const hasValue = (values: readonly string[], value: string) =>
+  values.map(fold).includes(fold(value));
+
+const without = (values: readonly string[], dropped: readonly string[]) =>
+  values.filter(value => !hasValue(dropped, value));
+
+const distinct = (values: readonly string[]) => [
+  ...new Map(values.map(value => [fold(value), value])).values(),
+];
+
+const otherTerms = (query: string, facet: Facet) =>
+  parse(query).filter(term => term.key !== facet);
+
+export function readChoice(query: string, facet: Facet): Choice {
+  const terms = parse(query).filter(
+    (term): term is Qualifier => term.key === facet && term.values.length > 0,
+  );
+  const valuesOf = (some: Qualifier[]) =>
+    distinct(some.flatMap(term => term.values));
+  const wanted = terms.filter(term => !term.negated);
+  const excluded = valuesOf(terms.filter(term => term.negated));
+  if (wanted.length === 0 && excluded.length > 0) {
+    return { mode: 'none', values: excluded, excluded: [] };
+  }
+  const mode = wanted.length > 1 && facet === 'label' ? 'all' : 'any';
+  return { mode, values: valuesOf(wanted), excluded };
+}
+
+/** Rewrites the facet's terms and keeps the rest of the query. */
+export function writeChoice(
+  query: string,
+  key: Facet,
+  { mode, values, excluded }: Choice,
+): string {
+  const wanted = { any: [values], all: values.map(value => [value]), none: [] }[
+    mode
+  ];
+  const unwanted = [
+    ...without(excluded, values),
+    ...(mode === 'none' ? values : []),
+  ];
+  const terms = [
+    ...wanted.map(some => ({ key, negated: false, values: some })),
+    { key, negated: true, values: unwanted },
+  ];
+  return print([
+    ...otherTerms(query, key),
+    ...terms.filter(term => term.values.length),
+  ]);
+}
+
+export const toggleValue = (choice: Choice, value: string): Choice => ({
+  ...choice,
+  values: hasValue(choice.values, value)
+    ? without(choice.values, [value])
+    : [...choice.values, value],
+});
+
+/** Narrows a query to a label, or rules the label out, undoing whatever it said about it before. */
+export function withLabel(
+  query: string,
+  name: string,
+  negated: boolean,
+): string {
+  const kept = parse(query).flatMap((term): Term[] => {
+    if (term.key !== 'label') {
+      return [term];
+    }
+    // `label:bug,docs` holds nothing that `label:bug` does not.
+    if (!negated && !term.negated && hasValue(term.values, name)) {
+      return [];
+    }
+    const values = without(term.values, [name]);
+    return values.length ? [{ ...term, values }] : [];
+  });
+  return print([...kept, { key: 'label', negated, values: [name] }]);
+}
+
+/** A facet's values, the `first` ones on top, each with the items that the rest of the query leaves it. */
+export function facetOptions(
+  finder: Finder,
+  scope: Scope,
+  query: string,
+  key: Facet,
+  first: readonly string[],
+) {
+  const rest = otherTerms(query, key);
+  const { entries, reading } = finder.match(scope, rest);
+  const countOf = (value: string) =>
+    finder.match(scope, [...rest, { key, negated: false, values: [value] }])
+      .entries.length;
+  const counted = tally(entries, key);
+  const onTop = new Set(first.map(fold));
+  const options: FacetOption[] = [
+    ...distinct(first).map(value => ({
+      value,
+      count: null,
+      ...counted.find(({ folded }) => folded === fold(value)),
+    })),
+    ...counted.filter(({ folded }) => !onTop.has(folded)),
+  ].map(({ value, count }) => ({ value, count: count ?? countOf(value) }));
+  return { options, reading };
+}

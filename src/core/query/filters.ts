@@ -1,0 +1,164 @@
+import { SECTIONS, type Item } from '../model/item';
+import { fold } from './fold';
+import { memo } from './memo';
+import { readCount, readDate, readRange, type PointReader } from './ranges';
+import type { Key } from './syntax';
+
+type Test = (item: Item) => boolean;
+
+export interface Filter {
+  /** The test for "any of these values", or the first value that has no meaning. */
+  test(values: readonly string[], now: number): Test | { bad: string };
+  /** What a bad value should have been. */
+  expects: 'choice' | 'date' | 'count';
+  /** Values to suggest, whatever the items hold. */
+  examples: readonly string[];
+  /** The values that an item has, for counts and suggestions. */
+  valuesOf?: (item: Item) => readonly string[];
+}
+
+export const ME = '@me';
+
+/** A filter whose values are each read by themselves. */
+const eachValue =
+  (read: (value: string, now: number) => Test | undefined): Filter['test'] =>
+  (values, now) => {
+    let any: Test | undefined;
+    for (const value of values) {
+      const [earlier, test] = [any, read(fold(value), now)];
+      if (!test) {
+        return { bad: value };
+      }
+      any = earlier ? item => earlier(item) || test(item) : test;
+    }
+    return any ?? (() => true);
+  };
+
+function flags(tests: Record<string, Test>): Filter {
+  const byName = new Map(Object.entries(tests));
+  return {
+    test: eachValue(value => byName.get(value)),
+    expects: 'choice',
+    examples: Object.keys(tests),
+  };
+}
+
+const equalsEach = (
+  values: readonly string[],
+  valueOf: (item: Item) => string | null,
+) =>
+  Object.fromEntries(
+    values.map(value => [value, (item: Item) => valueOf(item) === value]),
+  );
+
+const range = (
+  expects: Filter['expects'],
+  readPoint: PointReader,
+  examples: string[],
+  valueOf: (item: Item) => number,
+): Filter => ({
+  expects,
+  examples,
+  test: eachValue((value, now) => {
+    const span = readRange(value, readPoint, now);
+    return span
+      ? item => valueOf(item) >= span.min && valueOf(item) <= span.max
+      : undefined;
+  }),
+});
+
+const date = (valueOf: (item: Item) => number) =>
+  range('date', readDate, ['>1d', '>7d', '>30d', '<7d', '<30d'], valueOf);
+
+/** A filter on names that come from the items. `spellings` gives each folded way to write one. */
+const names = (
+  valuesOf: (item: Item) => readonly string[],
+  spellings = (name: string) => [name],
+): Filter => ({
+  valuesOf,
+  expects: 'choice',
+  examples: [],
+  test(values) {
+    const wanted = new Set(values.map(fold));
+    const isWanted = memo((name: string) =>
+      spellings(fold(name)).some(spelling => wanted.has(spelling)),
+    );
+    return item => valuesOf(item).some(isWanted);
+  },
+});
+
+function people(valuesOf: (item: Item) => readonly string[]): Filter {
+  const byLogin = names(valuesOf, login => [
+    login,
+    `@${login}`,
+    `${login}[bot]`,
+    `app/${login}`,
+  ]);
+  return {
+    ...byLogin,
+    examples: [ME],
+    test(values, now) {
+      const others = values.filter(value => fold(value) !== ME);
+      const isOther = byLogin.test(others, now);
+      return others.length === values.length || 'bad' in isOther
+        ? isOther
+        : item => valuesOf(item).includes(item.server.login) || isOther(item);
+    },
+  };
+}
+
+const optional = (name: string | undefined) => (name ? [name] : []);
+const STATES = equalsEach(['open', 'closed', 'merged'], item => item.row.state);
+
+/** What each key means. `in:` is not here, because it says where words are looked for. */
+export const FILTERS: Record<Exclude<Key, 'in'>, Filter> = {
+  repo: names(
+    item => [item.repo.fullName],
+    name => [name, name.slice(name.indexOf('/') + 1)],
+  ),
+  org: names(item => item.repo.fullName.split('/', 1)),
+  server: names(({ server }) => [
+    server.label,
+    server.webBase.replace(/^\w+:\/\//, ''),
+  ]),
+  label: names(item => item.labels.map(label => label.name)),
+  author: people(item => [item.row.author]),
+  assignee: people(item => item.row.assignees ?? []),
+  milestone: names(item => optional(item.row.milestone)),
+  base: names(item => optional(item.row.pull?.base)),
+  state: { ...flags(STATES), valuesOf: item => [item.row.state] },
+  section: flags(equalsEach(SECTIONS, item => item.section)),
+  status: flags(equalsEach(['success', 'pending', 'failure'], item => item.ci)),
+  is: flags({
+    unread: item => item.unreadCount > 0,
+    'my-turn': item => item.turn !== null,
+    'review-requested': item => !!item.row.pull?.reviewRequested,
+    draft: item => !!item.row.pull?.draft,
+    conflict: item => !!item.row.pull?.conflict,
+    muted: item => item.muted,
+    snoozed: item => item.snoozedUntil !== null,
+    bot: item => !!item.row.bot,
+    // As in a query pasted from GitHub.
+    ...STATES,
+    ...equalsEach(['pr', 'issue'], item => item.row.kind),
+  }),
+  no: flags({
+    label: item => item.labels.length === 0,
+    assignee: item => !item.row.assignees?.length,
+    milestone: item => !item.row.milestone,
+  }),
+  created: date(item => item.row.createdAt),
+  updated: date(item => item.row.updatedAt),
+  comments: range(
+    'count',
+    readCount,
+    ['0', '>0', '>10', '1..5'],
+    item => item.row.commentCount,
+  ),
+};
+
+export const PLACES = ['title', 'body', 'comments'] as const;
+export type Place = (typeof PLACES)[number];
+
+export const examplesOf = (key: Key) =>
+  key === 'in' ? PLACES : FILTERS[key].examples;

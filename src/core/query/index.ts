@@ -1,0 +1,41 @@
+export type { Fault } from './clauses';
+export type { ItemEntry } from './entry';
+export {
+  FACETS,
+  facetOptions,
+  hasValue,
+  readChoice,
+  toggleValue,
+  writeChoice,
+  type Choice,
+  type Facet,
+  type FacetOption,
+  type MatchMode,
+} from './facets';
+export { examplesOf } from './filters';
+export { Finder, type Scope } from './finder';
+export { fold } from './fold';
+export {
+  arrange,
+  type Arrangement,
+  type GroupHeader,
+  type ListEntry,
+} from './grouping';
+export type { Slices } from './slices';
+export { startsAscending } from './sorts';
+export { caretAfterEdit, type Suggestion } from './suggestions';
+export type { Reading } from './textSearch';
+export {
+  ALL_VIEW,
+  currentView,
+  labelFilterPatch,
+  layoutOf,
+  listKey,
+  missingViews,
+  placeView,
+  putView,
+  removeView,
+  withGroupToggled,
+  withLayout,
+  withView,
+} from './views';

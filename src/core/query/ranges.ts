@@ -1,0 +1,86 @@
+import moment from 'moment';
+
+/** Whole numbers, both ends included. */
+export interface Range {
+  min: number;
+  max: number;
+}
+
+interface Point extends Range {
+  /** Written alone, it means "from then on". */
+  since?: boolean;
+}
+
+export type PointReader = (text: string, now: number) => Point | null;
+
+const UNITS = { h: 'hours', d: 'days', w: 'weeks', y: 'years' } as const;
+const EVERYTHING: Range = { min: -Infinity, max: Infinity };
+
+export const readCount: PointReader = text =>
+  /^\d+$/.test(text) ? { min: Number(text), max: Number(text) } : null;
+
+/** A whole day in the device's time zone, or the moment that was `7d` ago. */
+export const readDate: PointReader = (text, now) => {
+  const [, amount, unit] = /^(\d{1,4})([hdwy])$/.exec(text) ?? [];
+  if (amount) {
+    // Cut to the minute, so that one keystroke can build on the result of the last.
+    const then = moment(now)
+      .startOf('minute')
+      .subtract(Number(amount), UNITS[unit as keyof typeof UNITS])
+      .valueOf();
+    return { min: then, max: then, since: true };
+  }
+  const day = moment(text, ['YYYY-MM-DD', 'YYYY-M-D', 'YYYY/M/D'], true);
+  return day.isValid()
+    ? { min: day.valueOf(), max: day.endOf('day').valueOf() }
+    : null;
+};
+
+function between(
+  from: string,
+  to: string,
+  read: (end: string) => Point | null,
+) {
+  const open = (end: string) => end === '' || end === '*';
+  if (open(from) && open(to)) {
+    return EVERYTHING;
+  }
+  const first = read(open(from) ? to : from);
+  const last = read(open(to) ? from : to);
+  return (
+    first &&
+    last && {
+      min: open(from) ? -Infinity : Math.min(first.min, last.min),
+      max: open(to) ? Infinity : Math.max(first.max, last.max),
+    }
+  );
+}
+
+/** Reads `5`, `>5`, `<=5`, `2..5` and `5..*`; null if it is none of them. */
+export function readRange(
+  text: string,
+  readPoint: PointReader,
+  now: number,
+): Range | null {
+  const [from = '', to, ...extra] = text.split('..');
+  if (to !== undefined) {
+    return extra.length ? null : between(from, to, end => readPoint(end, now));
+  }
+  const sign = /^[<>]=?/.exec(text)?.[0] ?? '';
+  const point = readPoint(text.slice(sign.length), now);
+  if (!point) {
+    return null;
+  }
+  switch (sign) {
+    case '>':
+      return { min: point.max + 1, max: Infinity };
+    case '>=':
+      return { min: point.min, max: Infinity };
+    case '<':
+      return { min: -Infinity, max: point.min - 1 };
+    case '<=':
+      return { min: -Infinity, max: point.max };
+    default:
+      return { min: point.min, max: point.since ? Infinity : point.max };
+  }
+}

@@ -1,0 +1,83 @@
+import type { Item } from '../model/item';
+import type { SortField } from '../model/settings/views';
+import type { Entry } from './entry';
+import { compareText, naturalKey } from './fold';
+import { eachInSlices, type Slices } from './slices';
+
+export interface Sort {
+  field: SortField;
+  ascending: boolean;
+}
+
+type SortKey =
+  /** A whole number under 2^33. GitHub's times are whole seconds. */
+  | { number: (item: Item) => number }
+  /** Put in natural order. */
+  | { text: (item: Item) => string };
+
+const CI_URGENCY = { success: 1, pending: 2, failure: 3 };
+
+export const SORT_KEYS: Record<SortField, SortKey> = {
+  updated: { number: item => Math.floor(item.row.updatedAt / 1000) },
+  created: { number: item => Math.floor(item.row.createdAt / 1000) },
+  title: { text: item => item.row.title },
+  unread: { number: item => item.unreadCount },
+  comments: { number: item => item.row.commentCount },
+  number: { number: item => item.row.number },
+  repo: { text: item => item.repo.fullName },
+  ci: { number: item => (item.ci ? CI_URGENCY[item.ci] : 0) },
+};
+
+/** Names start from A; everything else, from the most. */
+export const startsAscending = (field: SortField) => 'text' in SORT_KEYS[field];
+
+/** Ties go to the newer item, in either direction. Nothing here changes with a sync. */
+export const compareTies = (a: Item, b: Item) =>
+  b.row.createdAt - a.row.createdAt ||
+  b.row.number - a.row.number ||
+  compareText(a.key, b.key);
+
+/** Numbers each text by its place in natural order. */
+export function* rankTexts(
+  entries: readonly Entry[],
+  textOf: (item: Item) => string,
+): Slices<Map<string, number>> {
+  const keys = new Map<string, string>();
+  yield* eachInSlices(entries, ({ item }) => {
+    const text = textOf(item);
+    return keys.has(text) || keys.set(text, naturalKey(text));
+  });
+  const ranks = new Map<string, number>();
+  const sorted = [...keys.values()].sort();
+  yield;
+  sorted.forEach((key, rank) => ranks.set(key, rank));
+  yield;
+  const byText = new Map<string, number>();
+  keys.forEach((key, text) => byText.set(text, ranks.get(key) ?? 0));
+  return byText;
+}
+
+const PLACES = 2 ** 20;
+
+/** One number that holds an entry's key and, below it, its place among ties. */
+export type Weigh = (entry: Entry) => number;
+
+export function weigher(
+  keyOf: (item: Item) => number,
+  ascending: boolean,
+): Weigh {
+  const scale = ascending ? PLACES : -PLACES;
+  return entry => keyOf(entry.item) * scale + entry.place;
+}
+
+/** Sorts bare numbers, which an engine does natively, with no call for each comparison. */
+export function sortByWeight(
+  entries: readonly Entry[],
+  weigh: Weigh,
+  byPlace: readonly Entry[],
+): Entry[] {
+  const weights = new Float64Array(entries.map(weigh)).sort();
+  // A Uint32Array keeps the low bits, of negative numbers too.
+  const lowBits = new Uint32Array(weights);
+  return entries.map((_, at) => byPlace[lowBits[at]! % PLACES]!);
+}

@@ -1,0 +1,38 @@
+import type { Entry } from './entry';
+import { examplesOf, FILTERS } from './filters';
+import { compareText, fold } from './fold';
+import type { Key } from './syntax';
+
+export interface Counted {
+  /** As the first item that has it spells it. */
+  value: string;
+  folded: string;
+  /** Null for a value that does not come from the items. */
+  count: number | null;
+}
+
+/** A key's values: those it always offers, then the items' own, commonest first. Equal names are one. */
+export function tally(entries: readonly Entry[], key: Key): Counted[] {
+  const valuesOf = key === 'in' ? undefined : FILTERS[key].valuesOf;
+  const spellings = new Map<string, number>();
+  const add = (value: string) =>
+    spellings.set(value, (spellings.get(value) ?? 0) + 1);
+  if (valuesOf) {
+    entries.forEach(({ item }) => new Set(valuesOf(item)).forEach(add));
+  }
+  const counted = new Map<string, Counted & { count: number }>();
+  spellings.forEach((count, value) => {
+    const folded = fold(value);
+    const known = counted.get(folded) ?? { value, folded, count: 0 };
+    counted.set(folded, { ...known, count: known.count + count });
+  });
+  const examples = examplesOf(key);
+  return [
+    ...examples.map(
+      value => counted.get(value) ?? { value, folded: value, count: null },
+    ),
+    ...[...counted.values()]
+      .filter(({ folded }) => !examples.some(value => value === folded))
+      .sort((a, b) => b.count - a.count || compareText(a.folded, b.folded)),
+  ];
+}

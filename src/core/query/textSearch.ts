@@ -1,0 +1,68 @@
+import type { ItemKey, Row } from '../model/item';
+import type { Plan } from './clauses';
+import { titleOf, type Entry } from './entry';
+import type { Place } from './filters';
+import { fold } from './fold';
+
+export type TextReader = (
+  keys: ItemKey[],
+  place: Exclude<Place, 'title'>,
+) => Promise<string[]>;
+
+/** Reads some more of the stored text. The next result shows what it found. */
+export type Reading = (read: TextReader, signal: AbortSignal) => Promise<void>;
+
+const CHUNK = 25;
+const CHUNKS_IN_A_READING = 20;
+
+const breathe = () => new Promise<void>(resolve => setTimeout(resolve, 0));
+
+/** One `in:body` or `in:comments` search. It keeps verdicts, never text, and a verdict lasts until its row is fetched again. */
+export class TextSearch {
+  private readonly verdicts = new WeakMap<Row, boolean>();
+  private readonly sought: NonNullable<Plan['deep']>;
+
+  constructor(sought: NonNullable<Plan['deep']>) {
+    this.sought = sought;
+  }
+
+  /** The matches known so far, and the work that is left. */
+  among(candidates: readonly Entry[]) {
+    const entries: Entry[] = [];
+    const unjudged: Entry[] = [];
+    for (const entry of candidates) {
+      const verdict = this.verdicts.get(entry.item.row);
+      if (verdict !== false) {
+        (verdict ? entries : unjudged).push(entry);
+      }
+    }
+    const reading: Reading = async (read, signal) => {
+      const end = Math.min(unjudged.length, CHUNK * CHUNKS_IN_A_READING);
+      for (let start = 0; start < end && !signal.aborted; start += CHUNK) {
+        await this.judge(unjudged.slice(start, start + CHUNK), read);
+        await breathe();
+      }
+    };
+    return { entries, reading: unjudged.length ? reading : null };
+  }
+
+  private async judge(entries: readonly Entry[], read: TextReader) {
+    const keys = entries.map(entry => entry.key);
+    const byPlace = await Promise.all(
+      this.sought.places.map(async place =>
+        place === 'title'
+          ? entries.map(titleOf)
+          : (await read(keys, place)).map(fold),
+      ),
+    );
+    entries.forEach(({ item }, at) =>
+      this.verdicts.set(
+        item.row,
+        this.sought.needles.every(
+          ({ text, negated }) =>
+            byPlace.some(texts => texts[at]?.includes(text)) !== negated,
+        ),
+      ),
+    );
+  }
+}
