@@ -6,6 +6,7 @@ export const lists = {
   settings: 'Settings',
   unread_one: '{{count}} unread comment',
   unread_other: '{{count}} unread comments',
+  groupUnread: '{{amount}} unread',
   showUpdates: 'Show updates',
   sync: {
     busy: 'Syncing…',
@@ -101,11 +102,10 @@ export const lists = {
     many: '{{count}} things need attention',
     details: 'Details',
     since: 'Started {{time}}',
+    expired: 'Token invalid or expired',
     paused: 'Sync paused until {{time}}',
     pausedHelp: 'GitHub’s rate limit was reached. Syncing goes on by itself.',
     disabled: 'Every server is switched off',
-    repos_one: '{{names}}',
-    repos_other: '{{count}} repositories: {{names}}',
     fix: {
       retry: 'Try again',
       token: 'New token',

@@ -1,4 +1,74 @@
 import type { display as english } from '../en/display';
 import type { Translated } from '../translated';
 
-export const display: Translated<typeof english> = {};
+export const display: Translated<typeof english> = {
+  title: '显示',
+  sample: {
+    name: '示例行',
+    title:
+      '发送评论的过程中如果网络连接中断，请保留草稿，等连接恢复以后再继续发送，避免内容丢失',
+  },
+  theme: {
+    title: '主题',
+    help: '浅色或深色，以及强调色。',
+    system: '跟随系统',
+    light: '浅色',
+    dark: '深色',
+  },
+  accent: {
+    title: '强调色',
+    blue: '蓝色',
+    teal: '青色',
+    green: '绿色',
+    orange: '橙色',
+  },
+  layout: { title: '列表行', help: '上方的示例行会显示每项更改。' },
+  compactRows: '紧凑行',
+  titleLines: '标题行数',
+  lines_other: '{{count}} 行',
+  timeFormat: { title: '时间格式', relative: '相对时间', absolute: '绝对时间' },
+  timeField: { title: '显示的时间', updated: '更新时间', created: '创建时间' },
+  basics: { title: '每一行', help: '关闭你不需要的内容。' },
+  marks: { title: '标记', help: '仅在适用时显示。' },
+  details: { title: '更多细节', help: '需要时再打开。' },
+  switches: {
+    showLabels: '显示标签',
+    showStatus: '显示状态',
+    showAvatars: '显示头像',
+    showRepository: '仓库',
+    showNumber: '编号',
+    showAuthor: '作者',
+    showTime: '时间',
+    showTurn: '轮到我的原因',
+    showReviewRequest: '审查请求',
+    showConflict: '冲突',
+    showDraft: '草稿',
+    showCommentCount: '评论数',
+    showBranches: '分支',
+    showLinesChanged: '变更行数',
+    showMilestone: '里程碑',
+    showAssignees: '负责人',
+    showServer: '服务器',
+  },
+  sections: { title: '分区', help: '已隐藏分区中的条目仍会计数和提醒。' },
+  labels: {
+    title: '标签',
+    style: '样式',
+    styleHelp: '始终使用 GitHub 上设置的颜色。',
+    filled: '实心',
+    tinted: '浅色底',
+    dot: '圆点',
+    arrange: '置顶与隐藏',
+    arrangeHelp:
+      '置顶的标签排在最前。隐藏的标签不在列表行中显示，但仍可用于筛选，也会显示在条目详情中。',
+    search: '搜索标签',
+    items_other: '{{count}} 项',
+    pin: '置顶 {{name}}',
+    hide: '隐藏 {{name}}',
+    none: '还没有标签',
+    noneHelp:
+      '已同步的条目带有标签后就会显示。请确认同步选项中的“标签”已开启。',
+    noMatch: '没有这个名称的标签',
+    noMatchHelp: '试试少输入几个字。',
+  },
+};

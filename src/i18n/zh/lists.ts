@@ -7,6 +7,7 @@ export const lists: Translated<typeof english> = {
   refresh: '刷新',
   settings: '设置',
   unread_other: '{{count}} 条未读评论',
+  groupUnread: '{{amount}} 条未读',
   showUpdates: '显示更新',
   sync: {
     busy: '正在同步…',
@@ -100,10 +101,10 @@ export const lists: Translated<typeof english> = {
     many: '有 {{count}} 个问题需要处理',
     details: '详情',
     since: '始于{{time}}',
+    expired: '令牌无效或已过期',
     paused: '同步已暂停，{{time}} 恢复',
     pausedHelp: '已达到 GitHub 的速率限制，届时会自动继续同步。',
     disabled: '所有服务器都已停用',
-    repos_other: '{{count}} 个仓库：{{names}}',
     fix: {
       retry: '重试',
       token: '更换令牌',

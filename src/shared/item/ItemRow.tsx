@@ -1,4 +1,4 @@
-import { View, type AccessibilityProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import type { Item, ItemKey } from '../../core/model/item';
 import { useTranslation } from '../../i18n';
 import { fonts, space, stylesHook } from '../theme';
@@ -15,7 +15,7 @@ import { RowLabels } from './RowLabels';
 import { useRowSettings } from './useRowSettings';
 
 interface Props extends Pick<
-  AccessibilityProps,
+  ViewProps,
   'accessibilityActions' | 'onAccessibilityAction'
 > {
   item: Item;

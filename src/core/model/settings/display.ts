@@ -34,6 +34,6 @@ export const displaySettings = {
   theme: oneOf(['system', 'light', 'dark'], 'system'),
   accent: oneOf(['blue', 'teal', 'green', 'orange'], 'blue'),
   ...rowSettings,
-  /** Ids of the notes about a watch list that the user has dismissed. */
+  /** Ids of the notices under the lists that the user has dismissed. */
   dismissedNotes: names(),
 };

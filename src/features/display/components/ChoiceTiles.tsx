@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { radius, space, stylesHook } from '../../../shared/theme';
+import { Icon, Text, Touchable } from '../../../shared/ui';
+
+interface Props<Value extends string> {
+  /** Spoken name of the group. */
+  label: string;
+  values: readonly Value[];
+  value: Value;
+  onChange: (value: Value) => void;
+  nameOf: (value: Value) => string;
+  pictureOf: (value: Value) => ReactNode;
+}
+
+const LEAST_WIDTH = 74;
+
+/** A row of choices, each with a picture of what it does. */
+export function ChoiceTiles<Value extends string>({
+  label,
+  values,
+  value,
+  onChange,
+  nameOf,
+  pictureOf,
+}: Props<Value>) {
+  const styles = useStyles();
+  // Large text wraps the tiles rather than their names.
+  const flexBasis = LEAST_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.tiles}>
+      {values.map(offered => {
+        const chosen = offered === value;
+        return (
+          <Touchable
+            key={offered}
+            role="radio"
+            aria-checked={chosen}
+            aria-label={nameOf(offered)}
+            feedback="shrink"
+            onPress={() => onChange(offered)}
+            style={[styles.tile, { flexBasis }, chosen && styles.chosen]}
+          >
+            {pictureOf(offered)}
+            <View style={styles.caption}>
+              {chosen && <Icon name="check" size={14} tone="accent" />}
+              <Text
+                variant="meta"
+                tone={chosen ? 'accent' : 'text'}
+                style={styles.name}
+              >
+                {nameOf(offered)}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = stylesHook(({ colors }) => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.xs,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.md,
+  },
+  chosen: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  name: { flexShrink: 1 },
+}));

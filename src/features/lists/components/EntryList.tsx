@@ -1,0 +1,142 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { GroupHeader, ListEntry } from '../../../core/query';
+import { useTranslation } from '../../../i18n';
+import { useOpenItemKey } from '../../../shared/navigation';
+import { radius, space } from '../../../shared/theme';
+import { Button } from '../../../shared/ui';
+import type { ListView } from '../filter';
+import { useListScroll } from '../hooks/useListScroll';
+import { useRefresh } from '../hooks/useRefresh';
+import { useShownItems } from '../hooks/useShownItems';
+import { useSteadyEntries } from '../hooks/useSteadyEntries';
+import { EmptyList } from './EmptyList';
+import { GroupBar } from './GroupBar';
+import { SwipeRow } from './SwipeRow';
+
+const keyOf = (entry: ListEntry) => entry.key;
+const typeOf = (entry: ListEntry) => entry.type;
+/** The list would follow its top row to wherever that moved; `useSteadyEntries` keeps the rows still instead. */
+const NO_ANCHORING = { disabled: true };
+
+interface Props {
+  view: ListView;
+  unnamed: boolean;
+}
+
+export function EntryList({ view, unnamed }: Props) {
+  const { t } = useTranslation();
+  const openKey = useOpenItemKey();
+  const refresh = useRefresh();
+  const [pulled, setPulled] = useState(false);
+  const [scrolled, setScrolled] = useState(false);
+  const [touching, setTouching] = useState(false);
+  const [swipedId, setSwipedId] = useState<string | null>(null);
+  const [topHeader, setTopHeader] = useState(-1);
+
+  const entries = useSteadyEntries(view.entries, {
+    scrolled,
+    touching: touching || swipedId !== null,
+  });
+  const waiting = entries !== view.entries;
+  const list = useListScroll({ entries, token: view.token, openKey });
+  const reportVisible = useShownItems(view.kind, entries);
+  const headerIndices = useMemo(
+    () =>
+      waiting
+        ? entries.flatMap((entry, index) =>
+            entry.type === 'header' ? index : [],
+          )
+        : view.headerIndices,
+    [waiting, entries, view.headerIndices],
+  );
+  const stuckKey = scrolled ? entries[topHeader]?.key : undefined;
+
+  const toggle = ({ id, key }: GroupHeader) => {
+    if (key === stuckKey) {
+      // Otherwise the reader would land somewhere in a later group.
+      list.current?.scrollToOffset({
+        offset: list.current.getLayout(topHeader)?.y ?? 0,
+        animated: false,
+      });
+    }
+    view.toggleGroup(id);
+  };
+
+  const renderEntry: ListRenderItem<ListEntry> = ({ item: entry, target }) => {
+    if (entry.type === 'item') {
+      return (
+        <SwipeRow
+          id={entry.key}
+          item={entry.item}
+          selected={entry.item.key === openKey}
+          unnamed={unnamed}
+          swiped={entry.key === swipedId}
+          onSwiped={setSwipedId}
+        />
+      );
+    }
+    const copy = target === 'StickyHeader';
+    const inUse = copy === (entry.key === stuckKey);
+    return copy && !scrolled ? null : (
+      <GroupBar header={entry} unnamed={unnamed || !inUse} onToggle={toggle} />
+    );
+  };
+
+  return (
+    <View
+      style={styles.frame}
+      onTouchStart={() => setTouching(true)}
+      onTouchEnd={() => setTouching(false)}
+      onTouchCancel={() => setTouching(false)}
+    >
+      <FlashList
+        ref={list}
+        testID={unnamed ? undefined : 'item-list'}
+        data={entries}
+        renderItem={renderEntry}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        stickyHeaderIndices={headerIndices}
+        onChangeStickyIndex={setTopHeader}
+        maintainVisibleContentPosition={NO_ANCHORING}
+        ListEmptyComponent={unnamed ? null : <EmptyList view={view} />}
+        contentContainerStyle={entries.length === 0 && styles.filling}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        onViewableItemsChanged={reportVisible}
+        onScroll={({ nativeEvent }) => {
+          setScrolled(nativeEvent.contentOffset.y > 1);
+          setSwipedId(null);
+        }}
+        refreshing={pulled}
+        onRefresh={() => {
+          setPulled(true);
+          refresh().finally(() => setPulled(false));
+        }}
+      />
+      {waiting && scrolled && !unnamed && (
+        <Button
+          label={t('lists.showUpdates')}
+          icon="arrow-upward"
+          style={styles.updates}
+          onPress={() =>
+            list.current?.scrollToOffset({ offset: 0, animated: false })
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  filling: { flexGrow: 1 },
+  updates: {
+    position: 'absolute',
+    bottom: space.gutter,
+    alignSelf: 'center',
+    borderRadius: radius.pill,
+  },
+});

@@ -1,0 +1,31 @@
+import { useNavigationState } from '@react-navigation/native';
+import { useImperativeHandle, type Ref } from 'react';
+import type { Item, Kind } from '../../../core/model/item';
+import { FilterBar, useListView } from '../filter';
+import { EntryList } from './EntryList';
+import { RowMenus } from './RowMenus';
+
+export interface Matches {
+  items: () => readonly Item[];
+}
+
+interface Props {
+  kind: Kind;
+  /** Set to this tab's matches while it is the chosen tab. */
+  inFront: Ref<Matches>;
+}
+
+/** One tab. The other stays mounted to keep its place, but gives up its names: each is on the screen once. */
+export function KindList({ kind, inFront }: Props) {
+  const view = useListView(kind);
+  const chosen = useNavigationState(
+    ({ routes, index }) => routes[index]?.name === kind,
+  );
+  useImperativeHandle(chosen ? inFront : undefined, () => view, [view]);
+  return (
+    <RowMenus kind={kind}>
+      {chosen && <FilterBar view={view} />}
+      <EntryList view={view} unnamed={!chosen} />
+    </RowMenus>
+  );
+}

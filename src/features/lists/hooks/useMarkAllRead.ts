@@ -1,0 +1,23 @@
+import { useCallback } from 'react';
+import type { Item } from '../../../core/model/item';
+import { t } from '../../../i18n';
+import { useItemActions } from '../../../shared/item';
+import { useToast } from '../../../shared/ui';
+
+export function useMarkAllRead() {
+  const { markRead } = useItemActions();
+  const toast = useToast();
+  return useCallback(
+    (items: readonly Item[]) => {
+      const keys = items
+        .filter(item => item.unreadCount > 0)
+        .map(item => item.key);
+      if (keys.length > 0) {
+        markRead(keys);
+      } else {
+        toast({ message: t('lists.done.nothingUnread') });
+      }
+    },
+    [markRead, toast],
+  );
+}

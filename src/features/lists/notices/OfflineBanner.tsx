@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../../i18n';
+import { timeAgo, useNow } from '../../../shared/item';
+import { useSync } from '../../../shared/sync';
+import { space } from '../../../shared/theme';
+import { Banner } from '../../../shared/ui';
+import { useLastSync } from '../hooks/useLastSync';
+
+export function OfflineBanner() {
+  const { t } = useTranslation();
+  const { online } = useSync();
+  const lastSync = useLastSync();
+  const now = useNow();
+  if (online) {
+    return null;
+  }
+  const title =
+    lastSync === null
+      ? t('lists.sync.never')
+      : t('lists.sync.last', { time: timeAgo(lastSync, now) });
+  return (
+    <Banner tone="quiet" icon="cloud-off" title={title} style={styles.banner} />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: space.gutter, marginTop: space.sm },
+});

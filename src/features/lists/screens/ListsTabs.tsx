@@ -1,0 +1,54 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useRef } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { KINDS, type Kind } from '../../../core/model/item';
+import { stylesHook } from '../../../shared/theme';
+import { KindList, type Matches } from '../components/KindList';
+import { KindTabBar } from '../components/KindTabBar';
+import { ListsTopBar } from '../components/ListsTopBar';
+import { useMarkAllRead } from '../hooks/useMarkAllRead';
+import { MissingPrompt } from '../notices/MissingPrompt';
+import { Notices } from '../notices/Notices';
+import { OfflineBanner } from '../notices/OfflineBanner';
+
+const Tabs = createBottomTabNavigator<Record<Kind, undefined>>();
+
+// Notices come and go with a sync, so they sit below the list, where they push no row aside.
+const renderFoot = (props: BottomTabBarProps) => (
+  <>
+    <Notices />
+    <KindTabBar {...props} />
+  </>
+);
+
+export function ListsTabs() {
+  const styles = useStyles();
+  const markAllRead = useMarkAllRead();
+  const inFront = useRef<Matches>(null);
+  return (
+    <SafeAreaView edges={['left', 'right']} style={styles.page}>
+      <ListsTopBar
+        onMarkRead={() => markAllRead(inFront.current?.items() ?? [])}
+      />
+      <OfflineBanner />
+      <Tabs.Navigator
+        tabBar={renderFoot}
+        screenOptions={{ headerShown: false, sceneStyle: styles.page }}
+      >
+        {KINDS.map(kind => (
+          <Tabs.Screen key={kind} name={kind}>
+            {() => <KindList kind={kind} inFront={inFront} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+      <MissingPrompt />
+    </SafeAreaView>
+  );
+}
+
+const useStyles = stylesHook(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+}));
