@@ -56,8 +56,8 @@ function qualifierClause(term: Qualifier, filter: Filter, now: number) {
   if ('bad' in test) {
     return { kind: filter.expects, key: term.key, value: test.bad };
   }
-  const minute = filter.expects === 'date' ? Math.floor(now / 60_000) : '';
-  return signed(term, `${printTerm(term)} ${minute}`, ({ item }) => test(item));
+  const when = filter.expects === 'date' ? now : '';
+  return signed(term, `${printTerm(term)} ${when}`, ({ item }) => test(item));
 }
 
 function titleClause({ text, negated }: Needle): Clause {

@@ -72,11 +72,16 @@ export function writeChoice(
   ]);
 }
 
-export const toggleValue = (choice: Choice, value: string): Choice => ({
-  ...choice,
-  values: hasValue(choice.values, value)
-    ? without(choice.values, [value])
-    : [...choice.values, value],
+/** A value that was ruled out becomes a chosen one. */
+export const toggleValue = (
+  { mode, values, excluded }: Choice,
+  value: string,
+): Choice => ({
+  mode,
+  values: hasValue(values, value)
+    ? without(values, [value])
+    : [...values, value],
+  excluded: without(excluded, [value]),
 });
 
 /** Narrows a query to a label, or rules the label out, undoing whatever it said about it before. */
@@ -99,14 +104,15 @@ export function withLabel(
   return print([...kept, { key: 'label', negated, values: [name] }]);
 }
 
-/** A facet's values, the `first` ones on top, each with the items that the rest of the query leaves it. */
+/** A facet's values, the chosen ones on top, each with the items that the rest of the query leaves it. */
 export function facetOptions(
   finder: Finder,
   scope: Scope,
   query: string,
   key: Facet,
-  first: readonly string[],
 ) {
+  const { values, excluded } = readChoice(query, key);
+  const first = [...values, ...excluded];
   const rest = otherTerms(query, key);
   const { entries, reading } = finder.match(scope, rest);
   const countOf = (value: string) =>

@@ -30,6 +30,8 @@ export interface Found extends Matches {
   filtered: boolean;
   faults: Fault[];
   suggestions: Suggestion[];
+  /** Whether the suggestions finish a term, rather than offer to start one. */
+  completing: boolean;
 }
 
 const KEPT_SEARCHES = 32;
@@ -48,7 +50,7 @@ export class Finder {
     sort: Sort,
     caret: number | null = null,
   ): Found {
-    this.enter(scope);
+    this.enter(scope.items);
     const tokens = tokenize(query);
     const typed = this.run(
       scope,
@@ -56,47 +58,53 @@ export class Finder {
       sort,
     );
     if (caret === null) {
-      return { ...typed, suggestions: [] };
+      return { ...typed, suggestions: [], completing: false };
     }
-    const { suggestions, settled } = complete(
+    const { settled, ...offer } = complete(
       query,
       tokens,
       caret,
       this.derived.valuesOf,
     );
     if (!settled) {
-      return { ...typed, suggestions };
+      return { ...typed, ...offer };
     }
     const isBlank = typed.entries.length === 0 && !typed.reading;
     const shown =
       isBlank || typed.faults.length ? this.run(scope, settled, sort) : typed;
-    return { ...shown, suggestions };
+    return { ...shown, ...offer };
   }
 
   /** The matches of some terms, in no set order. */
   match(scope: Scope, terms: readonly Term[]): Matches {
-    this.enter(scope);
+    this.enter(scope.items);
     return this.matchAmong(this.order.entries, scope, terms);
   }
 
-  countUnread(scope: Scope, query: string) {
-    this.enter(scope);
-    this.derived.unread ??= this.order.entries.filter(entry => entry.unread);
-    const { entries, reading } = this.matchAmong(
-      this.derived.unread,
-      scope,
-      parse(query),
+  /** The unread comments in each view. */
+  countUnread(scope: Scope, views: readonly { query: string }[]) {
+    this.enter(scope.items);
+    const unread = (this.derived.unread ??= this.order.entries.filter(
+      entry => entry.unread,
+    ));
+    const matches = views.map(({ query }) =>
+      this.matchAmong(unread, scope, parse(query)),
     );
-    return { count: sumUnread(entries), reading };
+    return {
+      counts: matches.map(({ entries }) => sumUnread(entries)),
+      reading: matches.find(({ reading }) => reading)?.reading ?? null,
+    };
   }
 
   /** Does ahead of time what the first keystroke would have to. */
-  *prepareTyping(): Slices {
+  *prepareTyping(items: Scope['items']): Slices {
+    this.enter(items);
     yield* eachInSlices(this.order.entries, titleOf);
   }
 
   /** Likewise for a change of sort. */
-  *prepareSorting(): Slices {
+  *prepareSorting(items: Scope['items']): Slices {
+    this.enter(items);
     for (const field of SORT_FIELDS) {
       yield* this.order.keysOf(field);
     }
@@ -113,7 +121,7 @@ export class Finder {
     };
   }
 
-  private enter({ items }: Scope) {
+  private enter(items: Scope['items']) {
     if (this.order.update(items)) {
       this.selections.clear();
       this.derived = this.derive();

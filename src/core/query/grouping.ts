@@ -99,6 +99,13 @@ const GROUPERS: Record<
 
 const itemsOf = (rows: readonly ItemEntry[]) => rows.map(row => row.item);
 
+function allItems(groups: readonly Group[], by: Grouping) {
+  const items = ([] as Item[]).concat(
+    ...groups.map(({ rows }) => itemsOf(rows)),
+  );
+  return by === 'label' ? [...new Set(items)] : items;
+}
+
 export interface Arrangement {
   /** Headers and rows. A collapsed group has only its header. */
   entries: readonly ListEntry[];
@@ -147,7 +154,6 @@ export function arrange(
   return {
     entries: ([] as ListEntry[]).concat(...parts),
     headerIndices,
-    items: () =>
-      (items ??= [...new Set(groups.flatMap(({ rows }) => itemsOf(rows)))]),
+    items: () => (items ??= allItems(groups, by)),
   };
 }

@@ -22,7 +22,7 @@ export {
   type ListEntry,
 } from './grouping';
 export type { Slices } from './slices';
-export { startsAscending } from './sorts';
+export { sortedBy } from './sorts';
 export { caretAfterEdit, type Suggestion } from './suggestions';
 export type { Reading } from './textSearch';
 export {
@@ -32,6 +32,7 @@ export {
   layoutOf,
   listKey,
   missingViews,
+  newViewId,
   placeView,
   putView,
   removeView,

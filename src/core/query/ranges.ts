@@ -23,9 +23,7 @@ export const readCount: PointReader = text =>
 export const readDate: PointReader = (text, now) => {
   const [, amount, unit] = /^(\d{1,4})([hdwy])$/.exec(text) ?? [];
   if (amount) {
-    // Cut to the minute, so that one keystroke can build on the result of the last.
     const then = moment(now)
-      .startOf('minute')
       .subtract(Number(amount), UNITS[unit as keyof typeof UNITS])
       .valueOf();
     return { min: then, max: then, since: true };

@@ -1,5 +1,5 @@
 import type { Item } from '../model/item';
-import type { SortField } from '../model/settings/views';
+import type { Layout, SortField } from '../model/settings/views';
 import type { Entry } from './entry';
 import { compareText, naturalKey } from './fold';
 import { eachInSlices, type Slices } from './slices';
@@ -28,8 +28,16 @@ export const SORT_KEYS: Record<SortField, SortKey> = {
   ci: { number: item => (item.ci ? CI_URGENCY[item.ci] : 0) },
 };
 
-/** Names start from A; everything else, from the most. */
-export const startsAscending = (field: SortField) => 'text' in SORT_KEYS[field];
+/** Keeps the direction, except between names, which start from A, and numbers, which start from the most. */
+export const sortedBy = (layout: Layout, field: SortField): Layout => {
+  const isText = (some: SortField) => 'text' in SORT_KEYS[some];
+  const flips = isText(field) !== isText(layout.field);
+  return {
+    ...layout,
+    field,
+    ascending: flips ? isText(field) : layout.ascending,
+  };
+};
 
 /** Ties go to the newer item, in either direction. Nothing here changes with a sync. */
 export const compareTies = (a: Item, b: Item) =>

@@ -18,6 +18,7 @@ export interface Suggestion {
 
 export interface Completion {
   suggestions: Suggestion[];
+  completing: boolean;
   /** The query's terms if the one being typed is left at its last whole value; null if it is whole. */
   settled: Token['term'][] | null;
 }
@@ -93,7 +94,11 @@ export function complete(
       valuesOf(term.key),
     );
     const rest = earlier.length ? [{ ...term, values: earlier }] : [];
-    return { suggestions, settled: isHalf ? [...others, ...rest] : null };
+    return {
+      suggestions,
+      completing: true,
+      settled: isHalf ? [...others, ...rest] : null,
+    };
   }
   const span = token ?? { start: caret, end: caret };
   const [, sign, typed = ''] =
@@ -103,7 +108,11 @@ export function complete(
     count: null,
     ...replace(query, span, `${sign}${key}:`),
   }));
-  return { suggestions, settled: token && suggestions.length ? others : null };
+  return {
+    suggestions,
+    completing: !!token,
+    settled: token && suggestions.length ? others : null,
+  };
 }
 
 /** Where the caret stands after an edit: before the part that both texts end with. */

@@ -75,6 +75,9 @@ export function currentView(views: readonly SavedView[], state: ListState) {
   };
 }
 
+export const newViewId = (views: readonly SavedView[]) =>
+  String(Math.max(0, ...views.map(({ id }) => Number(id) || 0)) + 1);
+
 /** Replaces the view of the same id, or adds it last. */
 export const putView = (views: readonly SavedView[], view: SavedView) =>
   views.some(({ id }) => id === view.id)

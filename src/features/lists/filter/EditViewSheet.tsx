@@ -1,0 +1,82 @@
+import type { SavedView } from '../../../core/model/settings/views';
+import { ALL_VIEW, placeView, putView, removeView } from '../../../core/query';
+import { useTranslation } from '../../../i18n';
+import { Button, Sheet, useToast } from '../../../shared/ui';
+import { useSavedViews } from './useSavedViews';
+import { useViewForm } from './useViewForm';
+import { ViewField } from './ViewField';
+import { viewName } from './wording';
+
+interface Props {
+  view: SavedView;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function EditViewSheet({ view, ...sheet }: Props) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const [views, changeViews] = useSavedViews();
+  const shownName = viewName(view);
+  const form = useViewForm(
+    { name: shownName, query: view.query },
+    removeView(views, view.id),
+  );
+  // The way back to the whole list always stays.
+  const isAll = view.id === ALL_VIEW.id;
+
+  const save = form.handleSubmit(({ name, query }) =>
+    changeViews(
+      // A supplied name that was left alone goes on following the language.
+      latest =>
+        putView(latest, {
+          ...view,
+          query,
+          name: name === shownName ? view.name : name,
+        }),
+      sheet.onClose,
+    ),
+  );
+
+  const remove = () => {
+    const position = views.findIndex(({ id }) => id === view.id);
+    const undo = () => changeViews(latest => placeView(latest, view, position));
+    changeViews(
+      latest => removeView(latest, view.id),
+      () => {
+        sheet.onClose();
+        toast({
+          message: t('filter.views.deleted', { name: shownName }),
+          action: { label: t('common.undo'), onPress: undo },
+        });
+      },
+    );
+  };
+
+  return (
+    <Sheet
+      {...sheet}
+      title={t('filter.views.edit')}
+      footer={
+        <>
+          <Button
+            label={t('common.save')}
+            busy={form.formState.isSubmitting}
+            onPress={() => save()}
+          />
+          {!isAll && (
+            <Button
+              variant="outlined"
+              icon="delete"
+              label={t('common.delete')}
+              onPress={remove}
+            />
+          )}
+        </>
+      }
+    >
+      <ViewField form={form} name="name" onSubmit={() => save()} />
+      {!isAll && <ViewField form={form} name="query" onSubmit={() => save()} />}
+    </Sheet>
+  );
+}

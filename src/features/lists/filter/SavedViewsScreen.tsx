@@ -1,0 +1,97 @@
+import { View } from 'react-native';
+import type { SavedView } from '../../../core/model/settings/views';
+import { missingViews, placeView } from '../../../core/query';
+import { useTranslation } from '../../../i18n';
+import type { ScreenProps } from '../../../shared/navigation';
+import { space, stylesHook } from '../../../shared/theme';
+import {
+  Button,
+  IconButton,
+  Page,
+  SectionCard,
+  Text,
+} from '../../../shared/ui';
+import { EditViewSheet } from './EditViewSheet';
+import { useSavedViews } from './useSavedViews';
+import { useSubjectSheet } from './useSubjectSheet';
+import { viewName, viewSummary } from './wording';
+
+export function SavedViewsScreen({ navigation }: ScreenProps<'SavedViews'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [views, changeViews] = useSavedViews();
+  const [editing, edit] = useSubjectSheet<SavedView>();
+
+  const renderView = (view: SavedView, position: number) => {
+    const name = viewName(view);
+    const move = (step: number) =>
+      changeViews(latest => placeView(latest, view, position + step));
+    return (
+      <View key={view.id} style={styles.row} testID="saved-view">
+        <View style={styles.words}>
+          <Text variant="label">{name}</Text>
+          <Text variant="caption" tone="quiet" numberOfLines={3}>
+            {viewSummary(view)}
+          </Text>
+        </View>
+        <IconButton
+          icon="arrow-upward"
+          label={t('filter.views.moveUp', { name })}
+          tone="quiet"
+          disabled={position === 0}
+          onPress={() => move(-1)}
+        />
+        <IconButton
+          icon="arrow-downward"
+          label={t('filter.views.moveDown', { name })}
+          tone="quiet"
+          disabled={position === views.length - 1}
+          onPress={() => move(1)}
+        />
+        <IconButton
+          icon="edit"
+          label={t('filter.views.editNamed', { name })}
+          tone="accent"
+          onPress={() => edit(view)}
+        />
+      </View>
+    );
+  };
+
+  return (
+    <Page title={t('filter.views.title')} onBack={navigation.goBack}>
+      <Text variant="caption" tone="quiet">
+        {t('filter.views.help')}
+      </Text>
+      <SectionCard>{views.map(renderView)}</SectionCard>
+      {missingViews(views).length > 0 && (
+        <Button
+          variant="bare"
+          label={t('filter.views.restore')}
+          onPress={() =>
+            changeViews(latest => [...latest, ...missingViews(latest)])
+          }
+        />
+      )}
+      {editing && (
+        <EditViewSheet
+          key={editing.key}
+          view={editing.subject}
+          {...editing.sheet}
+        />
+      )}
+    </Page>
+  );
+}
+
+const useStyles = stylesHook(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.gutter,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  words: { flex: 1 },
+}));

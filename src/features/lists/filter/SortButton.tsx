@@ -1,0 +1,96 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import {
+  GROUPINGS,
+  SORT_FIELDS,
+  type Layout,
+} from '../../../core/model/settings/views';
+import { layoutOf, sortedBy, withLayout } from '../../../core/query';
+import { useTranslation } from '../../../i18n';
+import { IconButton, Sheet, Text } from '../../../shared/ui';
+import { PillChoice } from './PillChoice';
+import type { Controls } from './useListView';
+import { useSlices } from './useSlices';
+import { sortText } from './wording';
+
+/** The sheet has slid in by then, and no thumb has reached it yet. */
+const PREPARE_AFTER_MS = 200;
+
+function Headed({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <View>
+      <Text variant="meta" tone="quiet" aria-hidden>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+/** Opens the sheet for sort, direction and grouping. The list behind it follows each tap. */
+export function SortButton({ controls }: { controls: Controls }) {
+  const { t } = useTranslation();
+  const { finder, scope, state, update } = controls;
+  const [visible, setVisible] = useState(false);
+  const layout = layoutOf(state);
+  const change = (part: Partial<Layout>) =>
+    update(last => withLayout(last, { ...layoutOf(last), ...part }));
+
+  const prepare = useCallback(
+    () => finder.prepareSorting(scope.items),
+    [finder, scope.items],
+  );
+  useSlices(visible ? prepare : null, PREPARE_AFTER_MS);
+
+  return (
+    <>
+      <IconButton
+        icon="swap-vert"
+        label={t('filter.sort.title')}
+        onPress={() => {
+          Keyboard.dismiss();
+          setVisible(true);
+        }}
+      />
+      <Sheet
+        visible={visible}
+        onClose={() => setVisible(false)}
+        title={t('filter.sort.title')}
+        message={sortText(layout)}
+        closeLabel={t('common.done')}
+      >
+        <Headed title={t('filter.sort.by')}>
+          <PillChoice
+            label={t('filter.sort.by')}
+            values={SORT_FIELDS}
+            labelOf={field => t(`filter.sort.fields.${field}`)}
+            value={layout.field}
+            onChange={field =>
+              update(last => withLayout(last, sortedBy(layoutOf(last), field)))
+            }
+          />
+        </Headed>
+        <Headed title={t('filter.sort.direction')}>
+          <PillChoice
+            label={t('filter.sort.direction')}
+            values={[true, false]}
+            labelOf={up =>
+              t(up ? 'filter.sort.ascending' : 'filter.sort.descending')
+            }
+            value={layout.ascending}
+            onChange={ascending => change({ ascending })}
+          />
+        </Headed>
+        <Headed title={t('filter.sort.groupBy')}>
+          <PillChoice
+            label={t('filter.sort.groupBy')}
+            values={GROUPINGS}
+            labelOf={grouping => t(`filter.sort.groupings.${grouping}`)}
+            value={layout.grouping}
+            onChange={grouping => change({ grouping })}
+          />
+        </Headed>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export { FilterBar } from './FilterBar';
+export { useListView, type ListView } from './useListView';
+export { groupTitle } from './wording';

@@ -1,0 +1,86 @@
+import moment from 'moment';
+import { useCallback, useMemo, useState } from 'react';
+import type { Kind } from '../../../core/model/item';
+import {
+  ALL_VIEW,
+  arrange,
+  Finder,
+  layoutOf,
+  withGroupToggled,
+  withView,
+} from '../../../core/query';
+import { useNow } from '../../../shared/item';
+import { useSnapshot } from '../../../shared/tracker';
+import { useListState } from './useListState';
+import { useReading } from './useReading';
+import { useSlices } from './useSlices';
+
+/** Long enough for the list to be drawn, and for the next batch of a sync to arrive. */
+const PREPARE_AFTER_MS = 300;
+
+/** One tab's list: filtered, sorted and grouped as the user has set it. */
+export function useListView(kind: Kind) {
+  const items = useSnapshot(snapshot => snapshot.items[kind]);
+  const hiddenSections = useSnapshot(({ settings }) => settings.hiddenSections);
+  // Whole minutes, so that a render alone runs no query.
+  const now = moment(useNow()).startOf('minute').valueOf();
+  const [finder] = useState(() => new Finder());
+  const [state, update] = useListState(kind);
+  const [typing, setTyping] = useState<{ query: string; caret: number } | null>(
+    null,
+  );
+  const { query, collapsed } = state;
+  // A chip, view or label that rewrites the query ends the typing.
+  const caret = typing?.query === query ? typing.caret : null;
+  const layout = layoutOf(state);
+
+  const scope = useMemo(
+    () => ({ items, hiddenSections, now }),
+    [items, hiddenSections, now],
+  );
+  const [found, searching] = useReading(
+    useCallback(
+      () => finder.find(scope, query, layout, caret),
+      [finder, scope, query, layout, caret],
+    ),
+  );
+  const matches = found.entries;
+  const arrangement = useMemo(
+    () => arrange(matches, layout, collapsed),
+    [matches, layout, collapsed],
+  );
+  useSlices(
+    useCallback(() => finder.prepareTyping(items), [finder, items]),
+    PREPARE_AFTER_MS,
+  );
+
+  const clear = useCallback(
+    () => update(last => withView(last, ALL_VIEW)),
+    [update],
+  );
+  const toggleGroup = useCallback(
+    (id: string) => update(last => withGroupToggled(last, id)),
+    [update],
+  );
+
+  return {
+    ...arrangement,
+    kind,
+    count: matches.length,
+    /** Items before any filter or hidden section. */
+    total: items.length,
+    filtered: found.filtered,
+    /** Stored text is still being read, so more may match. */
+    searching,
+    clear,
+    toggleGroup,
+    /** Changes when the user asks for another list, and never with a sync. */
+    token: JSON.stringify([query.trim(), layout]),
+    sortField: layout.field,
+    /** For `FilterBar`. */
+    controls: { finder, scope, state, update, setTyping, found },
+  };
+}
+
+export type ListView = ReturnType<typeof useListView>;
+export type Controls = ListView['controls'];
