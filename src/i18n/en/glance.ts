@@ -1,1 +1,33 @@
-export const glance = {} as const;
+export const glance = {
+  /** The system words dates in this language. */
+  locale: 'en',
+  synced: 'Synced',
+  ago: ' ago',
+  unread: 'Unread',
+  pulls: 'Open PRs',
+  issues: 'Open issues',
+  unreadCount_one: '{{count}} unread',
+  unreadCount_other: '{{count}} unread',
+  more_one: '{{count}} more on your phone',
+  more_other: '{{count}} more on your phone',
+  nothingNew: 'Nothing new',
+  untitled: { pr: 'Pull request', issue: 'Issue' },
+  sections: {
+    mine: 'Mine',
+    participated: 'Participated',
+    mentioned: 'Mentioned',
+    merged: 'Merged',
+    closed: 'Closed',
+    others: 'Others',
+    snoozed: 'Snoozed',
+  },
+  ci: { success: 'CI success', pending: 'CI pending', failure: 'CI failure' },
+  /** Shown when there is no summary. `npm run generate:native` makes string resources of these. */
+  native: {
+    widget_description: 'Unread comments, open items and the latest updates.',
+    widget_empty: 'Open the app to see your pull requests and issues here.',
+    watch_empty: 'Open PR Tracker on your phone to see what is new.',
+    complication_name: 'Unread comments',
+    local_network: 'Connects to a GitHub Enterprise server on your network.',
+  },
+} as const;

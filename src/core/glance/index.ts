@@ -1,0 +1,67 @@
+import type { Clock } from '../ports';
+import type { Store } from '../store/store';
+import type { Snapshot } from '../tracker/snapshot';
+import { titler } from './naming';
+import type { Surfaces, Translate } from './ports';
+import { updateSearch } from './search';
+import { entryPicker } from './searchEntries';
+import { summarize, syncedAt } from './summary';
+
+interface Source {
+  store: Store;
+  now: Clock;
+  snapshot(): Snapshot;
+  follow(follower: () => Promise<void>): void;
+}
+
+/** Keeps the widget, the watch and system search in step with the lists. */
+export function followGlance(
+  tracker: Source,
+  surfaces: Surfaces,
+  t: Translate,
+) {
+  /** Skips a pass whose inputs are those of the last one that finished. */
+  const follow = (
+    inputsOf: (snapshot: Snapshot) => unknown[],
+    pass: (snapshot: Snapshot) => Promise<boolean | void>,
+  ) => {
+    let done: unknown[] = [];
+    tracker.follow(async () => {
+      const snapshot = tracker.snapshot();
+      const inputs = inputsOf(snapshot);
+      if (inputs.every((input, index) => input === done[index])) return;
+      done = [];
+      if ((await pass(snapshot)) !== false) done = inputs;
+    });
+  };
+
+  const listed = ({ items, servers, settings }: Snapshot) => [
+    items.pr,
+    items.issue,
+    servers.length,
+    settings.privateServers.join(),
+    t('glance.locale'),
+  ];
+
+  follow(listed, async snapshot => {
+    const json =
+      snapshot.servers.length > 0 ? JSON.stringify(summarize(snapshot, t)) : '';
+    if (json !== (await surfaces.readSummary())) {
+      await surfaces.writeSummary(json);
+    }
+  });
+
+  follow(
+    snapshot => [syncedAt(snapshot)],
+    snapshot => surfaces.writeSyncedAt(syncedAt(snapshot)),
+  );
+
+  const pick = entryPicker(surfaces.searchLimit());
+  follow(listed, ({ items, settings }) =>
+    updateSearch(
+      tracker,
+      surfaces,
+      pick(items.pr.concat(items.issue), titler(settings.privateServers, t)),
+    ),
+  );
+}

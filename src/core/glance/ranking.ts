@@ -1,0 +1,38 @@
+import type { Item } from '../model/item';
+import { counts } from '../model/rules';
+
+type Before = (a: Item, b: Item) => boolean;
+
+/** The key breaks ties, so that a restart, which loads items in another order, changes nothing. */
+export const newest: Before = (a, b) =>
+  a.row.updatedAt === b.row.updatedAt
+    ? a.key < b.key
+    : a.row.updatedAt > b.row.updatedAt;
+
+export const hasNews = (item: Item) =>
+  counts(item) && (item.unreadCount > 0 || item.ciChanged);
+
+/** Each test outweighs all those after it. */
+const relevance = (item: Item) =>
+  (counts(item) ? 8 : 0) +
+  (item.turn !== null || hasNews(item) ? 4 : 0) +
+  (item.involved ? 2 : 0) +
+  (item.row.state === 'open' ? 1 : 0);
+
+export const mostRelevant: Before = (a, b) => {
+  const lead = relevance(a) - relevance(b);
+  return lead === 0 ? newest(a, b) : lead > 0;
+};
+
+/** The first few in order, for about one comparison an item. */
+export function firstOf(items: readonly Item[], limit: number, before: Before) {
+  const first: Item[] = [];
+  for (const item of items) {
+    const last = first[limit - 1];
+    if (last && !before(item, last)) continue;
+    const place = first.findIndex(other => before(item, other));
+    first.splice(place < 0 ? first.length : place, 0, item);
+    first.splice(limit);
+  }
+  return first;
+}

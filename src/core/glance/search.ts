@@ -1,0 +1,86 @@
+import { chunks } from '../model/collections';
+import { linkTo } from '../model/link';
+import type { Clock } from '../ports';
+import type { Store } from '../store/store';
+import type { Surfaces } from './ports';
+import { toEntry, type Wanted } from './searchEntries';
+import {
+  differingPages,
+  emptySums,
+  IN_DOUBT,
+  record,
+  resetLedger,
+  type Line,
+} from './searchLedger';
+
+const BATCH = 500;
+/** Actions and background runs wait for a pass, so a large first index is spread over several. */
+const PASS_MS = 1500;
+
+type Step = Wanted | (Line & { fingerprint: null });
+
+function sumsOf(wanted: readonly Wanted[]) {
+  const sums = emptySums();
+  for (const { page, fingerprint } of wanted) {
+    sums[page] = (sums[page] ?? 0) + fingerprint;
+  }
+  return sums;
+}
+
+/** What must go or change, which cannot wait, and what is merely missing. */
+function compare(
+  wanted: readonly Wanted[],
+  held: ReadonlyMap<number, Record<string, number>>,
+) {
+  const candidates = wanted.filter(({ page }) => held.has(page));
+  const keys = new Set(candidates.map(({ key }) => key));
+  const wrong: Step[] = [...held].flatMap(([page, lines]) =>
+    Object.keys(lines)
+      .filter(key => !keys.has(key))
+      .map(key => ({ page, key, fingerprint: null })),
+  );
+  const missing: Step[] = [];
+  // In the ledger's order, a batch touches few of its pages.
+  for (const entry of candidates.sort((a, b) => a.page - b.page)) {
+    const fingerprint = held.get(entry.page)?.[entry.key];
+    if (fingerprint === undefined) missing.push(entry);
+    else if (fingerprint !== entry.fingerprint) wrong.push(entry);
+  }
+  return { wrong, missing };
+}
+
+async function send(store: Store, surfaces: Surfaces, steps: Step[]) {
+  await record(
+    store,
+    steps.map(({ page, key }) => ({ page, key, fingerprint: IN_DOUBT })),
+  );
+  await surfaces.updateSearch(
+    steps.filter(step => step.fingerprint !== null).map(toEntry),
+    steps
+      .filter(step => step.fingerprint === null)
+      .map(({ key }) => linkTo(key)),
+  );
+  await record(store, steps);
+}
+
+/** Sends the difference between the wanted entries and the system's. False if some are left for the next pass. */
+export async function updateSearch(
+  { store, now }: { store: Store; now: Clock },
+  surfaces: Surfaces,
+  wanted: readonly Wanted[],
+) {
+  const deadline = now() + PASS_MS;
+  const sums = sumsOf(wanted);
+  let held = await differingPages(store, sums);
+  if (!held) {
+    await resetLedger(store, () => surfaces.clearSearch());
+    held = new Map(sums.map((_, page) => [page, {}]));
+  }
+  const { wrong, missing } = compare(wanted, held);
+  const batches = chunks(wrong.concat(missing), BATCH);
+  for (const [index, batch] of batches.entries()) {
+    if (index * BATCH > wrong.length && now() > deadline) return false;
+    await send(store, surfaces, batch);
+  }
+  return true;
+}

@@ -1,0 +1,12 @@
+import type { Surfaces } from '../core/glance/ports';
+import { NativeGlance } from './specs/NativeGlance';
+
+export const surfaces: Surfaces = {
+  readSummary: () => NativeGlance.readSummary(),
+  writeSummary: json => NativeGlance.writeSummary(json),
+  writeSyncedAt: time => NativeGlance.writeSyncedAt(time),
+  searchLimit: () => NativeGlance.searchLimit() || Infinity,
+  updateSearch: (entries, removed) =>
+    NativeGlance.updateSearch(entries, removed),
+  clearSearch: () => NativeGlance.clearSearch(),
+};

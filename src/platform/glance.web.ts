@@ -1,0 +1,13 @@
+import type { Surfaces } from '../core/glance/ports';
+
+const nothing = async () => {};
+
+/** A browser has no widget, watch or system search. */
+export const surfaces: Surfaces = {
+  readSummary: async () => '',
+  writeSummary: nothing,
+  writeSyncedAt: nothing,
+  searchLimit: () => 0,
+  updateSearch: nothing,
+  clearSearch: nothing,
+};
