@@ -11,3 +11,8 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock'),
 );
+
+// The app's own native module has no stand-in, and its browser twin does nothing.
+jest.mock('../../src/platform/glance', () =>
+  require('../../src/platform/glance.web'),
+);
