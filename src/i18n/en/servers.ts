@@ -1,1 +1,71 @@
-export const servers = {} as const;
+export const servers = {
+  title: 'Servers',
+  add: 'Add server',
+  edit: 'Edit server',
+  form: {
+    type: 'Server type',
+    github: 'GitHub',
+    enterprise: 'Enterprise',
+    host: 'API host',
+    hostHelp: 'The web address or the API address: either works.',
+    token: 'Token',
+    keepToken: 'Leave it empty to keep the saved one.',
+    scope: 'A classic one with the “repo” scope can read all that you watch.',
+    createToken: 'Create a token',
+    label: 'Label',
+    labelHelp: 'Optional. Tells your servers apart.',
+    enabled: 'Enabled',
+    enabledHelp: 'A disabled server neither syncs nor counts.',
+  },
+  hostFault: {
+    empty: 'Enter your server’s address.',
+    insecure: 'Use an https address. With http, anyone could read your token.',
+    credentials: 'Leave out the user name and password before the @.',
+    invalid: 'This is not a valid address. It looks like github.example.com.',
+  },
+  tokenFault: {
+    empty: 'Paste your token.',
+    invalid: 'This is not a token: it holds a space or an unusual character.',
+  },
+  failure: {
+    rejected: 'Token rejected',
+    rejectedHelp:
+      'It may be mistyped, expired or revoked, or made for another server.',
+    unreachable: 'Cannot reach server',
+    unreachableHelp: 'Check the address and your network, then try again.',
+    notGitHubHelp:
+      'Something else answered, such as a login page. Check the address, your VPN, and that this device trusts the server’s certificate.',
+  },
+  status: {
+    disabled: 'Disabled',
+    lastSynced: 'Last synced {{time}}',
+    neverSynced: 'Not synced yet',
+    paused: 'Paused until {{time}}: the rate limit is nearly used up.',
+    needsToken: 'Paste a new token below. All your choices are kept.',
+  },
+  test: 'Test',
+  testPassed: 'Signed in as {{login}}',
+  newHost: {
+    title: 'Send your token to another host?',
+    message:
+      'The saved token is for {{from}}. Go on only if you trust {{to}} with it.',
+    confirm: 'Send token',
+  },
+  otherAccount: {
+    title: 'Switch to another account?',
+    message:
+      'This token belongs to {{to}}, not {{from}}. What was synced for {{from}} will be dropped.',
+    confirm: 'Switch account',
+  },
+  remove: {
+    title: 'Delete {{label}}?',
+    message:
+      'Its token, repositories, items, alerts and read marks will be removed from this device. Nothing changes on the server.',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you changed here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+} as const;

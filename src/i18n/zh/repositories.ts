@@ -1,4 +1,47 @@
 import type { repositories as english } from '../en/repositories';
 import type { Translated } from '../translated';
 
-export const repositories: Translated<typeof english> = {};
+export const repositories: Translated<typeof english> = {
+  title: '仓库',
+  count_other: '{{count}} 个仓库',
+  search: '搜索仓库',
+  autoAdd: '自动添加新仓库',
+  autoAddHelp: '关闭后，新关注的仓库默认隐藏。',
+  refresh: '刷新关注列表',
+  refreshed: '关注列表已刷新',
+  visibility: { all: '全部', mine: '我的和参与的', hidden: '隐藏' },
+  summary: '{{kind}}：{{visibility}}',
+  marks: {
+    added: '手动添加',
+    archived: '已归档',
+    fork: '复刻',
+    missing: '未找到',
+  },
+  none: '还没有仓库。请在服务器上关注一些仓库，或按名称添加。',
+  noMatch: {
+    title: '没有匹配的仓库',
+    message: '即使没有关注，也可以按名称添加。',
+  },
+  bulk: {
+    open: '全部设置',
+    title_other: '设置 {{count}} 个仓库',
+    message: '未选择的类型保持不变。',
+    apply: '应用',
+  },
+  add: {
+    title: '添加仓库',
+    server: '服务器',
+    name: '名称或地址',
+    help: '输入 owner/name，或粘贴该仓库任意页面的链接。',
+    badName: '请输入 owner/name，或粘贴你的某个服务器上的地址。',
+    noServer: '请先启用一个服务器。',
+    notFound: '{{host}} 上没有这个仓库。请检查名称，并确认令牌有权读取。',
+    confirm: '添加',
+    done: '已添加 {{name}}',
+  },
+  remove: {
+    open: '移除仓库',
+    title: '移除 {{name}}？',
+    message: '它的条目、已读标记、静音和推迟设置将从此设备移除。',
+  },
+};

@@ -1,4 +1,72 @@
 import type { servers as english } from '../en/servers';
 import type { Translated } from '../translated';
 
-export const servers: Translated<typeof english> = {};
+export const servers: Translated<typeof english> = {
+  title: '服务器',
+  add: '添加服务器',
+  edit: '编辑服务器',
+  form: {
+    type: '服务器类型',
+    github: 'GitHub',
+    enterprise: 'Enterprise',
+    host: 'API 主机',
+    hostHelp: '网页地址或 API 地址均可。',
+    token: '令牌',
+    keepToken: '留空则继续使用已保存的令牌。',
+    scope: '带有“repo”权限的经典令牌可以读取你关注的所有仓库。',
+    createToken: '创建令牌',
+    label: '名称',
+    labelHelp: '可选，用于区分多个服务器。',
+    enabled: '启用',
+    enabledHelp: '停用的服务器不会同步，也不计入未读数。',
+  },
+  hostFault: {
+    empty: '请输入服务器地址。',
+    insecure: '请使用 https 地址。使用 http 时，令牌可能被他人读取。',
+    credentials: '请去掉 @ 之前的用户名和密码。',
+    invalid: '地址无效，应类似于 github.example.com。',
+  },
+  tokenFault: {
+    empty: '请粘贴令牌。',
+    invalid: '这不是令牌：其中含有空格或特殊字符。',
+  },
+  failure: {
+    rejected: '令牌被拒绝',
+    rejectedHelp: '令牌可能输入有误、已过期、已撤销，或属于其他服务器。',
+    unreachable: '无法连接服务器',
+    unreachableHelp: '请检查地址和网络后重试。',
+    notGitHubHelp:
+      '收到的是登录页等其他响应。请检查地址和 VPN，并确认此设备信任该服务器的证书。',
+  },
+  status: {
+    disabled: '已停用',
+    lastSynced: '上次同步：{{time}}',
+    neverSynced: '尚未同步',
+    paused: '速率限额即将用完，暂停至 {{time}}。',
+    needsToken: '请在下方粘贴新令牌。你的所有选择都会保留。',
+  },
+  test: '测试',
+  testPassed: '已登录为 {{login}}',
+  newHost: {
+    title: '将令牌发送到另一台主机？',
+    message: '已保存的令牌属于 {{from}}。请仅在信任 {{to}} 时继续。',
+    confirm: '发送令牌',
+  },
+  otherAccount: {
+    title: '切换到另一个账号？',
+    message:
+      '此令牌属于 {{to}}，而不是 {{from}}。已为 {{from}} 同步的内容将被清除。',
+    confirm: '切换账号',
+  },
+  remove: {
+    title: '删除 {{label}}？',
+    message:
+      '它的令牌、仓库、条目、提醒和已读标记将从此设备移除。服务器上的内容不受影响。',
+  },
+  discard: {
+    title: '放弃更改？',
+    message: '你在此处的更改尚未保存。',
+    confirm: '放弃',
+    cancel: '继续编辑',
+  },
+};

@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+import { hostOf } from '../../../core/github/hosts';
+import { isPaused, type Server } from '../../../core/model/server';
+import { useTranslation } from '../../../i18n';
+import { dateTime, timeAgo, useNow } from '../../../shared/item';
+import { radius, space, stylesHook } from '../../../shared/theme';
+import { problemText, useSnapshot } from '../../../shared/tracker';
+import { Chip, Icon, IconTile, Text, Touchable } from '../../../shared/ui';
+import { tokenProblem } from '../tokenProblem';
+
+interface Props {
+  server: Server;
+  onPress: () => void;
+}
+
+export function ServerCard({ server, onPress }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const now = useNow();
+  const status = useSnapshot(({ statuses }) => statuses[server.id]);
+  const pausedUntil = status && isPaused(status, now) && status.pausedUntil;
+  const problem = tokenProblem(server, status) ?? status?.lastError?.kind;
+  // The pause says the same, and for how long.
+  const error = pausedUntil && problem === 'rateLimited' ? null : problem;
+
+  return (
+    <Touchable
+      testID={`server:${server.label}`}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <IconTile name="dns" tone={server.enabled ? 'accent' : 'quiet'} />
+      <View style={styles.words}>
+        <Text variant="title">{server.label}</Text>
+        <Text variant="meta" tone="quiet">
+          {`${server.login} · ${hostOf(server)}`}
+        </Text>
+        <Text variant="caption" tone="quiet">
+          {status?.lastSyncAt
+            ? t('servers.status.lastSynced', {
+                time: timeAgo(status.lastSyncAt, now),
+              })
+            : t('servers.status.neverSynced')}
+        </Text>
+        {!!pausedUntil && (
+          <Text variant="meta" tone="warning">
+            {t('servers.status.paused', { time: dateTime(pausedUntil, now) })}
+          </Text>
+        )}
+        {error && (
+          <Text variant="meta" tone="danger">
+            {problemText(error)}
+          </Text>
+        )}
+        {!server.enabled && <Chip label={t('servers.status.disabled')} />}
+      </View>
+      <Icon name="chevron-right" />
+    </Touchable>
+  );
+}
+
+const useStyles = stylesHook(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.gutter,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.sm,
+    backgroundColor: colors.card,
+  },
+  words: { flex: 1, alignItems: 'flex-start', gap: 2 },
+}));

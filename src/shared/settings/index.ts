@@ -1,0 +1,3 @@
+export * from './SettingChoice';
+export * from './SettingNumber';
+export * from './SettingSwitch';
