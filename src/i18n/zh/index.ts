@@ -7,12 +7,15 @@ import { health } from './health';
 import { item } from './item';
 import { lists } from './lists';
 import { onboarding } from './onboarding';
+import { problems } from './problems';
 import { repositories } from './repositories';
 import { servers } from './servers';
 import { settings } from './settings';
+import { shell } from './shell';
 
 export const zh = {
   common,
+  shell,
   lists,
   filter,
   display,
@@ -24,4 +27,5 @@ export const zh = {
   repositories,
   settings,
   glance,
+  problems,
 };

@@ -6,3 +6,4 @@ export {
   useOpenItemKey,
 } from './openItem';
 export { useRootNavigation, type Routes, type ScreenProps } from './routes';
+export { visitTo, type Visit } from './visit';

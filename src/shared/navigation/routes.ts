@@ -3,13 +3,15 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { ItemKey } from '../../core/model/item';
+import type { Kind } from '../../core/model/item';
+import type { Visit } from './visit';
 
 export type Routes = {
   QuickStart: undefined;
-  Home: undefined;
+  /** The trail is the open item, then those reached through its links. `screen` picks the tab. */
+  Home: { trail: Visit[]; screen?: Kind } | undefined;
   /** An item opened from a page other than the lists. */
-  Item: { itemKey: ItemKey };
+  Item: { visit: Visit };
   Settings: undefined;
   Servers: undefined;
   /** Without an id it adds a server. */

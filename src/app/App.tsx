@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+import { useSnapshot } from '../shared/tracker';
+import { RootNavigator } from './navigation/RootNavigator';
+import { Providers } from './providers/Providers';
+import { tracker } from './services/tracker';
+import { StartPage } from './StartPage';
+
+export function App() {
+  useEffect(() => {
+    void tracker.open();
+  }, []);
+  return (
+    <Providers tracker={tracker}>
+      <Content />
+    </Providers>
+  );
+}
+
+function Content() {
+  const phase = useSnapshot(snapshot => snapshot.phase);
+  return phase === 'firstRows' || phase === 'ready' ? (
+    <RootNavigator />
+  ) : (
+    <StartPage phase={phase} />
+  );
+}

@@ -1,0 +1,70 @@
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ComponentProps, type ComponentType } from 'react';
+import { QuickStartScreen } from '../../features/onboarding/screens/QuickStartScreen';
+import { t } from '../../i18n';
+import { OpenItemContext, type Routes } from '../../shared/navigation';
+import { useSyncTriggers } from '../../shared/sync';
+import { useSnapshot } from '../../shared/tracker';
+import { CrashBoundary } from '../../shared/ui';
+import { screens } from './screens';
+import { useItemOpener } from './useItemOpener';
+import { useNavigationTheme } from './useNavigationTheme';
+import { useOpenRequests } from './useOpenRequests';
+
+const Stack = createNativeStackNavigator<Routes>();
+const pages = Object.entries(screens).map(([name, screen]) => (
+  <Stack.Screen
+    key={name}
+    name={name as keyof Routes}
+    component={screen as ComponentType}
+  />
+));
+const documentTitle = { formatter: () => t('common.appName') };
+
+export function RootNavigator() {
+  const hasServer = useSnapshot(({ servers }) => servers.length > 0);
+  const loaded = useSnapshot(({ phase }) => phase === 'ready');
+  const [mounted, setMounted] = useState(false);
+  const container = useNavigationContainerRef<Routes>();
+  const theme = useNavigationTheme();
+  const openItem = useItemOpener(container);
+  useOpenRequests(loaded && mounted, openItem);
+  useSyncTriggers();
+
+  return (
+    <OpenItemContext value={openItem}>
+      <NavigationContainer
+        ref={container}
+        theme={theme}
+        documentTitle={documentTitle}
+        onReady={() => setMounted(true)}
+      >
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={guarded}
+        >
+          {hasServer ? (
+            pages
+          ) : (
+            <Stack.Screen name="QuickStart" component={QuickStartScreen} />
+          )}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </OpenItemContext>
+  );
+}
+
+const guarded: ComponentProps<typeof Stack.Navigator>['screenLayout'] = ({
+  navigation,
+  children,
+}) => (
+  <CrashBoundary
+    onBack={navigation.canGoBack() ? navigation.goBack : undefined}
+  >
+    {children}
+  </CrashBoundary>
+);

@@ -1,0 +1,30 @@
+import type { ComponentType } from 'react';
+import { DisplayScreen } from '../../features/display/screens/DisplayScreen';
+import { LabelsScreen } from '../../features/display/screens/LabelsScreen';
+import { SavedViewsScreen } from '../../features/lists/filter/SavedViewsScreen';
+import { RepositoriesScreen } from '../../features/repositories/screens/RepositoriesScreen';
+import { ServerEditScreen } from '../../features/servers/screens/ServerEditScreen';
+import { ServersScreen } from '../../features/servers/screens/ServersScreen';
+import { MutedScreen } from '../../features/settings/screens/MutedScreen';
+import { SettingsScreen } from '../../features/settings/screens/SettingsScreen';
+import { SnoozedScreen } from '../../features/settings/screens/SnoozedScreen';
+import { SyncSettingsScreen } from '../../features/settings/screens/SyncSettingsScreen';
+import type { Routes, ScreenProps } from '../../shared/navigation';
+import { HomeScreen } from '../split/HomeScreen';
+import { ItemScreen } from './ItemScreen';
+
+/** Every screen that needs a server. The first is where the app opens. */
+export const screens = {
+  Home: HomeScreen,
+  Item: ItemScreen,
+  Settings: SettingsScreen,
+  Servers: ServersScreen,
+  ServerEdit: ServerEditScreen,
+  Repositories: RepositoriesScreen,
+  SyncSettings: SyncSettingsScreen,
+  Snoozed: SnoozedScreen,
+  Muted: MutedScreen,
+  Display: DisplayScreen,
+  Labels: LabelsScreen,
+  SavedViews: SavedViewsScreen,
+} satisfies { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };

@@ -1,0 +1,20 @@
+import { useLayoutEffect, type ReactNode } from 'react';
+import { setLanguage } from '../../i18n';
+import { systemLanguage } from '../../platform/locale';
+import { ThemeProvider } from '../../shared/theme';
+import { useSnapshot } from '../../shared/tracker';
+
+/** Applies the theme and the language that the settings name. */
+export function Appearance({ children }: { children: ReactNode }) {
+  const theme = useSnapshot(({ settings }) => settings.theme);
+  const accent = useSnapshot(({ settings }) => settings.accent);
+  const language = useSnapshot(({ settings }) => settings.language);
+  useLayoutEffect(() => {
+    setLanguage(language === 'system' ? systemLanguage() : language);
+  }, [language]);
+  return (
+    <ThemeProvider mode={theme} accent={accent}>
+      {children}
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import type { Item, Kind } from '../../../core/model/item';
+import { labelFilterPatch } from '../../../core/query';
+import { useTranslation } from '../../../i18n';
+import {
+  arrangeLabels,
+  LabelChip,
+  withEmoji,
+  type LabelFilter,
+} from '../../../shared/item';
+import { space } from '../../../shared/theme';
+import { useAttempt, useSnapshot, useTracker } from '../../../shared/tracker';
+import { Text } from '../../../shared/ui';
+import { Block } from './Block';
+
+interface Props {
+  item: Item;
+  onFilter: (kind: Kind) => void;
+}
+
+/** Every label, also those that the rows hide. */
+export function Labels({ item, onFilter }: Props) {
+  const { t } = useTranslation();
+  const tracker = useTracker();
+  const attempt = useAttempt();
+  const pinned = useSnapshot(({ settings }) => settings.pinnedLabels);
+  const { kind } = item.row;
+  const filter: LabelFilter = (name, mode) =>
+    attempt(
+      tracker
+        .updateSettings(settings =>
+          labelFilterPatch(settings, kind, name, mode),
+        )
+        .then(() => onFilter(kind)),
+    );
+
+  return (
+    item.labels.length > 0 && (
+      <Block title={t('item.labels')}>
+        <View style={styles.labels}>
+          {arrangeLabels(item.labels, pinned).map(label => (
+            <View
+              key={label.name}
+              style={[styles.label, !!label.description && styles.described]}
+            >
+              <LabelChip label={label} onFilter={filter} />
+              {!!label.description && (
+                <Text variant="caption" tone="quiet" style={styles.description}>
+                  {withEmoji(label.description)}
+                </Text>
+              )}
+            </View>
+          ))}
+        </View>
+      </Block>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  // The chips' touch targets bring their own room above and below.
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.xs,
+    marginVertical: -space.sm,
+  },
+  label: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+  },
+  described: { width: '100%' },
+  description: { flex: 1, minWidth: '40%' },
+});

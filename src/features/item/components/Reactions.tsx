@@ -1,0 +1,26 @@
+import type { Reaction } from '../../../core/model/thread';
+import { Chip } from '../../../shared/ui';
+import { Wrap } from './Block';
+
+const FACES: Record<string, string> = {
+  THUMBS_UP: '👍',
+  THUMBS_DOWN: '👎',
+  LAUGH: '😄',
+  HOORAY: '🎉',
+  CONFUSED: '😕',
+  HEART: '❤️',
+  ROCKET: '🚀',
+  EYES: '👀',
+};
+
+export function Reactions({ reactions = [] }: { reactions?: Reaction[] }) {
+  return (
+    reactions.length > 0 && (
+      <Wrap>
+        {reactions.map(({ content, count }) => (
+          <Chip key={content} label={`${FACES[content] ?? content} ${count}`} />
+        ))}
+      </Wrap>
+    )
+  );
+}

@@ -1,0 +1,97 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { webUrlOf, type Item, type Kind } from '../../../core/model/item';
+import { useTranslation } from '../../../i18n';
+import { withEmoji } from '../../../shared/item';
+import type { Visit } from '../../../shared/navigation';
+import { useItem } from '../../../shared/tracker';
+import { IconButton, Page, StateCard } from '../../../shared/ui';
+import { Conversation } from '../components/Conversation';
+import { useOpenOnWeb } from '../hooks/useOpenOnWeb';
+import { OriginContext } from '../markdown/origin';
+
+const EXIT_ICONS = {
+  back: 'arrow-back-ios-new',
+  return: 'arrow-back-ios-new',
+  close: 'close',
+} as const;
+
+interface Props {
+  visit: Visit;
+  /** Beside the lists there is no Back: the pane closes, or returns to the item that linked here. */
+  exit: keyof typeof EXIT_ICONS;
+  onExit: () => void;
+  /** A label was tapped, and the list of this kind is now filtered by it. */
+  onFilter: (kind: Kind) => void;
+}
+
+/** Give it the visit's id as its `key`. */
+export function ItemDetail({ visit, exit, onExit, onFilter }: Props) {
+  const { t } = useTranslation();
+  const item = useItem(visit.key);
+  const openOnWeb = useOpenOnWeb();
+  const [titleHidden, setTitleHidden] = useState(false);
+  const titles = ({ repo, row }: Item) =>
+    titleHidden
+      ? {
+          title: withEmoji(row.title),
+          subtitle: `${repo.fullName} #${row.number}`,
+        }
+      : {
+          title: t(`item.title.${row.kind}`, { number: row.number }),
+          subtitle: repo.fullName,
+        };
+
+  return (
+    <Page
+      testID="item-detail"
+      layout="full"
+      {...(item ? titles(item) : { title: t('common.appName') })}
+      left={
+        <IconButton
+          icon={EXIT_ICONS[exit]}
+          size={20}
+          label={t(`item.exit.${exit}`)}
+          onPress={onExit}
+        />
+      }
+      right={
+        item && (
+          <IconButton
+            icon="open-in-new"
+            size={20}
+            label={t('item.openOnWeb')}
+            onPress={() => openOnWeb(webUrlOf(item))}
+          />
+        )
+      }
+    >
+      {item ? (
+        <WithOrigin item={item}>
+          <Conversation
+            visit={visit}
+            item={item}
+            onFilter={onFilter}
+            onTitleHidden={setTitleHidden}
+          />
+        </WithOrigin>
+      ) : (
+        <StateCard
+          icon="visibility-off"
+          title={t('item.gone.title')}
+          message={t('item.gone.message')}
+        />
+      )}
+    </Page>
+  );
+}
+
+function WithOrigin({ item, children }: { item: Item; children: ReactNode }) {
+  const { id: serverId, webBase } = item.server;
+  const repoName = item.repo.fullName;
+  const pageUrl = webUrlOf(item);
+  const origin = useMemo(
+    () => ({ serverId, webBase, repoName, pageUrl }),
+    [serverId, webBase, repoName, pageUrl],
+  );
+  return <OriginContext value={origin}>{children}</OriginContext>;
+}

@@ -1,0 +1,20 @@
+export const shell = {
+  newerFormat: {
+    title: 'Update PR Tracker',
+    message:
+      'A newer version saved the data on this device. It has been left untouched: install the latest version to open it.',
+  },
+  unreadable: {
+    title: 'Cannot read the saved data',
+    message:
+      'Nothing has been changed. Unlock the device or free some storage, then try again.',
+  },
+  noItem: {
+    title: 'Nothing open',
+    message: 'Choose a pull request or an issue to read it here.',
+  },
+  divider: 'Width of the list',
+  previous: 'Previous',
+  next: 'Next',
+  nextUnread: 'Next unread',
+} as const;

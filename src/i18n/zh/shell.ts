@@ -1,0 +1,22 @@
+import type { shell as english } from '../en/shell';
+import type { Translated } from '../translated';
+
+export const shell: Translated<typeof english> = {
+  newerFormat: {
+    title: '请更新 PR Tracker',
+    message:
+      '此设备上的数据由更新的版本保存，未作任何改动。请安装最新版本后再打开。',
+  },
+  unreadable: {
+    title: '无法读取已保存的数据',
+    message: '数据未作任何改动。请解锁设备或清理存储空间后重试。',
+  },
+  noItem: {
+    title: '尚未打开条目',
+    message: '选择一个拉取请求或议题，即可在此阅读。',
+  },
+  divider: '列表宽度',
+  previous: '上一条',
+  next: '下一条',
+  nextUnread: '下一条未读',
+};
