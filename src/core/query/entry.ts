@@ -8,22 +8,21 @@ export interface ItemEntry {
   /** Unique in the list, where an item can stand under several labels. */
   key: string;
   item: Item;
-  /** Unread comments; none if the item is muted or snoozed. */
-  unread: number;
-}
-
-export interface LabelledEntry extends ItemEntry {
-  label: string;
 }
 
 /** With all that is worked out once for an item. */
 export interface Entry extends ItemEntry {
+  /** Unread comments; none if the item is muted or snoozed. */
+  unread: number;
+  /** In whole seconds, as GitHub gives them. */
+  created: number;
+  updated: number;
   /** Its position in the order that settles ties. */
   place: number;
   /** The folded title, once it has been needed. */
   title: string | null;
   /** Its rows in a list grouped by label, likewise. */
-  labelled: LabelledEntry[] | null;
+  labelled: Record<string, ItemEntry> | null;
 }
 
 export const entryOf = (item: Item): Entry => ({
@@ -31,6 +30,8 @@ export const entryOf = (item: Item): Entry => ({
   key: item.key,
   item,
   unread: item.unreadCount && counts(item) ? item.unreadCount : 0,
+  created: Math.floor(item.row.createdAt / 1000),
+  updated: Math.floor(item.row.updatedAt / 1000),
   place: 0,
   title: null,
   labelled: null,
@@ -39,6 +40,5 @@ export const entryOf = (item: Item): Entry => ({
 export const titleOf = (entry: Entry) =>
   (entry.title ??= fold(entry.item.row.title));
 
-export function sumUnread(entries: readonly ItemEntry[]): number {
-  return entries.reduce((sum, entry) => sum + entry.unread, 0);
-}
+export const sumUnread = (entries: readonly Entry[]) =>
+  entries.reduce((sum, entry) => sum + entry.unread, 0);

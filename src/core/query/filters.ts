@@ -1,3 +1,4 @@
+import { hostOf } from '../github/hosts';
 import { SECTIONS, type Item } from '../model/item';
 import { fold } from './fold';
 import { memo } from './memo';
@@ -117,10 +118,7 @@ export const FILTERS: Record<Exclude<Key, 'in'>, Filter> = {
     name => [name, name.slice(name.indexOf('/') + 1)],
   ),
   org: names(item => item.repo.fullName.split('/', 1)),
-  server: names(({ server }) => [
-    server.label,
-    server.webBase.replace(/^\w+:\/\//, ''),
-  ]),
+  server: names(({ server }) => [...new Set([server.label, hostOf(server)])]),
   label: names(item => item.labels.map(label => label.name)),
   author: people(item => [item.row.author]),
   assignee: people(item => item.row.assignees ?? []),

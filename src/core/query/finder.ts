@@ -1,13 +1,14 @@
 import type { Item, Section } from '../model/item';
-import { SORT_FIELDS } from '../model/settings/views';
+import { SORT_FIELDS, type Layout } from '../model/settings/views';
 import { planOf, sectionClauses, type Fault, type Plan } from './clauses';
 import { sumUnread, titleOf, type Entry } from './entry';
+import { mapGroups, type Group } from './groups';
 import { memo } from './memo';
 import { Order } from './order';
 import { passing, Selections } from './selections';
 import { eachInSlices, type Slices } from './slices';
-import type { Sort } from './sorts';
-import { complete, type Suggestion } from './suggestions';
+import { sortedBy } from './sorts';
+import { complete, type Offer } from './suggestions';
 import { parse, tokenize, type Key, type Term } from './syntax';
 import { tally } from './tally';
 import { TextSearch, type Reading } from './textSearch';
@@ -19,43 +20,37 @@ export interface Scope {
   now: number;
 }
 
-export interface Matches {
-  entries: readonly Entry[];
+export interface Found extends Offer {
+  groups: readonly Group[];
   /** Set while stored text is still to be read, and so more may match. */
   reading: Reading | null;
-}
-
-export interface Found extends Matches {
   /** Whether the query narrows the list at all. */
   filtered: boolean;
   faults: Fault[];
-  suggestions: Suggestion[];
-  /** Whether the suggestions finish a term, rather than offer to start one. */
-  completing: boolean;
 }
 
 const KEPT_SEARCHES = 32;
 
-/** Runs queries on one tab's items. All that it holds is a cache: equal calls give equal results. */
+/** Runs queries on one tab's items. All that it holds is a cache. */
 export class Finder {
   private readonly order = new Order();
-  private readonly selections = new Selections(this.order);
   private readonly searches = new Map<string, TextSearch>();
+  /** Lasts until an item changes. */
   private derived = this.derive();
 
   /** `caret` is set while the user types. A half-typed term then never empties the list or counts as a fault. */
   find(
     scope: Scope,
     query: string,
-    sort: Sort,
+    layout: Layout,
     caret: number | null = null,
   ): Found {
-    this.enter(scope.items);
+    this.enter(scope);
     const tokens = tokenize(query);
     const typed = this.run(
       scope,
       tokens.map(({ term }) => term),
-      sort,
+      layout,
     );
     if (caret === null) {
       return { ...typed, suggestions: [], completing: false };
@@ -66,24 +61,23 @@ export class Finder {
       caret,
       this.derived.valuesOf,
     );
-    if (!settled) {
-      return { ...typed, ...offer };
-    }
-    const isBlank = typed.entries.length === 0 && !typed.reading;
-    const shown =
-      isBlank || typed.faults.length ? this.run(scope, settled, sort) : typed;
-    return { ...shown, ...offer };
+    const isBlank = typed.groups.length === 0 && !typed.reading;
+    const fallsBack = settled && (isBlank || typed.faults.length > 0);
+    return {
+      ...(fallsBack ? this.run(scope, settled, layout) : typed),
+      ...offer,
+    };
   }
 
   /** The matches of some terms, in no set order. */
-  match(scope: Scope, terms: readonly Term[]): Matches {
-    this.enter(scope.items);
+  match(scope: Scope, terms: readonly Term[]) {
+    this.enter(scope);
     return this.matchAmong(this.order.entries, scope, terms);
   }
 
   /** The unread comments in each view. */
   countUnread(scope: Scope, views: readonly { query: string }[]) {
-    this.enter(scope.items);
+    this.enter(scope);
     const unread = (this.derived.unread ??= this.order.entries.filter(
       entry => entry.unread,
     ));
@@ -97,22 +91,32 @@ export class Finder {
   }
 
   /** Does ahead of time what the first keystroke would have to. */
-  *prepareTyping(items: Scope['items']): Slices {
-    this.enter(items);
+  *prepareTyping(scope: Scope, layout: Layout): Slices {
+    this.enter(scope);
+    const { selections } = this.derived;
+    // Kept sorted from here on, so that a changed item is only moved.
+    this.order.all(layout);
+    yield;
+    const whole = selections.select(this.plan(scope, []).clauses, layout);
     yield* eachInSlices(this.order.entries, titleOf);
+    yield* selections.indexTitles(whole);
   }
 
-  /** Likewise for a change of sort. */
-  *prepareSorting(items: Scope['items']): Slices {
-    this.enter(items);
+  /** Likewise for each sort that is one tap away. */
+  *prepareSorting(scope: Scope, query: string, layout: Layout): Slices {
+    this.enter(scope);
+    this.find(scope, query, { ...layout, ascending: !layout.ascending });
     for (const field of SORT_FIELDS) {
       yield* this.order.keysOf(field);
+      yield;
+      this.find(scope, query, sortedBy(layout, field));
     }
   }
 
   private derive() {
     const { order } = this;
     return {
+      selections: new Selections(order),
       unread: null as readonly Entry[] | null,
       valuesOf: memo((key: Key) => tally(order.entries, key)),
       someTitleHas: memo((text: string) =>
@@ -121,9 +125,8 @@ export class Finder {
     };
   }
 
-  private enter(items: Scope['items']) {
+  private enter({ items }: Scope) {
     if (this.order.update(items)) {
-      this.selections.clear();
       this.derived = this.derive();
     }
   }
@@ -140,25 +143,27 @@ export class Finder {
     };
   }
 
-  private run(scope: Scope, terms: readonly Term[], sort: Sort) {
+  private run(scope: Scope, terms: readonly Term[], layout: Layout) {
     const { clauses, deep, faults, filtered } = this.plan(scope, terms);
-    const candidates = this.selections.select(clauses, sort);
-    return { ...this.search(candidates, deep), faults, filtered };
+    const candidates = this.derived.selections.select(clauses, layout).groups;
+    const round = deep && this.searchFor(deep).round();
+    const groups = round ? mapGroups(candidates, round.known) : candidates;
+    return { groups, reading: round?.reading() ?? null, faults, filtered };
   }
 
   private matchAmong(
-    entries: readonly Entry[],
+    among: readonly Entry[],
     scope: Scope,
     terms: readonly Term[],
   ) {
     const { clauses, deep } = this.plan(scope, terms);
-    return this.search(passing(entries, clauses), deep);
+    const candidates = passing(among, clauses);
+    const round = deep && this.searchFor(deep).round();
+    const entries = round?.known(candidates) ?? candidates;
+    return { entries, reading: round?.reading() ?? null };
   }
 
-  private search(entries: readonly Entry[], deep: Plan['deep']): Matches {
-    if (!deep) {
-      return { entries, reading: null };
-    }
+  private searchFor(deep: NonNullable<Plan['deep']>) {
     const id = JSON.stringify(deep);
     const search = this.searches.get(id) ?? new TextSearch(deep);
     // A Map keeps the order of insertion, so its first key is the least recently used.
@@ -168,6 +173,6 @@ export class Finder {
       const [oldest = id] = this.searches.keys();
       this.searches.delete(oldest);
     }
-    return search.among(entries);
+    return search;
   }
 }

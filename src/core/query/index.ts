@@ -15,12 +15,7 @@ export {
 export { examplesOf } from './filters';
 export { Finder, type Scope } from './finder';
 export { fold } from './fold';
-export {
-  arrange,
-  type Arrangement,
-  type GroupHeader,
-  type ListEntry,
-} from './grouping';
+export { arrange, type GroupHeader, type ListEntry } from './arrange';
 export type { Slices } from './slices';
 export { sortedBy } from './sorts';
 export { caretAfterEdit, type Suggestion } from './suggestions';

@@ -5,17 +5,16 @@ import { finish, type Slices } from './slices';
 import {
   compareTies,
   rankTexts,
+  sameSort,
   SORT_KEYS,
   sortByWeight,
   weigher,
+  type NumberOf,
   type Sort,
 } from './sorts';
 
 /** Past this many changes, sorting afresh is quicker than moving each one. */
 const MOST_PATCHES = 200;
-
-export const sameSort = (a: Sort, b: Sort) =>
-  a.field === b.field && a.ascending === b.ascending;
 
 /** The first position whose value is not before the one sought. */
 function bisect<Value>(
@@ -82,17 +81,17 @@ export class Order {
 
   all(sort: Sort): readonly Entry[] {
     if (!this.sorted || !sameSort(this.sorted.sort, sort)) {
-      this.sorted = { sort, entries: this.arrange(this.entries, sort) };
+      this.sorted = { sort, entries: this.sort(this.entries, sort) };
     }
     return this.sorted.entries;
   }
 
-  arrange(entries: readonly Entry[], sort: Sort): Entry[] {
+  sort(entries: readonly Entry[], sort: Sort): Entry[] {
     return sortByWeight(entries, this.weigher(sort), this.entries);
   }
 
   /** Gives a field's keys as numbers. For a text, the first call is the slow one. */
-  *keysOf(field: SortField): Slices<(item: Item) => number> {
+  *keysOf(field: SortField): Slices<NumberOf> {
     const key = SORT_KEYS[field];
     if ('number' in key) {
       return key.number;
@@ -103,7 +102,7 @@ export class Order {
     if (entries === this.entries) {
       this.ranks.set(field, ranks);
     }
-    return item => ranks.get(key.text(item)) ?? 0;
+    return entry => ranks.get(key.text(entry)) ?? 0;
   }
 
   private weigher({ field, ascending }: Sort) {
@@ -113,10 +112,7 @@ export class Order {
   private forgetRanksLacking(come: readonly Entry[]) {
     this.ranks.forEach((ranks, field) => {
       const key = SORT_KEYS[field];
-      if (
-        'text' in key &&
-        come.some(({ item }) => !ranks.has(key.text(item)))
-      ) {
+      if ('text' in key && come.some(entry => !ranks.has(key.text(entry)))) {
         this.ranks.delete(field);
       }
     });
@@ -129,20 +125,20 @@ export class Order {
 
   private rebuild(gone: ReadonlySet<Item>, come: readonly Entry[]) {
     const kept = this.entries.filter(entry => !gone.has(entry.item));
-    this.place(kept.concat(come).sort((a, b) => compareTies(a.item, b.item)));
+    this.place(kept.concat(come).sort(compareTies));
     this.sorted = null;
   }
 
   private patch(gone: ReadonlySet<Item>, come: readonly Entry[]) {
     const entries = this.entries.slice();
     const sorted = this.sorted?.entries.slice();
-    const placeOf = (item: Item) =>
-      bisect(entries, entry => compareTies(entry.item, item) < 0);
+    const placeOf = (sought: Entry) =>
+      bisect(entries, entry => compareTies(entry, sought) < 0);
     for (const item of gone) {
-      const [entry] = entries.splice(placeOf(item), 1);
+      const [entry] = entries.splice(placeOf(entryOf(item)), 1);
       sorted?.splice(sorted.indexOf(entry!), 1);
     }
-    come.forEach(entry => entries.splice(placeOf(entry.item), 0, entry));
+    come.forEach(entry => entries.splice(placeOf(entry), 0, entry));
     this.place(entries);
 
     if (this.sorted && sorted) {

@@ -1,24 +1,51 @@
+import type { Layout } from '../model/settings/views';
 import { implies, type Clause } from './clauses';
 import type { Entry } from './entry';
-import { sameSort, type Order } from './order';
-import type { Sort } from './sorts';
+import { groupBy, mapGroups, rowCount, type Group } from './groups';
+import type { Order } from './order';
+import type { Slices } from './slices';
+import { sameSort } from './sorts';
+import { TitleIndex } from './titleIndex';
 
 interface Selection {
   clauses: readonly Clause[];
-  sort: Sort;
-  entries: readonly Entry[];
+  layout: Layout;
+  groups: readonly Group[];
+  rows: number;
+  /** For each group's entries, once an idle moment has made them. */
+  titles?: Map<readonly Entry[], TitleIndex>;
 }
 
-/** Enough to backspace through a word or two. */
-const KEPT = 16;
+/** Enough for the choices in the Sort sheet, and to backspace through a word or two. */
+const KEPT = 24;
+
+// The cost of a row, against testing it once.
+const SORTING_COST = 4;
+const INDEXED_COST = 0.25;
 
 export const passing = (
   entries: readonly Entry[],
   clauses: readonly Clause[],
 ) => clauses.reduce((left, { test }) => left.filter(test), entries);
 
-/** Remembers recent results, so that a query starts from the smallest one that holds all of its matches. */
+const untestedIn = (source: Selection, clauses: readonly Clause[]) =>
+  clauses.filter(({ id }) => !source.clauses.some(tested => tested.id === id));
+
+function costOf(source: Selection, clauses: readonly Clause[], layout: Layout) {
+  const untested = untestedIn(source, clauses);
+  const testing =
+    source.titles && untested.some(({ needle }) => needle)
+      ? INDEXED_COST
+      : Math.sign(untested.length);
+  return (
+    source.rows *
+    (testing + (sameSort(source.layout, layout) ? 0 : SORTING_COST))
+  );
+}
+
+/** Remembers recent results, so that a query starts from the cheapest one that holds all of its matches. */
 export class Selections {
+  /** The last used comes first. */
   private recent: Selection[] = [];
   private readonly order: Order;
 
@@ -26,39 +53,61 @@ export class Selections {
     this.order = order;
   }
 
-  clear() {
-    this.recent = [];
+  select(clauses: readonly Clause[], layout: Layout): Selection {
+    const source = this.cheapestSource(clauses, layout);
+    const untested = untestedIn(source, clauses);
+    const isSorted = sameSort(source.layout, layout);
+    let result = source;
+    if (untested.length > 0 || !isSorted) {
+      const needle = untested.find(clause => clause.needle)?.needle;
+      const rest = untested.filter(
+        clause => !needle || clause.needle !== needle,
+      );
+      const groups = mapGroups(source.groups, entries => {
+        const indexed = needle && source.titles?.get(entries)?.holding(needle);
+        const left = indexed
+          ? passing(indexed, rest)
+          : passing(entries, untested);
+        return isSorted ? left : this.order.sort(left, layout);
+      });
+      result = { clauses, layout, groups, rows: rowCount(groups) };
+    }
+    this.recent = [...new Set([result, source, ...this.recent])].slice(0, KEPT);
+    return result;
   }
 
-  select(clauses: readonly Clause[], sort: Sort): readonly Entry[] {
-    if (clauses.length === 0) {
-      return this.order.all(sort);
+  /** Makes words quick to find in one selection. */
+  *indexTitles(selection: Selection): Slices {
+    if (selection.titles) {
+      return;
     }
-    const source = this.smallestHolding(clauses, sort);
-    const untested = clauses.filter(
-      ({ id }) => !source?.clauses.some(tested => tested.id === id),
+    const titles: Selection['titles'] = new Map();
+    yield;
+    selection.groups.forEach(({ entries }) =>
+      titles.set(entries, new TitleIndex(entries)),
     );
-    let entries = passing(source?.entries ?? this.order.all(sort), untested);
-    if (source && !sameSort(source.sort, sort)) {
-      entries = this.order.arrange(entries, sort);
-    }
-    if (entries !== source?.entries) {
-      this.recent = [{ clauses, sort, entries }, ...this.recent].slice(0, KEPT);
-    }
-    return entries;
+    this.recent.forEach(other => (other.titles = undefined));
+    selection.titles = titles;
   }
 
-  private smallestHolding(clauses: readonly Clause[], sort: Sort) {
-    const cost = (selection: Selection) =>
-      selection.entries.length * (sameSort(selection.sort, sort) ? 1 : 2);
-    return this.recent
-      .filter(selection =>
-        selection.clauses.every(broad =>
-          clauses.some(narrow => implies(narrow, broad)),
-        ),
+  private cheapestSource(
+    clauses: readonly Clause[],
+    layout: Layout,
+  ): Selection {
+    const [cheapest] = this.recent
+      .filter(
+        source =>
+          source.layout.grouping === layout.grouping &&
+          source.clauses.every(broad =>
+            clauses.some(narrow => implies(narrow, broad)),
+          ),
       )
-      .sort(
-        (a, b) => cost(a) - cost(b) || b.clauses.length - a.clauses.length,
-      )[0];
+      .map(source => ({ source, cost: costOf(source, clauses, layout) }))
+      .sort((a, b) => a.cost - b.cost);
+    if (cheapest) {
+      return cheapest.source;
+    }
+    const groups = groupBy(this.order.all(layout), layout.grouping);
+    return { clauses: [], layout, groups, rows: rowCount(groups) };
   }
 }

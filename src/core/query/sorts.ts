@@ -1,31 +1,31 @@
-import type { Item } from '../model/item';
 import type { Layout, SortField } from '../model/settings/views';
 import type { Entry } from './entry';
 import { compareText, naturalKey } from './fold';
 import { eachInSlices, type Slices } from './slices';
 
-export interface Sort {
-  field: SortField;
-  ascending: boolean;
-}
+export type Sort = Pick<Layout, 'field' | 'ascending'>;
 
-type SortKey =
-  /** A whole number under 2^33. GitHub's times are whole seconds. */
-  | { number: (item: Item) => number }
-  /** Put in natural order. */
-  | { text: (item: Item) => string };
+export const sameSort = (a: Sort, b: Sort) =>
+  a.field === b.field && a.ascending === b.ascending;
+
+/** A whole number under 2^33. */
+export type NumberOf = (entry: Entry) => number;
+type TextOf = (entry: Entry) => string;
 
 const CI_URGENCY = { success: 1, pending: 2, failure: 3 };
 
-export const SORT_KEYS: Record<SortField, SortKey> = {
-  updated: { number: item => Math.floor(item.row.updatedAt / 1000) },
-  created: { number: item => Math.floor(item.row.createdAt / 1000) },
-  title: { text: item => item.row.title },
-  unread: { number: item => item.unreadCount },
-  comments: { number: item => item.row.commentCount },
-  number: { number: item => item.row.number },
-  repo: { text: item => item.repo.fullName },
-  ci: { number: item => (item.ci ? CI_URGENCY[item.ci] : 0) },
+export const SORT_KEYS: Record<
+  SortField,
+  { number: NumberOf } | { text: TextOf }
+> = {
+  updated: { number: entry => entry.updated },
+  created: { number: entry => entry.created },
+  title: { text: ({ item }) => item.row.title },
+  unread: { number: ({ item }) => item.unreadCount },
+  comments: { number: ({ item }) => item.row.commentCount },
+  number: { number: ({ item }) => item.row.number },
+  repo: { text: ({ item }) => item.repo.fullName },
+  ci: { number: ({ item }) => (item.ci ? CI_URGENCY[item.ci] : 0) },
 };
 
 /** Keeps the direction, except between names, which start from A, and numbers, which start from the most. */
@@ -40,19 +40,19 @@ export const sortedBy = (layout: Layout, field: SortField): Layout => {
 };
 
 /** Ties go to the newer item, in either direction. Nothing here changes with a sync. */
-export const compareTies = (a: Item, b: Item) =>
-  b.row.createdAt - a.row.createdAt ||
-  b.row.number - a.row.number ||
+export const compareTies = (a: Entry, b: Entry) =>
+  b.created - a.created ||
+  b.item.row.number - a.item.row.number ||
   compareText(a.key, b.key);
 
 /** Numbers each text by its place in natural order. */
 export function* rankTexts(
   entries: readonly Entry[],
-  textOf: (item: Item) => string,
+  textOf: TextOf,
 ): Slices<Map<string, number>> {
   const keys = new Map<string, string>();
-  yield* eachInSlices(entries, ({ item }) => {
-    const text = textOf(item);
+  yield* eachInSlices(entries, entry => {
+    const text = textOf(entry);
     return keys.has(text) || keys.set(text, naturalKey(text));
   });
   const ranks = new Map<string, number>();
@@ -68,20 +68,15 @@ export function* rankTexts(
 const PLACES = 2 ** 20;
 
 /** One number that holds an entry's key and, below it, its place among ties. */
-export type Weigh = (entry: Entry) => number;
-
-export function weigher(
-  keyOf: (item: Item) => number,
-  ascending: boolean,
-): Weigh {
+export function weigher(keyOf: NumberOf, ascending: boolean) {
   const scale = ascending ? PLACES : -PLACES;
-  return entry => keyOf(entry.item) * scale + entry.place;
+  return (entry: Entry) => keyOf(entry) * scale + entry.place;
 }
 
 /** Sorts bare numbers, which an engine does natively, with no call for each comparison. */
 export function sortByWeight(
   entries: readonly Entry[],
-  weigh: Weigh,
+  weigh: (entry: Entry) => number,
   byPlace: readonly Entry[],
 ): Entry[] {
   const weights = new Float64Array(entries.map(weigh)).sort();

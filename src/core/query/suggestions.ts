@@ -16,9 +16,13 @@ export interface Suggestion {
   caret: number;
 }
 
-export interface Completion {
+export interface Offer {
   suggestions: Suggestion[];
+  /** Whether they finish a term, rather than start one. */
   completing: boolean;
+}
+
+interface Completion extends Offer {
   /** The query's terms if the one being typed is left at its last whole value; null if it is whole. */
   settled: Token['term'][] | null;
 }

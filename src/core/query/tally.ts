@@ -18,7 +18,7 @@ export function tally(entries: readonly Entry[], key: Key): Counted[] {
   const add = (value: string) =>
     spellings.set(value, (spellings.get(value) ?? 0) + 1);
   if (valuesOf) {
-    entries.forEach(({ item }) => new Set(valuesOf(item)).forEach(add));
+    entries.forEach(({ item }) => valuesOf(item).forEach(add));
   }
   const counted = new Map<string, Counted & { count: number }>();
   spellings.forEach((count, value) => {

@@ -1,3 +1,4 @@
+import { chunks } from '../model/collections';
 import type { ItemKey, Row } from '../model/item';
 import type { Plan } from './clauses';
 import { titleOf, type Entry } from './entry';
@@ -26,24 +27,30 @@ export class TextSearch {
     this.sought = sought;
   }
 
-  /** The matches known so far, and the work that is left. */
-  among(candidates: readonly Entry[]) {
-    const entries: Entry[] = [];
-    const unjudged: Entry[] = [];
-    for (const entry of candidates) {
-      const verdict = this.verdicts.get(entry.item.row);
-      if (verdict !== false) {
-        (verdict ? entries : unjudged).push(entry);
-      }
-    }
+  /** `known` passes on the matches found so far. `reading` then gives the work that is left on all that it was shown. */
+  round() {
+    const waiting = new Set<Entry>();
+    const known = (candidates: readonly Entry[]) =>
+      candidates.filter(entry => {
+        const verdict = this.verdicts.get(entry.item.row);
+        if (
+          verdict === undefined &&
+          waiting.size < CHUNK * CHUNKS_IN_A_READING
+        ) {
+          waiting.add(entry);
+        }
+        return verdict;
+      });
     const reading: Reading = async (read, signal) => {
-      const end = Math.min(unjudged.length, CHUNK * CHUNKS_IN_A_READING);
-      for (let start = 0; start < end && !signal.aborted; start += CHUNK) {
-        await this.judge(unjudged.slice(start, start + CHUNK), read);
+      for (const chunk of chunks([...waiting], CHUNK)) {
+        if (signal.aborted) {
+          return;
+        }
+        await this.judge(chunk, read);
         await breathe();
       }
     };
-    return { entries, reading: unjudged.length ? reading : null };
+    return { known, reading: () => (waiting.size > 0 ? reading : null) };
   }
 
   private async judge(entries: readonly Entry[], read: TextReader) {

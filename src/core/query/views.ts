@@ -8,7 +8,7 @@ import {
 } from '../model/settings/views';
 import { withLabel } from './facets';
 import { fold } from './fold';
-import { sameSort } from './order';
+import { sameSort } from './sorts';
 import { parse, print, printTerm } from './syntax';
 
 export const [ALL_VIEW] = SUPPLIED_VIEWS;

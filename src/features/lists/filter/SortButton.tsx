@@ -37,8 +37,8 @@ export function SortButton({ controls }: { controls: Controls }) {
     update(last => withLayout(last, { ...layoutOf(last), ...part }));
 
   const prepare = useCallback(
-    () => finder.prepareSorting(scope.items),
-    [finder, scope.items],
+    () => finder.prepareSorting(scope, state.query, layout),
+    [finder, scope, state.query, layout],
   );
   useSlices(visible ? prepare : null, PREPARE_AFTER_MS);
 

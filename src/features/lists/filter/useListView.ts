@@ -44,13 +44,16 @@ export function useListView(kind: Kind) {
       [finder, scope, query, layout, caret],
     ),
   );
-  const matches = found.entries;
+  const { groups } = found;
   const arrangement = useMemo(
-    () => arrange(matches, layout, collapsed),
-    [matches, layout, collapsed],
+    () => arrange(groups, layout, collapsed),
+    [groups, layout, collapsed],
   );
   useSlices(
-    useCallback(() => finder.prepareTyping(items), [finder, items]),
+    useCallback(
+      () => finder.prepareTyping(scope, layout),
+      [finder, scope, layout],
+    ),
     PREPARE_AFTER_MS,
   );
 
@@ -66,7 +69,6 @@ export function useListView(kind: Kind) {
   return {
     ...arrangement,
     kind,
-    count: matches.length,
     /** Items before any filter or hidden section. */
     total: items.length,
     filtered: found.filtered,
