@@ -51,6 +51,8 @@ export interface CiSummary {
   denied?: true;
   /** Device time, kept while pending. */
   pendingSince?: number;
+  /** Device time at which a sync saw it turn red or green. */
+  turnedAt?: number;
 }
 
 export interface PullFacts {
@@ -91,6 +93,8 @@ export interface Row extends Authored {
   pull?: PullFacts;
   /** Others' comments that were unread when it was fetched. */
   unread?: CommentStub[];
+  /** How many pages its stored comments take. */
+  pages?: number;
   /** The sync options that it was fetched with, as bits. */
   scope: number;
 }
@@ -125,4 +129,6 @@ export const itemKey = (serverId: string, nodeId: string): ItemKey =>
 export const webUrlOf = ({ server, repo, row }: Item) =>
   `${server.webBase}/${repo.fullName}/${row.kind === 'pr' ? 'pull' : 'issues'}/${row.number}`;
 
-export const flag = (value: unknown) => (value ? true : undefined);
+/** A flag is stored only when set. */
+export const flag = (value: unknown): true | undefined =>
+  value ? true : undefined;

@@ -35,6 +35,8 @@ export interface ServerStatus {
   /** A bucket is absent where the server sets no limit. */
   quota: Partial<Record<Bucket, Quota>>;
   pausedUntil: number | null;
+  /** The last wait after a limit that named no time. It doubles while the limit lasts. */
+  backoffMs?: number;
   watchListGap: WatchListGap | null;
   watchListAt: number | null;
   /** Where the rotating share of the CI poll goes on. */
@@ -44,7 +46,10 @@ export interface ServerStatus {
 export const LONGEST_PAUSE_MS = 3_600_000;
 
 /** A pause that ends too far ahead was recorded under a wrong device clock. */
-export const isPaused = ({ pausedUntil }: ServerStatus, now: number) =>
+export const isPaused = (
+  { pausedUntil }: Pick<ServerStatus, 'pausedUntil'>,
+  now: number,
+) =>
   pausedUntil !== null &&
   pausedUntil > now &&
   pausedUntil - now <= LONGEST_PAUSE_MS;

@@ -7,10 +7,7 @@ export interface Reaction {
 }
 
 export type Verdict =
-  | 'approved'
-  | 'changes_requested'
-  | 'commented'
-  | 'dismissed';
+  'approved' | 'changes_requested' | 'commented' | 'dismissed';
 
 /** A conversation comment, an inline comment or a submitted review. A review without text never counts as unread. */
 export interface Comment extends CommentStub {

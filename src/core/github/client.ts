@@ -1,0 +1,162 @@
+import axios, {
+  type AxiosAdapter,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
+import { LIMITS } from '../model/limits';
+import { createLock, type Lock } from '../model/lock';
+import { TrackerError, type ProblemKind } from '../model/problem';
+import type { Bases } from '../model/server';
+import type { Clock } from '../ports';
+import { parseJson } from '../model/json';
+import { sameAddress, sameOrigin } from './hosts';
+import { RateGuard, type RateState } from './rate';
+
+const TIMEOUT_MS = 20_000;
+
+export interface ClientOptions {
+  bases: Bases;
+  token: string;
+  now: Clock;
+  adapter?: AxiosAdapter;
+  rate?: RateState;
+  /** Shared by all clients of one server, which then send one request at a time. */
+  lock?: Lock;
+  signal?: AbortSignal;
+  deadline?: number;
+}
+
+export interface Reply {
+  /** Undefined for 204 and 304. */
+  body: unknown;
+  status: number;
+  header(name: string): string | undefined;
+}
+
+type Request = Pick<AxiosRequestConfig, 'method' | 'headers' | 'data'> & {
+  url: string;
+};
+
+function problemOf({ status, header }: Reply): ProblemKind {
+  if (status >= 500) return 'serverError';
+  if (status === 404 || status === 410) return 'notFound';
+  if (status === 403 && header('x-github-sso')) return 'sso';
+  return status < 400 ? 'moved' : 'refused';
+}
+
+/** Talks to one server, and turns every failure into a `TrackerError`. */
+export class Client {
+  readonly bases: Bases;
+  readonly rate: RateGuard;
+  requests = 0;
+  /** Whether the server has answered at all. */
+  answered = false;
+  /** Learnt from the first refusal, so that it is asked for only once. */
+  lacksClosedBy = false;
+  private readonly http: AxiosInstance;
+  private readonly lock: Lock;
+  private readonly options: Pick<ClientOptions, 'now' | 'signal' | 'deadline'>;
+
+  constructor({
+    bases,
+    token,
+    adapter,
+    rate,
+    lock,
+    ...options
+  }: ClientOptions) {
+    this.bases = bases;
+    this.options = options;
+    this.lock = lock ?? createLock();
+    this.rate = new RateGuard(options.now, rate);
+    this.http = axios.create({
+      adapter,
+      headers: {
+        Accept: 'application/vnd.github+json',
+        Authorization: `Bearer ${token}`,
+      },
+      responseType: 'text',
+      transformResponse: [],
+      validateStatus: () => true,
+      withCredentials: false,
+    });
+  }
+
+  get(url: string, etag?: string) {
+    return this.send({ url, headers: etag ? { 'If-None-Match': etag } : {} });
+  }
+
+  post(url: string, data: object) {
+    return this.send({ url, method: 'POST', data });
+  }
+
+  private async send(request: Request, confirmed = false): Promise<Reply> {
+    if (!sameOrigin(request.url, this.bases.apiBase)) {
+      throw new TrackerError('moved');
+    }
+    const response = await this.lock(() => this.exchange(request));
+    const { status, data: text, headers } = response;
+    const header = (name: string) => {
+      const value: unknown = headers[name];
+      return typeof value === 'string' ? value : undefined;
+    };
+    if (text.length > LIMITS.replyLength) throw new TrackerError('tooLarge');
+    const reply = { status, header, body: parseJson(text) };
+    this.rate.read(
+      reply,
+      request.url === this.bases.graphBase ? 'graphql' : 'rest',
+    );
+
+    if (status === 304 || status === 204) return reply;
+    if (reply.body === undefined && status < 500 && /^\s*</.test(text)) {
+      throw new TrackerError('notGitHub');
+    }
+    if (status < 300) {
+      if (reply.body === undefined) throw new TrackerError('badReply');
+      return reply;
+    }
+    if (status === 429 || (status === 403 && this.rate.isLimit(reply, text))) {
+      throw this.rate.limited(reply);
+    }
+    // The platform follows redirects, and may drop the token on the way.
+    const { responseURL } = (response.request ?? {}) as {
+      responseURL?: string;
+    };
+    if (status < 500 && responseURL && !sameAddress(responseURL, request.url)) {
+      throw new TrackerError('moved');
+    }
+    if (status === 401 && !confirmed) {
+      const userUrl = `${this.bases.apiBase}/user`;
+      if (request.url === userUrl) throw new TrackerError('tokenRejected');
+      // A valid token gets a stray 401 now and then.
+      await this.get(userUrl);
+      return this.send(request, true);
+    }
+    throw new TrackerError(problemOf(reply), `HTTP ${status}`);
+  }
+
+  private async exchange(request: Request): Promise<AxiosResponse<string>> {
+    const { now, signal, deadline = Infinity } = this.options;
+    const timeout = Math.min(TIMEOUT_MS, deadline - now());
+    if (signal?.aborted || timeout <= 0) throw new TrackerError('stopped');
+    this.rate.assertOpen();
+    this.requests += 1;
+    try {
+      const response = await this.http.request<string | null>({
+        ...request,
+        timeout,
+        signal,
+      });
+      this.answered = true;
+      return { ...response, data: response.data ?? '' };
+    } catch (error) {
+      if (signal?.aborted) throw new TrackerError('stopped');
+      if (!axios.isAxiosError(error)) throw new TrackerError('unexpected');
+      if (error.code !== 'ECONNABORTED' && error.code !== 'ETIMEDOUT') {
+        throw new TrackerError('unreachable');
+      }
+      throw new TrackerError(timeout < TIMEOUT_MS ? 'stopped' : 'timeout');
+    }
+  }
+}

@@ -1,0 +1,98 @@
+import type { Query } from '../graph';
+import type { ChecksQuery, ChecksQueryVariables } from './types.generated';
+
+/**
+ * By way of the last commit, because the shortcut on a pull request is newer than some Enterprise servers.
+ * One node is asked for to learn whether the token may read checks.
+ */
+export const ciFragment = /* GraphQL */ `
+  fragment Ci on PullRequest {
+    commits(last: 1) {
+      nodes {
+        commit {
+          oid
+          statusCheckRollup {
+            contexts(first: 1) {
+              checkRunCountsByState {
+                state
+                count
+              }
+              statusContextCountsByState {
+                state
+                count
+              }
+              nodes {
+                __typename
+              }
+            }
+          }
+        }
+      }
+    }
+  }
+`;
+
+export const checksQuery: Query<ChecksQuery, ChecksQueryVariables> =
+  /* GraphQL */ `
+    query Checks($ids: [ID!]!, $after: String) {
+      nodes(ids: $ids) {
+        ... on PullRequest {
+          commits(last: 1) {
+            nodes {
+              commit {
+                oid
+                statusCheckRollup {
+                  contexts(first: 100, after: $after) {
+                    checkRunCountsByState {
+                      state
+                      count
+                    }
+                    statusContextCountsByState {
+                      state
+                      count
+                    }
+                    pageInfo {
+                      hasNextPage
+                      endCursor
+                    }
+                    nodes {
+                      ...Check
+                    }
+                  }
+                }
+              }
+            }
+          }
+        }
+      }
+    }
+    fragment Check on StatusCheckRollupContext {
+      __typename
+      ... on StatusContext {
+        context
+        state
+        description
+        targetUrl
+        createdAt
+      }
+      ... on CheckRun {
+        name
+        status
+        conclusion
+        title
+        permalink
+        startedAt
+        completedAt
+        checkSuite {
+          app {
+            id
+          }
+          workflowRun {
+            workflow {
+              name
+            }
+          }
+        }
+      }
+    }
+  `;

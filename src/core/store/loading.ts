@@ -1,0 +1,40 @@
+import type { RepoRef } from '../model/repository';
+import { dropRepoCache } from './dropping';
+import { labelsSlot, ledgersSlot, repoCacheSlot, repoSlot } from './slots';
+import type { Store } from './store';
+import { rows, TABLES } from './tables';
+
+const cacheSlots = (repo: RepoRef) => [
+  repoCacheSlot(repo),
+  labelsSlot(repo),
+  rows.index(repo),
+];
+
+/** Loads all that lists and counts need of some repositories, and no text. One whose cache is damaged is set to be fetched again. */
+export async function loadRepos(store: Store, repos: readonly RepoRef[]) {
+  const damaged = await store.load(
+    repos.flatMap(repo => [
+      repoSlot(repo),
+      ledgersSlot(repo),
+      repoCacheSlot(repo),
+      labelsSlot(repo),
+      ...TABLES.map(table => table.index(repo)),
+    ]),
+  );
+  await store.load(
+    repos.flatMap(repo =>
+      TABLES.flatMap(table => [...table.shards(store, repo)]),
+    ),
+  );
+  const broken = repos.filter(
+    repo =>
+      (damaged.size > 0 &&
+        cacheSlots(repo).some(({ key }) => damaged.has(key))) ||
+      rows.shards(store, repo).some(shard => store.get(shard).length === 0),
+  );
+  if (broken.length > 0) {
+    await store.update(draft =>
+      broken.forEach(repo => dropRepoCache(draft, repo)),
+    );
+  }
+}

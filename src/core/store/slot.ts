@@ -1,0 +1,26 @@
+/** A stored JSON value: its key, and what stands for it while nothing is stored. */
+export interface Slot<T> {
+  key: string;
+  empty: T;
+  isWhole?: (value: unknown) => boolean;
+}
+
+export const slot = <T>(key: string, empty: T): Slot<T> => ({ key, empty });
+
+export interface Reader {
+  get<T>(slot: Slot<T>): T;
+}
+
+/** Changes that are saved together. It reads its own writes. */
+export interface Draft extends Reader {
+  set<T>(slot: Slot<T>, value: T): void;
+  /** Stores text that is read on demand and never held in memory. */
+  write(key: string, text: string): void;
+  remove(key: string): void;
+}
+
+export const merge = <T extends object>(
+  draft: Draft,
+  target: Slot<T>,
+  patch: NoInfer<Partial<T>>,
+) => draft.set(target, { ...draft.get(target), ...patch });

@@ -1,0 +1,147 @@
+import { chunks, sameJson } from '../model/collections';
+import { parseJson } from '../model/json';
+import { createLock } from '../model/lock';
+import { TrackerError } from '../model/problem';
+import type { Storage } from '../ports';
+import type { Draft, Reader, Slot } from './slot';
+
+/** Safely inside what Android's SQLite takes in one statement. */
+const KEYS_PER_CALL = 500;
+
+const fits = ({ empty, isWhole }: Slot<unknown>, value: unknown) =>
+  isWhole
+    ? isWhole(value)
+    : value !== undefined &&
+      (empty === null ||
+        (value !== null &&
+          typeof value === typeof empty &&
+          Array.isArray(value) === Array.isArray(empty)));
+
+async function asStorageError<T>(call: () => Promise<T>) {
+  try {
+    return await call();
+  } catch (error) {
+    throw new TrackerError('storage', String(error));
+  }
+}
+
+/** Stored values, mirrored in memory once loaded. A change reaches memory only once it is saved. */
+export class Store implements Reader {
+  private readonly values = new Map<string, unknown>();
+  private readonly lock = createLock();
+  private readonly storage: Storage;
+  private readonly onChange: () => void;
+  private sealed = false;
+
+  constructor(storage: Storage, onChange: () => void) {
+    this.storage = storage;
+    this.onChange = onChange;
+  }
+
+  get<T>({ key, empty }: Slot<T>) {
+    return (this.values.get(key) ?? empty) as T;
+  }
+
+  /** Sets a value in memory only, for what must be shown even when nothing can be saved. */
+  hold<T>({ key }: Slot<T>, value: T) {
+    this.values.set(key, value);
+    this.onChange();
+  }
+
+  /** Refuses every later write. */
+  seal() {
+    this.sealed = true;
+  }
+
+  async read(keys: readonly string[]) {
+    const parts = await asStorageError(() =>
+      Promise.all(
+        chunks(keys, KEYS_PER_CALL).map(part => this.storage.getMany(part)),
+      ),
+    );
+    return keys.map(
+      (key, index) => parts[Math.floor(index / KEYS_PER_CALL)]?.[key] ?? null,
+    );
+  }
+
+  /** Brings slots into memory, and gives the keys of those that were unreadable. */
+  async load(slots: readonly Slot<unknown>[]) {
+    const wanted = slots.filter(({ key }) => !this.values.has(key));
+    const texts = await this.read(wanted.map(({ key }) => key));
+    const damaged = new Set<string>();
+    wanted.forEach((slot, index) => {
+      if (this.values.has(slot.key)) return;
+      const text = texts[index];
+      const value = typeof text === 'string' ? parseJson(text) : null;
+      if (text === null || fits(slot, value)) this.values.set(slot.key, value);
+      else damaged.add(slot.key);
+    });
+    return damaged;
+  }
+
+  /** Runs `change` against the latest values and saves what it did, so that no writer overwrites another. */
+  update<T>(change: (draft: Draft) => T): Promise<T> {
+    return this.lock(async () => {
+      if (this.sealed) throw new TrackerError('storage', 'newer format');
+      const values = new Map<string, unknown>();
+      const texts = new Map<string, string>();
+      const removed = new Set<string>();
+      const result = change({
+        get: <V>(slot: Slot<V>) =>
+          removed.has(slot.key)
+            ? slot.empty
+            : ((values.get(slot.key) ?? this.get(slot)) as V),
+        set: ({ key }, value) => {
+          removed.delete(key);
+          values.set(key, value);
+        },
+        write: (key, text) => {
+          removed.delete(key);
+          texts.set(key, text);
+        },
+        remove: key => {
+          values.delete(key);
+          texts.delete(key);
+          removed.add(key);
+        },
+      });
+      await this.commit(values, texts, [...removed]);
+      return result;
+    });
+  }
+
+  /** Removes all that is stored under a prefix, whether or not an index lists it. */
+  purge(prefix: string) {
+    return this.lock(async () => {
+      const keys = await asStorageError(() => this.storage.getAllKeys());
+      const doomed = keys.filter(key => key.startsWith(prefix));
+      await this.commit(new Map(), new Map(), doomed);
+    });
+  }
+
+  private async commit(
+    values: Map<string, unknown>,
+    texts: Map<string, string>,
+    removed: string[],
+  ) {
+    const changed = [...values].filter(
+      ([key, value]) => !sameJson(value, this.values.get(key)),
+    );
+    const entries = [
+      ...changed.map(([key, value]) => [key, JSON.stringify(value)] as const),
+      ...texts,
+    ];
+    // Should they overflow one call, the texts go ahead and the values still land together.
+    for (const part of chunks(entries, KEYS_PER_CALL).reverse()) {
+      await asStorageError(() =>
+        this.storage.setMany(Object.fromEntries(part)),
+      );
+    }
+    changed.forEach(([key, value]) => this.values.set(key, value));
+    removed.forEach(key => this.values.delete(key));
+    if (changed.length + removed.length > 0) this.onChange();
+    for (const part of chunks(removed, KEYS_PER_CALL)) {
+      await asStorageError(() => this.storage.removeMany(part));
+    }
+  }
+}

@@ -1,0 +1,115 @@
+import type { Notice } from '../model/change';
+import { sameJson } from '../model/collections';
+import type { Row } from '../model/item';
+import type { Mark } from '../model/mark';
+import type { RepoRef } from '../model/repository';
+import { slot, type Draft, type Reader, type Slot } from './slot';
+import { cachePrefix, keptPrefix } from './slots';
+
+/** Item numbers to a shard: few enough that marking one item rewrites only a few kilobytes. */
+const SHARD_WIDTH = 64;
+
+interface Numbered {
+  id: string;
+  number: number;
+}
+
+const NONE: never[] = [];
+const IDENTITY = new Set(['id', 'number', 'kind']);
+
+const isShard = (value: unknown) =>
+  Array.isArray(value) &&
+  value.every((entry?: Partial<Numbered>) => typeof entry?.id === 'string');
+
+const holdsState = (entry: Numbered) =>
+  Object.entries(entry).some(
+    ([field, value]: [string, unknown]) =>
+      !IDENTITY.has(field) &&
+      value !== undefined &&
+      !(Array.isArray(value) && value.length === 0),
+  );
+
+/** One entry an item, sharded by repository and range of item numbers. */
+class Table<T extends Numbered> {
+  private readonly name: string;
+  private readonly prefix: (serverId: string) => string;
+
+  constructor(name: string, prefix: (serverId: string) => string) {
+    this.name = name;
+    this.prefix = prefix;
+  }
+
+  /** Lists the shards that exist, so that loading never scans the keys. */
+  index({ serverId, id }: RepoRef) {
+    return slot<number[]>(`${this.prefix(serverId)}${this.name}/${id}`, NONE);
+  }
+
+  shard(repo: RepoRef, range: number): Slot<T[]> {
+    const key = `${this.index(repo).key}/${range}`;
+    return { key, empty: NONE, isWhole: isShard };
+  }
+
+  shards(reader: Reader, repo: RepoRef) {
+    return reader.get(this.index(repo)).map(range => this.shard(repo, range));
+  }
+
+  all(reader: Reader, repo: RepoRef) {
+    return this.shards(reader, repo).flatMap(shard => reader.get(shard));
+  }
+
+  get(reader: Reader, repo: RepoRef, { id, number }: Numbered) {
+    return reader
+      .get(this.shard(repo, Math.floor(number / SHARD_WIDTH)))
+      .find(entry => entry.id === id && entry.number === number);
+  }
+
+  /** An entry with no state left is dropped. */
+  put(draft: Draft, repo: RepoRef, entry: T) {
+    if (sameJson(entry, this.get(draft, repo, entry))) return;
+    this.replace(draft, repo, entry, holdsState(entry) ? [entry] : []);
+  }
+
+  remove(draft: Draft, repo: RepoRef, entry: Numbered) {
+    this.replace(draft, repo, entry, []);
+  }
+
+  clear(draft: Draft, repo: RepoRef) {
+    this.shards(draft, repo).forEach(({ key }) => draft.remove(key));
+    draft.set(this.index(repo), []);
+  }
+
+  private replace(draft: Draft, repo: RepoRef, old: Numbered, added: T[]) {
+    const range = Math.floor(old.number / SHARD_WIDTH);
+    const shard = this.shard(repo, range);
+    const entries = [
+      ...draft.get(shard).filter(({ id }) => id !== old.id),
+      ...added,
+    ].sort((a, b) => a.number - b.number);
+    const ranges = draft.get(this.index(repo));
+    const listed = ranges.includes(range);
+    if (entries.length > 0) {
+      draft.set(shard, entries);
+      if (!listed) draft.set(this.index(repo), [...ranges, range]);
+    } else if (listed) {
+      draft.remove(shard.key);
+      draft.set(
+        this.index(repo),
+        ranges.filter(other => other !== range),
+      );
+    }
+  }
+}
+
+export const rows = new Table<Row>('rows', cachePrefix);
+export const marks = new Table<Mark>('marks', keptPrefix);
+export const notices = new Table<Notice>('notices', keptPrefix);
+
+export const TABLES = [rows, marks, notices];
+
+/** The item's mark, or a blank one to fill in. */
+export const markFor = (reader: Reader, repo: RepoRef, row: Row): Mark =>
+  marks.get(reader, repo, row) ?? {
+    id: row.id,
+    number: row.number,
+    kind: row.kind,
+  };

@@ -1,0 +1,41 @@
+import { kindOf, type ProblemKind } from '../model/problem';
+import type { Session } from './session';
+
+/** Failures that a smaller request may avoid, each weighed by how long it keeps the user waiting. */
+const STRIKES: Partial<Record<ProblemKind, number>> = {
+  serverError: 1,
+  badReply: 1,
+  tooLarge: 1,
+  timeout: 4,
+};
+
+/** Enough to halve a hundred down to one. More in a row means that the server itself is failing. */
+const MOST_STRIKES = 9;
+
+/** Works through a list in batches, halving one that fails. An entry that fails by itself goes to `giveUp`. */
+export async function inBatches<T>(
+  session: Session,
+  list: readonly T[],
+  largest: number,
+  run: (batch: T[]) => Promise<unknown>,
+  giveUp: (entry: T, kind: ProblemKind) => unknown = () => undefined,
+) {
+  let size = largest;
+  for (let start = 0; start < list.length;) {
+    const batch = list.slice(start, start + size);
+    try {
+      await run(batch);
+      session.strikes = 0;
+      size = Math.min(largest, Math.ceil(size * 1.25));
+    } catch (error) {
+      const kind = kindOf(error);
+      session.strikes += STRIKES[kind] ?? Infinity;
+      if (session.strikes > MOST_STRIKES || !session.client.answered)
+        throw error;
+      size = Math.ceil(batch.length / 2);
+      if (batch.length > 1) continue;
+      for (const entry of batch) await giveUp(entry, kind);
+    }
+    start += batch.length;
+  }
+}

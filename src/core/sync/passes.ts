@@ -1,0 +1,135 @@
+import { unlessEmpty } from '../model/collections';
+import { retentionStart } from '../model/rules';
+import { covers } from '../model/scope';
+import { OVERLAP_MS } from '../model/time';
+import { merge, type Draft } from '../store/slot';
+import {
+  ledgersSlot,
+  repoCacheSlot,
+  type Ledger,
+  type Pass,
+} from '../store/slots';
+import { marks, notices, rows } from '../store/tables';
+import {
+  isShown,
+  ledgerOf,
+  patchLedger,
+  patchProgress,
+  progressOf,
+  type Feed,
+} from './feed';
+import type { Session } from './session';
+
+const marksOf = (draft: Draft, { repo, kind }: Feed) =>
+  marks.all(draft, repo).filter(mark => mark.kind === kind);
+
+function openLedger(
+  draft: Draft,
+  session: Session,
+  feed: Feed,
+  newest: number,
+) {
+  // The floor stops short of the newest update so that a comment which syncs late is unread. That needs a mark
+  // on every item in between, so it is exact where the first sync will not see their comments.
+  const seesAll =
+    covers(session.scope, 'comments') &&
+    newest - OVERLAP_MS >= retentionStart(session.settings, session.now());
+  const floor = seesAll ? newest - OVERLAP_MS : newest;
+  const muted = marksOf(draft, feed).filter(mark => mark.muted);
+  const ledger: Ledger = {
+    floor,
+    baselineAt: newest,
+    baselined: false,
+    heardThrough: floor,
+    owed: unlessEmpty(Object.fromEntries(muted.map(({ id }) => [id, true]))),
+  };
+  merge(draft, ledgersSlot(feed.repo), { [feed.kind]: ledger });
+  return ledger;
+}
+
+/** Begins the pass that a feed needs, if any, given the time of its latest update. */
+export function startPass(
+  draft: Draft,
+  session: Session,
+  feed: Feed,
+  newest: number,
+) {
+  const { watermark, keptDays = 0, revisit, pass } = progressOf(draft, feed);
+  if (pass || !isShown(draft, feed)) return;
+  const { settings } = session;
+  const ledger =
+    ledgerOf(draft, feed) ?? openLedger(draft, session, feed, newest);
+  if (watermark === undefined || keptDays < settings.retentionDays) {
+    const kept = retentionStart(settings, session.now());
+    const since = ledger.baselined ? Math.min(kept, ledger.heardThrough) : kept;
+    patchProgress(draft, feed, {
+      pass: { phase: 'open', newest, since, cursor: null },
+      watermark: undefined,
+      keptDays: settings.retentionDays,
+    });
+    const cache = repoCacheSlot(feed.repo);
+    merge(draft, cache, {
+      reconciledAt: draft.get(cache).reconciledAt ?? session.now(),
+    });
+  } else if (newest > watermark || revisit) {
+    const since = watermark - OVERLAP_MS;
+    patchProgress(draft, feed, {
+      pass: { phase: 'changed', newest, since, cursor: null },
+    });
+  }
+}
+
+/** Forgets events that are too old to be found again. */
+function moveHeard(draft: Draft, feed: Feed, heardThrough: number) {
+  patchLedger(draft, feed, { heardThrough });
+  for (const notice of notices.all(draft, feed.repo)) {
+    if (notice.kind !== feed.kind || !notice.heard) continue;
+    const recent = Object.entries(notice.heard).filter(
+      ([, at]) => at > heardThrough,
+    );
+    notices.put(draft, feed.repo, {
+      ...notice,
+      heard: unlessEmpty(Object.fromEntries(recent)),
+    });
+  }
+}
+
+/** A read mark from before the repository was hidden goes if its item is gone and the new floor covers it. */
+function dropCoveredMarks(draft: Draft, feed: Feed, { floor }: Ledger) {
+  for (const mark of marksOf(draft, feed)) {
+    if (
+      !mark.read ||
+      mark.read.after > floor ||
+      rows.get(draft, feed.repo, mark)
+    )
+      continue;
+    marks.put(draft, feed.repo, {
+      ...mark,
+      read: undefined,
+      readOn: undefined,
+    });
+  }
+}
+
+export function finishPass(draft: Draft, feed: Feed, pass: Pass) {
+  const ledger = ledgerOf(draft, feed);
+  if (!ledger) return;
+  const { watermark } = progressOf(draft, feed);
+  patchProgress(draft, feed, {
+    pass: undefined,
+    watermark: pass.partial ? watermark : Math.max(watermark ?? 0, pass.newest),
+  });
+  if (!ledger.baselined) {
+    patchLedger(draft, feed, { baselined: true });
+    dropCoveredMarks(draft, feed, ledger);
+  }
+  // Between two pages an item can jump to the front, so only a single page proves that nothing was missed.
+  const whole =
+    pass.phase === 'changed' &&
+    pass.cursor === null &&
+    !pass.partial &&
+    !ledger.owed;
+  const heardThrough = pass.newest - OVERLAP_MS;
+  if (whole && heardThrough > ledger.heardThrough)
+    moveHeard(draft, feed, heardThrough);
+}

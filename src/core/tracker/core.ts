@@ -1,0 +1,19 @@
+import type { AxiosAdapter } from 'axios';
+import type { Clock, Secrets } from '../ports';
+import type { Store } from '../store/store';
+import type { Lanes } from '../sync/lanes';
+import type { State } from './state';
+
+/** What the tracker's parts share. */
+export interface Core {
+  state: State;
+  store: Store;
+  secrets: Secrets;
+  now: Clock;
+  adapter?: AxiosAdapter;
+  lanes: Lanes;
+  /** Resolves once the stored data is loaded, and rejects if it cannot be. */
+  whenReady(): Promise<void>;
+  /** Runs a user's action once the data is loaded, then lets alerts, badge and summary follow. */
+  act<T>(action: () => Promise<T>): Promise<T>;
+}

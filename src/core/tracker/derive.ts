@@ -1,0 +1,100 @@
+import { keepIfSame } from '../model/collections';
+import {
+  itemKey,
+  type Item,
+  type Kind,
+  type Label,
+  type Row,
+} from '../model/item';
+import type { Mark } from '../model/mark';
+import { visibilityOf, type Repository } from '../model/repository';
+import {
+  authorFilter,
+  involvesMe,
+  sectionOf,
+  turnOf,
+  unreadOf,
+} from '../model/rules';
+import type { Server } from '../model/server';
+import type { Settings } from '../model/settings';
+
+export interface Context {
+  server: Server;
+  repo: Repository;
+  labels: Record<string, Label>;
+  floors: Record<Kind, number>;
+  settings: Settings;
+  now: number;
+}
+
+const NO_LABELS: readonly Label[] = [];
+
+function labelsOf(ids: string[], known: Context['labels']) {
+  const labels: Label[] = [];
+  for (const id of ids) {
+    const label = known[id];
+    if (label) labels.push(label);
+  }
+  return labels;
+}
+
+/** Joins rows with the user's choices, and leaves out those that are not listed. */
+export function deriveItems(stored: Row[], marked: Mark[], context: Context) {
+  const { server, repo, settings, now } = context;
+  const isIgnored = authorFilter(settings);
+  const marksById = new Map(marked.map(mark => [mark.id, mark]));
+  const items: Item[] = [];
+  for (const row of stored) {
+    const visibility = visibilityOf(repo, row.kind);
+    const involved = involvesMe(row);
+    if (visibility === 'hidden' || (visibility === 'mine' && !involved))
+      continue;
+
+    const found = marksById.get(row.id);
+    const mark = found?.number === row.number ? found : undefined;
+    const until = mark?.snoozedUntil;
+    const snoozedUntil = until !== undefined && until > now ? until : null;
+    const checks = settings.syncStatuses ? row.pull?.ci : undefined;
+    const ci = checks?.state ?? null;
+    const unread =
+      settings.syncComments && row.unread
+        ? unreadOf(row, mark, context.floors[row.kind]).filter(
+            stub => !isIgnored(stub),
+          ).length
+        : 0;
+    items.push({
+      key: itemKey(server.id, row.id),
+      server,
+      repo,
+      row,
+      labels:
+        settings.syncLabels && row.labelIds
+          ? labelsOf(row.labelIds, context.labels)
+          : NO_LABELS,
+      ci,
+      ciChanged:
+        checks?.turnedAt !== undefined && checks.turnedAt !== mark?.ciSeen,
+      section: sectionOf(row, snoozedUntil !== null),
+      involved,
+      turn: involved
+        ? turnOf(row, server.login, ci, settings.syncReviews)
+        : null,
+      unreadCount: unread === 0 && mark?.flagged ? 1 : unread,
+      muted: mark?.muted === true,
+      snoozedUntil,
+    });
+  }
+  return items;
+}
+
+export const sameItem = (a: Item, b: Item) =>
+  a.row === b.row &&
+  a.unreadCount === b.unreadCount &&
+  a.muted === b.muted &&
+  a.snoozedUntil === b.snoozedUntil &&
+  a.ci === b.ci &&
+  a.ciChanged === b.ciChanged &&
+  a.turn === b.turn &&
+  a.repo === b.repo &&
+  a.server === b.server &&
+  keepIfSame(a.labels, b.labels) === a.labels;

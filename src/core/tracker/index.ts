@@ -1,0 +1,157 @@
+import type { AxiosAdapter } from 'axios';
+import { present } from '../model/collections';
+import type { ItemKey } from '../model/item';
+import { TrackerError } from '../model/problem';
+import { scopeOf, sharedScope } from '../model/scope';
+import { isAllowed, type SettingKey, type Settings } from '../model/settings';
+import type { SyncRequest } from '../model/syncRun';
+import type { Clock, Secrets, Storage } from '../ports';
+import { dropRepoCache } from '../store/dropping';
+import { merge } from '../store/slot';
+import {
+  allRepos,
+  firstReposSlot,
+  serversSlot,
+  settingsSlot,
+} from '../store/slots';
+import { Lanes } from '../sync/lanes';
+import { refreshItem } from '../sync/refreshItem';
+import { Runner } from '../sync/runner';
+import { readRuns } from '../sync/runs';
+import type { Core } from './core';
+import { markActions } from './markActions';
+import { openStore, sweep } from './opening';
+import { repoActions } from './repoActions';
+import { serverActions } from './serverActions';
+import { State } from './state';
+import { threadReaders } from './threads';
+
+interface Ports {
+  storage: Storage;
+  secrets: Secrets;
+  now: Clock;
+  adapter?: AxiosAdapter;
+}
+
+type SettingsPatch = Partial<Settings>;
+
+const needsMoreData = (before: Settings, after: Settings) =>
+  after.retentionDays > before.retentionDays ||
+  sharedScope(scopeOf(before), scopeOf(after)) !== scopeOf(after);
+
+/** The whole app without its screens. There is one, shared by the screens and the background task. */
+export function createTracker({ storage, secrets, now, adapter }: Ports) {
+  const state = new State(storage, now);
+  const { store } = state;
+  const lanes = new Lanes();
+  let opening: Promise<void> | undefined;
+
+  const load = () =>
+    (opening ??= openStore(state).catch(() => {
+      opening = undefined;
+      state.report({ phase: 'unreadable' });
+    }));
+
+  async function whenReady() {
+    await load();
+    if (state.snapshot().phase !== 'ready') throw new TrackerError('storage');
+  }
+
+  async function act<T>(action: () => Promise<T>) {
+    await whenReady();
+    try {
+      return await action();
+    } finally {
+      await state.publish();
+    }
+  }
+
+  const core: Core = {
+    state,
+    store,
+    secrets,
+    now,
+    adapter,
+    lanes,
+    whenReady,
+    act,
+  };
+  const runner = new Runner(core);
+
+  return {
+    store,
+    now,
+    snapshot: () => state.snapshot(),
+    subscribe: (listener: () => void) => state.subscribe(listener),
+    item: (key: ItemKey) => state.item(key),
+
+    /** Followers run one at a time after opening, each action, each server's sync and each tick. */
+    follow: (follower: () => Promise<void>) => state.follow(follower),
+
+    /** Never rejects: the snapshot's phase tells how it went. */
+    async open() {
+      await load();
+      if (state.snapshot().phase !== 'ready') return;
+      await lanes.serverChanges(() => sweep(store, secrets));
+      await state.publish();
+    },
+
+    /** Catches up with the clock, which ends the snoozes that are due. */
+    tick() {
+      state.invalidate();
+      return state.publish();
+    },
+
+    /** Never rejects: the run's outcome tells how it went. */
+    sync: (request: SyncRequest) => runner.sync(request),
+    recentRuns: () => readRuns(store),
+
+    /** CI is polled first for the rows on screen. */
+    setVisible(keys: readonly ItemKey[]) {
+      runner.visible = new Set(keys);
+    },
+
+    /** The next start loads these rows before the rest. */
+    async rememberFirstRows(keys: readonly ItemKey[]) {
+      await whenReady();
+      const repos = new Set(present(keys.map(key => state.item(key)?.repo)));
+      const refs = [...repos].map(({ serverId, id }) => ({ serverId, id }));
+      await store.update(draft => draft.set(firstReposSlot, refs));
+    },
+
+    updateSettings: (
+      patch: SettingsPatch | ((current: Settings) => SettingsPatch),
+    ) =>
+      act(async () => {
+        const before = state.settings();
+        await store.update(draft => {
+          const values =
+            typeof patch === 'function' ? patch(state.settings()) : patch;
+          const keys = Object.keys(values) as SettingKey[];
+          if (!keys.every(key => isAllowed(key, values[key])))
+            throw new TrackerError('badValue');
+          merge(draft, settingsSlot, values);
+        });
+        if (needsMoreData(before, state.settings())) state.wantSync();
+      }),
+
+    clearCache: () =>
+      act(async () => {
+        await store.update(draft => {
+          draft.get(serversSlot).forEach(({ id }) => lanes.interrupt(id));
+          allRepos(draft).forEach(repo => dropRepoCache(draft, repo));
+        });
+        state.wantSync();
+      }),
+
+    items: {
+      ...markActions(core),
+      ...threadReaders(core),
+      refresh: (key: ItemKey) => refreshItem(core, key),
+    },
+    servers: serverActions(core),
+    repos: repoActions(core),
+  };
+}
+
+export type Tracker = ReturnType<typeof createTracker>;

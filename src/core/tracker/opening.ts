@@ -1,0 +1,72 @@
+import { TrackerError } from '../model/problem';
+import type { Secrets } from '../ports';
+import { loadRepos } from '../store/loading';
+import {
+  firstReposSlot,
+  FORMAT_VERSION,
+  formatSlot,
+  leftoversSlot,
+  repoIdsSlot,
+  serverPrefix,
+  serversSlot,
+  settingsSlot,
+  statusSlot,
+} from '../store/slots';
+import type { Store } from '../store/store';
+import type { State } from './state';
+
+/** Removes the data and tokens of servers that are no more. iOS keeps tokens even past an uninstall. */
+export async function sweep(store: Store, secrets: Secrets) {
+  const wipeData = async () => {
+    for (const serverId of store.get(leftoversSlot)) {
+      await store.purge(serverPrefix(serverId));
+      await store.update(draft =>
+        draft.set(
+          leftoversSlot,
+          draft.get(leftoversSlot).filter(id => id !== serverId),
+        ),
+      );
+    }
+  };
+  const wipeTokens = async () => {
+    const inUse = store.get(serversSlot).map(({ tokenRef }) => tokenRef);
+    for (const ref of await secrets.list()) {
+      if (!inUse.includes(ref)) await secrets.remove(ref);
+    }
+  };
+  // What cannot be removed now is tried again at the next start.
+  await Promise.allSettled([wipeData(), wipeTokens()]);
+}
+
+/** Loads the stored data, the rows that the app opens on first. */
+export async function openStore(state: State) {
+  const { store } = state;
+  await store.load([formatSlot]);
+  if (store.get(formatSlot) > FORMAT_VERSION) {
+    store.seal();
+    return state.report({ phase: 'newerFormat' });
+  }
+  const damaged = await store.load([
+    settingsSlot,
+    serversSlot,
+    firstReposSlot,
+    leftoversSlot,
+  ]);
+  if (damaged.has(serversSlot.key)) throw new TrackerError('storage');
+  await store.update(draft => draft.set(formatSlot, FORMAT_VERSION));
+
+  const servers = store.get(serversSlot);
+  await store.load(
+    servers.flatMap(({ id }) => [statusSlot(id), repoIdsSlot(id)]),
+  );
+  const repos = servers.flatMap(({ id: serverId }) =>
+    store.get(repoIdsSlot(serverId)).map(id => ({ serverId, id })),
+  );
+  const first = store.get(firstReposSlot);
+  if (first.length > 0) {
+    await loadRepos(store, first);
+    state.report({ phase: 'firstRows' });
+  }
+  await loadRepos(store, repos);
+  state.report({ phase: 'ready' });
+}

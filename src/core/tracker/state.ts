@@ -1,0 +1,134 @@
+import { keepIfSame, present, sameJson } from '../model/collections';
+import type { ItemKey } from '../model/item';
+import { createLock } from '../model/lock';
+import { withDefaults } from '../model/settings';
+import type { Clock, Storage } from '../ports';
+import {
+  repoCacheSlot,
+  reposOf,
+  serversSlot,
+  settingsSlot,
+  statusSlot,
+} from '../store/slots';
+import { Store } from '../store/store';
+import { Catalog } from './catalog';
+import type { Snapshot } from './snapshot';
+
+type Activity = Pick<Snapshot, 'phase' | 'syncing' | 'progress' | 'syncWanted'>;
+type Follower = () => Promise<void>;
+
+const keepIfEqual = <T>(earlier: T | undefined, next: T) =>
+  earlier !== undefined && sameJson(earlier, next) ? earlier : next;
+
+/** The store, what is derived from it, and those who watch it. */
+export class State {
+  readonly store: Store;
+  private readonly now: Clock;
+  private readonly catalog = new Catalog();
+  private readonly listeners = new Set<() => void>();
+  private readonly followers: Follower[] = [];
+  private readonly following = createLock();
+  private activity: Activity = {
+    phase: 'opening',
+    syncing: false,
+    progress: null,
+    syncWanted: 0,
+  };
+  private parsed = { stored: {}, settings: withDefaults({}) };
+  private latest: Snapshot | undefined;
+  private stale = true;
+
+  constructor(storage: Storage, now: Clock) {
+    this.now = now;
+    this.store = new Store(storage, () => this.invalidate());
+  }
+
+  settings() {
+    const stored = this.store.get(settingsSlot);
+    if (stored !== this.parsed.stored) {
+      this.parsed = { stored, settings: withDefaults(stored) };
+    }
+    return this.parsed.settings;
+  }
+
+  snapshot() {
+    if (this.stale || !this.latest) this.latest = this.derive();
+    this.stale = false;
+    return this.latest;
+  }
+
+  item(key: ItemKey) {
+    this.snapshot();
+    return this.catalog.get(key);
+  }
+
+  subscribe(listener: () => void) {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  }
+
+  report(activity: Partial<Activity>) {
+    this.activity = { ...this.activity, ...activity };
+    if (activity.phase) return this.invalidate();
+    this.latest &&= { ...this.latest, ...activity };
+    this.listeners.forEach(listener => listener());
+  }
+
+  wantSync() {
+    this.report({ syncWanted: this.activity.syncWanted + 1 });
+  }
+
+  invalidate() {
+    this.stale = true;
+    this.listeners.forEach(listener => listener());
+  }
+
+  follow(follower: Follower) {
+    this.followers.push(follower);
+  }
+
+  /** Lets alerts, the badge and the summary catch up. Each works from saved state, so one that fails tries again next time. */
+  publish() {
+    return this.following(async () => {
+      if (this.activity.phase !== 'ready') return;
+      for (const follower of this.followers) {
+        await Promise.allSettled([follower()]);
+      }
+    });
+  }
+
+  private derive(): Snapshot {
+    const { store, catalog, latest } = this;
+    const settings = this.settings();
+    const servers = store.get(serversSlot);
+    const sources = servers.flatMap(server =>
+      reposOf(store, server.id)
+        .filter(repo => repo.origin !== 'unwatched')
+        .map(repo => ({ server, repo })),
+    );
+    const enabled = sources.filter(({ server }) => server.enabled);
+    const repoProblems = enabled.map(({ repo }) => {
+      const { problem } = store.get(repoCacheSlot(repo));
+      return problem && { repo, problem };
+    });
+    const statuses = servers.map(
+      ({ id }) => [id, store.get(statusSlot(id))] as const,
+    );
+    catalog.refresh(store, enabled, settings, this.now());
+    return {
+      ...this.activity,
+      settings,
+      servers,
+      statuses: keepIfEqual(latest?.statuses, Object.fromEntries(statuses)),
+      repositories: keepIfSame(
+        latest?.repositories ?? [],
+        sources.map(({ repo }) => repo),
+      ),
+      repoProblems: keepIfEqual(latest?.repoProblems, present(repoProblems)),
+      items: catalog.items,
+      totals: keepIfEqual(latest?.totals, catalog.totals(settings)),
+    };
+  }
+}

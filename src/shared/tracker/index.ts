@@ -1,0 +1,4 @@
+export { problemText } from './problemText';
+export { useAttempt } from './useAttempt';
+export { useSetting } from './useSetting';
+export { TrackerContext, useItem, useSnapshot, useTracker } from './useTracker';
