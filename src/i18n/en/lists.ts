@@ -102,7 +102,6 @@ export const lists = {
     many: '{{count}} things need attention',
     details: 'Details',
     since: 'Started {{time}}',
-    expired: 'Token invalid or expired',
     paused: 'Sync paused until {{time}}',
     pausedHelp: 'GitHub’s rate limit was reached. Syncing goes on by itself.',
     disabled: 'Every server is switched off',

@@ -101,7 +101,6 @@ export const lists: Translated<typeof english> = {
     many: '有 {{count}} 个问题需要处理',
     details: '详情',
     since: '始于{{time}}',
-    expired: '令牌无效或已过期',
     paused: '同步已暂停，{{time}} 恢复',
     pausedHelp: '已达到 GitHub 的速率限制，届时会自动继续同步。',
     disabled: '所有服务器都已停用',

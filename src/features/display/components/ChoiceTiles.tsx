@@ -10,7 +10,7 @@ interface Props<Value extends string> {
   value: Value;
   onChange: (value: Value) => void;
   nameOf: (value: Value) => string;
-  pictureOf: (value: Value) => ReactNode;
+  renderPicture: (value: Value) => ReactNode;
 }
 
 const LEAST_WIDTH = 74;
@@ -22,7 +22,7 @@ export function ChoiceTiles<Value extends string>({
   value,
   onChange,
   nameOf,
-  pictureOf,
+  renderPicture,
 }: Props<Value>) {
   const styles = useStyles();
   // Large text wraps the tiles rather than their names.
@@ -41,7 +41,7 @@ export function ChoiceTiles<Value extends string>({
             onPress={() => onChange(offered)}
             style={[styles.tile, { flexBasis }, chosen && styles.chosen]}
           >
-            {pictureOf(offered)}
+            {renderPicture(offered)}
             <View style={styles.caption}>
               {chosen && <Icon name="check" size={14} tone="accent" />}
               <Text

@@ -32,7 +32,7 @@ export function ThemeCard() {
         value={theme}
         onChange={setTheme}
         nameOf={value => t(`display.theme.${value}`)}
-        pictureOf={value => (
+        renderPicture={value => (
           <Miniature
             schemes={value === 'system' ? ['light', 'dark'] : [value]}
             accent={accent}
@@ -45,7 +45,7 @@ export function ThemeCard() {
         value={accent}
         onChange={setAccent}
         nameOf={value => t(`display.accent.${value}`)}
-        pictureOf={value => (
+        renderPicture={value => (
           <View
             style={[
               styles.swatch,

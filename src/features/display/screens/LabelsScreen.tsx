@@ -67,7 +67,9 @@ export function LabelsScreen({ navigation }: ScreenProps<'Labels'>) {
                 value={look}
                 onChange={setLook}
                 nameOf={value => t(`display.labels.${value}`)}
-                pictureOf={value => <LabelFace label={SAMPLE} look={value} />}
+                renderPicture={value => (
+                  <LabelFace label={SAMPLE} look={value} />
+                )}
               />
             </SectionCard>
             <View>

@@ -35,7 +35,7 @@ export function EntryList({ view, unnamed }: Props) {
   const [swipedId, setSwipedId] = useState<string | null>(null);
   const [topHeader, setTopHeader] = useState(-1);
 
-  const entries = useSteadyEntries(view.entries, {
+  const entries = useSteadyEntries(view, {
     scrolled,
     touching: touching || swipedId !== null,
   });

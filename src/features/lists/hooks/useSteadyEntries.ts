@@ -1,6 +1,6 @@
 import { useMemo, useRef } from 'react';
-import type { ListEntry } from '../../../core/query';
 import { useSnapshot, useTracker } from '../../../shared/tracker';
+import type { ListView } from '../filter';
 import { holdOrder } from '../holdOrder';
 import { useCountsReady } from './useCountsReady';
 
@@ -11,25 +11,29 @@ interface Reader {
 
 /** Keeps a sync from moving rows while the list is scrolled or touched. */
 export function useSteadyEntries(
-  latest: readonly ListEntry[],
+  { entries: latest, token }: ListView,
   { scrolled, touching }: Reader,
 ) {
   const tracker = useTracker();
-  // The filter, the sort and the collapsed groups are all settings: a change of any is the user's own.
+  // A change of settings, such as a collapsed group, is the user's own and shows at once.
   const settings = useSnapshot(snapshot => snapshot.settings);
   const whole = useCountsReady();
-  const start = useRef({ held: latest, settings, whole });
+  const start = useRef({ held: latest, token, settings, whole });
   const reading = scrolled || touching;
 
   return useMemo(() => {
     const { held, ...then } = start.current;
-    const holds = reading && then.settings === settings && then.whole;
+    const holds =
+      reading &&
+      then.whole &&
+      then.token === token &&
+      then.settings === settings;
     const entries = holds
       ? holdOrder({ held, latest, find: tracker.item, touching })
       : null;
     if (!entries) {
-      start.current = { held: latest, settings, whole };
+      start.current = { held: latest, token, settings, whole };
     }
     return entries ?? latest;
-  }, [latest, reading, touching, settings, whole, tracker]);
+  }, [latest, reading, touching, token, settings, whole, tracker]);
 }

@@ -70,7 +70,7 @@ function stoppage(
     const message = joined(server.label, lastSync);
     return {
       ...about,
-      title: t('lists.trouble.expired'),
+      title: problemText('tokenRejected'),
       message,
       tone: 'danger',
       fix: 'token',

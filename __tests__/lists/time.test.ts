@@ -1,0 +1,37 @@
+import { setLanguage } from '../../src/i18n';
+import { dateTime, shortAge, timeAgo } from '../../src/shared/item/time';
+
+const now = new Date(2027, 5, 15, 14, 30).getTime();
+const MINUTE = 60_000;
+const DAY = 1440 * MINUTE;
+
+afterEach(() => setLanguage('en'));
+
+test.each([
+  [-5 * MINUTE, 'now', 'just now'],
+  [59_000, 'now', 'just now'],
+  [5 * MINUTE, '5m', '5 minutes ago'],
+  [120 * MINUTE, '2h', '2 hours ago'],
+  [3 * DAY, '3d', '3 days ago'],
+  [65 * DAY, '2mo', '2 months ago'],
+  [800 * DAY, '2y', '2 years ago'],
+])('%d ms ago is "%s", spoken as "%s"', (age, short, spoken) => {
+  expect([shortAge(now - age, now), timeAgo(now - age, now)]).toEqual([
+    short,
+    spoken,
+  ]);
+});
+
+test('a date names the day and the year only when they differ', () => {
+  expect(dateTime(now - 60 * MINUTE, now)).toBe('1:30 PM');
+  expect(dateTime(now + DAY, now)).toBe('Jun 16, 2:30 PM');
+  expect(dateTime(now - 365 * DAY, now)).toBe('Jun 15, 2026 2:30 PM');
+});
+
+test('times follow the language', () => {
+  setLanguage('zh');
+  expect([shortAge(now - 3 * DAY, now), dateTime(now + DAY, now)]).toEqual([
+    '3 天',
+    '6月16日 14:30',
+  ]);
+});

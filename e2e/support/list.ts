@@ -1,0 +1,44 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+
+/** The ids of the mounted headers and rows, top to bottom. Recycling leaves the page's own order mixed. */
+export const listed = (page: Page) =>
+  page
+    .locator('[data-testid^="row:"], [data-testid^="section:"]')
+    .evaluateAll(nodes =>
+      nodes
+        .sort(
+          (a, b) =>
+            a.getBoundingClientRect().top - b.getBoundingClientRect().top,
+        )
+        .map(node => node.dataset.testid.replace(/^row:/, '')),
+    );
+
+export const expectListed = (page: Page, ids: string[]) =>
+  expect.poll(() => listed(page)).toEqual(ids);
+
+export const scrollList = (page: Page, top: number) =>
+  page
+    .getByTestId('item-list')
+    .evaluate((list, to) => (list.scrollTop = to), top);
+
+/** Drags a row to the left, and leaves its actions showing. */
+export async function swipe(row: Locator) {
+  const { mouse } = row.page();
+  await row.hover({ position: { x: 280, y: 14 } });
+  const { x, y } = await row.boundingBox();
+  await mouse.down();
+  await mouse.move(x + 30, y + 14, { steps: 10 });
+  await mouse.up();
+}
+
+export const longPress = (target: Locator) => target.click({ delay: 800 });
+
+export async function chooseFromMenu(row: Locator, ...names: string[]) {
+  await longPress(row);
+  for (const name of names) {
+    await row.page().getByRole('dialog').getByRole('button', { name }).click();
+  }
+}
