@@ -45,7 +45,7 @@ export function createHarness({
             config,
           ),
       });
-      h.tracker.follow(followAlerts(h.tracker, h.notifier));
+      followAlerts(h.tracker, h.notifier);
       return h.tracker;
     },
     restart: () => h.start().open(),
