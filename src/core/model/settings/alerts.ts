@@ -1,9 +1,47 @@
-import { names, oneOf, toggle } from './setting';
+import { z } from 'zod';
+import { names, oneOf, setting, toggle } from './setting';
+
+const reach = (initial: 'involved' | 'all') =>
+  oneOf(['off', 'involved', 'all'], initial);
+
+const minuteOfDay = z
+  .int()
+  .min(0)
+  .lt(24 * 60);
+const quietSpan = z.object({ from: minuteOfDay, to: minuteOfDay });
+
+/** Minutes after local midnight. Unless `to` is the later one, it falls on the next day. */
+export type QuietSpan = z.infer<typeof quietSpan>;
+
+export const NIGHT: QuietSpan = { from: 22 * 60, to: 7 * 60 };
 
 export const alertSettings = {
+  alertMention: toggle(true),
+  alertReviewRequest: toggle(true),
+  alertAssignment: toggle(true),
+  alertNewItem: reach('all'),
+  alertComment: reach('all'),
+  alertMerge: reach('involved'),
+  alertClose: reach('involved'),
+  alertReopen: reach('involved'),
+  alertStatus: reach('involved'),
+  alertApproval: reach('involved'),
+  alertChangesRequested: reach('involved'),
+
+  quietHours: toggle(false),
+  /** The span that begins on each weekday, Sunday first. */
+  quietWeek: setting(
+    z.array(quietSpan.nullable()).length(7),
+    Array.from({ length: 7 }, () => NIGHT),
+  ),
+  /** Lets mentions and review requests through. */
+  quietAllowsUrgent: toggle(false),
+
   badgeSource: oneOf(['all', 'involved', 'off'], 'all'),
   ignoredAuthors: names(),
   ignoreBots: toggle(false),
+  /** Keys of the repositories that count but never alert. */
+  silencedRepos: names(),
   /** Ids of the servers whose titles and text show only inside the app. */
   privateServers: names(),
 };

@@ -1,0 +1,28 @@
+import { followAlerts } from '../../core/alerts';
+import { followGlance } from '../../core/glance';
+import { createTracker } from '../../core/tracker';
+import { setLanguage, t } from '../../i18n';
+import { surfaces } from '../../platform/glance';
+import { systemLanguage } from '../../platform/locale';
+import { notifier } from '../../platform/notifier';
+import { secrets } from '../../platform/secrets';
+import { storage } from '../../platform/storage';
+
+/** The one tracker, shared by the screens, the background task and a notification's buttons. */
+export const tracker = createTracker({
+  storage,
+  secrets,
+  now: () => Date.now(),
+});
+
+let spoken: string | undefined;
+
+// First, because the followers after it write words even when no screen is mounted.
+tracker.follow(async () => {
+  const { language } = tracker.snapshot().settings;
+  const wanted = language === 'system' ? systemLanguage() : language;
+  if (wanted !== spoken) setLanguage(wanted);
+  spoken = wanted;
+});
+followAlerts(tracker, notifier);
+followGlance(tracker, surfaces, t);

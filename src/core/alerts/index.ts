@@ -1,0 +1,9 @@
+export { EVENTS, isUrgent, quotedOf } from './events';
+export { followAlerts } from './follow';
+export { historySlot, readHistory, referenceOf } from './history';
+export type { HistoryEntry, Outcome } from './history';
+export { sendTest } from './notifier';
+export type { Alert, Delivery, News, Notifier } from './notifier';
+export { askPermission, askPermissionOnce, readPermission } from './permission';
+export { NAMED_IN_ROLLUP } from './posts';
+export { isQuiet } from './quietHours';

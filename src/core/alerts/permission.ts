@@ -1,0 +1,32 @@
+import { slot } from '../store/slot';
+import type { Tracker } from '../tracker';
+import type { Notifier, Permission } from './notifier';
+
+const askedSlot = slot('notifications-asked', false);
+
+async function wasAsked({ store }: Tracker) {
+  await store.load([askedSlot]);
+  return store.get(askedSlot);
+}
+
+/** 'denied' only after a real refusal, whatever the system says before it. */
+export async function readPermission(
+  tracker: Tracker,
+  notifier: Notifier,
+): Promise<Permission> {
+  const permission = await notifier.permission();
+  return permission === 'denied' && !(await wasAsked(tracker))
+    ? 'undetermined'
+    : permission;
+}
+
+export async function askPermission(tracker: Tracker, notifier: Notifier) {
+  await notifier.requestPermission();
+  await tracker.store.update(draft => draft.set(askedSlot, true));
+  // The icon could take no badge until now.
+  await tracker.tick();
+}
+
+export async function askPermissionOnce(tracker: Tracker, notifier: Notifier) {
+  if (!(await wasAsked(tracker))) await askPermission(tracker, notifier);
+}
