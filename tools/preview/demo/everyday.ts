@@ -18,8 +18,14 @@ const FATES = [
   'open',
   'dropped',
 ] as const;
-
-const RESULTS = ['SUCCESS', 'IN_PROGRESS', 'SUCCESS', 'FAILURE', null] as const;
+const RESULTS = [
+  'SUCCESS',
+  'IN_PROGRESS',
+  'SUCCESS',
+  'FAILURE',
+  'SUCCESS',
+  null,
+] as const;
 
 function endPull(
   pull: Pull,
@@ -27,7 +33,8 @@ function endPull(
   checks: string[],
   writer: Writer,
 ) {
-  const result = isDone ? 'SUCCESS' : writer.pick(RESULTS);
+  const dealt = RESULTS[pull.number % RESULTS.length];
+  const result = isDone ? 'SUCCESS' : dealt;
   if (result) {
     checks.forEach((name, index) =>
       pull.check(name, index === checks.length - 1 ? result : 'SUCCESS'),
@@ -59,7 +66,7 @@ export function addEveryday(repo: Repo, entry: DemoRepo, writer: Writer): void {
       by: title.startsWith('Bump') ? 'dependabot[bot]' : person,
       title,
       labels: labels.split(', '),
-      number: entry.firstNumber + index * 3,
+      number: entry.firstNumber + index * 5,
       additions: 4 + writer.below(400),
       deletions: writer.below(120),
     };

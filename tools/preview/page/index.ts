@@ -4,7 +4,7 @@ import { rerouteDemoHost } from './reroute';
 
 const BUTTON_STYLE = `position: fixed; top: 12px; right: 12px; z-index: 1; min-height: 44px; padding: 0 18px;
   border: 1px solid #8888; border-radius: 22px; background: Canvas; color: CanvasText;
-  color-scheme: light dark; font: 600 14px system-ui; cursor: pointer`;
+  color-scheme: light dark; font: 600 14px Inter, system-ui; cursor: pointer`;
 
 function offerDemo(): void {
   const button = document.createElement('button');
