@@ -4,7 +4,7 @@ import { compareText, fold } from './fold';
 import type { Key } from './syntax';
 
 export interface Counted {
-  /** As the first item that has it spells it. */
+  /** As the newest item that has it spells it. */
   value: string;
   folded: string;
   /** Null for a value that does not come from the items. */

@@ -1,0 +1,69 @@
+import { withDefaults } from '../../src/core/model/settings';
+import {
+  facetOptions,
+  Finder,
+  labelFilterPatch,
+  readChoice,
+  toggleValue,
+  writeChoice,
+} from '../../src/core/query';
+import { makeItem } from '../support/makeItem';
+import { labelled, scopeOf } from './lists';
+
+test.each([
+  ['label:a,b ', { mode: 'any', values: ['a', 'b'], excluded: [] }],
+  ['label:a label:b ', { mode: 'all', values: ['a', 'b'], excluded: [] }],
+  ['-label:a,"b c" ', { mode: 'none', values: ['a', 'b c'], excluded: [] }],
+  ['label:a -label:b ', { mode: 'any', values: ['a'], excluded: ['b'] }],
+])('%s and the picker say the same', (query, choice) => {
+  expect(readChoice(`crash ${query}`, 'label')).toEqual(choice);
+  expect(writeChoice('label:old crash repo:x', 'label', choice)).toBe(
+    `crash repo:x ${query}`,
+  );
+});
+
+test('a tap adds a value or takes it away, in any letter case', () => {
+  const choice = { mode: 'any', values: ['Bug'], excluded: ['ui'] };
+  expect(toggleValue(choice, 'bug').values).toEqual([]);
+  expect(toggleValue(choice, 'UI')).toMatchObject({
+    values: ['Bug', 'UI'],
+    excluded: [],
+  });
+});
+
+describe('options', () => {
+  const scope = scopeOf([
+    makeItem({ labels: labelled('bug', 'ui'), row: { author: 'me' } }),
+    makeItem({ labels: labelled('Bug'), repo: { fullName: 'acme/web' } }),
+    makeItem({ labels: labelled('docs'), row: { state: 'merged' } }),
+  ]);
+  const options = (query, facet) =>
+    facetOptions(new Finder(), scope, query, facet).options.map(
+      ({ value, count }) => `${value} ${count}`,
+    );
+
+  test.each([
+    ['', 'label', ['Bug 2', 'docs 1', 'ui 1']],
+    ['label:ui,gone state:open', 'label', ['ui 1', 'gone 0', 'Bug 2']],
+    ['label:bug', 'repo', ['acme/app 1', 'acme/web 1']],
+    ['', 'author', ['@me 1', 'other 2', 'me 1']],
+    ['state:open', 'state', ['open 2', 'closed 0', 'merged 1']],
+  ])('with "%s", of %s', (query, facet, expected) => {
+    expect(options(query, facet)).toEqual(expected);
+  });
+});
+
+test.each([
+  ['crash', 'include', 'crash label:"needs work" '],
+  ['label:ui', 'include', 'label:ui label:"needs work" '],
+  ['label:"Needs work",ui', 'include', 'label:"needs work" '],
+  ['-label:"needs work",ui', 'include', '-label:ui label:"needs work" '],
+  ['label:"needs work"', 'exclude', '-label:"needs work" '],
+  ['-label:"needs work"', 'exclude', '-label:"needs work" '],
+])('on %s, a label is told to %s', (query, how, expected) => {
+  const defaults = withDefaults({});
+  const settings = { ...defaults, issueList: { ...defaults.issueList, query } };
+  expect(labelFilterPatch(settings, 'issue', 'needs work', how)).toEqual({
+    issueList: { ...defaults.issueList, query: expected },
+  });
+});
