@@ -133,7 +133,7 @@ describe('paging', () => {
           repo,
           `issues(first: 9, filterBy: {${filter}}) { nodes { number } }`,
         )
-      ).issues.nodes.map((node: any) => node.number);
+      ).issues.nodes.map(node => node.number);
     expect(await numbers('createdBy: "me"')).toEqual([1]);
     expect(await numbers('assignee: "me"')).toEqual([2]);
     expect(await numbers('mentioned: "me"')).toEqual([3]);

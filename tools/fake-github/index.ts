@@ -1,13 +1,8 @@
 export { FakeGitHub, type FakeGitHubOptions } from './fakeGitHub';
 export { axiosAdapter } from './http/adapter';
-export type { Fault } from './http/faults';
 export { playwrightRoute } from './http/playwright';
 export { routeHosts } from './http/router';
 export { serve } from './http/server';
-export type { LoggedRequest } from './http/types';
 export { workloadSkewed } from './workloads/skewed';
 export { changeWorkload, workloadL, workloadS } from './workloads/standard';
-export type { Issue } from './world/issue';
 export type { Item } from './world/item';
-export type { Pull } from './world/pull';
-export type { Repo } from './world/repo';
