@@ -1,0 +1,3 @@
+<resources>
+    <integer name="title_lines">1</integer>
+</resources>

@@ -1,0 +1,11 @@
+<adaptive-icon xmlns:android="http://schemas.android.com/apk/res/android">
+
+    <background
+        android:drawable="@drawable/ic_launcher_ground" />
+
+    <foreground
+        android:drawable="@drawable/ic_launcher_mark" />
+
+    <monochrome
+        android:drawable="@drawable/ic_launcher_mark" />
+</adaptive-icon>

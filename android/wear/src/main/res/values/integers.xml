@@ -1,0 +1,3 @@
+<resources>
+    <integer name="title_lines">3</integer>
+</resources>

@@ -1,0 +1,121 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
+import { SUMMARY_VERSION, type Summary } from '../../../src/core/glance/schema';
+import type { Files } from '../files';
+
+/** ktlint is here for the copy of kotlinx.serialization in its jar. */
+const PACKAGES = ['kotlin=2.3.20', 'ktlint=1.8.0'];
+const TOOLS = resolve(
+  'node_modules/.cache',
+  PACKAGES.join('-').replaceAll('=', '-'),
+);
+const LIBRARIES = join(TOOLS, 'libexec/ktlint/ktlint-cli-all.jar');
+const PLUGIN = join(
+  TOOLS,
+  'libexec/kotlin/lib/kotlinx-serialization-compiler-plugin.jar',
+);
+
+const item = {
+  link: 'prtracker://item/server/PR_1',
+  title: '修复 "login" 🔑',
+  reference: 'acme/app#1',
+  unread: 2,
+  status: '2 unread',
+};
+const sample: Summary = {
+  version: SUMMARY_VERSION,
+  locale: 'en',
+  synced: 'Synced',
+  ago: ' ago',
+  unread: { label: 'Unread', value: 2 },
+  pulls: { label: 'Open PRs', value: 1 },
+  issues: { label: 'Open issues', value: 0 },
+  latest: [{ ...item, ci: 'absent' }],
+  sections: [{ label: 'Mine', total: 1, status: '2 unread' }],
+  attention: [{ ...item, ci: 'failure' }],
+  attentionNote: '',
+};
+const json = (patch: object) => JSON.stringify({ ...sample, ...patch });
+
+/** What is stored, if anything, and what a face should get. Null is the empty face. */
+const CASES: [name: string, stored: string | null, read: Summary | null][] = [
+  ['whole', json({}), sample],
+  ['extended', json({ later: true }), sample],
+  ['missing', null, null],
+  ['empty', '', null],
+  ['cut short', json({}).slice(0, 200), null],
+  ['mistyped', json({ latest: 'none' }), null],
+  ['incomplete', json({ unread: undefined }), null],
+  ['newer', json({ version: SUMMARY_VERSION + 1 }), null],
+];
+
+export const hasMicromamba = () =>
+  !spawnSync('micromamba', ['--version']).error;
+
+const micromamba = (...args: string[]) =>
+  execFileSync('micromamba', args, { encoding: 'utf8', stdio: 'pipe' });
+
+/** Compiles and runs the store and reader that the Android widget and the Wear OS app use. */
+export function* checkKotlinReader(files: Files) {
+  if (!existsSync(LIBRARIES) || !existsSync(PLUGIN)) {
+    micromamba(
+      'create',
+      '-y',
+      '-p',
+      TOOLS,
+      '--override-channels',
+      '-c',
+      'conda-forge',
+      ...PACKAGES,
+    );
+  }
+  const run = (...command: string[]) =>
+    micromamba('run', '-p', TOOLS, ...command);
+  const work = mkdtempSync(join(tmpdir(), 'pr-tracker-kotlin-'));
+  try {
+    const sources = files
+      .find('android/shared/**/{GlanceStore,Summary.generated}.kt')
+      .map(path => resolve(files.root, path));
+    run(
+      'kotlinc',
+      `-Xplugin=${PLUGIN}`,
+      '-cp',
+      LIBRARIES,
+      '-d',
+      work,
+      ...sources,
+      join(__dirname, '../ReadStored.kt'),
+    );
+
+    const folders = CASES.map(([, stored], index) => {
+      const folder = join(work, String(index));
+      mkdirSync(folder);
+      if (stored !== null) writeFileSync(join(folder, 'summary.json'), stored);
+      return folder;
+    });
+    const lines = run(
+      'java',
+      '-Dstdout.encoding=UTF-8',
+      '-cp',
+      `${work}:${LIBRARIES}`,
+      'ReadStoredKt',
+      ...folders,
+    ).split('\n');
+    for (const [index, [name, , read]] of CASES.entries()) {
+      if (!isDeepStrictEqual(JSON.parse(lines[index] ?? ''), read)) {
+        yield `The Kotlin reader misreads a summary that is ${name}`;
+      }
+    }
+  } finally {
+    rmSync(work, { recursive: true });
+  }
+}

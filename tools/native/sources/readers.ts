@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import {
+  SUMMARY_VERSION,
+  summarySchema,
+} from '../../../src/core/glance/schema';
+import { noticeFor } from './notice';
+
+const NOTICE = `// ${noticeFor('src/core/glance/schema.ts')}`;
+const READ_HELP =
+  'Gives nothing for a missing, corrupt or newer summary, which shows the empty face.';
+
+interface Language {
+  list(element: string): string;
+  record(name: string, fields: (readonly [string, string])[]): string;
+  choice(name: string, values: string[]): string;
+}
+
+function declarations(language: Language) {
+  const declared = new Map<string, string>();
+  const typeOf = (schema: z.core.$ZodType): string => {
+    if (schema instanceof z.ZodString) return 'String';
+    if (schema instanceof z.ZodLiteral) return 'Int';
+    if (schema instanceof z.ZodNumber && schema.isInt) return 'Int';
+    if (schema instanceof z.ZodArray) {
+      return language.list(typeOf(schema.element));
+    }
+    const name = z.globalRegistry.get(schema)?.title;
+    if (name && schema instanceof z.ZodEnum) {
+      declared.set(name, language.choice(name, schema.options.map(String)));
+    } else if (name && schema instanceof z.ZodObject) {
+      const fields = Object.entries(schema.shape).map(
+        ([field, type]) => [field, typeOf(type)] as const,
+      );
+      declared.set(name, language.record(name, fields));
+    } else {
+      throw new Error(`No native type for ${schema._zod.def.type}`);
+    }
+    return name;
+  };
+  typeOf(summarySchema);
+  return [...declared.values()].join('\n\n');
+}
+
+const swift: Language = {
+  list: element => `[${element}]`,
+  record: (name, fields) =>
+    [
+      `struct ${name}: Decodable {`,
+      ...fields.map(([field, type]) => `  let ${field}: ${type}`),
+      '}',
+    ].join('\n'),
+  choice: (name, values) =>
+    `enum ${name}: String, Decodable {\n  case ${values.join(', ')}\n}`,
+};
+
+const kotlin: Language = {
+  list: element => `List<${element}>`,
+  record: (name, fields) =>
+    [
+      `@Serializable\ndata class ${name}(`,
+      ...fields.map(([field, type]) => `    val ${field}: ${type},`),
+      ')',
+    ].join('\n'),
+  choice: (name, values) =>
+    [
+      `@Serializable\nenum class ${name} {`,
+      ...values.map(
+        value => `    @SerialName("${value}") ${value.toUpperCase()},`,
+      ),
+      '}',
+    ].join('\n'),
+};
+
+export const readers = () => ({
+  'ios/Faces/Summary.generated.swift': `${NOTICE}
+
+import Foundation
+
+${declarations(swift)}
+
+/// ${READ_HELP}
+func decodeSummary(_ json: String) -> Summary? {
+  let summary = try? JSONDecoder().decode(Summary.self, from: Data(json.utf8))
+  return summary?.version == ${SUMMARY_VERSION} ? summary : nil
+}
+`,
+  'android/shared/src/main/java/dev/prtracker/app/glance/Summary.generated.kt': `${NOTICE}
+
+package dev.prtracker.app.glance
+
+import kotlinx.serialization.SerialName
+import kotlinx.serialization.Serializable
+import kotlinx.serialization.json.Json
+
+${declarations(kotlin)}
+
+private val format = Json { ignoreUnknownKeys = true }
+
+/** ${READ_HELP} */
+fun decodeSummary(json: String): Summary? =
+    runCatching { format.decodeFromString(Summary.serializer(), json) }.getOrNull()?.takeIf { it.version == ${SUMMARY_VERSION} }
+`,
+});
