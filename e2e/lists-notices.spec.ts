@@ -30,7 +30,7 @@ test('the first sync shows its progress, not the empty state', async ({
   github.addRepo('acme/app').openPull();
   const gate = Promise.withResolvers();
   github.beforeRequest = request =>
-    request.url.includes('graphql') ? gate.promise : undefined;
+    request.operation === 'List' ? gate.promise : undefined;
   await app.submitQuickStart();
   await expect(page.getByText('Reading your repositories')).toBeVisible();
   await expect(page.getByTestId('sync-status')).toHaveText('Syncing 0 of 1');

@@ -7,6 +7,7 @@ export const lists = {
   unread_one: '{{count}} unread comment',
   unread_other: '{{count}} unread comments',
   groupUnread: '{{amount}} unread',
+  beingRead: 'Open beside the list',
   showUpdates: 'Show updates',
   sync: {
     busy: 'Syncing…',

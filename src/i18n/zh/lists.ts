@@ -8,6 +8,7 @@ export const lists: Translated<typeof english> = {
   settings: '设置',
   unread_other: '{{count}} 条未读评论',
   groupUnread: '{{amount}} 条未读',
+  beingRead: '已在列表旁打开',
   showUpdates: '显示更新',
   sync: {
     busy: '正在同步…',

@@ -62,8 +62,8 @@ export function ItemRow({
   return (
     <Touchable
       testID={unnamed ? undefined : `row:${repo.fullName}#${row.number}`}
-      aria-current={selected}
-      accessibilityState={{ selected }}
+      aria-current={selected || undefined}
+      accessibilityHint={selected ? t('lists.beingRead') : undefined}
       onPress={() => onPress?.(key)}
       onLongPress={onLongPress && (() => onLongPress(key))}
       style={[
@@ -125,7 +125,7 @@ const useStyles = stylesHook(({ colors }) => ({
     gap: space.sm,
     padding: space.gutter,
   },
-  compact: { paddingVertical: space.xs },
+  compact: { paddingVertical: 7 },
   selected: { backgroundColor: colors.accentTint },
   edge: {
     position: 'absolute',

@@ -14,14 +14,11 @@ interface Paint {
   border: string;
 }
 
-/** A little over WCAG's 4.5, because the library rounds. */
-const LEAST_CONTRAST = 4.6;
+const LEAST_CONTRAST = 4.5;
 
-/** One of the two always reaches 4.58:1. */
+/** Where white falls short, black is always enough. */
 const blackOrWhiteOn = (ground: Colord) =>
-  ground.contrast('#000000') >= ground.contrast('#ffffff')
-    ? '#000000'
-    : '#ffffff';
+  ground.contrast('#ffffff') >= LEAST_CONTRAST ? '#ffffff' : '#000000';
 
 /** Keeps the hue, and moves the lightness away from the ground until the text can be read. */
 function readableOn(ground: string, colour: Colord): string {

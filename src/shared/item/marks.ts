@@ -32,7 +32,8 @@ export function marksOf(
   const applies: [Mark, boolean | undefined][] = [
     ['review', show.showReviewRequest && open && row.pull?.reviewRequested],
     ['mention', isTurn('mention')],
-    ['ci', isTurn('ci')],
+    // With no words, it would only repeat the red dot.
+    ['ci', isTurn('ci') && !(show.compactRows && show.showStatus)],
     ['changes', isTurn('changes')],
     ['conflict', show.showConflict && open && row.pull?.conflict],
     ['draft', show.showDraft && stateOf(row) === 'draft'],

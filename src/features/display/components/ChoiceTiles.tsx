@@ -13,7 +13,7 @@ interface Props<Value extends string> {
   renderPicture: (value: Value) => ReactNode;
 }
 
-const LEAST_WIDTH = 74;
+const LEAST_WIDTH = 62;
 
 /** A row of choices, each with a picture of what it does. */
 export function ChoiceTiles<Value extends string>({
@@ -65,7 +65,7 @@ const useStyles = stylesHook(({ colors }) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: space.xs,
-    padding: space.xs,
+    padding: 5,
     borderWidth: 1,
     borderColor: colors.line,
     borderRadius: radius.md,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { GroupHeader, ListEntry } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
 import { useOpenItemKey } from '../../../shared/navigation';
-import { radius, space } from '../../../shared/theme';
+import { radius, size, space } from '../../../shared/theme';
 import { Button } from '../../../shared/ui';
 import type { ListView } from '../filter';
 import { useListScroll } from '../hooks/useListScroll';
@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
   filling: { flexGrow: 1 },
   updates: {
     position: 'absolute',
-    bottom: space.gutter,
+    top: size.touch + space.gutter,
     alignSelf: 'center',
     borderRadius: radius.pill,
   },

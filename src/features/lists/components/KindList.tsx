@@ -1,5 +1,5 @@
 import { useNavigationState } from '@react-navigation/native';
-import { useImperativeHandle, type Ref } from 'react';
+import { useEffect, type RefObject } from 'react';
 import type { Item, Kind } from '../../../core/model/item';
 import { FilterBar, useListView } from '../filter';
 import { EntryList } from './EntryList';
@@ -12,7 +12,7 @@ export interface Matches {
 interface Props {
   kind: Kind;
   /** Set to this tab's matches while it is the chosen tab. */
-  inFront: Ref<Matches>;
+  inFront: RefObject<Matches | null>;
 }
 
 /** One tab. The other stays mounted to keep its place, but gives up its names: each is on the screen once. */
@@ -21,7 +21,11 @@ export function KindList({ kind, inFront }: Props) {
   const chosen = useNavigationState(
     ({ routes, index }) => routes[index]?.name === kind,
   );
-  useImperativeHandle(chosen ? inFront : undefined, () => view, [view]);
+  useEffect(() => {
+    if (chosen) {
+      inFront.current = view;
+    }
+  }, [chosen, inFront, view]);
   return (
     <RowMenus kind={kind}>
       {chosen && <FilterBar view={view} />}

@@ -37,7 +37,6 @@ export function KindTabBar({ state, navigation, insets }: BottomTabBarProps) {
             key={kind}
             role="tab"
             aria-selected={chosen}
-            aria-label={t(`lists.kinds.${kind}`)}
             accessibilityHint={
               count > 0 ? t('lists.unread', { count }) : undefined
             }
@@ -54,6 +53,7 @@ export function KindTabBar({ state, navigation, insets }: BottomTabBarProps) {
             </Text>
             <View style={[styles.pill, chosen && styles.chosen]} />
             <CountBadge
+              aria-hidden
               count={count}
               testID={`tab-badge:${kind}`}
               style={styles.badge}
