@@ -10,7 +10,7 @@ export const servers = {
     hostHelp: 'The web address or the API address: either works.',
     token: 'Token',
     keepToken: 'Leave it empty to keep the saved one.',
-    scope: 'A classic one with the “repo” scope can read all that you watch.',
+    scope: 'Use a classic token with the “repo” scope.',
     createToken: 'Create a token',
     label: 'Label',
     labelHelp: 'Optional. Tells your servers apart.',

@@ -13,7 +13,7 @@ export const servers: Translated<typeof english> = {
     hostHelp: '网页地址或 API 地址均可。',
     token: '令牌',
     keepToken: '留空则继续使用已保存的令牌。',
-    scope: '带有“repo”权限的经典令牌可以读取你关注的所有仓库。',
+    scope: '请使用带有“repo”权限的经典令牌。',
     createToken: '创建令牌',
     label: '名称',
     labelHelp: '可选，用于区分多个服务器。',

@@ -21,7 +21,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const repositories = useSnapshot(snapshot => snapshot.repositories.length);
   const minutes = useSnapshot(snapshot => snapshot.settings.syncIntervalMin);
   const items = useSnapshot(snapshot => snapshot.items);
-  const refused = useNotificationPermission().off;
+  const refused = useNotificationPermission() === 'denied';
 
   return (
     <Page title={t('settings.title')} onBack={navigation.goBack}>
