@@ -1,4 +1,6 @@
 import { App } from '../src/app/App';
+import { startServices } from '../src/app/services';
 import { mount } from './mount';
 
+startServices();
 mount(App);

@@ -16,3 +16,16 @@ jest.mock('@notifee/react-native', () =>
 jest.mock('../../src/platform/glance', () =>
   require('../../src/platform/glance.web'),
 );
+
+// This library ships no stand-in.
+jest.mock('react-native-background-fetch', () => ({
+  NETWORK_TYPE_ANY: 1,
+  STATUS_RESTRICTED: 0,
+  STATUS_DENIED: 1,
+  configure: jest.fn(async () => 2),
+  status: jest.fn(async () => 2),
+  start: jest.fn(async () => 2),
+  stop: jest.fn(async () => true),
+  finish: jest.fn(),
+  registerHeadlessTask: jest.fn(),
+}));
