@@ -120,6 +120,20 @@ test('the header sticks, and each tab keeps its place', async ({
   await expect.poll(() => listed(page)).toEqual(['section:mine']);
 });
 
+test('a new filter starts at the top, and typing goes on', async ({
+  app,
+  page,
+  github,
+}) => {
+  openPulls(github, 40);
+  await app.connect();
+  await scrollList(page, 1000);
+  await expect(app.row('acme/app#20')).toBeInViewport();
+  await app.field('Filter').pressSequentially('change', { delay: 150 });
+  await expect(app.field('Filter')).toHaveValue('change');
+  await expect(app.row('acme/app#1')).toBeInViewport();
+});
+
 test('fewer than 100 rows are mounted anywhere in a list of 20,000', async ({
   app,
   page,

@@ -32,7 +32,7 @@ export const display = {
   timeField: { title: 'Time shown', updated: 'Updated', created: 'Created' },
   basics: { title: 'On every row', help: 'Switch off what you do not read.' },
   marks: { title: 'Marks', help: 'Shown only where they apply.' },
-  details: { title: 'More detail', help: 'For those who like to know it all.' },
+  details: { title: 'More detail', help: 'Adds a line to each row.' },
   switches: {
     showLabels: 'Show labels',
     showStatus: 'Show status',

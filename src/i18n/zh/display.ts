@@ -30,7 +30,7 @@ export const display: Translated<typeof english> = {
   timeField: { title: '显示的时间', updated: '更新时间', created: '创建时间' },
   basics: { title: '每一行', help: '关闭你不需要的内容。' },
   marks: { title: '标记', help: '仅在适用时显示。' },
-  details: { title: '更多细节', help: '需要时再打开。' },
+  details: { title: '更多细节', help: '会为每一行增加一行信息。' },
   switches: {
     showLabels: '显示标签',
     showStatus: '显示状态',

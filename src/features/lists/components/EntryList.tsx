@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { GroupHeader, ListEntry } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
 import { useOpenItemKey } from '../../../shared/navigation';
@@ -13,6 +13,7 @@ import { useShownItems } from '../hooks/useShownItems';
 import { useSteadyEntries } from '../hooks/useSteadyEntries';
 import { EmptyList } from './EmptyList';
 import { GroupBar } from './GroupBar';
+import { OrderReport } from './OrderReport';
 import { SwipeRow } from './SwipeRow';
 
 const keyOf = (entry: ListEntry) => entry.key;
@@ -103,7 +104,8 @@ export function EntryList({ view, unnamed }: Props) {
         maintainVisibleContentPosition={NO_ANCHORING}
         ListEmptyComponent={unnamed ? null : <EmptyList view={view} />}
         contentContainerStyle={entries.length === 0 && styles.filling}
-        keyboardDismissMode="on-drag"
+        // Not `keyboardDismissMode`, which in a browser also ends typing when a new filter scrolls to the top.
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         onViewableItemsChanged={reportVisible}
         onScroll={({ nativeEvent }) => {
@@ -116,6 +118,7 @@ export function EntryList({ view, unnamed }: Props) {
           refresh().finally(() => setPulled(false));
         }}
       />
+      <OrderReport entries={entries} />
       {waiting && scrolled && !unnamed && (
         <Button
           label={t('lists.showUpdates')}

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { GroupHeader } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
 import { withEmoji } from '../../../shared/item';
@@ -20,6 +20,7 @@ export function GroupBar({ header, unnamed, onToggle }: Props) {
   const styles = useStyles();
   const counted = useCountsReady();
   const markAllRead = useMarkAllRead();
+  const roomy = useWindowDimensions().fontScale < 1.3;
   const name = withEmoji(groupTitle(header));
   const unread = counted ? header.unread : 0;
   return (
@@ -42,7 +43,7 @@ export function GroupBar({ header, unnamed, onToggle }: Props) {
             {header.count}
           </Text>
         )}
-        {unread > 0 && (
+        {unread > 0 && roomy && (
           <Text
             variant="meta"
             tone="accent"
@@ -82,5 +83,5 @@ const useStyles = stylesHook(({ colors }) => ({
     paddingLeft: space.sm,
   },
   name: { flexShrink: 1 },
-  unread: { flexShrink: 4, marginLeft: 'auto' },
+  unread: { flexShrink: 100, marginLeft: 'auto' },
 }));

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useTranslation } from '../../../i18n';
 import { useNow } from '../../../shared/item';
 import { useRootNavigation } from '../../../shared/navigation';
@@ -8,6 +8,7 @@ import { space, stylesHook } from '../../../shared/theme';
 import { useSetting, useSnapshot } from '../../../shared/tracker';
 import { Banner, Sheet } from '../../../shared/ui';
 import { useRefresh } from '../hooks/useRefresh';
+import { NoticeBanner } from './NoticeBanner';
 import { noticesOf, type Fix, type Notice } from './noticesOf';
 
 /** One banner at most: several notices merge into one that opens a sheet. */
@@ -49,31 +50,15 @@ export function Notices() {
         .filter(id => id === chosen || dismissed.includes(id)),
     );
 
-  const bannerOf = ({
-    id,
-    title,
-    message,
-    tone,
-    fix,
-    serverId,
-    dismissible,
-  }: Notice) => (
-    <Banner
-      key={id}
-      testID="notice"
-      title={title}
-      message={message}
-      tone={tone}
-      onDismiss={dismissible && (() => dismiss(id))}
-      action={
-        fix && {
-          label: t(`lists.trouble.fix.${fix}`),
-          onPress: () => {
-            setListing(false);
-            fixes[fix](serverId);
-          },
-        }
-      }
+  const bannerOf = (notice: Notice) => (
+    <NoticeBanner
+      key={notice.id}
+      notice={notice}
+      onDismiss={() => dismiss(notice.id)}
+      onFix={fix => {
+        setListing(false);
+        fixes[fix](notice.serverId);
+      }}
     />
   );
   const summary = t('lists.trouble.many', { count: notices.length });
@@ -81,14 +66,12 @@ export function Notices() {
   return (
     <>
       {first && (
-        <View style={styles.dock}>
+        <ScrollView style={styles.dock} contentContainerStyle={styles.padded}>
           {second ? (
             <Banner
               testID="notices"
               title={summary}
-              message={[...new Set(notices.map(({ title }) => title))]
-                .slice(0, 2)
-                .join(' · ')}
+              message={first.title}
               tone={first.tone}
               action={{
                 label: t('lists.trouble.details'),
@@ -98,7 +81,7 @@ export function Notices() {
           ) : (
             bannerOf(first)
           )}
-        </View>
+        </ScrollView>
       )}
       <Sheet
         visible={listing}
@@ -113,5 +96,12 @@ export function Notices() {
 }
 
 const useStyles = stylesHook(({ colors }) => ({
-  dock: { padding: space.xs, borderTopWidth: 1, borderColor: colors.line },
+  // With large text it scrolls, and leaves the rows their room.
+  dock: {
+    flexGrow: 0,
+    maxHeight: '25%',
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  padded: { padding: space.xs },
 }));

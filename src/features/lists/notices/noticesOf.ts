@@ -16,7 +16,7 @@ export interface Notice {
   id: string;
   title: string;
   message: string;
-  tone: 'danger' | 'warning' | 'quiet';
+  tone: 'danger' | 'warning' | 'accent';
   fix?: Fix;
   serverId?: string;
   /** It may last for good, so the user can put it away. */
@@ -84,7 +84,7 @@ function stoppage(
       ...about,
       title,
       message: joined(server.label, t('lists.trouble.pausedHelp')),
-      tone: 'quiet',
+      tone: 'accent',
     };
   }
   if (
@@ -123,7 +123,7 @@ function watchListGap(
       servers.length > 1 && server.label,
       t(`lists.gaps.${gap}.help`),
     ),
-    tone: 'quiet',
+    tone: 'accent',
     fix: gapFixes[gap],
     dismissible: true,
   };
@@ -163,7 +163,7 @@ export function noticesOf(sources: Sources): Notice[] {
         id: 'off',
         title: t('lists.trouble.disabled'),
         message: '',
-        tone: 'quiet',
+        tone: 'accent',
         fix: 'servers',
       },
     ];
@@ -173,7 +173,7 @@ export function noticesOf(sources: Sources): Notice[] {
     ...repositoryNotices(sources),
     ...enabled.flatMap(server => watchListGap(server, sources) ?? []),
   ];
-  return (['danger', 'warning', 'quiet'] as const).flatMap(tone =>
+  return (['danger', 'warning', 'accent'] as const).flatMap(tone =>
     notices.filter(notice => notice.tone === tone),
   );
 }
