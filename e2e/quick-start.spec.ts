@@ -74,7 +74,7 @@ test('a login page in place of the API gets a hint, and nothing is saved', async
   github.failAlways('loginPage');
   await app.submitQuickStart();
   await expect(page.getByRole('alert')).toContainText(
-    /Cannot reach server.*VPN.*certificate/,
+    /Cannot reach server.*login page.*VPN.*certificate/,
   );
   await app.open();
   await expect(app.button('Connect')).toBeVisible();

@@ -37,7 +37,7 @@ class SettingsDriver {
   }
 
   /** Presses a button of the open sheet, and waits for that sheet to go. */
-  async answer(name: string) {
+  async answer(name: string | RegExp) {
     const button = this.page
       .getByRole('dialog')
       .getByRole('button', { name, exact: true });

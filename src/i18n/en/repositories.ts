@@ -4,7 +4,7 @@ export const repositories = {
   count_other: '{{count}} repositories',
   search: 'Search repositories',
   autoAdd: 'Add new repositories automatically',
-  autoAddHelp: 'When off, a newly watched one starts as Hidden.',
+  autoAddHelp: 'When off, new ones start as Hidden.',
   refresh: 'Refresh watchlist',
   refreshed: 'Watchlist refreshed',
   visibility: { all: 'All', mine: 'Mine & participated', hidden: 'Hidden' },
@@ -24,7 +24,7 @@ export const repositories = {
     open: 'Set all',
     title_one: 'Set {{count}} repository',
     title_other: 'Set {{count}} repositories',
-    message: 'A kind that you leave unchosen stays as it is.',
+    message: 'Only what you choose here changes.',
     apply: 'Apply',
   },
   add: {

@@ -32,7 +32,8 @@ export const servers = {
     rejectedHelp:
       'It may be mistyped, expired or revoked, or made for another server.',
     unreachable: 'Cannot reach server',
-    unreachableHelp: 'Check the address and your network, then try again.',
+    unreachableHelp:
+      'Check the address and your network. A company server may need its VPN or certificate.',
     notGitHubHelp:
       'Something else answered, such as a login page. Check the address, your VPN, and that this device trusts the server’s certificate.',
   },
@@ -40,7 +41,7 @@ export const servers = {
     disabled: 'Disabled',
     lastSynced: 'Last synced {{time}}',
     neverSynced: 'Not synced yet',
-    paused: 'Paused until {{time}}: the rate limit is nearly used up.',
+    paused: 'Paused until {{time}} by the rate limit',
     needsToken: 'Paste a new token below. All your choices are kept.',
   },
   test: 'Test',

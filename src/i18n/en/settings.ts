@@ -63,13 +63,14 @@ export const settings = {
     retentionHelp:
       'Counted from the last update. Muted items stay, and so do unread ones that involve you.',
   },
+  onItem: '{{action}}: {{title}}',
   Snoozed: {
-    restore: 'End snooze: {{title}}',
+    restore: 'End snooze',
     empty: 'Nothing is snoozed',
     emptyHelp: 'Swipe a row and choose Snooze to put it away for a while.',
   },
   Muted: {
-    restore: 'Unmute: {{title}}',
+    restore: 'Unmute',
     empty: 'Nothing is muted',
     emptyHelp: 'Swipe a row and choose Mute to stop its alerts.',
   },

@@ -25,7 +25,7 @@ export const repositories: Translated<typeof english> = {
   bulk: {
     open: '全部设置',
     title_other: '设置 {{count}} 个仓库',
-    message: '未选择的类型保持不变。',
+    message: '只会更改你在此选择的项目。',
     apply: '应用',
   },
   add: {

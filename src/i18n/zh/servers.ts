@@ -34,7 +34,7 @@ export const servers: Translated<typeof english> = {
     rejected: '令牌被拒绝',
     rejectedHelp: '令牌可能输入有误、已过期、已撤销，或属于其他服务器。',
     unreachable: '无法连接服务器',
-    unreachableHelp: '请检查地址和网络后重试。',
+    unreachableHelp: '请检查地址和网络。公司服务器可能需要 VPN 或证书。',
     notGitHubHelp:
       '收到的是登录页等其他响应。请检查地址和 VPN，并确认此设备信任该服务器的证书。',
   },
@@ -42,7 +42,7 @@ export const servers: Translated<typeof english> = {
     disabled: '已停用',
     lastSynced: '上次同步：{{time}}',
     neverSynced: '尚未同步',
-    paused: '速率限额即将用完，暂停至 {{time}}。',
+    paused: '受速率限制，暂停至 {{time}}',
     needsToken: '请在下方粘贴新令牌。你的所有选择都会保留。',
   },
   test: '测试',

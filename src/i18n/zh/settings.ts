@@ -65,13 +65,14 @@ export const settings: Translated<typeof english> = {
     retentionHelp:
       '从最后一次更新算起。已静音的条目，以及与你相关且未读的条目会一直保留。',
   },
+  onItem: '{{action}}：{{title}}',
   Snoozed: {
-    restore: '结束推迟：{{title}}',
+    restore: '结束推迟',
     empty: '没有推迟的条目',
     emptyHelp: '滑动条目并选择“稍后提醒”，即可暂时将它收起。',
   },
   Muted: {
-    restore: '取消静音：{{title}}',
+    restore: '取消静音',
     empty: '没有静音的条目',
     emptyHelp: '滑动条目并选择“静音”，即可停止它的提醒。',
   },

@@ -4,13 +4,17 @@ import { useTranslation } from '../../../i18n';
 import { SettingSwitch } from '../../../shared/settings';
 import { useSync } from '../../../shared/sync';
 import { space } from '../../../shared/theme';
-import { problemText } from '../../../shared/tracker';
+import { problemText, useSnapshot, useTracker } from '../../../shared/tracker';
 import { LinkRow, SectionCard, Spinner, useToast } from '../../../shared/ui';
 
 export function WatchListCard() {
   const { t } = useTranslation();
   const { syncNow } = useSync();
+  const tracker = useTracker();
   const toast = useToast();
+  const anyEnabled = useSnapshot(({ servers }) =>
+    servers.some(server => server.enabled),
+  );
   const [refreshing, setRefreshing] = useState(false);
 
   async function refresh() {
@@ -20,11 +24,17 @@ export function WatchListCard() {
     setRefreshing(true);
     const { outcome } = await syncNow('pull', { watchList: true });
     setRefreshing(false);
-    toast(
-      outcome === 'done'
-        ? { message: t('repositories.refreshed') }
-        : { message: problemText(outcome), tone: 'danger' },
+    const { servers, statuses } = tracker.snapshot();
+    const refused = servers.some(
+      ({ id, enabled }) => enabled && statuses[id]?.watchListGap === 'refused',
     );
+    if (outcome !== 'done') {
+      toast({ message: problemText(outcome), tone: 'danger' });
+    } else if (refused) {
+      toast({ message: t('lists.gaps.refused.title'), tone: 'danger' });
+    } else {
+      toast({ message: t('repositories.refreshed') });
+    }
   }
 
   return (
@@ -41,6 +51,7 @@ export function WatchListCard() {
           cue={null}
           label={t('repositories.refresh')}
           trailing={refreshing && <Spinner />}
+          disabled={!anyEnabled}
           onPress={refresh}
         />
       </SectionCard>

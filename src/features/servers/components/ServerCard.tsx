@@ -19,9 +19,8 @@ export function ServerCard({ server, onPress }: Props) {
   const now = useNow();
   const status = useSnapshot(({ statuses }) => statuses[server.id]);
   const pausedUntil = status && isPaused(status, now) && status.pausedUntil;
-  const problem = tokenProblem(server, status) ?? status?.lastError?.kind;
-  // The pause says the same, and for how long.
-  const error = pausedUntil && problem === 'rateLimited' ? null : problem;
+  const error = tokenProblem(server, status) ?? status?.lastError?.kind;
+  const host = hostOf(server);
 
   return (
     <Touchable
@@ -33,7 +32,7 @@ export function ServerCard({ server, onPress }: Props) {
       <View style={styles.words}>
         <Text variant="title">{server.label}</Text>
         <Text variant="meta" tone="quiet">
-          {`${server.login} · ${hostOf(server)}`}
+          {host === server.label ? server.login : `${server.login} · ${host}`}
         </Text>
         <Text variant="caption" tone="quiet">
           {status?.lastSyncAt

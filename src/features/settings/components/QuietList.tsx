@@ -8,7 +8,7 @@ import { ItemRow } from '../../../shared/item';
 import { useOpenItem, useRootNavigation } from '../../../shared/navigation';
 import { space, stylesHook } from '../../../shared/theme';
 import { useSnapshot } from '../../../shared/tracker';
-import { IconButton, Page, StateCard, type IconName } from '../../../shared/ui';
+import { Button, Page, StateCard, type IconName } from '../../../shared/ui';
 
 interface Props {
   page: 'Snoozed' | 'Muted';
@@ -25,6 +25,7 @@ export function QuietList({ page, icon, select, onRestore }: Props) {
   const openItem = useOpenItem();
   const all = useSnapshot(snapshot => snapshot.items);
   const items = useMemo(() => select(all), [select, all]);
+  const action = t(`settings.${page}.restore`);
 
   return (
     <Page
@@ -48,11 +49,15 @@ export function QuietList({ page, icon, select, onRestore }: Props) {
               <View style={styles.item}>
                 <ItemRow item={item} onPress={openItem} />
               </View>
-              <IconButton
-                icon="notifications-active"
-                tone="accent"
-                label={t(`settings.${page}.restore`, { title: item.row.title })}
+              <Button
+                variant="bare"
+                label={action}
+                aria-label={t('settings.onItem', {
+                  action,
+                  title: item.row.title,
+                })}
                 onPress={() => onRestore(item.key)}
+                style={styles.restore}
               />
             </View>
           )}
@@ -72,4 +77,5 @@ const useStyles = stylesHook(({ colors }) => ({
     backgroundColor: colors.card,
   },
   item: { flex: 1 },
+  restore: { maxWidth: '28%' },
 }));
