@@ -121,6 +121,9 @@ describe('Info.plist', () => {
     expect(info.BGTaskSchedulerPermittedIdentifiers).toEqual([
       'com.transistorsoft.fetch',
     ]);
+    expect(files.text('ios/PRTracker/AppDelegate.swift')).toContain(
+      'TSBackgroundFetch.sharedInstance().didFinishLaunching()',
+    );
     expect(adapters).toContain('BackgroundFetch.configure');
     expect(adapters).not.toContain('scheduleTask');
   });

@@ -32,11 +32,12 @@ type Word =
   | 'pulls'
   | 'issues'
   | 'nothingNew'
-  | `untitled.${Kind}`
-  | `sections.${Section}`
-  | `ci.${CiState}`;
+  | `untitled.${Kind}`;
 
 export interface Translate {
-  (key: `glance.${Word}`): string;
+  (
+    key:
+      `glance.${Word}` | `filter.sections.${Section}` | `lists.ci.${CiState}`,
+  ): string;
   (key: `glance.${'unreadCount' | 'more'}`, values: { count: number }): string;
 }

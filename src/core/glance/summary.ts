@@ -29,7 +29,7 @@ function sectionsOf(items: readonly Item[], t: Translate) {
     const sum = sums.get(section);
     if (!sum) return [];
     return {
-      label: t(`glance.sections.${section}`),
+      label: t(`filter.sections.${section}`),
       total: sum.total,
       status: unreadText(sum.unread, t) ?? '',
     };
@@ -56,7 +56,7 @@ export function summarize(
     ci: item.ci ?? 'absent',
     status: present([
       unreadText(item.unreadCount, t),
-      item.ci && t(`glance.ci.${item.ci}`),
+      item.ci && t(`lists.ci.${item.ci}`),
     ]).join(' · '),
   });
   const all = items.pr.concat(items.issue);

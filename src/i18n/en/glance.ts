@@ -12,16 +12,6 @@ export const glance = {
   more_other: '{{count}} more on your phone',
   nothingNew: 'Nothing new',
   untitled: { pr: 'Pull request', issue: 'Issue' },
-  sections: {
-    mine: 'Mine',
-    participated: 'Participated',
-    mentioned: 'Mentioned',
-    merged: 'Merged',
-    closed: 'Closed',
-    others: 'Others',
-    snoozed: 'Snoozed',
-  },
-  ci: { success: 'CI success', pending: 'CI pending', failure: 'CI failure' },
   /** Shown when there is no summary. `npm run generate:native` makes string resources of these. */
   native: {
     widget_description: 'Unread comments, open items and the latest updates.',

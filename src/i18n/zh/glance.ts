@@ -12,16 +12,6 @@ export const glance: Translated<typeof english> = {
   more_other: '手机上还有 {{count}} 项',
   nothingNew: '暂无新动态',
   untitled: { pr: '拉取请求', issue: '议题' },
-  sections: {
-    mine: '我的',
-    participated: '已参与',
-    mentioned: '提及我',
-    merged: '已合并',
-    closed: '已关闭',
-    others: '其他',
-    snoozed: '已暂缓',
-  },
-  ci: { success: 'CI 成功', pending: 'CI 进行中', failure: 'CI 失败' },
   native: {
     widget_description: '未读评论、开放的条目和最新动态。',
     widget_empty: '打开应用，即可在这里查看拉取请求和议题。',
