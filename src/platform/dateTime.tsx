@@ -7,6 +7,7 @@ import { fonts } from './fonts';
 
 export interface DateTimePickerProps {
   label: string;
+  mode?: 'datetime' | 'time';
   value: Date | undefined;
   /** `undefined` while a typed date is incomplete. */
   onChange: (value: Date | undefined) => void;
@@ -16,6 +17,7 @@ export interface DateTimePickerProps {
 
 export function DateTimePicker({
   label,
+  mode = 'datetime',
   value = new Date(),
   onChange,
   minimum,
@@ -25,8 +27,8 @@ export function DateTimePicker({
     return (
       <NativePicker
         aria-label={label}
-        mode="datetime"
-        display="spinner"
+        mode={mode}
+        display={mode === 'time' ? 'compact' : 'spinner'}
         locale={moment.locale() === 'en' ? undefined : moment.locale()}
         value={value}
         minimumDate={minimum}
@@ -52,7 +54,7 @@ export function DateTimePicker({
       onValueChange: (_, date) => onChange(date),
     });
 
-  const shown = moment(value).format('llll');
+  const shown = moment(value).format(mode === 'time' ? 'LT' : 'llll');
   return (
     <Pressable
       role="button"
@@ -60,7 +62,7 @@ export function DateTimePicker({
       aria-valuetext={shown}
       android_ripple={{ color: look.accent }}
       style={styles.button}
-      onPress={askForDay}
+      onPress={mode === 'time' ? () => askForTime(value) : askForDay}
     >
       <Text style={[fonts.regular, { color: look.ink }]}>{shown}</Text>
     </Pressable>

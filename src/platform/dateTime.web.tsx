@@ -3,7 +3,10 @@ import type { CSSProperties } from 'react';
 import type { DateTimePickerProps } from './dateTime';
 import { fonts } from './fonts.web';
 
-const format = moment.HTML5_FMT.DATETIME_LOCAL;
+const inputs = {
+  datetime: { type: 'datetime-local', format: moment.HTML5_FMT.DATETIME_LOCAL },
+  time: { type: 'time', format: moment.HTML5_FMT.TIME },
+};
 
 const inputStyle: CSSProperties = {
   minHeight: 44,
@@ -16,14 +19,16 @@ const inputStyle: CSSProperties = {
 
 export function DateTimePicker({
   label,
+  mode = 'datetime',
   value,
   onChange,
   minimum,
   look,
 }: DateTimePickerProps) {
+  const { type, format } = inputs[mode];
   return (
     <input
-      type="datetime-local"
+      type={type}
       aria-label={label}
       value={value ? moment(value).format(format) : ''}
       min={minimum && moment(minimum).format(format)}

@@ -8,7 +8,13 @@ import { Field, type FieldProps } from './Field';
 
 type Props = FieldProps & Omit<DateTimePickerProps, 'look'>;
 
-export function DateTimeField({ value, onChange, minimum, ...field }: Props) {
+export function DateTimeField({
+  mode,
+  value,
+  onChange,
+  minimum,
+  ...field
+}: Props) {
   const { scheme, colors } = useTheme();
   const styles = useStyles();
   return (
@@ -16,6 +22,7 @@ export function DateTimeField({ value, onChange, minimum, ...field }: Props) {
       <Card style={[styles.box, !!field.error && styles.invalid]}>
         <DateTimePicker
           label={field.label}
+          mode={mode}
           value={value}
           onChange={onChange}
           minimum={minimum}
