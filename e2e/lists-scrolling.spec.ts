@@ -83,6 +83,37 @@ test('at the top, rows move only once the finger lifts', async ({
     .toEqual(['section:mine', 'acme/app#2', 'acme/app#1']);
 });
 
+test('a row left open by a finger holds the list, and says when updates wait', async ({
+  app,
+  page,
+  github,
+}) => {
+  openPulls(github, 2);
+  await app.connect();
+  const y = (await app.row('acme/app#2').boundingBox()).y + 20;
+  const touch = await page.context().newCDPSession(page);
+  for (let x = 330; x >= 60; x -= 30) {
+    await touch.send('Input.dispatchTouchEvent', {
+      type: x === 330 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x, y }],
+    });
+  }
+  // The finger rests before it lifts: after a fling, Chromium spends the next tap on stopping it.
+  await page.waitForTimeout(300);
+  await touch.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+  await expect(app.button('Mute')).toBeVisible();
+
+  github.repos[0].openPull({ by: 'me' });
+  await app.sync();
+  await expect(app.row('acme/app#3')).toHaveCount(0);
+  await app.button('Show updates').tap();
+  await expect(app.row('acme/app#3')).toBeVisible();
+  await expect(app.button('Mute')).toHaveCount(0);
+});
+
 test('the user’s own snooze and its Undo show at once in a scrolled list', async ({
   app,
   page,

@@ -5,16 +5,17 @@ export const HOUR = 60 * MINUTE;
 
 /** The ids of the mounted headers and rows, top to bottom. Recycling leaves the page's own order mixed. */
 export const listed = (page: Page) =>
-  page
-    .locator('[data-testid^="row:"], [data-testid^="section:"]')
-    .evaluateAll(nodes =>
-      nodes
-        .sort(
-          (a, b) =>
-            a.getBoundingClientRect().top - b.getBoundingClientRect().top,
-        )
-        .map(node => node.dataset.testid.replace(/^row:/, '')),
-    );
+  page.evaluate(() =>
+    [
+      ...document.querySelectorAll<HTMLElement>(
+        '[data-testid^="row:"], [data-testid^="section:"]',
+      ),
+    ]
+      .sort(
+        (a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top,
+      )
+      .map(node => node.dataset.testid.replace(/^row:/, '')),
+  );
 
 export const expectListed = (page: Page, ids: string[]) =>
   expect.poll(() => listed(page)).toEqual(ids);

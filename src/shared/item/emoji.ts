@@ -1,6 +1,6 @@
 import { nameToEmoji } from 'gemoji';
 
-export const emojiFor = (name: string): string | undefined =>
+const emojiFor = (name: string): string | undefined =>
   Object.hasOwn(nameToEmoji, name) ? nameToEmoji[name] : undefined;
 
 /** Draws shortcodes such as `:bug:`, and leaves unknown ones as they are. */

@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { GroupHeader, ListEntry } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
@@ -35,6 +35,12 @@ export function EntryList({ view, unnamed }: Props) {
   const [touching, setTouching] = useState(false);
   const [swipedId, setSwipedId] = useState<string | null>(null);
   const [topHeader, setTopHeader] = useState(-1);
+
+  // A new filter can take away the row that was touched, and with it the news that the finger has lifted.
+  useEffect(() => {
+    setTouching(false);
+    setSwipedId(null);
+  }, [view.token]);
 
   const entries = useSteadyEntries(view, {
     scrolled,
@@ -119,14 +125,15 @@ export function EntryList({ view, unnamed }: Props) {
         }}
       />
       <OrderReport entries={entries} />
-      {waiting && scrolled && !unnamed && (
+      {waiting && (scrolled || swipedId !== null) && !unnamed && (
         <Button
           label={t('lists.showUpdates')}
           icon="arrow-upward"
           style={styles.updates}
-          onPress={() =>
-            list.current?.scrollToOffset({ offset: 0, animated: false })
-          }
+          onPress={() => {
+            setSwipedId(null);
+            list.current?.scrollToOffset({ offset: 0, animated: false });
+          }}
         />
       )}
     </View>
