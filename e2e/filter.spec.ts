@@ -264,3 +264,15 @@ test('views are renamed, reordered, deleted and brought back', async ({
     /^My turn/,
   ]);
 });
+
+test('the bar and its sheets hold on a narrow phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.field('Filter').fill('repo:globex/web label:bug ');
+  await app.screenshot('filter-narrow');
+  await page.getByTestId('facet:label').click();
+  await expect(app.button('Show 1 item')).toBeInViewport({ ratio: 1 });
+  await app.screenshot('filter-narrow-picker');
+  await app.button('Show 1 item').click();
+  await chooseInSort(app, page, 'Comment count', 'By repository');
+  await expect(page.getByTestId('repo:globex/web')).toBeVisible();
+});

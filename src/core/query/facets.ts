@@ -19,6 +19,8 @@ export interface Choice {
 export interface FacetOption {
   value: string;
   count: number;
+  /** A label's, from the newest item that has it. */
+  color?: string;
 }
 
 export const hasValue = (values: readonly string[], value: string) =>
@@ -119,6 +121,14 @@ export function facetOptions(
     finder.match(scope, [...rest, { key, negated: false, values: [value] }])
       .entries.length;
   const counted = tally(entries, key);
+  const colors = new Map<string, string>();
+  if (key === 'label') {
+    entries.forEach(({ item }) =>
+      item.labels.forEach(
+        ({ name, color }) => colors.has(name) || colors.set(name, color),
+      ),
+    );
+  }
   const onTop = new Set(first.map(fold));
   const options: FacetOption[] = [
     ...distinct(first).map(value => ({
@@ -127,6 +137,10 @@ export function facetOptions(
       ...counted.find(({ folded }) => folded === fold(value)),
     })),
     ...counted.filter(({ folded }) => !onTop.has(folded)),
-  ].map(({ value, count }) => ({ value, count: count ?? countOf(value) }));
+  ].map(({ value, count }) => ({
+    value,
+    count: count ?? countOf(value),
+    color: colors.get(value),
+  }));
   return { options, reading };
 }

@@ -58,25 +58,23 @@ export function EditViewSheet({ view, ...sheet }: Props) {
       {...sheet}
       title={t('filter.views.edit')}
       footer={
-        <>
-          <Button
-            label={t('common.save')}
-            busy={form.formState.isSubmitting}
-            onPress={() => save()}
-          />
-          {!isAll && (
-            <Button
-              variant="outlined"
-              icon="delete"
-              label={t('common.delete')}
-              onPress={remove}
-            />
-          )}
-        </>
+        <Button
+          label={t('common.save')}
+          busy={form.formState.isSubmitting}
+          onPress={() => save()}
+        />
       }
     >
       <ViewField form={form} name="name" onSubmit={() => save()} />
       {!isAll && <ViewField form={form} name="query" onSubmit={() => save()} />}
+      {!isAll && (
+        <Button
+          variant="bare"
+          icon="delete"
+          label={t('common.delete')}
+          onPress={remove}
+        />
+      )}
     </Sheet>
   );
 }

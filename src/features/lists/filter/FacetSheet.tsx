@@ -9,7 +9,7 @@ import {
   type MatchMode,
 } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
-import { space } from '../../../shared/theme';
+import { radius, space } from '../../../shared/theme';
 import {
   Button,
   SearchField,
@@ -56,9 +56,18 @@ export function FacetSheet({ facet, controls, count, ...sheet }: Props) {
       selected={hasValue(choice.values, item.value)}
       testID={`option:${item.value}`}
       trailing={
-        <Text variant="meta" tone="quiet">
-          {item.count}
-        </Text>
+        <>
+          {!!item.color && (
+            <View style={[styles.dot, { backgroundColor: `#${item.color}` }]} />
+          )}
+          <Text
+            variant="meta"
+            tone="quiet"
+            style={!hasValue(choice.values, item.value) && styles.unticked}
+          >
+            {item.count}
+          </Text>
+        </>
       }
       onPress={() => choose(toggleValue(choice, item.value))}
     />
@@ -110,6 +119,9 @@ export function FacetSheet({ facet, controls, count, ...sheet }: Props) {
 }
 
 const styles = StyleSheet.create({
+  dot: { width: 12, height: 12, borderRadius: radius.pill },
+  // Keeps the counts in one column.
+  unticked: { marginRight: 20 + space.sm },
   options: { gap: space.xs },
   footer: {
     flexDirection: 'row',

@@ -9,6 +9,8 @@ interface Props<Value> {
   labelOf: (value: Value) => string;
   value: Value;
   onChange: (value: Value) => void;
+  /** Two to a line, so that none changes place when the tick moves. */
+  grid?: boolean;
 }
 
 /** One of a few, all in view. */
@@ -18,6 +20,7 @@ export function PillChoice<Value>({
   labelOf,
   value,
   onChange,
+  grid,
 }: Props<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.pills}>
@@ -28,6 +31,7 @@ export function PillChoice<Value>({
           label={labelOf(option)}
           icon={option === value ? 'check' : undefined}
           selected={option === value}
+          style={grid && styles.cell}
           onPress={() => onChange(option)}
         />
       ))}
@@ -36,6 +40,7 @@ export function PillChoice<Value>({
 }
 
 const styles = StyleSheet.create({
+  cell: { minWidth: '48.5%' },
   pills: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -49,21 +49,11 @@ export function SaveViewSheet({ state, onSaved, onManage, ...sheet }: Props) {
       title={t('filter.views.add')}
       message={viewSummary(shown)}
       footer={
-        <>
-          <Button
-            label={t(namesake ? 'filter.views.replace' : 'common.save')}
-            busy={form.formState.isSubmitting}
-            onPress={() => save()}
-          />
-          <Button
-            variant="bare"
-            label={t('filter.views.manage')}
-            onPress={() => {
-              sheet.onClose();
-              onManage();
-            }}
-          />
-        </>
+        <Button
+          label={t(namesake ? 'filter.views.replace' : 'common.save')}
+          busy={form.formState.isSubmitting}
+          onPress={() => save()}
+        />
       }
     >
       <ViewField
@@ -71,6 +61,14 @@ export function SaveViewSheet({ state, onSaved, onManage, ...sheet }: Props) {
         name="name"
         help={namesake && t('filter.views.replaces')}
         onSubmit={() => save()}
+      />
+      <Button
+        variant="bare"
+        label={t('filter.views.manage')}
+        onPress={() => {
+          sheet.onClose();
+          onManage();
+        }}
       />
     </Sheet>
   );

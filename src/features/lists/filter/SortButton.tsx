@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ComponentProps } from 'react';
 import { Keyboard, View } from 'react-native';
 import {
   GROUPINGS,
@@ -16,13 +16,13 @@ import { sortText } from './wording';
 /** The sheet has slid in by then, and no thumb has reached it yet. */
 const PREPARE_AFTER_MS = 200;
 
-function Headed({ title, children }: { title: string; children: ReactNode }) {
+function Choice<Value>(props: ComponentProps<typeof PillChoice<Value>>) {
   return (
     <View>
-      <Text variant="meta" tone="quiet" aria-hidden>
-        {title}
+      <Text variant="meta" aria-hidden>
+        {props.label}
       </Text>
-      {children}
+      <PillChoice grid {...props} />
     </View>
   );
 }
@@ -59,37 +59,31 @@ export function SortButton({ controls }: { controls: Controls }) {
         message={sortText(layout)}
         closeLabel={t('common.done')}
       >
-        <Headed title={t('filter.sort.by')}>
-          <PillChoice
-            label={t('filter.sort.by')}
-            values={SORT_FIELDS}
-            labelOf={field => t(`filter.sort.fields.${field}`)}
-            value={layout.field}
-            onChange={field =>
-              update(last => withLayout(last, sortedBy(layoutOf(last), field)))
-            }
-          />
-        </Headed>
-        <Headed title={t('filter.sort.direction')}>
-          <PillChoice
-            label={t('filter.sort.direction')}
-            values={[true, false]}
-            labelOf={up =>
-              t(up ? 'filter.sort.ascending' : 'filter.sort.descending')
-            }
-            value={layout.ascending}
-            onChange={ascending => change({ ascending })}
-          />
-        </Headed>
-        <Headed title={t('filter.sort.groupBy')}>
-          <PillChoice
-            label={t('filter.sort.groupBy')}
-            values={GROUPINGS}
-            labelOf={grouping => t(`filter.sort.groupings.${grouping}`)}
-            value={layout.grouping}
-            onChange={grouping => change({ grouping })}
-          />
-        </Headed>
+        <Choice
+          label={t('filter.sort.by')}
+          values={SORT_FIELDS}
+          labelOf={field => t(`filter.sort.fields.${field}`)}
+          value={layout.field}
+          onChange={field =>
+            update(last => withLayout(last, sortedBy(layoutOf(last), field)))
+          }
+        />
+        <Choice
+          label={t('filter.sort.direction')}
+          values={[true, false]}
+          labelOf={up =>
+            t(up ? 'filter.sort.ascending' : 'filter.sort.descending')
+          }
+          value={layout.ascending}
+          onChange={ascending => change({ ascending })}
+        />
+        <Choice
+          label={t('filter.sort.groupBy')}
+          values={GROUPINGS}
+          labelOf={grouping => t(`filter.sort.groupings.${grouping}`)}
+          value={layout.grouping}
+          onChange={grouping => change({ grouping })}
+        />
       </Sheet>
     </>
   );
