@@ -1,6 +1,9 @@
 import type { ComponentType } from 'react';
+import { AlertHistoryScreen } from '../../features/alerts/screens/AlertHistoryScreen';
+import { NotificationsScreen } from '../../features/alerts/screens/NotificationsScreen';
 import { DisplayScreen } from '../../features/display/screens/DisplayScreen';
 import { LabelsScreen } from '../../features/display/screens/LabelsScreen';
+import { SyncHealthScreen } from '../../features/health/screens/SyncHealthScreen';
 import { SavedViewsScreen } from '../../features/lists/filter/SavedViewsScreen';
 import { RepositoriesScreen } from '../../features/repositories/screens/RepositoriesScreen';
 import { ServerEditScreen } from '../../features/servers/screens/ServerEditScreen';
@@ -22,9 +25,12 @@ export const screens = {
   ServerEdit: ServerEditScreen,
   Repositories: RepositoriesScreen,
   SyncSettings: SyncSettingsScreen,
+  SyncHealth: SyncHealthScreen,
   Snoozed: SnoozedScreen,
   Muted: MutedScreen,
   Display: DisplayScreen,
   Labels: LabelsScreen,
   SavedViews: SavedViewsScreen,
+  Notifications: NotificationsScreen,
+  AlertHistory: AlertHistoryScreen,
 } satisfies { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };

@@ -1,4 +1,4 @@
-export { EVENTS, isUrgent, quotedOf } from './events';
+export { EVENT_SETTINGS, EVENTS, isUrgent, quotedOf } from './events';
 export { followAlerts } from './follow';
 export { historySlot, readHistory, referenceOf } from './history';
 export type { HistoryEntry, Outcome } from './history';

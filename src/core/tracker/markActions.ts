@@ -1,3 +1,4 @@
+import { noteRead } from '../alerts/notices';
 import { present } from '../model/collections';
 import { flag, type CommentStub, type Item, type ItemKey } from '../model/item';
 import { isUnread, readThrough, type Mark } from '../model/mark';
@@ -31,6 +32,7 @@ export function markActions({ state, store, now, act }: Core) {
           const { repo, row } = item;
           const floor = draft.get(ledgersSlot(repo))[row.kind]?.floor ?? 0;
           const patch = edit(item, markFor(draft, repo, row), floor);
+          if (patch?.readOn !== undefined) noteRead(draft, item);
           return patch ? [{ item, patch: patchMark(draft, item, patch) }] : [];
         }),
       );

@@ -125,11 +125,9 @@ export const alerts = {
     help: 'For these servers, notifications, the widget, the watch and system search leave out titles and comments.',
   },
   badge: {
-    title: 'Badge and checks',
     label: 'Icon badge',
     all: 'All unread comments',
     involved: 'Only items that involve me',
-    off: 'Off',
   },
   history: {
     title: 'Alert history',

@@ -84,7 +84,7 @@ export const alerts: Translated<typeof english> = {
     use: '启用免打扰时段',
     now: '当前处于免打扰时段',
     allowUrgent: '提及和审查请求仍然提醒',
-    none: '不免打扰',
+    none: '照常提醒',
     allDay: '全天',
     span: '{{from}} – {{to}}',
     overnight: '{{from}} – 次日 {{to}}',
@@ -118,11 +118,9 @@ export const alerts: Translated<typeof english> = {
     help: '对于这些服务器，通知、小组件、手表和系统搜索不显示标题和评论。',
   },
   badge: {
-    title: '角标与检查',
     label: '图标角标',
     all: '所有未读评论',
     involved: '仅与我相关的条目',
-    off: '关闭',
   },
   history: {
     title: '提醒历史',

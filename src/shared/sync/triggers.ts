@@ -30,6 +30,9 @@ export function startTriggers(
     const now = tracker.now();
     if (snapshot.syncing) triedAt = now;
     paused = Math.max(paused, pausedCount(snapshot, now));
+    // A first server asks for its own sync.
+    if (snapshot.phase === 'ready' && snapshot.servers.length === 0)
+      owed = null;
     if (snapshot.syncWanted !== syncWanted) owed = 'change';
     syncWanted = snapshot.syncWanted;
     if (

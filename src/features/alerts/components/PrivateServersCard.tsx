@@ -1,0 +1,28 @@
+import { useTranslation } from '../../../i18n';
+import { useSnapshot } from '../../../shared/tracker';
+import { SectionCard, SwitchRow } from '../../../shared/ui';
+import { useNameList } from '../hooks/useNameList';
+
+export function PrivateServersCard() {
+  const { t } = useTranslation();
+  const servers = useSnapshot(snapshot => snapshot.servers);
+  const [concealed, conceal] = useNameList('privateServers');
+  return (
+    <SectionCard
+      icon="visibility-off"
+      title={t('alerts.privacy.title')}
+      help={t('alerts.privacy.help')}
+    >
+      {servers.map(({ id, label, login }) => (
+        <SwitchRow
+          key={id}
+          icon="dns"
+          label={label}
+          help={login}
+          value={concealed.includes(id)}
+          onChange={hidden => conceal([id], hidden)}
+        />
+      ))}
+    </SectionCard>
+  );
+}
