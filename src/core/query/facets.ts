@@ -120,7 +120,10 @@ export function facetOptions(
   const countOf = (value: string) =>
     finder.match(scope, [...rest, { key, negated: false, values: [value] }])
       .entries.length;
-  const counted = tally(entries, key);
+  const counted = tally(
+    entries.map(({ item }) => item),
+    key,
+  );
   const colors = new Map<string, string>();
   if (key === 'label') {
     entries.forEach(({ item }) =>

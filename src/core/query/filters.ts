@@ -7,6 +7,9 @@ import type { Key } from './syntax';
 
 type Test = (item: Item) => boolean;
 
+/** Whether any of an item's values passes. It makes no list of them, because it runs on every item. */
+type SomeValue = (item: Item, test: (value: string) => boolean) => boolean;
+
 export interface Filter {
   /** The test for "any of these values", or the first value that has no meaning. */
   test(values: readonly string[], now: number): Test | { bad: string };
@@ -14,8 +17,8 @@ export interface Filter {
   expects: 'choice' | 'date' | 'count';
   /** Values to suggest, whatever the items hold. */
   examples: readonly string[];
-  /** The values that an item has, for counts and suggestions. */
-  valuesOf?: (item: Item) => readonly string[];
+  /** Set where values are counted, for suggestions and pickers. */
+  some?: SomeValue;
 }
 
 export const ME = '@me';
@@ -73,10 +76,10 @@ const date = (valueOf: (item: Item) => number) =>
 
 /** A filter on names that come from the items. `spellings` gives each folded way to write one. */
 const names = (
-  valuesOf: (item: Item) => readonly string[],
+  some: SomeValue,
   spellings = (name: string) => [name],
 ): Filter => ({
-  valuesOf,
+  some,
   expects: 'choice',
   examples: [],
   test(values) {
@@ -84,12 +87,12 @@ const names = (
     const isWanted = memo((name: string) =>
       spellings(fold(name)).some(spelling => wanted.has(spelling)),
     );
-    return item => valuesOf(item).some(isWanted);
+    return item => some(item, isWanted);
   },
 });
 
-function people(valuesOf: (item: Item) => readonly string[]): Filter {
-  const byLogin = names(valuesOf, login => [
+function people(some: SomeValue): Filter {
+  const byLogin = names(some, login => [
     login,
     `@${login}`,
     `${login}[bot]`,
@@ -101,30 +104,38 @@ function people(valuesOf: (item: Item) => readonly string[]): Filter {
     test(values, now) {
       const others = values.filter(value => fold(value) !== ME);
       const isOther = byLogin.test(others, now);
-      return others.length === values.length || 'bad' in isOther
-        ? isOther
-        : item => valuesOf(item).includes(item.server.login) || isOther(item);
+      if (others.length === values.length || 'bad' in isOther) {
+        return isOther;
+      }
+      const isMe: Test = item =>
+        some(item, login => login === item.server.login);
+      return others.length ? item => isMe(item) || isOther(item) : isMe;
     },
   };
 }
 
-const optional = (name: string | undefined) => (name ? [name] : []);
 const STATES = equalsEach(['open', 'closed', 'merged'], item => item.row.state);
 
 /** What each key means. `in:` is not here, because it says where words are looked for. */
 export const FILTERS: Record<Exclude<Key, 'in'>, Filter> = {
   repo: names(
-    item => [item.repo.fullName],
+    (item, test) => test(item.repo.fullName),
     name => [name, name.slice(name.indexOf('/') + 1)],
   ),
-  org: names(item => item.repo.fullName.split('/', 1)),
-  server: names(({ server }) => [...new Set([server.label, hostOf(server)])]),
-  label: names(item => item.labels.map(label => label.name)),
-  author: people(item => [item.row.author]),
-  assignee: people(item => item.row.assignees ?? []),
-  milestone: names(item => optional(item.row.milestone)),
-  base: names(item => optional(item.row.pull?.base)),
-  state: { ...flags(STATES), valuesOf: item => [item.row.state] },
+  org: names(({ repo: { fullName } }, test) =>
+    test(fullName.slice(0, fullName.indexOf('/'))),
+  ),
+  server: names(
+    ({ server }, test) =>
+      test(server.label) ||
+      (hostOf(server) !== server.label && test(hostOf(server))),
+  ),
+  label: names((item, test) => item.labels.some(label => test(label.name))),
+  author: people((item, test) => test(item.row.author)),
+  assignee: people(({ row }, test) => !!row.assignees?.some(test)),
+  milestone: names(({ row }, test) => !!row.milestone && test(row.milestone)),
+  base: names(({ row }, test) => !!row.pull && test(row.pull.base)),
+  state: { ...flags(STATES), some: (item, test) => test(item.row.state) },
   section: flags(equalsEach(SECTIONS, item => item.section)),
   status: flags(equalsEach(['success', 'pending', 'failure'], item => item.ci)),
   is: flags({

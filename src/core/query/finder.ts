@@ -118,7 +118,7 @@ export class Finder {
     return {
       selections: new Selections(order),
       unread: null as readonly Entry[] | null,
-      valuesOf: memo((key: Key) => tally(order.entries, key)),
+      valuesOf: memo((key: Key) => tally(order.items, key)),
       someTitleHas: memo((text: string) =>
         order.entries.some(entry => titleOf(entry).includes(text)),
       ),

@@ -1,5 +1,4 @@
 export type { Fault } from './clauses';
-export type { ItemEntry } from './entry';
 export {
   FACETS,
   facetOptions,

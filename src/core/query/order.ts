@@ -56,7 +56,8 @@ function difference(before: readonly Item[], after: readonly Item[]) {
 export class Order {
   /** Every entry, in the order of ties. */
   entries: readonly Entry[] = [];
-  private items: readonly Item[] = [];
+  /** As they were given, which is the order in memory and so the quickest to go through. */
+  items: readonly Item[] = [];
   private sorted: { sort: Sort; entries: readonly Entry[] } | null = null;
   private ranks = new Map<SortField, Map<string, number>>();
 

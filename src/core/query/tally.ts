@@ -1,10 +1,10 @@
-import type { Entry } from './entry';
+import type { Item } from '../model/item';
 import { examplesOf, FILTERS } from './filters';
 import { compareText, fold } from './fold';
 import type { Key } from './syntax';
 
 export interface Counted {
-  /** As the newest item that has it spells it. */
+  /** As the first item that has it spells it. */
   value: string;
   folded: string;
   /** Null for a value that does not come from the items. */
@@ -12,13 +12,15 @@ export interface Counted {
 }
 
 /** A key's values: those it always offers, then the items' own, commonest first. Equal names are one. */
-export function tally(entries: readonly Entry[], key: Key): Counted[] {
-  const valuesOf = key === 'in' ? undefined : FILTERS[key].valuesOf;
+export function tally(items: readonly Item[], key: Key): Counted[] {
+  const some = key === 'in' ? undefined : FILTERS[key].some;
   const spellings = new Map<string, number>();
-  const add = (value: string) =>
+  const add = (value: string) => {
     spellings.set(value, (spellings.get(value) ?? 0) + 1);
-  if (valuesOf) {
-    entries.forEach(({ item }) => valuesOf(item).forEach(add));
+    return false;
+  };
+  if (some) {
+    items.forEach(item => some(item, add));
   }
   const counted = new Map<string, Counted & { count: number }>();
   spellings.forEach((count, value) => {
