@@ -207,7 +207,7 @@ test('Mute and Snooze act on the item', async ({ app, page, github }) => {
   await expect(detailOf(page).getByText('Muted')).toBeVisible();
   await app.button('Unmute').click();
   await app.button('Snooze').click();
-  await page.getByRole('dialog').getByRole('button').first().click();
+  await page.getByRole('button', { name: '1 hour' }).click();
   await expect(detailOf(page)).toContainText('Snoozed until');
   await app.button('Back').click();
   await expect(app.section('snoozed')).toBeVisible();

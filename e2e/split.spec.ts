@@ -133,6 +133,7 @@ test.describe('in a wide window', () => {
   }) => {
     const pulls = addPulls(github, 60);
     github.ago(30 * 3_600_000, () => {
+      pulls[29].edit('A long description. '.repeat(300));
       for (let number = 1; number <= 80; number++) {
         pulls[29].comment(
           'me',
@@ -157,11 +158,13 @@ test.describe('in a wide window', () => {
     await open(app, 30);
     await reveal(conversation, remark);
     await remark.evaluate(text => text.scrollIntoView());
+    // The list notes its place when scrolling has ended.
+    await page.waitForTimeout(400);
 
     for (const width of [390, 320, 699, 700, 1400, 820, 390]) {
       await page.setViewportSize(sized(width));
       await expect(app.button('Back')).toHaveCount(width < 700 ? 1 : 0);
-      await page.waitForTimeout(300);
+      await page.waitForTimeout(600);
       await expect(remark, `at ${width}`).toBeInViewport();
     }
     await app.button('Back').click();

@@ -62,3 +62,8 @@ body {
 :focus-visible {
   outline-offset: -2px;
 }
+
+/* The lists keep their own place when rows change size. The browser would correct it a second time. */
+* {
+  overflow-anchor: none;
+}

@@ -7,3 +7,4 @@ export {
 } from './openItem';
 export { useRootNavigation, type Routes, type ScreenProps } from './routes';
 export { visitTo, type Visit } from './visit';
+export { useOpenOnWeb } from './useOpenOnWeb';

@@ -1,6 +1,6 @@
 import { tokenPageUrl } from '../../core/github/hosts';
 import { useTranslation } from '../../i18n';
-import { openLink } from '../../platform/links';
+import { useOpenOnWeb } from '../navigation';
 import { Button, Text } from '../ui';
 import { basesOf } from './schema';
 import type { ServerForm } from './useServerForm';
@@ -8,6 +8,7 @@ import type { ServerForm } from './useServerForm';
 /** Opens the token page of the server that the form names, or says what is wrong with its host. */
 export function TokenLink({ form }: { form: ServerForm }) {
   const { t } = useTranslation();
+  const openOnWeb = useOpenOnWeb();
 
   function open() {
     const bases = basesOf(form.getValues());
@@ -15,7 +16,7 @@ export function TokenLink({ form }: { form: ServerForm }) {
       form.trigger('host', { shouldFocus: true });
     } else {
       form.clearErrors('host');
-      openLink(tokenPageUrl(bases));
+      openOnWeb(tokenPageUrl(bases));
     }
   }
 

@@ -8,6 +8,7 @@ import type { Visit } from '../../../shared/navigation';
 import { size, space } from '../../../shared/theme';
 import { Button, StateCard } from '../../../shared/ui';
 import { useJumpToUnread } from '../hooks/useJumpToUnread';
+import { useKeepPlace } from '../hooks/useKeepPlace';
 import { useVisit } from '../hooks/useVisit';
 import { CommentCard } from './CommentCard';
 import { Overview } from './Overview';
@@ -35,12 +36,14 @@ export function Conversation({ visit, item, onFilter, onTitleHidden }: Props) {
     state.isOpening,
   );
 
+  const { notePlace, onLayout } = useKeepPlace(list);
+
   if (state.isPending) {
     return <StateCard kind="loading" title={t('common.loading')} />;
   }
   const [firstArrival] = arrivals;
   return (
-    <>
+    <View style={styles.pane} onLayout={onLayout}>
       <FlashList
         ref={list}
         testID="conversation"
@@ -56,9 +59,10 @@ export function Conversation({ visit, item, onFilter, onTitleHidden }: Props) {
           paddingBottom: bottom + size.touch + space.md,
         }}
         onLoad={onLoad}
-        onScroll={({ nativeEvent }) =>
-          onTitleHidden(nativeEvent.contentOffset.y > TITLE_HIDDEN_FROM)
-        }
+        onScroll={({ nativeEvent }) => {
+          notePlace(nativeEvent);
+          onTitleHidden(nativeEvent.contentOffset.y > TITLE_HIDDEN_FROM);
+        }}
       />
       {firstArrival && (
         <View aria-live="polite" style={styles.dock}>
@@ -72,10 +76,11 @@ export function Conversation({ visit, item, onFilter, onTitleHidden }: Props) {
           />
         </View>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  pane: { flex: 1 },
   dock: { position: 'absolute', bottom: space.sm, alignSelf: 'center' },
 });

@@ -2,10 +2,9 @@ import type { Item } from '../../../core/model/item';
 import type { ItemLink } from '../../../core/model/thread';
 import { useTranslation } from '../../../i18n';
 import { withEmoji } from '../../../shared/item';
-import { useOpenItem } from '../../../shared/navigation';
+import { useOpenItem, useOpenOnWeb } from '../../../shared/navigation';
 import { useItem } from '../../../shared/tracker';
 import { Icon } from '../../../shared/ui';
-import { useOpenOnWeb } from '../hooks/useOpenOnWeb';
 import { Block, Rows } from './Block';
 import { Line } from './Line';
 

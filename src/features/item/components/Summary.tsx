@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { webUrlOf, type Item } from '../../../core/model/item';
 import { useTranslation } from '../../../i18n';
+import { useOpenOnWeb } from '../../../shared/navigation';
 import {
   dateTime,
   StateChip,
@@ -11,7 +12,6 @@ import {
 } from '../../../shared/item';
 import { fonts, space } from '../../../shared/theme';
 import { Chip, Icon, Text, Touchable, type IconName } from '../../../shared/ui';
-import { useOpenOnWeb } from '../hooks/useOpenOnWeb';
 import { Wrap } from './Block';
 import { Byline } from './Byline';
 

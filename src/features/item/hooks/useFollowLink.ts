@@ -1,9 +1,8 @@
 import { KINDS } from '../../../core/model/item';
-import { useOpenItem } from '../../../shared/navigation';
+import { useOpenItem, useOpenOnWeb } from '../../../shared/navigation';
 import { useTracker } from '../../../shared/tracker';
 import { useOrigin } from '../markdown/origin';
 import { itemAt } from '../markdown/references';
-import { useOpenOnWeb } from './useOpenOnWeb';
 
 /** Follows a link in a text: to a synced item in the app, and to all else on the web. */
 export function useFollowLink() {

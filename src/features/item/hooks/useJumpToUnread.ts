@@ -5,6 +5,20 @@ import { space } from '../../../shared/theme';
 
 /** A comment with this much of it on screen needs no jump. */
 const GLIMPSE = 120;
+const MOST_TRIES = 6;
+
+function isOutOfView(view: FlashListRef<Comment> | null, index: number) {
+  const layout = view?.getLayout(index);
+  if (!view || !layout) {
+    return false;
+  }
+  const top =
+    view.getFirstItemOffset() + layout.y - view.getAbsoluteLastScrollOffset();
+  return (
+    top < 0 ||
+    top + Math.min(GLIMPSE, layout.height) > view.getWindowSize().height
+  );
+}
 
 /**
  * Brings the first unread comment into view while the item opens: at once, and again when the refresh
@@ -17,16 +31,13 @@ export function useJumpToUnread(firstUnread: number, isOpening: boolean) {
   const jumps = useRef(Promise.resolve());
 
   const jumpTo = useCallback(async (index: number) => {
-    const view = list.current;
-    if (!view) {
-      return;
-    }
-    const top =
-      view.getFirstItemOffset() +
-      (view.getLayout(index)?.y ?? Infinity) -
-      view.getAbsoluteLastScrollOffset();
-    if (top < 0 || top + GLIMPSE > view.getWindowSize().height) {
-      await view.scrollToIndex({ index, viewOffset: -space.sm });
+    // The heights above a far comment are estimates, which each jump corrects.
+    for (
+      let tries = 0;
+      tries < MOST_TRIES && isOutOfView(list.current, index);
+      tries++
+    ) {
+      await list.current?.scrollToIndex({ index, viewOffset: -space.sm });
     }
   }, []);
 

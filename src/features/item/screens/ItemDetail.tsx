@@ -2,11 +2,10 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { webUrlOf, type Item, type Kind } from '../../../core/model/item';
 import { useTranslation } from '../../../i18n';
 import { withEmoji } from '../../../shared/item';
-import type { Visit } from '../../../shared/navigation';
+import { useOpenOnWeb, type Visit } from '../../../shared/navigation';
 import { useItem } from '../../../shared/tracker';
 import { IconButton, Page, StateCard } from '../../../shared/ui';
 import { Conversation } from '../components/Conversation';
-import { useOpenOnWeb } from '../hooks/useOpenOnWeb';
 import { OriginContext } from '../markdown/origin';
 
 const EXIT_ICONS = {

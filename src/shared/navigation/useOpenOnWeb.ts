@@ -1,6 +1,6 @@
-import { t } from '../../../i18n';
-import { openLink } from '../../../platform/links';
-import { useToast } from '../../../shared/ui';
+import { t } from '../../i18n';
+import { openLink } from '../../platform/links';
+import { useToast } from '../ui';
 
 export function useOpenOnWeb() {
   const toast = useToast();

@@ -1,0 +1,151 @@
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
+import { App } from '../../src/app/App';
+import { linkTo } from '../../src/core/model/link';
+import { FORMAT_VERSION, formatSlot } from '../../src/core/store/slots';
+import { queryClient } from '../../src/shared/sync';
+import { createHarness, MINUTE } from '../support/harness';
+
+let mockHarness;
+jest.mock('../../src/app/services/tracker', () => ({
+  get tracker() {
+    return mockHarness.tracker;
+  },
+}));
+
+const linkListeners = new Set();
+const sendLink = url =>
+  act(() => linkListeners.forEach(listener => listener({ url })));
+let backHandlers;
+const pressBack = () => act(() => backHandlers.findLast(handler => handler()));
+const patiently = { timeout: 20_000 };
+const findText = text => screen.findByText(text, {}, patiently);
+const until = check => waitFor(check, patiently);
+
+beforeEach(() => {
+  mockHarness = createHarness();
+  backHandlers = [];
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(null);
+  jest.spyOn(Linking, 'addEventListener').mockImplementation((_, listener) => {
+    linkListeners.add(listener);
+    return { remove: () => linkListeners.delete(listener) };
+  });
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_, handler) => {
+      backHandlers.push(handler);
+      return {
+        remove: () => backHandlers.splice(backHandlers.indexOf(handler), 1),
+      };
+    });
+});
+
+afterEach(() => queryClient.clear());
+
+/** A pull request with one unread comment, and the app started cold by a link to it. */
+async function startByLink(beforeRequest?) {
+  const h = mockHarness;
+  const repo = h.github.addRepo('acme/app');
+  repo.openIssue({ title: 'Login fails', body: 'Issue body' });
+  const pull = repo.openPull({ by: 'me', title: 'Fix login', body: 'See #1' });
+  pull.comment('other', 'First remark');
+  await h.connect();
+  const link = linkTo(h.item(pull).key);
+  h.start();
+  h.github.beforeRequest = beforeRequest;
+  const refresh = jest.spyOn(h.tracker.items, 'refresh');
+  Linking.getInitialURL.mockResolvedValue(link);
+  await render(<App />);
+  return { h, pull, link, refresh };
+}
+
+describe('starting', () => {
+  test('data from a newer version gets a message and is left alone', async () => {
+    const { storage } = mockHarness;
+    storage.values.set(formatSlot.key, String(FORMAT_VERSION + 1));
+    await render(<App />);
+    await findText('Update PR Tracker');
+    expect(storage.writes).toEqual([]);
+  });
+
+  test('unreadable storage can be tried again', async () => {
+    jest
+      .spyOn(mockHarness.storage, 'getMany')
+      .mockRejectedValueOnce(new Error('locked'));
+    await render(<App />);
+    await fireEvent.press(await findText('Try again'));
+    expect(await findText('Connect')).toBeTruthy();
+  });
+
+  test('deleting the last server leads to Quick start', async () => {
+    const server = await mockHarness.connect();
+    await render(<App />);
+    await findText('Pull Requests');
+    await act(() => mockHarness.tracker.servers.remove(server.id));
+    expect(await findText('Connect')).toBeTruthy();
+  });
+});
+
+describe('a link', () => {
+  test('opens its item once from a cold start, though it is reported twice', async () => {
+    const launch = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    const { h, link, refresh } = await startByLink();
+    await findText('First remark');
+    await sendLink(link);
+    launch.mockRestore();
+    await until(() => expect(refresh).toHaveBeenCalled());
+    await act(() => refresh.mock.results[0].value);
+    expect(refresh).toHaveBeenCalledTimes(1);
+    expect(screen.getByTestId('unread-mark')).toBeTruthy();
+    expect(h.badge()).toBe(0);
+  });
+
+  test('to an item that is gone gives a note', async () => {
+    const server = await mockHarness.connect();
+    await render(<App />);
+    await findText('Pull Requests');
+    await sendLink(linkTo(`${server.id}/PR_gone`));
+    await findText('This item is no longer here');
+    expect(screen.queryByTestId('item-detail')).toBeNull();
+  });
+});
+
+describe('the open item', () => {
+  beforeAll(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+  });
+
+  test("Android's Back button retraces links, then closes it", async () => {
+    await startByLink();
+    await fireEvent.press(
+      await screen.findByRole('link', { name: '#1' }, patiently),
+    );
+    await findText('Issue body');
+    expect(screen.queryByText('First remark')).toBeNull();
+
+    await pressBack();
+    await findText('First remark');
+    await pressBack();
+    await until(() => expect(screen.queryByTestId('item-detail')).toBeNull());
+  });
+
+  test('what a slow refresh brings stays unread', async () => {
+    let answer;
+    const held = new Promise(resolve => (answer = resolve));
+    const { h, pull } = await startByLink(() => held);
+    await findText('First remark');
+    await until(() => expect(h.badge()).toBe(0));
+
+    h.clock.advance(MINUTE);
+    pull.comment('other', 'Late remark');
+    answer();
+    await findText('1 new comment');
+    expect(h.badge()).toBe(1);
+  });
+});
