@@ -27,7 +27,7 @@ export interface Verdict {
 
 const NO_ENTRIES: HistoryEntry[] = [];
 
-/** Kept with the server's cache, so that its titles go when that does. Newest first. */
+/** Kept under the server's keys, so that its titles go with the server. Newest first. */
 export const historySlot = ({ id }: Server) =>
   slot(`${cachePrefix(id)}alert-history`, NO_ENTRIES);
 

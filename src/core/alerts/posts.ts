@@ -2,6 +2,7 @@ import { itemKey, type Item } from '../model/item';
 import type { Settings } from '../model/settings';
 import type { Draft } from '../store/slot';
 import type { Tracker } from '../tracker';
+import type { Snapshot } from '../tracker/snapshot';
 import { byWeight, joinChanges, leadOf } from './events';
 import { referenceOf } from './history';
 import { editNotice, openNotices, type Lists } from './notices';
@@ -19,9 +20,16 @@ export interface Post {
 const ROLLUPS: readonly Rollup[] = ['digest', 'summary'];
 const TOKEN_PREFIX = 'token/';
 
+/** A restore from a backup brings a server back without its token, which is as silent as one that expired. */
+const needingTokens = ({ servers, statuses }: Snapshot) =>
+  servers.filter(
+    ({ id, tokenRejected }) =>
+      tokenRejected || statuses[id]?.lastError?.kind === 'tokenMissing',
+  );
+
 /** Every notification that should show, in the order to post them, and the ids of those to leave as they are. */
 export function plannedPosts(tracker: Tracker) {
-  const { settings, servers } = tracker.snapshot();
+  const { settings } = tracker.snapshot();
   const postings = tracker.store.get(postingsSlot);
   const single = (id: string, alert: Alert): Post => ({
     id,
@@ -55,8 +63,8 @@ export function plannedPosts(tracker: Tracker) {
         .filter(({ events }) => events.length > 0),
     );
 
-  const tokens = servers
-    .filter(server => server.enabled && server.tokenRejected)
+  const tokens = needingTokens(tracker.snapshot())
+    .filter(server => server.enabled)
     .map(server => single(TOKEN_PREFIX + server.id, { kind: 'token', server }));
   const items = newsIn(({ shown, posting, due }) =>
     joinChanges(shown, posting, due),
@@ -89,10 +97,9 @@ function itemPost(news: News, { due, posting }: Lists): Post {
 
 /** Once a server has a working token again, the next one that expires alerts again. */
 export function forgetMendedTokens(draft: Draft, tracker: Tracker) {
-  const rejected = tracker
-    .snapshot()
-    .servers.filter(server => server.tokenRejected)
-    .map(server => TOKEN_PREFIX + server.id);
+  const rejected = needingTokens(tracker.snapshot()).map(
+    server => TOKEN_PREFIX + server.id,
+  );
   for (const id of Object.keys(draft.get(postingsSlot))) {
     if (id.startsWith(TOKEN_PREFIX) && !rejected.includes(id)) {
       setPosting(draft, id, undefined);

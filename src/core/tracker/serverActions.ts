@@ -1,3 +1,4 @@
+import { historySlot } from '../alerts/history';
 import { Client } from '../github/client';
 import { hostOf } from '../github/hosts';
 import { readAccount } from '../github/rest';
@@ -52,6 +53,7 @@ function startAfresh(draft: Draft, before: Server, after: Server) {
   });
   if (!moved && before.userId === after.userId) return;
   merge(draft, status, { lastSyncAt: null });
+  draft.set(historySlot(after), []);
   for (const repo of reposOf(draft, after.id)) {
     dropRepoCache(draft, repo);
     patchRepo(draft, repo, { unconfirmed: true, missing: null });

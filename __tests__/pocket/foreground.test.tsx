@@ -1,0 +1,147 @@
+import notifee from '@notifee/react-native';
+import {
+  focusManager,
+  onlineManager,
+  QueryClientProvider,
+} from '@tanstack/react-query';
+import { act, renderHook } from '@testing-library/react-native';
+import { GITHUB_COM } from '../../src/core/github/hosts';
+import {
+  queryClient,
+  useNotificationPermission,
+  useSyncTriggers,
+} from '../../src/shared/sync';
+import { ThemeProvider } from '../../src/shared/theme';
+import { TrackerContext } from '../../src/shared/tracker';
+import { ToastProvider } from '../../src/shared/ui';
+import { createHarness, HOUR, MINUTE } from '../support/harness';
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  focusManager.setFocused(true);
+  onlineManager.setOnline(true);
+});
+afterEach(() => jest.useRealTimers());
+
+async function openApp(h) {
+  const wrapper = ({ children }) => (
+    <TrackerContext value={h.tracker}>
+      <ThemeProvider mode="light" accent="blue">
+        <QueryClientProvider client={queryClient}>
+          <ToastProvider>{children}</ToastProvider>
+        </QueryClientProvider>
+      </ThemeProvider>
+    </TrackerContext>
+  );
+  const sync = jest.spyOn(h.tracker, 'sync');
+  await h.tracker.open();
+  const app = await renderHook(
+    () => {
+      useSyncTriggers();
+      return useNotificationPermission();
+    },
+    { wrapper },
+  );
+  /** Does something, lets time pass, and gives the triggers of the syncs that began. */
+  async function after(ms, action = () => {}) {
+    await act(async () => action());
+    await act(async () => {
+      h.clock.advance(ms);
+      await jest.advanceTimersByTimeAsync(5000);
+    });
+    return sync.mock.calls.splice(0).map(([{ trigger }]) => trigger);
+  }
+  return { ...app, after };
+}
+
+async function running() {
+  const h = createHarness();
+  const pull = h.github.addRepo('acme/app').openPull({ by: 'me' });
+  await h.connect();
+  const { after } = await openApp(h);
+  expect(await after(0)).toEqual(['launch']);
+  return { h, pull, after };
+}
+
+test('it syncs at the set interval', async () => {
+  const { h, after } = await running();
+  expect(await after(14 * MINUTE)).toEqual([]);
+  expect(await after(MINUTE)).toEqual(['interval']);
+  expect(
+    await after(5 * MINUTE, () =>
+      h.tracker.updateSettings({ syncIntervalMin: 5 }),
+    ),
+  ).toEqual(['interval']);
+});
+
+test('a return to the app syncs only when one is due', async () => {
+  const { after } = await running();
+  const away = async ms => [
+    ...(await after(ms, () => focusManager.setFocused(false))),
+    ...(await after(0, () => focusManager.setFocused(true))),
+  ];
+  expect(await away(MINUTE)).toEqual([]);
+  expect(await away(HOUR)).toEqual(['focus']);
+});
+
+test('nothing runs offline, and reconnecting syncs once', async () => {
+  const { after } = await running();
+  expect(await after(HOUR, () => onlineManager.setOnline(false))).toEqual([]);
+  expect(await after(0, () => onlineManager.setOnline(true))).toEqual([
+    'reconnect',
+  ]);
+});
+
+test('nothing runs during a rate pause, and its end resumes at once', async () => {
+  const { h, after } = await running();
+  h.github.fail({ status: 429, retryAfter: 20 * 60 });
+  await after(15 * MINUTE);
+  expect(await after(16 * MINUTE)).toEqual([]);
+  expect(await after(5 * MINUTE)).toEqual(['interval']);
+
+  h.github.fail({ status: 429, retryAfter: 60 });
+  await after(15 * MINUTE);
+  expect(await after(2 * MINUTE)).toEqual(['interval']);
+});
+
+test('a snooze ends on time with no sync', async () => {
+  const { h, pull, after } = await running();
+  const snooze = () =>
+    h.tracker.items.snooze([h.item(pull).key], h.clock.now() + MINUTE);
+  expect(await after(2 * MINUTE, snooze)).toEqual([]);
+  expect(h.item(pull).section).toBe('mine');
+});
+
+test('Android’s "denied" means off only after the one question, and is rechecked on resume', async () => {
+  const system = status =>
+    notifee.getNotificationSettings.mockResolvedValue({
+      authorizationStatus: status,
+    });
+  system(0);
+  const h = createHarness();
+  h.github.addRepo('acme/app').openPull({ by: 'me' });
+  const first = await openApp(h);
+  await first.after(0);
+  expect(first.result.current).toBe('undetermined');
+  expect(notifee.requestPermission).not.toHaveBeenCalled();
+
+  const add = () =>
+    h.tracker.servers.add({
+      bases: GITHUB_COM,
+      token: 'ghp_fake',
+      label: '',
+      enabled: true,
+    });
+  expect(await first.after(0, add)).toEqual(['change']);
+  expect(first.result.current).toBe('denied');
+  await first.unmount();
+
+  h.start();
+  const second = await openApp(h);
+  await second.after(0, () => focusManager.setFocused(false));
+  expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
+  system(1);
+  await second.after(0, () => focusManager.setFocused(true));
+  expect(second.result.current).toBe('granted');
+});
