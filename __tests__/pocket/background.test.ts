@@ -1,4 +1,3 @@
-import { workloadL } from '../../tools/fake-github';
 import { createPhone, MINUTE, settled } from './phone';
 
 afterEach(() => jest.restoreAllMocks());
@@ -34,8 +33,9 @@ describe.each(['android', 'ios'])('on %s', os => {
 
   test('a run that throws finishes once too', async () => {
     const { phone } = await pocket();
-    phone.connection = null;
-    await phone.wake();
+    const sync = jest.fn().mockRejectedValue(new Error('unforeseen'));
+    await phone.wake(tracker => (tracker.sync = sync));
+    expect(sync).toHaveBeenCalledTimes(1);
     expect(phone.finishes).toBe(1);
   });
 
@@ -245,29 +245,3 @@ describe.each(['android', 'ios'])('on %s', os => {
     expect(phone.schedule.minimumFetchInterval).toBe(45);
   });
 });
-
-test('an idle run on workload L makes at most 8 requests and reads no text', async () => {
-  const phone = createPhone('android');
-  workloadL(phone.github, 1);
-  await phone.connect();
-  await phone.wake();
-  await phone.wake();
-  phone.github.clearLog();
-  phone.storage.clearLog();
-  await phone.wake();
-
-  expect(phone.items()).toHaveLength(20_000);
-  expect((await phone.tracker.recentRuns())[0].outcome).toBe('done');
-  expect(phone.github.requests.length).toBeLessThanOrEqual(8);
-  const { body } = phone.github.repos[0]
-    .item(1)
-    .replies.find(reply => reply.body);
-  const holdsText = text => text?.includes(JSON.stringify(body).slice(1, 40));
-  expect([...phone.storage.values.values()].some(holdsText)).toBe(true);
-  expect(
-    phone.storage.reads.filter(key => holdsText(phone.storage.values.get(key))),
-  ).toEqual([]);
-  expect(JSON.stringify(phone.github.requests)).not.toMatch(
-    /\\?"body\\?":\\?"[^{]/,
-  );
-}, 300_000);

@@ -72,10 +72,7 @@ export const nativeModules = (phone, events) => ({
 
   RNCNetInfo: {
     configure() {},
-    async getCurrentState() {
-      if (!phone.connection) throw new Error('No connectivity service');
-      return phone.connection;
-    },
+    getCurrentState: async () => phone.connection,
   },
 
   RNAsyncStorage: {

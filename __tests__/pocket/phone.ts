@@ -91,9 +91,9 @@ export function createPhone(os: 'android' | 'ios') {
     },
 
     /** Wakes the closed app for a background run, and waits until it calls `finish`. */
-    async wake() {
+    async wake(arrange = _tracker => {}) {
       time += 15 * MINUTE;
-      phone.start();
+      arrange(phone.start());
       phone.finishes = 0;
       const finished = new Promise(resolve => events.once('finish', resolve));
       if (os === 'ios')

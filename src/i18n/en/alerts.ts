@@ -75,7 +75,7 @@ export const alerts = {
   },
   aboutYou: {
     title: 'About you',
-    help: 'These come first when many things happen at once.',
+    help: 'Mentions and review requests come first in a burst.',
   },
   activity: {
     title: 'Activity',

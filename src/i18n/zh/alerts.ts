@@ -70,7 +70,10 @@ export const alerts: Translated<typeof english> = {
     unasked: '提醒需要你的许可',
     allow: '允许',
   },
-  aboutYou: { title: '与你有关', help: '同时发生很多事时，这些优先提醒。' },
+  aboutYou: {
+    title: '与你有关',
+    help: '同时发生很多事时，提及和审查请求优先提醒。',
+  },
   activity: {
     title: '动态',
     help: '由你创建、指派给你、你参与过、提到你或请你审查的条目，都与你相关。',
