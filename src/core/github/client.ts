@@ -50,7 +50,7 @@ export class Client {
   readonly bases: Bases;
   readonly rate: RateGuard;
   requests = 0;
-  /** Whether the server has answered at all. */
+  /** Whether the server has given any usable answer. */
   answered = false;
   /** Learnt from the first refusal, so that it is asked for only once. */
   lacksClosedBy = false;
@@ -108,14 +108,15 @@ export class Client {
       request.url === this.bases.graphBase ? 'graphql' : 'rest',
     );
 
-    if (status === 304 || status === 204) return reply;
+    const empty = status === 304 || status === 204;
+    if (empty || (status < 300 && reply.body !== undefined)) {
+      this.answered = true;
+      return reply;
+    }
     if (reply.body === undefined && status < 500 && /^\s*</.test(text)) {
       throw new TrackerError('notGitHub');
     }
-    if (status < 300) {
-      if (reply.body === undefined) throw new TrackerError('badReply');
-      return reply;
-    }
+    if (status < 300) throw new TrackerError('badReply');
     if (status === 429 || (status === 403 && this.rate.isLimit(reply, text))) {
       throw this.rate.limited(reply);
     }
@@ -148,7 +149,6 @@ export class Client {
         timeout,
         signal,
       });
-      this.answered = true;
       return { ...response, data: response.data ?? '' };
     } catch (error) {
       if (signal?.aborted) throw new TrackerError('stopped');

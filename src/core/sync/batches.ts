@@ -30,8 +30,10 @@ export async function inBatches<T>(
     } catch (error) {
       const kind = kindOf(error);
       session.strikes += STRIKES[kind] ?? Infinity;
-      if (session.strikes > MOST_STRIKES || !session.client.answered)
-        throw error;
+      // With no usable answer yet, neither a time-out nor the last entry's failure is an entry's fault.
+      const isLast = batch.length === 1 && start === list.length - 1;
+      const down = !session.client.answered && (kind === 'timeout' || isLast);
+      if (down || session.strikes > MOST_STRIKES) throw error;
       size = Math.ceil(batch.length / 2);
       if (batch.length > 1) continue;
       for (const entry of batch) await giveUp(entry, kind);
