@@ -53,13 +53,13 @@ export function threadReaders({ state, store, whenReady }: Core) {
     if (!item) return null;
     const { server, repo, row } = item;
     const mark = marks.get(store, repo, row);
-    const texts = await readTexts(store, server.id, row);
+    const stored = await readTexts(store, server.id, row);
     // A sync saved the item meanwhile, so the text may not match the row.
     if (state.item(key)?.row !== row) return thread(key);
-    if (!texts) return null;
+    if (!stored) return null;
 
     const { settings, items } = state.snapshot();
-    const { opening, comments, checkList } = texts;
+    const { opening, comments, checkList } = stored;
     const floor = store.get(ledgersSlot(repo))[row.kind]?.floor ?? Infinity;
     const isIgnored = authorFilter(settings);
     const unread = settings.syncComments ? unreadOf(row, mark, floor) : [];

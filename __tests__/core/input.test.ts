@@ -1,0 +1,57 @@
+import {
+  GITHUB_COM,
+  parseHost,
+  parseRepoName,
+  parseToken,
+} from '../../src/core/github/hosts';
+import { mentionTest } from '../../src/core/model/markdown';
+
+test.each([
+  [' Git.Acme.Test/ ', 'https://git.acme.test/api/v3'],
+  ['https://git.acme.test:8443/api/v3/', 'https://git.acme.test:8443/api/v3'],
+  ['git.acme.test:8443', 'https://git.acme.test:8443/api/v3'],
+  ['https://acme.ghe.com/org/repo', 'https://api.acme.ghe.com'],
+  ['www.github.com', 'https://api.github.com'],
+  ['', 'empty'],
+  ['http://git.acme.test', 'insecure'],
+  ['github.com@git.acme.test', 'credentials'],
+  ['https://a b', 'invalid'],
+  ['https//git.acme.test', 'invalid'],
+])('host %j gives %s', (typed, expected) => {
+  const result = parseHost(typed);
+  expect(result.apiBase ?? result).toBe(expected);
+});
+
+test('a pasted token is unwrapped, and one that cannot be a header is refused', () => {
+  const typed = [' ghp_a\n', '“ghp_a”', 'Bearer ghp_a', ' ', 'ghp_a\nX: y'];
+  expect(typed.map(parseToken)).toEqual([
+    'ghp_a',
+    'ghp_a',
+    'ghp_a',
+    null,
+    null,
+  ]);
+});
+
+test.each([
+  'acme/app',
+  'git@github.com:acme/app.git',
+  'https://github.com/acme/app/pull/1',
+])('%s names a repository', typed => {
+  expect(parseRepoName(typed, GITHUB_COM)).toEqual({
+    owner: 'acme',
+    name: 'app',
+  });
+});
+
+test.each([
+  ['Thanks, @Bob.', true],
+  ['> **@bob** said', true],
+  ['@bobby @bob-x @bob_acme @bob.com @bob/team', false],
+  ['mail@bob', false],
+  ['`@bob`\n\n```\n@bob\n```', false],
+  ['[@bob](https://example.com) <code>@bob</code>', false],
+  ['<!-- @bob -->', false],
+])('%j mentions bob: %s', (text, expected) => {
+  expect(mentionTest('bob')(text)).toBe(expected);
+});
