@@ -147,3 +147,13 @@ test.each(['rollupRefused', 'runsRefused'])(
     expect(h.status()).toMatchObject({ lastError: null, watchListGap: null });
   },
 );
+
+test('a job that fails on push is not replaced by its run on the pull request', async () => {
+  const pull = repo
+    .openPull()
+    .check('build', 'FAILURE', { event: 'push' })
+    .check('build', 'SUCCESS');
+  await h.connect();
+
+  expect(h.item(pull).ci).toBe('failure');
+});

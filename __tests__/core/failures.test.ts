@@ -244,3 +244,37 @@ test('a huge repository does not keep a small one waiting', async () => {
   expect(whenSmallCame).toBeLessThanOrEqual(101);
   expect(h.items()).toHaveLength(351);
 });
+
+test('items that always time out do not stop the others', async () => {
+  const issues = Array.from({ length: 60 }, () => repo.openIssue());
+  const slow = [issues[59].id, issues[30].id];
+  h.github.failAlways('timeout', {
+    when: ({ variables }) => slow.some(id => variables?.issues?.includes(id)),
+  });
+  await h.connect();
+
+  expect(await h.sync()).toMatchObject({ outcome: 'done' });
+  expect(h.items()).toHaveLength(58);
+});
+
+test('a probe that lags behind the conditional request hides no comment', async () => {
+  const issue = repo.openIssue();
+  await h.connect();
+  await h.sync();
+  h.github.clearLog();
+  await h.tracker.clearCache();
+  await h.sync();
+  const stale = h.github.requests.find(
+    ({ operation }) => operation === 'Probe',
+  );
+  await h.sync();
+  issue.comment('other', 'Hi');
+  h.github.fail(
+    { reply: { status: 200, headers: {}, body: stale.responseBody } },
+    { operation: 'Probe' },
+  );
+  await h.sync();
+  await h.sync();
+
+  expect(h.heard()).toEqual(['#1: comment other']);
+});

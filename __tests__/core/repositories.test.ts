@@ -164,3 +164,17 @@ test('a repository added by address stays though it is not watched', async () =>
     kind: 'badRepositoryName',
   });
 });
+
+test('an added repository syncs again once it is no longer archived', async () => {
+  const added = h.github.addRepo('else/where', {
+    watched: false,
+    archived: true,
+  });
+  await h.tracker.repos.add((await h.connect()).id, 'else/where');
+  await h.sync();
+  added.archived = false;
+  added.openIssue();
+  await refresh();
+
+  expect(h.items()).toHaveLength(1);
+});

@@ -86,7 +86,8 @@ function toRun(node: CheckFragment) {
   const started = node.startedAt ?? node.completedAt;
   const updated = node.completedAt ?? node.startedAt;
   return {
-    identity: `${app?.id}/${context}`,
+    // A workflow that runs on both push and pull request gives two runs, and neither replaces the other.
+    identity: `${app?.id}/${workflowRun?.event}/${context}`,
     // A queued run has no time yet, and is the newest.
     startedAt: started ? timeOf(started) : Infinity,
     check: {

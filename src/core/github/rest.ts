@@ -23,6 +23,10 @@ const repoSchema = z.object({
   >
 >;
 
+const latestItemSchema = z.array(
+  z.object({ updated_at: z.string() }),
+) satisfies z.ZodType<Pick<Schemas['issue'], 'updated_at'>[]>;
+
 export async function readAccount(client: Client) {
   const reply = await client
     .get(`${client.bases.apiBase}/user`)
@@ -105,10 +109,15 @@ export async function peekRepo(
   etag?: string,
 ) {
   const path = fullName.split('/').map(encodeURIComponent).join('/');
-  const { status, header } = await client.get(
+  const { status, header, body } = await client.get(
     `${client.bases.apiBase}/repos/${path}/issues?state=all&sort=updated&direction=desc&per_page=1`,
     etag,
   );
   const latest = status === 304 ? etag : header('etag');
-  return { etag: latest, unchanged: etag !== undefined && latest === etag };
+  const [item] = latestItemSchema.safeParse(body).data ?? [];
+  return {
+    etag: latest,
+    unchanged: etag !== undefined && latest === etag,
+    updatedAt: item ? Date.parse(item.updated_at) : 0,
+  };
 }

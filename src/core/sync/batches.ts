@@ -6,7 +6,7 @@ const STRIKES: Partial<Record<ProblemKind, number>> = {
   serverError: 1,
   badReply: 1,
   tooLarge: 1,
-  timeout: 4,
+  timeout: 2,
 };
 
 /** Enough to halve a hundred down to one. More in a row means that the server itself is failing. */
@@ -34,7 +34,8 @@ export async function inBatches<T>(
       const isLast = batch.length === 1 && start === list.length - 1;
       const down = !session.client.answered && (kind === 'timeout' || isLast);
       if (down || session.strikes > MOST_STRIKES) throw error;
-      size = Math.ceil(batch.length / 2);
+      // Each time-out is a long wait, so it must find a slow entry in fewer tries.
+      size = Math.ceil(batch.length / (kind === 'timeout' ? 10 : 2));
       if (batch.length > 1) continue;
       for (const entry of batch) await giveUp(entry, kind);
     }

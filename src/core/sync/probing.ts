@@ -54,13 +54,16 @@ export const isCaughtUp = (
 
 /** Asks each of a few repositories whether it changed. Gives those that may have, with their new ETags. */
 async function peek(session: Session, repos: readonly Repository[]) {
-  const changed = new Map<Repository, string | undefined>();
+  const changed = new Map<
+    Repository,
+    { etag?: string; updatedAt: number } | undefined
+  >();
   for (const repo of repos) {
     const { etag, problem } = session.store.get(repoCacheSlot(repo));
     try {
       const sure = !repo.missing && !problem && isCaughtUp(session, repo);
       const answer = await peekRepo(session.client, repo.fullName, etag);
-      if (!answer.unchanged || !sure) changed.set(repo, answer.etag);
+      if (!answer.unchanged || !sure) changed.set(repo, answer);
     } catch (error) {
       if (!LOCAL_FAULTS.includes(kindOf(error))) throw error;
       changed.set(repo, undefined);
@@ -127,7 +130,14 @@ export async function probeRepos(
           found.pr,
           found.issue,
         );
-        probed.set(repo.id, { repo, newest: found, etag: etags?.get(repo) });
+        // If the probe lags behind the conditional request, its ETag would hide the change for good.
+        const { etag, updatedAt = 0 } = etags?.get(repo) ?? {};
+        const lags = updatedAt > Math.max(found.pr, found.issue);
+        probed.set(repo.id, {
+          repo,
+          newest: found,
+          etag: lags ? undefined : etag,
+        });
       }
     });
     session.server = { ...session.server, login: answer.login };

@@ -69,7 +69,11 @@ const inspectAbsent = (session: Session, absent: readonly Repository[]) =>
           dropRepo(draft, repo);
         } else {
           const origin = repo.origin === 'added' ? 'added' : 'unwatched';
-          patchRepo(draft, repo, { origin, unconfirmed: false });
+          patchRepo(draft, repo, {
+            ...found.facts,
+            origin,
+            unconfirmed: false,
+          });
         }
       }
     });
@@ -112,7 +116,10 @@ export async function refreshWatchList(session: Session) {
   const absent = reposOf(store, server.id).filter(
     repo =>
       !ids.has(repo.id) &&
-      (repo.unconfirmed || (whole && repo.origin === 'watched')),
+      (repo.unconfirmed ||
+        // Nothing else would notice that it is no longer archived.
+        (repo.origin === 'added' && repo.isArchived) ||
+        (whole && repo.origin === 'watched')),
   );
   await inspectAbsent(session, absent);
 

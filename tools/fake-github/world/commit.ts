@@ -29,6 +29,8 @@ export interface CheckOptions {
   app?: string;
   /** Null for a check that is not from GitHub Actions. */
   workflow?: string | null;
+  /** What started the workflow. */
+  event?: string;
   title?: string;
 }
 
@@ -45,6 +47,7 @@ export interface CheckRun {
   state: CheckState;
   app: string;
   workflow: string | null;
+  event: string;
   title: string | null;
   startedAt: number;
   completedAt: number | null;
@@ -101,7 +104,12 @@ export class Commit {
   check(
     name: string,
     state: CheckState,
-    { app = 'github-actions', workflow = 'CI', title }: CheckOptions = {},
+    {
+      app = 'github-actions',
+      workflow = 'CI',
+      event = 'pull_request',
+      title,
+    }: CheckOptions = {},
   ): void {
     const { world } = this.pull;
     const progress = {
@@ -114,6 +122,7 @@ export class Commit {
         run.completedAt === null &&
         run.name === name &&
         run.app === app &&
+        run.event === event &&
         run.workflow === workflow,
     );
     if (running) {
@@ -127,6 +136,7 @@ export class Commit {
       name,
       app,
       workflow,
+      event,
       startedAt: world.time(),
       ...progress,
     });

@@ -88,6 +88,7 @@ export const checksQuery: Query<ChecksQuery, ChecksQueryVariables> =
             id
           }
           workflowRun {
+            event
             workflow {
               name
             }

@@ -149,7 +149,7 @@ export type ChecksQueryVariables = Exact<{
 
 export type ChecksQuery = { nodes: Array<{ commits: { nodes: Array<{ commit: { oid: string, statusCheckRollup: { contexts: { checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
                 | (
-                  { name: string, status: CheckStatusState, conclusion: CheckConclusionState | null, title: string | null, permalink: string, startedAt: string | null, completedAt: string | null, checkSuite: { app: { id: string } | null, workflowRun: { workflow: { name: string } } | null } }
+                  { name: string, status: CheckStatusState, conclusion: CheckConclusionState | null, title: string | null, permalink: string, startedAt: string | null, completedAt: string | null, checkSuite: { app: { id: string } | null, workflowRun: { event: string, workflow: { name: string } } | null } }
                   & { __typename: 'CheckRun' }
                 )
                 | (
@@ -159,7 +159,7 @@ export type ChecksQuery = { nodes: Array<{ commits: { nodes: Array<{ commit: { o
                | null> | null } } | null } } | null> | null } } | null> };
 
 type Check_CheckRun_Fragment = (
-  { name: string, status: CheckStatusState, conclusion: CheckConclusionState | null, title: string | null, permalink: string, startedAt: string | null, completedAt: string | null, checkSuite: { app: { id: string } | null, workflowRun: { workflow: { name: string } } | null } }
+  { name: string, status: CheckStatusState, conclusion: CheckConclusionState | null, title: string | null, permalink: string, startedAt: string | null, completedAt: string | null, checkSuite: { app: { id: string } | null, workflowRun: { event: string, workflow: { name: string } } | null } }
   & { __typename: 'CheckRun' }
 );
 

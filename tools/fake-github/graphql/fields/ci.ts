@@ -94,12 +94,12 @@ const checkRunFields: Fields<CheckRun> = {
 
 const CheckSuite: Fields<CheckRun> = {
   app: run => run.app,
-  workflowRun: run => run.workflow,
+  workflowRun: run => (run.workflow === null ? null : run),
 };
 
-const WorkflowRun: Fields<string> = {
-  workflow: name => name,
-  event: () => 'pull_request',
+const WorkflowRun: Fields<CheckRun> = {
+  workflow: run => run.workflow,
+  event: run => run.event,
 };
 
 const namedFields = (idPrefix: string): Fields<string> => ({
