@@ -193,3 +193,16 @@ test('a long thread is read whole once, and then only from its end', async () =>
   );
   expect(h.item(issue).unreadCount).toBe(1);
 });
+
+test('a comment hidden in the second of a sync alerts, though another item changes later', async () => {
+  const [first, second] = [repo.openIssue(), repo.openIssue()];
+  await h.connect();
+  first.label('bug');
+  await h.tracker.sync({ trigger: 'pull' });
+  first.comment('other', 'Hi');
+  h.clock.advance(600_000);
+  second.label('bug');
+  await h.sync();
+
+  expect(h.heard()).toEqual(['#1: comment other']);
+});

@@ -16,6 +16,7 @@ import {
   patchLedger,
   patchProgress,
   progressOf,
+  rowsOf,
   type Feed,
 } from './feed';
 import type { Session } from './session';
@@ -114,7 +115,7 @@ function dropCoveredMarks(draft: Draft, feed: Feed, { floor }: Ledger) {
 export function finishPass(draft: Draft, feed: Feed, pass: Pass) {
   const ledger = ledgerOf(draft, feed);
   if (!ledger) return;
-  const { watermark } = progressOf(draft, feed);
+  const { watermark, revisit = {} } = progressOf(draft, feed);
   patchProgress(draft, feed, {
     pass: undefined,
     watermark: pass.partial ? watermark : Math.max(watermark ?? 0, pass.newest),
@@ -129,7 +130,12 @@ export function finishPass(draft: Draft, feed: Feed, pass: Pass) {
     pass.cursor === null &&
     !pass.partial &&
     !ledger.owed;
-  const heardThrough = pass.newest - OVERLAP_MS;
+  // An item that is still to be read again may hide an event as old as its last update.
+  const heardThrough =
+    rowsOf(draft, feed)
+      .filter(({ id }) => id in revisit)
+      .reduce((oldest, row) => Math.min(oldest, row.updatedAt), pass.newest) -
+    OVERLAP_MS;
   if (whole && heardThrough > ledger.heardThrough)
     moveHeard(draft, feed, heardThrough);
 }
