@@ -2,6 +2,7 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { patchesAreCurrent } from './patches.mjs';
 
 const root = new URL('..', import.meta.url);
 
@@ -17,10 +18,11 @@ const stale = Object.entries(packagesIn('package-lock.json')).some(
     path !== '' && !optional && installed[path]?.version !== version,
 );
 
-if (stale) {
+if (stale || !patchesAreCurrent()) {
   console.log('Installing dependencies…');
+  // The flags of the npm command that led here are inherited, so these overrule them.
   const { status } = spawnSync(
-    'npm ci --global=false --include=dev --no-audit --no-fund',
+    'npm ci --global=false --dry-run=false --include=dev --no-audit --no-fund --loglevel=error',
     {
       cwd: fileURLToPath(root),
       shell: true,

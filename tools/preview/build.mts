@@ -1,8 +1,8 @@
 // Builds all that the `pr-tracker` command needs, so that it runs with no node_modules.
-import { build } from 'esbuild';
-import { execSync } from 'node:child_process';
+import { build as esbuild } from 'esbuild';
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { build as vite } from 'vite';
 
 const WEB_SOURCES = ['src', 'web', 'assets', 'patches', 'package-lock.json'];
 
@@ -18,21 +18,32 @@ function lastChange(path: string): number {
 
 const builtAt = lastChange('dist/web/index.html');
 if (WEB_SOURCES.some(source => lastChange(source) > builtAt)) {
-  execSync('npm run build:web', { stdio: 'inherit' });
+  console.log('Building the app…');
+  await vite({ configFile: 'web/vite.config.mts', logLevel: 'warn' });
 }
 
-await build({
-  entryPoints: ['tools/preview/cli.ts'],
-  outfile: 'dist/preview/cli.js',
-  bundle: true,
-  platform: 'node',
-  target: 'node20',
-  banner: { js: '#!/usr/bin/env node' },
+await vite({
+  configFile: false,
+  logLevel: 'warn',
+  ssr: { noExternal: true },
   define: { 'process.env.NODE_ENV': '"production"' },
-  minifyWhitespace: true,
+  build: {
+    ssr: 'tools/preview/cli.ts',
+    outDir: 'dist/preview',
+    target: 'node20',
+    license: { fileName: 'licences.md' },
+    rolldownOptions: {
+      checks: { bundlerTimings: false },
+      output: {
+        format: 'cjs',
+        entryFileNames: 'cli.js',
+        banner: '#!/usr/bin/env node',
+      },
+    },
+  },
 });
 
-await build({
+await esbuild({
   entryPoints: ['tools/preview/page/index.ts'],
   outfile: 'dist/preview/page.js',
   bundle: true,

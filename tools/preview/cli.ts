@@ -18,6 +18,15 @@ function readPort(text: string): number {
   return Number(text);
 }
 
+function explain(error: NodeJS.ErrnoException): string {
+  if (error.code === 'EADDRINUSE') {
+    return 'That port is in use. Name another, or leave out --port.';
+  }
+  return error.code?.startsWith('ERR_PARSE_ARGS')
+    ? `${error.message}\nSee pr-tracker --help.`
+    : error.message;
+}
+
 async function main(): Promise<string> {
   const { values } = parseArgs({
     options: {
@@ -43,6 +52,6 @@ Press Ctrl+C to stop.`;
 }
 
 main().then(console.log, (error: Error) => {
-  console.error(`pr-tracker: ${error.message}`);
+  console.error(`pr-tracker: ${explain(error)}`);
   process.exitCode = 1;
 });

@@ -2,36 +2,45 @@
 // project or installs it elsewhere. Only the last two need the preview built.
 import { execSync } from 'node:child_process';
 import { lstatSync, mkdirSync, realpathSync, unlinkSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, sep } from 'node:path';
+import { recordPatches } from '../patches.mjs';
 
 const { env } = process;
+const here = realpathSync('.');
 const isGlobal = env.npm_config_global === 'true';
 const isPackaging =
   isGlobal ||
   ['pack', 'publish'].includes(env.npm_command) ||
-  realpathSync(env.npm_config_local_prefix ?? '.') !== realpathSync('.');
+  realpathSync(env.npm_config_local_prefix ?? '.') !== here;
 
-/**
- * On `npm install --global` from git, npm links its temporary clone where the
- * package belongs, unpacks through that link, and then deletes the clone.
- */
-function undoLinkToClone() {
-  const root = execSync('npm root --global', { encoding: 'utf8' }).trim();
-  const place = join(root, env.npm_package_name);
-  const isLink = lstatSync(place, { throwIfNoEntry: false })?.isSymbolicLink();
-  if (isLink && realpathSync(place) === realpathSync('.')) {
-    unlinkSync(place);
-    mkdirSync(place);
-  }
-}
-
-// npm sets this variable only in a clone, where it runs this script again to pack.
-if (isGlobal && env._PACOTE_NO_PREPARE_) {
-  undoLinkToClone();
-} else {
-  execSync(isPackaging ? 'npm run build:preview' : 'patch-package', {
+function run(command) {
+  execSync(command, {
     env: { ...env, npm_config_global: 'false' },
     // Standard output is where `npm pack` names the tarball.
     stdio: ['ignore', process.stderr, process.stderr],
   });
+}
+
+/**
+ * On `npm install --global` from git, npm links the clone in its cache where the
+ * package belongs. Left so, it would unpack through the link and then delete the clone.
+ */
+function linkToClone() {
+  if (!here.startsWith(realpathSync(env.npm_config_cache) + sep)) return null;
+  const root = execSync('npm root --global', { encoding: 'utf8' }).trim();
+  const place = join(root, env.npm_package_name);
+  const isLink = lstatSync(place, { throwIfNoEntry: false })?.isSymbolicLink();
+  return isLink && realpathSync(place) === here ? place : null;
+}
+
+const link = isGlobal && linkToClone();
+if (link) {
+  // npm runs this script once more, to pack.
+  unlinkSync(link);
+  mkdirSync(link);
+} else if (isPackaging) {
+  run('npm run --silent build:preview');
+} else {
+  run('patch-package --error-on-fail');
+  recordPatches();
 }

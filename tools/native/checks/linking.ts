@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { captures, filesAt, type Files } from '../files';
 
 interface Manifest {
-  dependencies: Record<string, string>;
+  devDependencies: Record<string, string>;
   codegenConfig: {
     name: string;
     ios: { modulesProvider: Record<string, string> };
@@ -33,7 +33,7 @@ const reactNative = ({ root }: Files, ...args: string[]) =>
 
 export function* checkAutolinking(files: Files) {
   const linked = JSON.parse(reactNative(files, 'config')) as Autolinking;
-  const libraries = Object.keys(manifestOf(files).dependencies).filter(
+  const libraries = Object.keys(manifestOf(files).devDependencies).filter(
     name =>
       name !== 'react-native' &&
       files.find(`node_modules/${name}/*.podspec`).length > 0,
