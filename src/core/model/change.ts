@@ -1,4 +1,4 @@
-import type { CiState, Kind } from './item';
+import type { CiState, CiSummary, Kind } from './item';
 
 export type AlertEvent =
   | 'newItem'
@@ -35,6 +35,8 @@ export interface Notice {
   kind: Kind;
   /** Times of the events already found, by id, so that a second read finds none again. Only the sync changes this. */
   heard?: Record<string, number>;
+  /** The CI result while the row is being fetched again, so that a turn meanwhile still alerts. */
+  ci?: CiSummary;
   /** Found by a sync and not yet judged. */
   pending?: Change[];
   /** Held back by quiet hours. */

@@ -1,6 +1,7 @@
 import { unlessEmpty } from '../model/collections';
 import { KINDS, type Row } from '../model/item';
 import type { RepoRef } from '../model/repository';
+import { covers } from '../model/scope';
 import { merge, type Draft } from './slot';
 import {
   labelsSlot,
@@ -29,6 +30,11 @@ export function dropRepoCache(draft: Draft, repo: RepoRef) {
       .map(({ id }) => [id, false] as const);
     const owed = unlessEmpty({ ...Object.fromEntries(closed), ...ledger.owed });
     merge(draft, ledgersSlot(repo), { [kind]: { ...ledger, owed } });
+  }
+  for (const { id, number, kind, state, pull, scope } of stored) {
+    if (state !== 'open' || !pull?.ci || !covers(scope, 'statuses')) continue;
+    const notice = notices.get(draft, repo, { id, number });
+    notices.put(draft, repo, { id, number, kind, ...notice, ci: pull.ci });
   }
   stored.forEach(row => removeTexts(draft, repo.serverId, row));
   rows.clear(draft, repo);

@@ -47,6 +47,10 @@ export interface Ledger {
   /** The newest update when the first sync began. */
   baselineAt: number;
   baselined: boolean;
+  /** It changed just as the first sync began, so that sync read the latest items' events too. */
+  busy?: true;
+  /** The first sync's lists had gaps, so an item that a full pass finds still belongs to it. */
+  partial?: true;
   /** Every event up to here has been dealt with. */
   heardThrough: number;
   /** Items still to fetch, by id. True for one that belongs to the first sync. */

@@ -19,6 +19,7 @@ export function announce(
   const notice = notices.get(draft, repo, row) ?? { id, number, kind };
   notices.put(draft, repo, {
     ...notice,
+    ci: undefined,
     heard: unlessEmpty(found.heard ?? notice.heard ?? {}),
     pending: unlessEmpty([...(notice.pending ?? []), ...found.changes]),
   });

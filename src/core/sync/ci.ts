@@ -16,6 +16,13 @@ interface Observed {
 
 const CHECK_LISTS_PER_REQUEST = 25;
 
+/** Stands for a result from before the app looked. Whatever the first reading shows is no news. */
+export const CI_UNREAD: CiSummary = {
+  state: null,
+  commit: '',
+  counts: 'unread',
+};
+
 const sameResult = (a: CiReading, b: CiSummary | undefined) =>
   a.commit === b?.commit && a.counts === b.counts;
 
@@ -65,6 +72,7 @@ export function judgeCi(
     announce &&
     moved &&
     !earlier?.denied &&
+    earlier?.counts !== CI_UNREAD.counts &&
     (state === 'success' || state === 'failure');
   const pendingSince = moved ? now : earlier.pendingSince;
   const turnedAt = moved ? undefined : earlier.turnedAt;

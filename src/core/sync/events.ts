@@ -82,9 +82,9 @@ function happenings(
     }),
     ...stateEvents(row, login).flatMap(event => {
       const latest = item.events.filter(other => other.event === event).at(-1);
-      // The first sync asks for no events, so only a change of state shows that an early one is new.
-      const quietThrough =
-        before && !before.includes(event) ? undefined : ledger.baselineAt;
+      // Where the first sync asked for no events, only a change of state shows that an early one is new.
+      const isNew = ledger.busy ?? (before && !before.includes(event));
+      const quietThrough = isNew ? undefined : ledger.baselineAt;
       return latest ? [{ ...latest, events: [event], quietThrough }] : [];
     }),
   ];

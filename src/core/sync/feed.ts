@@ -38,6 +38,9 @@ export const rowsOf = (reader: Reader, { repo, kind }: Feed) =>
 export const ledgerOf = (reader: Reader, { repo, kind }: Feed) =>
   reader.get(ledgersSlot(repo))[kind];
 
+export const inFirstSync = (ledger: Ledger | undefined) =>
+  ledger !== undefined && (!ledger.baselined || ledger.partial === true);
+
 export const progressOf = (reader: Reader, { repo, kind }: Feed): Progress =>
   reader.get(repoCacheSlot(repo))[kind] ?? {};
 

@@ -3,20 +3,13 @@ import type { Fetched } from '../github/toItem';
 import type { Row } from '../model/item';
 import type { ProblemKind } from '../model/problem';
 import { dropRow } from '../store/dropping';
-import type { Draft } from '../store/slot';
+import type { Draft, Reader } from '../store/slot';
 import { rows } from '../store/tables';
 import { decodeComments, openingKey, pageKeys } from '../store/texts';
 import { inBatches } from './batches';
 import { addCheckLists } from './ci';
-import {
-  ledgerOf,
-  owe,
-  patchLedger,
-  patchProgress,
-  progressOf,
-  withEntry,
-  type Feed,
-} from './feed';
+import { ledgerOf, owe, patchLedger, withEntry, type Feed } from './feed';
+import { planRevisit } from './revisit';
 import { saveItem } from './saveItem';
 import type { Session } from './session';
 
@@ -37,15 +30,6 @@ function settle(draft: Draft, { feed, id }: Target) {
   const owed = ledgerOf(draft, feed)?.owed;
   if (owed && id in owed)
     patchLedger(draft, feed, { owed: withEntry(owed, id) });
-}
-
-function forget(draft: Draft, target: Target, previous: Row | undefined) {
-  const { feed, id } = target;
-  if (previous) dropRow(draft, feed.repo, previous);
-  patchProgress(draft, feed, {
-    revisit: withEntry(progressOf(draft, feed).revisit, id),
-  });
-  settle(draft, target);
 }
 
 function postpone(draft: Draft, session: Session, { feed, id, first }: Target) {
@@ -72,6 +56,12 @@ async function recall({ store, server }: Session, targets: readonly Target[]) {
     const storedTexts = new Map(keys.map((key, index) => [key, own[index]]));
     return { ...entry, storedTexts, pages: own.slice(1) };
   });
+}
+
+/** A first sync is silent, so it needs an item's events only to tell them from more in the same moment. */
+function needsEvents(reader: Reader, { feed, listedAt = Infinity }: Target) {
+  const ledger = ledgerOf(reader, feed);
+  return ledger?.baselined || (ledger?.busy && listedAt > ledger.floor);
 }
 
 function verdictOn(
@@ -109,8 +99,7 @@ export const fetchAndSave = (
         server,
         scope,
         events: known.some(
-          ({ target, previous }) =>
-            previous || ledgerOf(store, target.feed)?.baselined,
+          ({ target, previous }) => previous ?? needsEvents(store, target),
         ),
       },
     );
@@ -132,17 +121,23 @@ export const fetchAndSave = (
       for (const { target, item, ci, previous, storedTexts } of outcomes) {
         const { feed, id } = target;
         session.tried.add(id);
-        if (item === 'gone') {
-          forget(draft, target, previous);
-        } else if (item === 'failed') {
+        if (item === 'failed') {
           postpone(draft, session, target);
-        } else {
+          continue;
+        }
+        let changedAt;
+        if (item !== 'gone') {
           const first =
             target.first === true || ledgerOf(draft, feed)?.owed?.[id] === true;
           const arrival = { feed, item: { ...item, ci }, first, storedTexts };
           if (saveItem(draft, session, arrival)) session.changes += 1;
-          settle(draft, target);
+          if (item.row.updatedAt !== previous?.updatedAt)
+            changedAt = item.row.updatedAt;
+        } else if (previous) {
+          dropRow(draft, feed.repo, previous);
         }
+        planRevisit(draft, session, target, { changedAt, alone: thorough });
+        settle(draft, target);
       }
     });
     return outcomes.map(({ item }) =>

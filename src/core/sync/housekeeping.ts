@@ -30,7 +30,11 @@ export function dropHidden(draft: Draft, serverId: string) {
       rowsOf(draft, feed).forEach(row => dropRow(draft, repo, row));
       for (const notice of notices.all(draft, repo)) {
         if (notice.kind === kind)
-          notices.put(draft, repo, { ...notice, heard: undefined });
+          notices.put(draft, repo, {
+            ...notice,
+            heard: undefined,
+            ci: undefined,
+          });
       }
       merge(draft, ledgersSlot(repo), { [kind]: undefined });
       merge(draft, repoCacheSlot(repo), { [kind]: undefined });

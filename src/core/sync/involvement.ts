@@ -14,6 +14,11 @@ function changesRequested(comments: readonly Comment[]) {
   return [...new Map(verdicts).values()].includes('changes_requested');
 }
 
+export const isAuthor =
+  (login: string) =>
+  ({ author, bot }: Authored) =>
+    author === login && !bot;
+
 /** Works out the user's part in an item. Without comments, what is already known of it is kept. */
 export function studyThread(
   { row, opening, comments, participant }: Fetched,
@@ -21,7 +26,7 @@ export function studyThread(
   withComments: boolean,
   previous: Row | undefined,
 ) {
-  const isMe = ({ author, bot }: Authored) => author === login && !bot;
+  const isMe = isAuthor(login);
   const mentionsMe = mentionTest(login);
   const written = comments.filter(hasText);
   const others = written.filter(comment => !isMe(comment));

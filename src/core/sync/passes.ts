@@ -1,4 +1,5 @@
 import { unlessEmpty } from '../model/collections';
+import { flag } from '../model/item';
 import { retentionStart } from '../model/rules';
 import { covers } from '../model/scope';
 import { OVERLAP_MS } from '../model/time';
@@ -11,6 +12,7 @@ import {
 } from '../store/slots';
 import { marks, notices, rows } from '../store/tables';
 import {
+  inFirstSync,
   isShown,
   ledgerOf,
   patchLedger,
@@ -19,6 +21,7 @@ import {
   rowsOf,
   type Feed,
 } from './feed';
+import { isFresh } from './revisit';
 import type { Session } from './session';
 
 const marksOf = (draft: Draft, { repo, kind }: Feed) =>
@@ -36,13 +39,14 @@ function openLedger(
     covers(session.scope, 'comments') &&
     newest - OVERLAP_MS >= retentionStart(session.settings, session.now());
   const floor = seesAll ? newest - OVERLAP_MS : newest;
-  const muted = marksOf(draft, feed).filter(mark => mark.muted);
+  const held = marksOf(draft, feed).filter(mark => mark.muted ?? mark.flagged);
   const ledger: Ledger = {
     floor,
     baselineAt: newest,
     baselined: false,
+    busy: flag(isFresh(session, newest)),
     heardThrough: floor,
-    owed: unlessEmpty(Object.fromEntries(muted.map(({ id }) => [id, true]))),
+    owed: unlessEmpty(Object.fromEntries(held.map(({ id }) => [id, true]))),
   };
   merge(draft, ledgersSlot(feed.repo), { [feed.kind]: ledger });
   return ledger;
@@ -72,7 +76,7 @@ export function startPass(
     merge(draft, cache, {
       reconciledAt: draft.get(cache).reconciledAt ?? session.now(),
     });
-  } else if (newest > watermark || revisit) {
+  } else if (newest > watermark || (revisit ?? ledger.owed)) {
     const since = watermark - OVERLAP_MS;
     patchProgress(draft, feed, {
       pass: { phase: 'changed', newest, since, cursor: null },
@@ -84,12 +88,13 @@ export function startPass(
 function moveHeard(draft: Draft, feed: Feed, heardThrough: number) {
   patchLedger(draft, feed, { heardThrough });
   for (const notice of notices.all(draft, feed.repo)) {
-    if (notice.kind !== feed.kind || !notice.heard) continue;
-    const recent = Object.entries(notice.heard).filter(
+    if (notice.kind !== feed.kind || !(notice.heard ?? notice.ci)) continue;
+    const recent = Object.entries(notice.heard ?? {}).filter(
       ([, at]) => at > heardThrough,
     );
     notices.put(draft, feed.repo, {
       ...notice,
+      ci: undefined,
       heard: unlessEmpty(Object.fromEntries(recent)),
     });
   }
@@ -118,11 +123,14 @@ export function finishPass(draft: Draft, feed: Feed, pass: Pass) {
   const { watermark, revisit = {} } = progressOf(draft, feed);
   patchProgress(draft, feed, {
     pass: undefined,
-    watermark: pass.partial ? watermark : Math.max(watermark ?? 0, pass.newest),
+    // After a list with gaps it stays short of the newest update, so that the next sync lists again.
+    watermark: pass.partial
+      ? watermark && watermark - 1
+      : Math.max(watermark ?? 0, pass.newest),
   });
-  if (!ledger.baselined) {
-    patchLedger(draft, feed, { baselined: true });
-    dropCoveredMarks(draft, feed, ledger);
+  if (inFirstSync(ledger)) {
+    patchLedger(draft, feed, { baselined: true, partial: pass.partial });
+    if (!pass.partial) dropCoveredMarks(draft, feed, ledger);
   }
   // Between two pages an item can jump to the front, so only a single page proves that nothing was missed.
   const whole =

@@ -6,6 +6,7 @@ import {
   type Census,
 } from '../github/repos';
 import { present } from '../model/collections';
+import { mentionTest } from '../model/markdown';
 import type { Repository } from '../model/repository';
 import { unreadOf } from '../model/rules';
 import { covers } from '../model/scope';
@@ -13,8 +14,10 @@ import { DAY_MS, isWithin } from '../model/time';
 import { merge, type Draft } from '../store/slot';
 import { labelsSlot, patchRepo, repoCacheSlot } from '../store/slots';
 import { marks, rows } from '../store/tables';
+import { decodeComments, pageKeys } from '../store/texts';
 import { inBatches } from './batches';
 import { feedsOf, ledgerOf, owe, progressOf, rowsOf, type Feed } from './feed';
+import { isAuthor } from './involvement';
 import { noteAnswer } from './probing';
 import type { Session } from './session';
 
@@ -64,6 +67,25 @@ function uncounted({ store }: Session, feed: Feed) {
   );
 }
 
+/** The comments that alone may involve the user: their own last one, and the last that mentions them. */
+async function witnesses({ store, server }: Session, feed: Feed) {
+  const isMe = isAuthor(server.login);
+  const mentionsMe = mentionTest(server.login);
+  const found = [];
+  for (const row of rowsOf(store, feed)) {
+    if (!row.participated && !row.mentioned) continue;
+    const pages = await store.read(pageKeys(server.id, row));
+    const latestFirst = (decodeComments(pages) ?? []).reverse();
+    const decisive = present([
+      latestFirst.find(isMe),
+      row.mentioned &&
+        latestFirst.find(one => !isMe(one) && mentionsMe(one.body)),
+    ]);
+    found.push(...decisive.map(({ id }) => ({ id, feed, itemId: row.id })));
+  }
+  return found;
+}
+
 function saveCensus(
   draft: Draft,
   session: Session,
@@ -100,16 +122,17 @@ export const reconcile = (session: Session, repos: readonly Repository[]) =>
       ),
     );
     const suspects: Suspect[] = [];
+    const nodes: (Suspect & { id: string })[] = [];
     for (const { repo, found } of counted) {
       for (const feed of feedsOf(repo)) {
         suspects.push(
           ...(await compareOpen(session, feed, found.open[feed.kind])),
         );
+        uncounted(session, feed)
+          .concat(await witnesses(session, feed))
+          .forEach(node => nodes.push(node));
       }
     }
-    const nodes = counted.flatMap(({ repo }) =>
-      feedsOf(repo).flatMap(feed => uncounted(session, feed)),
-    );
     await inBatches(session, nodes, EXIST_BATCH, async part => {
       suspects.push(...(await findGone(client, part)));
     });

@@ -4,21 +4,15 @@ import { flag, type CommentStub, type Row } from '../model/item';
 import { isUnread, readThrough, wasJustRead, type Mark } from '../model/mark';
 import { involvesMe } from '../model/rules';
 import { covers } from '../model/scope';
-import { DAY_MS, isWithin, OVERLAP_MS } from '../model/time';
+import { DAY_MS } from '../model/time';
 import { merge, type Draft } from '../store/slot';
-import { labelsSlot, repoSlot, type Ledger } from '../store/slots';
+import { labelsSlot, type Ledger } from '../store/slots';
 import { markFor, marks, notices, rows } from '../store/tables';
 import { openingKey, pageKeys, paginate } from '../store/texts';
 import { announce } from './announce';
-import { judgeCi, saveCheckList } from './ci';
+import { CI_UNREAD, judgeCi, saveCheckList } from './ci';
 import { findChanges } from './events';
-import {
-  ledgerOf,
-  patchProgress,
-  progressOf,
-  withEntry,
-  type Feed,
-} from './feed';
+import { ledgerOf, progressOf, type Feed } from './feed';
 import { studyThread, type Study } from './involvement';
 import type { Session } from './session';
 
@@ -75,28 +69,6 @@ function unreadStubs(
   );
 }
 
-/** Times are whole seconds, so an item read just after a change is read again, at least a second later. */
-function planRevisit(
-  draft: Draft,
-  session: Session,
-  feed: Feed,
-  row: Row,
-  previous?: Row,
-) {
-  const { revisit } = progressOf(draft, feed);
-  const readAt = revisit?.[row.id];
-  let next: number | undefined;
-  if (previous?.updatedAt !== row.updatedAt) {
-    const fresh = row.updatedAt >= session.serverTime - OVERLAP_MS;
-    if (fresh && !draft.get(repoSlot(feed.repo))?.isArchived)
-      next = session.now();
-  } else if (isWithin(1000, readAt, session.startedAt)) {
-    next = readAt;
-  }
-  if (next !== readAt)
-    patchProgress(draft, feed, { revisit: withEntry(revisit, row.id, next) });
-}
-
 function saveTexts(draft: Draft, { feed, item, storedTexts }: Arrival) {
   const { serverId } = feed.repo;
   const { id } = item.row;
@@ -144,27 +116,24 @@ export function saveItem(draft: Draft, session: Session, arrival: Arrival) {
     ? unreadStubs(study, mark, ledger.floor, undoable)
     : previous?.unread;
 
-  const found = findChanges(
-    item,
-    study,
-    notices.get(draft, repo, row)?.heard ?? {},
-    {
-      previous,
-      ledger,
-      watermark: progressOf(draft, feed).watermark ?? 0,
-      login: server.login,
-      scope,
-    },
-  );
+  const notice = notices.get(draft, repo, row);
+  const found = findChanges(item, study, notice?.heard ?? {}, {
+    previous,
+    ledger,
+    watermark: progressOf(draft, feed).watermark ?? 0,
+    login: server.login,
+    scope,
+  });
   if (row.pull) {
     const compared = previous
       ? covers(previous.scope, 'statuses')
-      : found.isNew && !first;
-    const earlier = covers(scope, 'statuses') ? previous?.pull?.ci : undefined;
+      : notice?.ci !== undefined || (found.isNew && !first);
+    const known = previous?.pull?.ci ?? notice?.ci;
+    const earlier = compared ? known : CI_UNREAD;
     const { ci, changes } = judgeCi(
       item.ci,
       earlier,
-      compared && row.state === 'open',
+      row.state === 'open',
       now,
     );
     const conflict = flag(item.conflict ?? previous?.pull?.conflict);
@@ -172,7 +141,7 @@ export function saveItem(draft: Draft, session: Session, arrival: Arrival) {
       ...row.pull,
       changesRequested: study.changesRequested,
       conflict,
-      ci,
+      ci: covers(scope, 'statuses') ? ci : undefined,
     };
     found.changes.push(...changes);
   }
@@ -183,7 +152,6 @@ export function saveItem(draft: Draft, session: Session, arrival: Arrival) {
   announce(draft, repo, row, found, settings);
 
   merge(draft, labelsSlot(repo), item.labels);
-  planRevisit(draft, session, feed, row, previous);
   rows.put(draft, repo, row);
   return !sameJson(row, previous);
 }

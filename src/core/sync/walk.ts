@@ -7,6 +7,7 @@ import { reposOf, type Pass } from '../store/slots';
 import { rows } from '../store/tables';
 import { inBatches } from './batches';
 import {
+  inFirstSync,
   isShown,
   ledgerOf,
   patchProgress,
@@ -32,7 +33,7 @@ function targetsOn(session: Session, walks: { list: Walk; page: ListPage }[]) {
   const others: Target[] = [];
   for (const { list: feed, page } of walks) {
     const { phase, since } = feed.pass;
-    const first = ledgerOf(store, feed)?.baselined === false;
+    const first = inFirstSync(ledgerOf(store, feed));
     const { watermark = 0 } = progressOf(store, feed);
     for (const { id, number, updatedAt } of page.items) {
       if (phase !== 'open' && updatedAt < since) continue;

@@ -1,0 +1,149 @@
+/** The shortest form of each fault that random histories have found. */
+import { createHarness, DAY, HOUR } from '../support/harness';
+
+let h, repo;
+beforeEach(() => {
+  h = createHarness();
+  repo = h.github.addRepo('acme/app');
+});
+
+/** With no time passing, unlike `h.sync`. */
+const syncNow = () => h.tracker.sync({ trigger: 'pull' });
+
+async function connectNow() {
+  const { time } = h.clock;
+  await h.connect();
+  h.clock.time = time;
+}
+
+async function hideAndShow(kind) {
+  for (const visibility of ['hidden', 'all']) {
+    await h.tracker.repos.setVisibility([h.repo('acme/app')], kind, visibility);
+    await h.sync();
+  }
+}
+
+test('CI that turns around Clear cache alerts, and CI that does not is silent', async () => {
+  const [turning] = ['IN_PROGRESS', 'FAILURE'].map(state =>
+    repo.openPull({ by: 'me' }).check('build', state),
+  );
+  await h.connect();
+  turning.check('build', 'FAILURE');
+  await h.tracker.clearCache();
+  await h.sync();
+  await h.sync();
+
+  expect(h.heard()).toEqual(['#1: status failure']);
+});
+
+test('an old CI result that the first sync could not read is no news', async () => {
+  const pull = repo.openPull({ by: 'me' }).check('build', 'FAILURE');
+  h.github.failAlways(502, { operation: 'Checks' });
+  await h.connect();
+  h.github.clearFaults();
+  await h.sync();
+
+  expect([h.item(pull).ci, h.heard()]).toEqual(['failure', []]);
+});
+
+test.each([
+  ['me', 'Thanks', 'participated'],
+  ['other', 'Hi @me', 'mentioned'],
+])(
+  'an item stops involving me within a day of the deletion of %s’s "%s"',
+  async (by, text, section) => {
+    const issue = repo.openIssue();
+    const comment = issue.comment(by, text);
+    await h.connect();
+    await h.tracker.items.markRead([h.item(issue).key]);
+    await h.sync();
+    expect(h.item(issue).section).toBe(section);
+    comment.delete();
+    h.clock.advance(DAY);
+    await h.sync();
+
+    expect(h.item(issue).section).toBe('others');
+  },
+);
+
+test('an item that the first sync’s list could not show is still history', async () => {
+  const issue = repo.openIssue();
+  issue.comment('other', 'Old');
+  h.github.fail({ node: issue.id, as: 'forbid' }, { operation: 'List' });
+  await h.connect();
+  expect(h.items()).toEqual([]);
+  await h.sync();
+
+  expect([h.item(issue).unreadCount, h.heard()]).toEqual([0, []]);
+});
+
+test('a reopening in the very second of the first sync alerts', async () => {
+  const issue = repo.openIssue({ by: 'me' });
+  await connectNow();
+  issue.close().reopen();
+  await h.sync();
+
+  expect(h.heard()).toEqual(['#1: reopen other']);
+});
+
+describe('a comment in the second of another item’s change alerts', () => {
+  let first, second;
+  beforeEach(async () => {
+    [first, second] = h.github.ago(HOUR, () => [
+      repo.openIssue(),
+      repo.openIssue(),
+    ]);
+    await h.connect();
+    await h.sync();
+    first.label('bug');
+  });
+  const heardNext = async () => {
+    await h.sync();
+    return h.heard();
+  };
+
+  test('though that item could not be read', async () => {
+    h.github.fail({ node: first.id, as: 'forbid' }, { operation: 'Items' });
+    await syncNow();
+    second.comment();
+
+    expect(await heardNext()).toEqual(['#2: comment other']);
+  });
+
+  test('though that item is opened before the next sync', async () => {
+    await syncNow();
+    second.comment();
+    h.clock.advance(1000);
+    await h.tracker.items.refresh(h.item(first).key);
+
+    expect(await heardNext()).toEqual(['#2: comment other']);
+  });
+
+  test('though that item is deleted', async () => {
+    await syncNow();
+    first.delete();
+    await syncNow();
+    second.comment();
+
+    expect(await heardNext()).toEqual(['#2: comment other']);
+  });
+
+  test('though the next list has a gap where it is', async () => {
+    await syncNow();
+    second.comment();
+    h.github.fail({ node: second.id, as: 'forbid' }, { operation: 'List' });
+    await h.sync();
+
+    expect(await heardNext()).toEqual(['#2: comment other']);
+  });
+});
+
+test('an old closed item that is marked unread outlasts hiding its repository', async () => {
+  const issue = repo.openIssue().close();
+  await h.connect();
+  await h.tracker.items.markUnread([h.item(issue).key]);
+  h.clock.advance(8 * DAY);
+  await hideAndShow('issue');
+
+  expect(h.item(issue)?.unreadCount).toBe(1);
+});
