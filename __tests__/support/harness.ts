@@ -25,6 +25,10 @@ export function createHarness({
   };
   const github = new FakeGitHub({ now: clock.now, ...options });
   const worlds = { 'api.github.com': github };
+  const network = {
+    send: config =>
+      axiosAdapter(routeHosts(worlds), { dropTokenOnRedirect: true })(config),
+  };
 
   const h = {
     clock,
@@ -34,18 +38,15 @@ export function createHarness({
     notifier: memoryNotifier(),
     tracker: undefined,
 
-    /** Replaces the tracker with one that knows only what is stored, and leaves it unopened. */
-    start() {
+    /** Replaces the tracker with one that knows only what is stored, and leaves it unopened. Each port goes through `wrap`. */
+    start(wrap = port => port) {
       h.tracker = createTracker({
-        storage,
-        secrets,
+        storage: wrap(storage),
+        secrets: wrap(secrets),
         now: () => clock.time + clock.skew,
-        adapter: config =>
-          axiosAdapter(routeHosts(worlds), { dropTokenOnRedirect: true })(
-            config,
-          ),
+        adapter: wrap(network).send,
       });
-      followAlerts(h.tracker, h.notifier);
+      followAlerts(h.tracker, wrap(h.notifier));
       return h.tracker;
     },
     restart: () => h.start().open(),

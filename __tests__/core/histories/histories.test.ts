@@ -1,0 +1,7 @@
+import { playHistories } from './property';
+
+test(
+  'after any history and one clean sync, counts, choices and alerts are the model’s',
+  () => playHistories({ seed: 1, numRuns: 100 }),
+  300_000,
+);
