@@ -17,9 +17,14 @@ function isAudible({ os, tray, channels }, { id, android, ios }) {
 
 function notifee(phone) {
   const { tray, channels } = phone;
+  let posts = 0;
+  const settings = async () => ({
+    authorizationStatus: phone.permitted ? 1 : 0,
+  });
   const cancel = async ids => {
     for (const id of ids) {
       const { android } = tray.get(id) ?? {};
+      if (android) phone.lingering?.set(id, tray.get(id));
       tray.delete(id);
       if (!android?.groupSummary) continue;
       // Android takes a group away with its header.
@@ -30,15 +35,21 @@ function notifee(phone) {
     }
   };
   return {
-    ANDROID_API_LEVEL: 34,
+    ANDROID_API_LEVEL: phone.apiLevel,
     async displayNotification(notification) {
       await phone.onPost();
       if (isAudible(phone, notification)) phone.sounds.push(notification);
       tray.set(notification.id, JSON.parse(JSON.stringify(notification)));
+      // Before Android 12, each process numbers its intents from 0, and a number's last use wins.
+      const intent = phone.apiLevel < 31 ? posts++ : notification.id;
+      phone.intentOf.set(notification.id, intent);
+      phone.intents.set(intent, tray.get(notification.id));
       await phone.onPost();
     },
     getDisplayedNotifications: async () =>
-      [...tray].map(([id, notification]) => ({ id, notification })),
+      [...new Map([...(phone.lingering ?? []), ...tray])].map(
+        ([id, notification]) => ({ id, notification }),
+      ),
     cancelAllNotificationsWithIds: cancel,
     cancelDisplayedNotificationsWithIds: cancel,
     createChannels: async list =>
@@ -48,7 +59,12 @@ function notifee(phone) {
     getChannels: async () => [...channels.values()],
     setNotificationCategories: async list => (phone.categories = list),
     setBadgeCount: async count => (phone.badge = count),
-    getNotificationSettings: async () => ({ authorizationStatus: 1 }),
+    getNotificationSettings: settings,
+    async requestPermission() {
+      phone.questions += 1;
+      return settings();
+    },
+    isBatteryOptimizationEnabled: async () => false,
     getInitialNotification: async () => phone.launchedBy,
   };
 }
@@ -63,6 +79,7 @@ export const nativeModules = (phone, events) => ({
       events.emit('configure');
     },
     start: async () => 2,
+    status: async () => 2,
     stop: async () => (phone.schedule = null),
     finish() {
       phone.finishes += 1;

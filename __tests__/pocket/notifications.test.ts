@@ -2,8 +2,8 @@ import { createPhone, MINUTE, settled } from './phone';
 
 afterEach(() => jest.restoreAllMocks());
 
-async function pocket(os, settings = () => ({})) {
-  const phone = createPhone(os);
+async function pocket(os, settings = () => ({}), apiLevel?) {
+  const phone = createPhone(os, apiLevel);
   const repo = phone.github.addRepo('acme/app');
   const pull = repo.openPull({ by: 'me', title: 'Fix login' });
   const issue = repo.openIssue({ title: 'Crash' });
@@ -136,4 +136,57 @@ test('a channel that is off in Android’s settings does not take the item’s o
   expect(phone.sounds).toMatchObject([
     { body: 'other merged it', android: { channelId: 'merge' } },
   ]);
+});
+
+test('before Android 12, a button acts on its own item after a later run has posted', async () => {
+  const { phone, pull, issue } = await pocket('android', undefined, 30);
+  pull.comment('other', 'Hello');
+  await phone.wake();
+  const [earlier] = phone.alerts();
+  issue.comment('other', 'Hello');
+  await phone.wake();
+  expect(phone.heard()).toEqual(['Fix login', 'Crash']);
+
+  phone.start();
+  await phone.press(earlier, 'mute');
+  const muted = phone.items().filter(item => item.muted);
+  expect(muted.map(({ row }) => row.title)).toEqual(['Fix login']);
+  expect(phone.heard()).toEqual([]);
+});
+
+test('a notification that Android is slow to take away is not brought back to carry the badge', async () => {
+  const { phone, pull, issue } = await pocket('android');
+  for (const item of [pull, issue]) {
+    ['ana', 'bo'].forEach(by => item.comment(by, 'Hello'));
+  }
+  await phone.wake();
+  const carrier = phone.alerts().find(({ android }) => android.badgeCount);
+  phone.lingering = new Map();
+  await phone.tracker.items.markRead([carrier.id]);
+  expect(phone.tray.has(carrier.id)).toBe(false);
+  expect([phone.alerts().length, phone.iconBadge()]).toEqual([1, 2]);
+});
+
+test('carrying the badge leaves a new notification its banner', async () => {
+  const { phone, pull } = await pocket('android');
+  ['ana', 'bo'].forEach(by => pull.comment(by, '@me look'));
+  await phone.wake();
+  const [{ android: posted }] = phone.sounds;
+  expect(phone.sounds).toHaveLength(1);
+  expect(phone.alerts()[0].android).toMatchObject({
+    badgeCount: 2,
+    groupAlertBehavior: posted.groupAlertBehavior,
+  });
+});
+
+test('an old tap that Android brings back with the window opens nothing', async () => {
+  const { phone, pull } = await pocket('android');
+  pull.comment('other', 'Hello');
+  await phone.wake();
+  phone.launchedBy = { notification: phone.alerts()[0] };
+  phone.start('active');
+  await settled();
+  const open = jest.fn();
+  require('../../src/app/services/openRequests').onOpenRequest(open);
+  expect(open).not.toHaveBeenCalled();
 });

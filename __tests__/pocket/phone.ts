@@ -10,21 +10,56 @@ const NOTIFEE_EVENT = 'app.notifee.notification-event';
 
 export const settled = () => new Promise(resolve => setImmediate(resolve));
 
-/** A phone on which index.js, the adapters and the libraries' JavaScript are real. It has no screen. */
-export function createPhone(os: 'android' | 'ios') {
+/** A phone on which index.js, the adapters and the libraries' JavaScript are real. */
+export function createPhone(os: 'android' | 'ios', apiLevel = 34) {
   let time = Date.UTC(2027, 0, 6, 12);
   jest.spyOn(Date, 'now').mockImplementation(() => time);
   const github = new FakeGitHub({ now: () => time });
   let events, headless;
 
+  function withNoScreen({ modules, currentState }) {
+    jest.doMock('react-native', () => ({
+      Platform: {
+        OS: os,
+        Version: apiLevel,
+        select: choices => choices[os] ?? choices.default,
+      },
+      AppState: { currentState },
+      AppRegistry: {
+        registerComponent() {},
+        registerHeadlessTask: (name, provider) => (headless[name] = provider),
+      },
+      NativeModules: modules,
+      TurboModuleRegistry: {
+        get: name => modules[name],
+        getEnforcing: name => modules[name],
+      },
+      NativeEventEmitter: class {
+        addListener(name, listener) {
+          events.on(name, listener);
+          return { remove: () => events.off(name, listener) };
+        }
+        removeAllListeners = name => events.removeAllListeners(name);
+      },
+    }));
+  }
+
   const phone = {
     os,
+    apiLevel,
     github,
     worlds: { 'api.github.com': github },
     storage: memoryStorage(),
     secrets: memorySecrets(),
     connection: { type: 'wifi', isConnected: true },
     tray: new Map(),
+    /** If set, what was withdrawn goes on being listed until this is emptied. */
+    lingering: undefined,
+    intents: new Map(),
+    intentOf: new Map(),
+    permitted: true,
+    /** How often the app has asked for the permission. */
+    questions: 0,
     /** Every post that the system would have sounded. */
     sounds: [],
     channels: new Map(),
@@ -39,7 +74,7 @@ export function createPhone(os: 'android' | 'ios') {
     advance: ms => (time += ms),
 
     /** Starts a new process, as the system does. */
-    start(currentState = 'background') {
+    start(currentState = 'background', install = withNoScreen) {
       jest.resetModules();
       events = new EventEmitter();
       headless = {};
@@ -47,26 +82,7 @@ export function createPhone(os: 'android' | 'ios') {
       jest.unmock('@notifee/react-native');
       jest.unmock('@react-native-community/netinfo');
       jest.unmock('react-native-background-fetch');
-      jest.doMock('react-native', () => ({
-        Platform: { OS: os, select: choices => choices[os] ?? choices.default },
-        AppState: { currentState },
-        AppRegistry: {
-          registerComponent() {},
-          registerHeadlessTask: (name, provider) => (headless[name] = provider),
-        },
-        NativeModules: modules,
-        TurboModuleRegistry: {
-          get: name => modules[name],
-          getEnforcing: name => modules[name],
-        },
-        NativeEventEmitter: class {
-          addListener(name, listener) {
-            events.on(name, listener);
-            return { remove: () => events.off(name, listener) };
-          }
-          removeAllListeners = name => events.removeAllListeners(name);
-        },
-      }));
+      install({ modules, currentState });
       require('axios').default.defaults.adapter = config =>
         axiosAdapter(routeHosts(phone.worlds))(config);
       require('../../index');
@@ -110,7 +126,8 @@ export function createPhone(os: 'android' | 'ios') {
         : events.emit('fetch', { taskId: TASK, timeout }),
 
     /** Presses a notification, or one of its buttons, while the app is not in front. */
-    async press(notification, id = 'default') {
+    async press(shown, id = 'default') {
+      const notification = phone.intents.get(phone.intentOf.get(shown.id));
       const event = {
         type: id === 'default' ? 1 : 2,
         detail: { notification, pressAction: { id } },

@@ -1,4 +1,4 @@
-// The only file that knows Notifee.
+// Only this file and the two `notifee*` beside it know Notifee.
 import notifee, {
   AndroidGroupAlertBehavior,
   AndroidImportance,
@@ -9,38 +9,22 @@ import notifee, {
   type EventDetail,
   type Notification,
 } from '@notifee/react-native';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 import { EVENTS, isUrgent, type Alert, type Delivery } from '../core/alerts';
 import { repoKey } from '../core/model/repository';
 import { t } from '../i18n';
+import { GENERAL, isAndroid, literal, look, TAP } from './notifeeLook';
+import { arrange, displayedAlerts, post, withdraw } from './notifeeTray';
 import { BUTTONS, type DeviceNotifier } from './notifierTypes';
 import { wordsFor } from './notifierWords';
 
-const isAndroid = Platform.OS === 'android';
 const ITEM_CATEGORY = 'item';
-const GENERAL = 'general';
-const HEADER_PREFIX = 'group/';
-const TAP = 'default';
-
-const look = {
-  smallIcon: 'ic_notification',
-  color: '#0969da',
-  pressAction: { id: TAP },
-};
 
 /** Android shows every notification of a group whose summary is to do the alerting without sound. */
 const SILENT = {
   onlyAlertOnce: true,
   groupAlertBehavior: AndroidGroupAlertBehavior.SUMMARY,
 };
-
-/** Notifee reads Android's texts as HTML. */
-const literal = (text: string) =>
-  isAndroid
-    ? text
-        .replace(/[&<>]/g, sign => `&#${sign.charCodeAt(0)};`)
-        .replace(/\n/g, '<br>')
-    : text;
 
 const buttons = () =>
   BUTTONS.map(id => ({ id, title: t(`alerts.buttons.${id}`) }));
@@ -124,76 +108,23 @@ function build(
   };
 }
 
-async function displayed() {
-  const all = await notifee.getDisplayedNotifications();
-  return all.map(({ notification }) => notification);
-}
-
-const isAlert = ({ data }: Notification) => typeof data?.version === 'string';
-
-/** Android bundles a repository's notifications only under a header. Removing one removes all that it holds. */
-async function arrangeHeaders(all: Notification[]) {
-  const groups = new Map<string, Notification[]>();
-  for (const alert of all.filter(isAlert)) {
-    const id = HEADER_PREFIX + alert.android?.groupId;
-    groups.set(id, [...(groups.get(id) ?? []), alert]);
-  }
-  const ids = all.map(({ id = '' }) => id);
-  for (const id of ids.filter(
-    each => each.startsWith(HEADER_PREFIX) && !groups.has(each),
-  )) {
-    await notifee.cancelDisplayedNotification(id);
-  }
-  for (const [id, [first, second]] of groups) {
-    if (!second || ids.includes(id)) continue;
-    await notifee.displayNotification({
-      id,
-      subtitle: literal(String(first?.data?.repo)),
-      android: {
-        ...look,
-        channelId: GENERAL,
-        groupId: id.slice(HEADER_PREFIX.length),
-        groupSummary: true,
-        autoCancel: false,
-        groupAlertBehavior: AndroidGroupAlertBehavior.CHILDREN,
-      },
-    });
-  }
-}
-
-/** An Android launcher adds up the notifications' numbers, counting one for each without. So one carries the rest. */
-async function carryBadge(alerts: Notification[], count: number) {
-  const carrier =
-    alerts.find(({ android }) => android?.badgeCount) ?? alerts[0];
-  const badgeCount = count === 0 ? 0 : Math.max(1, count - (alerts.length - 1));
-  if (!carrier || (carrier.android?.badgeCount ?? 0) === badgeCount) return;
-  await notifee.displayNotification({
-    ...carrier,
-    android: { ...carrier.android, ...SILENT, badgeCount },
-  });
-}
-
 export const notifier: DeviceNotifier = {
   async notify(id, alert, delivery) {
     await prepare();
-    await notifee.displayNotification(build(id, alert, delivery));
+    await post(build(id, alert, delivery));
   },
 
-  withdraw: ids => notifee.cancelDisplayedNotifications(ids),
+  withdraw,
 
   async showing() {
-    const alerts = (await displayed()).filter(isAlert);
+    const alerts = await displayedAlerts();
     return new Map(
       alerts.map(({ id = '', data }) => [id, String(data?.version)]),
     );
   },
 
-  async setBadge(count) {
-    if (!isAndroid) return notifee.setBadgeCount(count);
-    const all = await displayed();
-    await arrangeHeaders(all);
-    await carryBadge(all.filter(isAlert), count);
-  },
+  setBadge: count =>
+    isAndroid ? arrange(count) : notifee.setBadgeCount(count),
 
   async permission() {
     const { authorizationStatus: status } =
@@ -232,9 +163,10 @@ export const notifier: DeviceNotifier = {
     };
     notifee.onBackgroundEvent(onEvent);
     notifee.onForegroundEvent(onEvent);
-    // iOS also reports here a button that started the app, and its event has seen to that.
+    // A button that started the app is reported here too, and its event has seen to that.
+    // With no action, it is an old tap that Android brought back with the app's window.
     notifee.getInitialNotification().then(async launch => {
-      if (launch?.pressAction.id === TAP) await pressed(launch);
+      if (launch?.pressAction?.id === TAP) await pressed(launch);
     });
   },
 };
