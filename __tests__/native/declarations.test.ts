@@ -164,14 +164,17 @@ describe('Info.plist', () => {
   });
 });
 
-it('announces a search result by the name that RCTLinkingManager listens for', () => {
-  const [name] = captures(
+it('posts notifications by the names that React Native listens for', () => {
+  const names = captures(
     files.text('ios/PRTracker/SceneDelegate.swift'),
-    /Notification\.Name\("(\w+)"\)/g,
+    /(?:Notification\.Name\(|userInfo: \[)"(\w+)"/g,
   );
-  expect(
-    files.text(
-      'node_modules/react-native/Libraries/LinkingIOS/RCTLinkingManager.mm',
-    ),
-  ).toContain(`@"${name}"`);
+  const source = [
+    'Libraries/LinkingIOS/RCTLinkingManager.mm',
+    'React/Base/RCTConstants.m',
+  ]
+    .map(path => files.text(`node_modules/react-native/${path}`))
+    .join();
+  expect(names).toHaveLength(4);
+  expect(names.filter(name => !source.includes(`@"${name}"`))).toEqual([]);
 });

@@ -11,6 +11,8 @@ export interface Spec extends TurboModule {
   searchLimit(): number;
   updateSearch(entries: Entry[], removed: string[]): Promise<void>;
   clearSearch(): Promise<void>;
+  pinnedLinks(): Promise<string[]>;
+  updatePinned(entries: Entry[], removed: string[]): Promise<void>;
 }
 
 export const NativeGlance = TurboModuleRegistry.getEnforcing<Spec>('Glance');
