@@ -77,6 +77,16 @@ test('an item that the first sync’s list could not show is still history', asy
   expect([h.item(issue).unreadCount, h.heard()]).toEqual([0, []]);
 });
 
+test('an item that is reopened while a first sync waits to resume brings no history', async () => {
+  const issue = repo.openIssue({ body: 'Hi @me' }).close();
+  h.github.fail('offline', { operation: 'List', nth: 2 });
+  await h.connect();
+  issue.reopen();
+  await h.sync();
+
+  expect(h.heard()).toEqual(['#1: reopen other']);
+});
+
 test('a reopening in the very second of the first sync alerts', async () => {
   const issue = repo.openIssue({ by: 'me' });
   await connectNow();
@@ -122,6 +132,17 @@ describe('a comment in the second of another item’s change alerts', () => {
   test('though that item is deleted', async () => {
     await syncNow();
     first.delete();
+    await syncNow();
+    second.comment();
+
+    expect(await heardNext()).toEqual(['#2: comment other']);
+  });
+
+  test('though that item is of a hidden kind', async () => {
+    await h.tracker.repos.setVisibility([h.repo('acme/app')], 'pr', 'hidden');
+    await h.sync();
+    await h.sync();
+    repo.openPull();
     await syncNow();
     second.comment();
 

@@ -38,10 +38,9 @@ export const ACTIVITY = {
     item[item.assignees.length ? 'unassign' : 'assign']('me', pick(PEOPLE, n)),
   /** More than may sound at once, and now and then more than a page. */
   flood({ h }, item, n) {
-    const { items } = h.github;
-    for (let count = items.length; count < (n % 8 ? 10 : 48); count++)
+    for (let count = h.github.items.length; count < (n % 8 ? 10 : 48); count++)
       openItem(item.repo, count);
-    items.forEach(each => each.comment('third', 'Text'));
+    h.github.items.forEach(each => each.comment('third', 'Text'));
   },
 
   merge: onPull((pull, n) => pull.merge(pick(PEOPLE, n))),

@@ -158,8 +158,7 @@ export const APP_STEPS = {
 
 export async function play({ steps, firstSync, ...world }) {
   const scene = await setScene(world);
-  await sync(scene, firstSync);
-  for (const step of steps) {
+  for (const step of [{ name: 'sync', ...firstSync }, ...steps]) {
     const { name, target, n } = step;
     if (name in ACTIVITY)
       ACTIVITY[name](scene, pick(scene.h.github.items, target), n);

@@ -49,7 +49,7 @@ export interface Ledger {
   baselined: boolean;
   /** It changed just as the first sync began, so that sync read the latest items' events too. */
   busy?: true;
-  /** The first sync's lists had gaps, so an item that a full pass finds still belongs to it. */
+  /** The first sync's lists had gaps, so an item that the next pass finds still belongs to it. */
   partial?: true;
   /** Every event up to here has been dealt with. */
   heardThrough: number;
@@ -87,6 +87,8 @@ export interface Progress {
 
 export interface RepoCache extends Partial<Record<Kind, Progress>> {
   etag?: string;
+  /** Device time at which the ETag was new. A change in that same second may not move it. */
+  etagAt?: number;
   reconciledAt?: number;
   problem?: Problem;
 }

@@ -33,18 +33,19 @@ function openLedger(
   feed: Feed,
   newest: number,
 ) {
-  // The floor stops short of the newest update so that a comment which syncs late is unread. That needs a mark
+  // The floor stops short of a fresh update so that a comment which syncs late is unread. That needs a mark
   // on every item in between, so it is exact where the first sync will not see their comments.
+  const busy = flag(isFresh(session, newest));
   const seesAll =
     covers(session.scope, 'comments') &&
     newest - OVERLAP_MS >= retentionStart(session.settings, session.now());
-  const floor = seesAll ? newest - OVERLAP_MS : newest;
+  const floor = busy && seesAll ? newest - OVERLAP_MS : newest;
   const held = marksOf(draft, feed).filter(mark => mark.muted ?? mark.flagged);
   const ledger: Ledger = {
     floor,
     baselineAt: newest,
     baselined: false,
-    busy: flag(isFresh(session, newest)),
+    busy,
     heardThrough: floor,
     owed: unlessEmpty(Object.fromEntries(held.map(({ id }) => [id, true]))),
   };
@@ -60,11 +61,15 @@ export function startPass(
   newest: number,
 ) {
   const { watermark, keptDays = 0, revisit, pass } = progressOf(draft, feed);
-  if (pass || !isShown(draft, feed)) return;
+  if (!isShown(draft, feed)) return;
   const { settings } = session;
   const ledger =
     ledgerOf(draft, feed) ?? openLedger(draft, session, feed, newest);
-  if (watermark === undefined || keptDays < settings.retentionDays) {
+  if (pass) {
+    // An item that changed meanwhile may have moved to a part of the lists that was already read.
+    if (!ledger.baselined && newest > pass.newest)
+      patchLedger(draft, feed, { partial: true });
+  } else if (watermark === undefined || keptDays < settings.retentionDays) {
     const kept = retentionStart(settings, session.now());
     const since = ledger.baselined ? Math.min(kept, ledger.heardThrough) : kept;
     patchProgress(draft, feed, {
@@ -129,8 +134,9 @@ export function finishPass(draft: Draft, feed: Feed, pass: Pass) {
       : Math.max(watermark ?? 0, pass.newest),
   });
   if (inFirstSync(ledger)) {
-    patchLedger(draft, feed, { baselined: true, partial: pass.partial });
-    if (!pass.partial) dropCoveredMarks(draft, feed, ledger);
+    const partial = pass.partial ?? flag(!ledger.baselined && ledger.partial);
+    patchLedger(draft, feed, { baselined: true, partial });
+    if (!partial) dropCoveredMarks(draft, feed, ledger);
   }
   // Between two pages an item can jump to the front, so only a single page proves that nothing was missed.
   const whole =

@@ -3,7 +3,8 @@ import { peekRepo } from '../github/rest';
 import { kindOf, type ProblemKind } from '../model/problem';
 import type { RepoRef, Repository } from '../model/repository';
 import { covers } from '../model/scope';
-import type { Draft } from '../store/slot';
+import { isWithin } from '../model/time';
+import { merge, type Draft } from '../store/slot';
 import {
   patchRepo,
   patchServer,
@@ -59,9 +60,10 @@ async function peek(session: Session, repos: readonly Repository[]) {
     { etag?: string; updatedAt: number } | undefined
   >();
   for (const repo of repos) {
-    const { etag, problem } = session.store.get(repoCacheSlot(repo));
+    const { etag, etagAt, problem } = session.store.get(repoCacheSlot(repo));
     try {
-      const sure = !repo.missing && !problem && isCaughtUp(session, repo);
+      const sure =
+        !repo.missing && !problem && !etagAt && isCaughtUp(session, repo);
       const answer = await peekRepo(session.client, repo.fullName, etag);
       if (!answer.unchanged || !sure) changed.set(repo, answer);
     } catch (error) {
@@ -70,6 +72,23 @@ async function peek(session: Session, repos: readonly Repository[]) {
     }
   }
   return changed;
+}
+
+/** An ETag stands for no change only once all that it covers is stored, and a probe has followed it by a second. */
+export function saveEtag(
+  draft: Draft,
+  session: Session,
+  { repo, newest, etag }: Probed,
+) {
+  const stored = feedsOf(repo).every(
+    feed => (progressOf(draft, feed).watermark ?? -1) >= newest[feed.kind],
+  );
+  if (!etag || !stored) return;
+  const cache = repoCacheSlot(repo);
+  const known = draft.get(cache);
+  if (etag !== known.etag) merge(draft, cache, { etag, etagAt: session.now() });
+  else if (!isWithin(1000, known.etagAt, session.startedAt))
+    merge(draft, cache, { etagAt: undefined });
 }
 
 /** Records whether a repository could be read. One that is not found keeps its rows until the user decides. */

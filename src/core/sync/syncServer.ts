@@ -11,7 +11,7 @@ import { fetchAll, type Target } from './fetchStep';
 import { dropExpired, dropHidden, narrowScope } from './housekeeping';
 import { startPass } from './passes';
 import { choosePolled } from './polling';
-import { isCaughtUp, probeRepos, type Probed } from './probing';
+import { isCaughtUp, probeRepos, saveEtag, type Probed } from './probing';
 import { needsReconciling, reconcile } from './reconcile';
 import type { Session } from './session';
 import { walk } from './walk';
@@ -112,14 +112,9 @@ async function catchUp(
   );
   await fetchAll(session, leftOver(session, repos, true));
 
-  await session.save(draft => {
-    for (const { repo, newest, etag } of probed) {
-      const stored = feedsOf(repo).every(
-        feed => (progressOf(draft, feed).watermark ?? -1) >= newest[feed.kind],
-      );
-      if (etag && stored) merge(draft, repoCacheSlot(repo), { etag });
-    }
-  });
+  await session.save(draft =>
+    probed.forEach(one => saveEtag(draft, session, one)),
+  );
 }
 
 function saveProblems(draft: Draft, session: Session) {
