@@ -168,3 +168,14 @@ test('an old closed item that is marked unread outlasts hiding its repository', 
 
   expect(h.item(issue)?.unreadCount).toBe(1);
 });
+
+test('history that was opened stays read when its repository is hidden and shown', async () => {
+  const issue = h.github.ago(HOUR, () => repo.openIssue().comment().item);
+  repo.openIssue();
+  await h.connect();
+  await h.tracker.items.markRead([h.item(issue).key]);
+  issue.assign('me');
+  await hideAndShow('issue');
+
+  expect(h.item(issue)).toMatchObject({ section: 'mine', unreadCount: 0 });
+});

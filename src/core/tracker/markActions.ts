@@ -50,7 +50,11 @@ export function markActions({ state, store, now, act }: Core) {
     floor: number,
     shown: readonly CommentStub[],
   ): Patch => ({
-    read: shown.length > 0 ? readThrough(shown, mark.read, floor) : mark.read,
+    // With a line of its own, what the floor covered stays read through another first sync.
+    read:
+      shown.length + row.commentCount > 0
+        ? readThrough(shown, mark.read, floor)
+        : mark.read,
     readOn: now(),
     flagged: undefined,
     ciSeen: row.pull?.ci?.turnedAt,
