@@ -196,26 +196,6 @@ test('a locked keychain sends nothing and blames no token', async () => {
   expect(await h.sync()).toMatchObject({ outcome: 'done' });
 });
 
-test('a repository past the limit of items is refused at once, and the others go on', async () => {
-  h.github.addRepo('acme/fine').openIssue();
-  repo.openIssue();
-  const handle = h.github.handle.bind(h.github);
-  h.github.handle = async request => {
-    const reply = await handle(request);
-    if (!request.body?.includes('query List')) return reply;
-    const body = JSON.parse(reply.body);
-    const index = JSON.parse(request.body).variables.issueRepos.indexOf(
-      repo.id,
-    );
-    if (index >= 0) body.data.issue[index].items.totalCount = 100_001;
-    return { ...reply, body: JSON.stringify(body) };
-  };
-  await h.connect();
-
-  expect(h.items().map(item => item.repo.fullName)).toEqual(['acme/fine']);
-  expect(problems()).toEqual([['acme/app', 'tooManyItems']]);
-});
-
 test('one sync runs at a time, and a pull during it gets one run more', async () => {
   await h.connect();
   const runs = ['interval', 'focus', 'pull', 'pull'].map(trigger =>

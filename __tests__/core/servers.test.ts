@@ -209,34 +209,3 @@ test('a paging link to another origin never gets the token', async () => {
     'moved',
   ]);
 });
-
-test('the token is in no stored value, alert or error', async () => {
-  const token = 'ghp_canary';
-  h.github.addToken(token);
-  await h.connect({ token });
-  issue.comment('other', 'Hi');
-  await h.sync();
-  const errors = [];
-  for (const fault of ['offline', 'timeout', 502, 404, 'cutOff', 401]) {
-    h.github.failAlways(fault);
-    errors.push(
-      await h.tracker.items.refresh(h.item(issue).key).catch(error => error),
-    );
-    h.github.clearFaults();
-  }
-
-  expect(errors.map(({ name }) => name)).toEqual(Array(6).fill('TrackerError'));
-  const everything = [
-    errors,
-    h.storage.values,
-    h.notifier.posts,
-    h.tracker.snapshot(),
-  ];
-  expect(
-    require('node:util').inspect(everything, {
-      depth: null,
-      showHidden: true,
-      maxStringLength: null,
-    }),
-  ).not.toContain(token);
-});

@@ -14,7 +14,7 @@ export class AlertModel {
     this.notifier = notifier;
   }
 
-  resultOf = item => `${item.head.oid.slice(0, 12)} ${ciOf(item)}`;
+  resultOf = item => `${item.head.oid.slice(0, 7)} ${ciOf(item)}`;
 
   /** The keys of the events in the notifications from the n-th on. */
   told = (from = 0) =>

@@ -43,7 +43,7 @@ export function readCi(
 ): CiReading | undefined {
   const commit = pull.commits?.nodes?.[0]?.commit;
   const failures = errors.filter(isCiError);
-  const oid = commit?.oid.slice(0, 12) ?? '';
+  const oid = commit?.abbreviatedOid ?? '';
   if (isForbidden(failures)) {
     return { state: null, commit: oid, counts: 'denied', denied: true };
   }

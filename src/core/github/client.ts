@@ -101,7 +101,7 @@ export class Client {
       const value: unknown = headers[name];
       return typeof value === 'string' ? value : undefined;
     };
-    if (text.length > LIMITS.replyLength) throw new TrackerError('tooLarge');
+    if (text.length > LIMITS.replyBytes) throw new TrackerError('tooLarge');
     const reply = { status, header, body: parseJson(text) };
     this.rate.read(
       reply,
@@ -143,20 +143,30 @@ export class Client {
     if (signal?.aborted || timeout <= 0) throw new TrackerError('stopped');
     this.rate.assertOpen();
     this.requests += 1;
+    const download = new AbortController();
+    const abort = () => download.abort();
+    signal?.addEventListener('abort', abort);
     try {
       const response = await this.http.request<string | null>({
         ...request,
         timeout,
-        signal,
+        signal: download.signal,
+        // XMLHttpRequest has no limit of its own, and would hold all that a server sends.
+        onDownloadProgress: ({ loaded }) => {
+          if (loaded > LIMITS.replyBytes) abort();
+        },
       });
       return { ...response, data: response.data ?? '' };
     } catch (error) {
       if (signal?.aborted) throw new TrackerError('stopped');
+      if (download.signal.aborted) throw new TrackerError('tooLarge');
       if (!axios.isAxiosError(error)) throw new TrackerError('unexpected');
       if (error.code !== 'ECONNABORTED' && error.code !== 'ETIMEDOUT') {
         throw new TrackerError('unreachable');
       }
       throw new TrackerError(timeout < TIMEOUT_MS ? 'stopped' : 'timeout');
+    } finally {
+      signal?.removeEventListener('abort', abort);
     }
   }
 }

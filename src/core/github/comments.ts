@@ -109,6 +109,7 @@ export function commentReader(
   }
 
   async function reviews(id: string, last: ReviewsFragment) {
+    withinLimit(last.totalCount);
     const nodes = await toFirstPage(last, async before => {
       const answer = await ask(client, olderReviewsQuery, {
         id,

@@ -28,7 +28,8 @@ export async function ask<Data, Variables>(
   variables: NoInfer<Variables>,
 ): Promise<Answer<Data>> {
   const reply = await client.post(client.bases.graphBase, {
-    query: query.replace(/\s+/g, ' '),
+    // Requests are not compressed. No query holds a string, so only spaces between words matter.
+    query: query.replace(/\s+/g, ' ').replace(/ ?([^\w ]) ?/g, '$1'),
     variables,
   });
   const body = (reply.body ?? {}) as Partial<Answer<Data | null>>;
@@ -39,10 +40,8 @@ export async function ask<Data, Variables>(
   if (errors.length === 0) throw new TrackerError('badReply');
   const rejected =
     isForbidden(errors) || errors.some(({ extensions }) => extensions?.code);
-  throw new TrackerError(
-    rejected ? 'refused' : 'serverError',
-    errors[0]?.message,
-  );
+  // Without the server's words, which may quote the request and its token.
+  throw new TrackerError(rejected ? 'refused' : 'serverError');
 }
 
 /** Why a node is missing or incomplete. Only 'notFound' suggests that it is gone. */

@@ -14,6 +14,7 @@ export type ProblemKind =
   | 'serverError'
   | 'badReply'
   | 'tooLarge'
+  | 'itemTooLarge'
   | 'tooManyItems'
   | 'itemsUnreadable'
   | 'storage'

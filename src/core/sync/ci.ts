@@ -23,8 +23,12 @@ export const CI_UNREAD: CiSummary = {
   counts: 'unread',
 };
 
+/** A hash is abbreviated to seven digits or more. */
+const sameCommit = (a: CiReading, b: CiSummary | undefined) =>
+  a.commit.slice(0, 7) === b?.commit.slice(0, 7);
+
 const sameResult = (a: CiReading, b: CiSummary | undefined) =>
-  a.commit === b?.commit && a.counts === b.counts;
+  sameCommit(a, b) && a.counts === b?.counts;
 
 /**
  * Adds the check list where the counts have moved and it matters: a red result may rest on a run
@@ -67,7 +71,7 @@ export function judgeCi(
   }
   const { state, commit, counts, denied } = reading;
   // A new commit has a result of its own, even if no sync saw it pending.
-  const moved = state !== earlier?.state || commit !== earlier.commit;
+  const moved = state !== earlier?.state || !sameCommit(reading, earlier);
   const turned =
     announce &&
     moved &&

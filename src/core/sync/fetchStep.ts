@@ -32,8 +32,16 @@ function settle(draft: Draft, { feed, id }: Target) {
     patchLedger(draft, feed, { owed: withEntry(owed, id) });
 }
 
-function postpone(draft: Draft, session: Session, { feed, id, first }: Target) {
-  session.problems.set(feed.repo.id, 'itemsUnreadable');
+function postpone(
+  draft: Draft,
+  session: Session,
+  { feed, id, first }: Target,
+  tooLarge: boolean,
+) {
+  session.problems.set(
+    feed.repo.id,
+    tooLarge ? 'itemTooLarge' : 'itemsUnreadable',
+  );
   owe(draft, feed, id, first);
 }
 
@@ -122,7 +130,7 @@ export const fetchAndSave = (
         const { feed, id } = target;
         session.tried.add(id);
         if (item === 'failed') {
-          postpone(draft, session, target);
+          postpone(draft, session, target, results.get(id) === 'tooLarge');
           continue;
         }
         let changedAt;
@@ -152,8 +160,10 @@ export const fetchAll = (session: Session, targets: readonly Target[]) =>
     targets.filter(({ id }) => !session.tried.has(id)),
     BATCH,
     batch => fetchAndSave(session, batch),
-    target => {
+    (target, kind) => {
       session.tried.add(target.id);
-      return session.save(draft => postpone(draft, session, target));
+      return session.save(draft =>
+        postpone(draft, session, target, kind === 'tooLarge'),
+      );
     },
   );

@@ -35,6 +35,7 @@ const LOCAL_FAULTS: ProblemKind[] = [
   'refused',
   'sso',
   'badReply',
+  'tooLarge',
   'serverError',
 ];
 

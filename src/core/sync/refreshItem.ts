@@ -29,7 +29,9 @@ export const refreshItem = (core: Core, key: ItemKey) =>
         throw new TrackerError(census.found);
       const [second] = await fetchAndSave(session, [target], true);
       if (second === 'failed' || !second)
-        throw new TrackerError('itemsUnreadable');
+        throw new TrackerError(
+          session.problems.get(repo.id) ?? 'itemsUnreadable',
+        );
       return second;
     });
   });

@@ -14,6 +14,8 @@ export const problems = {
   serverError: 'The server had an error. The next sync tries again.',
   badReply: 'The server’s answer could not be read',
   tooLarge: 'The server’s answer is too large',
+  itemTooLarge:
+    'An item has too many comments or too much text to sync. Read it on the website.',
   tooManyItems: 'Too many open items. Hide this or another large repository.',
   itemsUnreadable: 'Some items could not be read. The next sync tries again.',
   storage: 'Could not save. Free some storage and try again.',

@@ -16,6 +16,7 @@ export const problems: Translated<typeof english> = {
   serverError: '服务器出错，下次同步时将重试。',
   badReply: '无法读取服务器的响应',
   tooLarge: '服务器的响应过大',
+  itemTooLarge: '有条目的评论或文字过多，无法同步，请在网站上阅读。',
   tooManyItems: '未关闭的条目过多，请隐藏此仓库或其他大型仓库。',
   itemsUnreadable: '部分条目无法读取，下次同步时将重试。',
   storage: '无法保存。请释放一些存储空间后重试。',

@@ -10,7 +10,7 @@ export const ciFragment = /* GraphQL */ `
     commits(last: 1) {
       nodes {
         commit {
-          oid
+          abbreviatedOid
           statusCheckRollup {
             contexts(first: 1) {
               checkRunCountsByState {
@@ -40,7 +40,7 @@ export const checksQuery: Query<ChecksQuery, ChecksQueryVariables> =
           commits(last: 1) {
             nodes {
               commit {
-                oid
+                abbreviatedOid
                 statusCheckRollup {
                   contexts(first: 100, after: $after) {
                     checkRunCountsByState {

@@ -48,6 +48,7 @@ export const commentsFragment = /* GraphQL */ `
 
 export const reviewsFragment = /* GraphQL */ `
   fragment Reviews on PullRequestReviewConnection {
+    totalCount
     pageInfo {
       hasPreviousPage
       startCursor
