@@ -179,3 +179,20 @@ test('history that was opened stays read when its repository is hidden and shown
 
   expect(h.item(issue)).toMatchObject({ section: 'mine', unreadCount: 0 });
 });
+
+test('Clear cache that storage stops half-way loses no item', async () => {
+  for (let index = 0; index < 300; index++)
+    h.github.addRepo(`acme/r${index}`).openIssue();
+  await h.connect();
+  let room = 1;
+  h.storage.beforeWrite = () => (h.storage.full = room-- <= 0);
+  await expect(h.tracker.clearCache()).rejects.toMatchObject({
+    kind: 'storage',
+  });
+  room = Infinity;
+  h.clock.advance(DAY);
+  await h.sync();
+  await h.restart();
+
+  expect(h.items().length).toBe(300);
+});

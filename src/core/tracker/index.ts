@@ -1,5 +1,5 @@
 import type { AxiosAdapter } from 'axios';
-import { present } from '../model/collections';
+import { chunks, present } from '../model/collections';
 import type { ItemKey } from '../model/item';
 import { TrackerError } from '../model/problem';
 import { scopeOf, sharedScope } from '../model/scope';
@@ -34,6 +34,9 @@ interface Ports {
 }
 
 type SettingsPatch = Partial<Settings>;
+
+/** Few enough for one atomic write, so that no repository is left half cleared. */
+const REPOS_PER_WRITE = 50;
 
 const needsMoreData = (before: Settings, after: Settings) =>
   after.retentionDays > before.retentionDays ||
@@ -137,10 +140,12 @@ export function createTracker({ storage, secrets, now, adapter }: Ports) {
 
     clearCache: () =>
       act(async () => {
-        await store.update(draft => {
-          draft.get(serversSlot).forEach(({ id }) => lanes.interrupt(id));
-          allRepos(draft).forEach(repo => dropRepoCache(draft, repo));
-        });
+        for (const repos of chunks(allRepos(store), REPOS_PER_WRITE)) {
+          await store.update(draft => {
+            draft.get(serversSlot).forEach(({ id }) => lanes.interrupt(id));
+            repos.forEach(repo => dropRepoCache(draft, repo));
+          });
+        }
         state.wantSync();
       }),
 
