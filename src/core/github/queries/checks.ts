@@ -1,6 +1,19 @@
 import type { Query } from '../graph';
 import type { ChecksQuery, ChecksQueryVariables } from './types.generated';
 
+const countsFragment = /* GraphQL */ `
+  fragment Counts on StatusCheckRollupContextConnection {
+    checkRunCountsByState {
+      state
+      count
+    }
+    statusContextCountsByState {
+      state
+      count
+    }
+  }
+`;
+
 /**
  * By way of the last commit, because the shortcut on a pull request is newer than some Enterprise servers.
  * One node is asked for to learn whether the token may read checks.
@@ -13,14 +26,7 @@ export const ciFragment = /* GraphQL */ `
           abbreviatedOid
           statusCheckRollup {
             contexts(first: 1) {
-              checkRunCountsByState {
-                state
-                count
-              }
-              statusContextCountsByState {
-                state
-                count
-              }
+              ...Counts
               nodes {
                 __typename
               }
@@ -30,6 +36,7 @@ export const ciFragment = /* GraphQL */ `
       }
     }
   }
+  ${countsFragment}
 `;
 
 export const checksQuery: Query<ChecksQuery, ChecksQueryVariables> =
@@ -43,14 +50,7 @@ export const checksQuery: Query<ChecksQuery, ChecksQueryVariables> =
                 abbreviatedOid
                 statusCheckRollup {
                   contexts(first: 100, after: $after) {
-                    checkRunCountsByState {
-                      state
-                      count
-                    }
-                    statusContextCountsByState {
-                      state
-                      count
-                    }
+                    ...Counts
                     pageInfo {
                       hasNextPage
                       endCursor
@@ -96,4 +96,5 @@ export const checksQuery: Query<ChecksQuery, ChecksQueryVariables> =
         }
       }
     }
+    ${countsFragment}
   `;

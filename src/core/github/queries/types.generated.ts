@@ -139,7 +139,9 @@ export type StatusState =
   /** Status is successful. */
   | 'SUCCESS';
 
-export type CiFragment = { commits: { nodes: Array<{ commit: { abbreviatedOid: string, statusCheckRollup: { contexts: { checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null, nodes: Array<{ __typename: 'CheckRun' | 'StatusContext' } | null> | null } } | null } } | null> | null } };
+export type CountsFragment = { checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null };
+
+export type CiFragment = { commits: { nodes: Array<{ commit: { abbreviatedOid: string, statusCheckRollup: { contexts: { nodes: Array<{ __typename: 'CheckRun' | 'StatusContext' } | null> | null, checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null } } | null } } | null> | null } };
 
 export type ChecksQueryVariables = Exact<{
   ids: Array<string> | string;
@@ -147,7 +149,7 @@ export type ChecksQueryVariables = Exact<{
 }>;
 
 
-export type ChecksQuery = { nodes: Array<{ commits: { nodes: Array<{ commit: { abbreviatedOid: string, statusCheckRollup: { contexts: { checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
+export type ChecksQuery = { nodes: Array<{ commits: { nodes: Array<{ commit: { abbreviatedOid: string, statusCheckRollup: { contexts: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
                 | (
                   { name: string, status: CheckStatusState, conclusion: CheckConclusionState | null, title: string | null, permalink: string, startedAt: string | null, completedAt: string | null, checkSuite: { app: { id: string } | null, workflowRun: { event: string, workflow: { name: string } } | null } }
                   & { __typename: 'CheckRun' }
@@ -156,7 +158,7 @@ export type ChecksQuery = { nodes: Array<{ commits: { nodes: Array<{ commit: { a
                   { context: string, state: StatusState, description: string | null, targetUrl: string | null, createdAt: string }
                   & { __typename: 'StatusContext' }
                 )
-               | null> | null } } | null } } | null> | null } } | null> };
+               | null> | null, checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null } } | null } } | null> | null } } | null> };
 
 type Check_CheckRun_Fragment = (
   { name: string, status: CheckStatusState, conclusion: CheckConclusionState | null, title: string | null, permalink: string, startedAt: string | null, completedAt: string | null, checkSuite: { app: { id: string } | null, workflowRun: { event: string, workflow: { name: string } } | null } }
@@ -279,7 +281,7 @@ export type ItemsQuery = { pr: Array<{ number: number, title: string, state: Pul
        | null> | null }, author: (
       { login: string, avatarUrl: string }
       & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-    ) | null, repository: { id: string }, assignees: { nodes: Array<{ login: string } | null> | null }, labels?: { nodes: Array<{ id: string, name: string, color: string, description: string | null } | null> | null } | null, commits?: { nodes: Array<{ commit: { abbreviatedOid: string, statusCheckRollup: { contexts: { checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null, nodes: Array<{ __typename: 'CheckRun' | 'StatusContext' } | null> | null } } | null } } | null> | null }, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null>, issue: Array<{ number: number, title: string, state: IssueState, id: string, body: string, createdAt: string, updatedAt: string, milestone: { title: string } | null, comments?: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ id: string, url: string, body: string, createdAt: string, author: (
+    ) | null, repository: { id: string }, assignees: { nodes: Array<{ login: string } | null> | null }, labels?: { nodes: Array<{ id: string, name: string, color: string, description: string | null } | null> | null } | null, commits?: { nodes: Array<{ commit: { abbreviatedOid: string, statusCheckRollup: { contexts: { nodes: Array<{ __typename: 'CheckRun' | 'StatusContext' } | null> | null, checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null } } | null } } | null> | null }, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null>, issue: Array<{ number: number, title: string, state: IssueState, id: string, body: string, createdAt: string, updatedAt: string, milestone: { title: string } | null, comments?: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ id: string, url: string, body: string, createdAt: string, author: (
           { login: string, avatarUrl: string }
           & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
         ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null }, participants?: { nodes: Array<{ login: string } | null> | null }, timelineItems?: { nodes: Array<
@@ -418,7 +420,7 @@ export type ProbeQueryVariables = Exact<{
 }>;
 
 
-export type ProbeQuery = { viewer: { login: string }, repos: Array<{ pr: { nodes: Array<{ updatedAt: string } | null> | null }, issue: { nodes: Array<{ updatedAt: string } | null> | null } } | null>, pulls: Array<{ mergeable: MergeableState, commits?: { nodes: Array<{ commit: { abbreviatedOid: string, statusCheckRollup: { contexts: { checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null, nodes: Array<{ __typename: 'CheckRun' | 'StatusContext' } | null> | null } } | null } } | null> | null } } | null> };
+export type ProbeQuery = { viewer: { login: string }, repos: Array<{ pr: { nodes: Array<{ updatedAt: string } | null> | null }, issue: { nodes: Array<{ updatedAt: string } | null> | null } } | null>, pulls: Array<{ mergeable: MergeableState, commits?: { nodes: Array<{ commit: { abbreviatedOid: string, statusCheckRollup: { contexts: { nodes: Array<{ __typename: 'CheckRun' | 'StatusContext' } | null> | null, checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null } } | null } } | null> | null } } | null> };
 
 export type ListQueryVariables = Exact<{
   prRepos: Array<string> | string;
