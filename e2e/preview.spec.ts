@@ -52,3 +52,19 @@ test('the demo fills the lists in one tap, with no request leaving this computer
   await page.goto(preview.url);
   await expect(offer).toBeVisible();
 });
+
+test.describe('on a small Chinese phone', () => {
+  test.use({ locale: 'zh-CN', viewport: { width: 320, height: 568 } });
+
+  test('the offer is in Chinese, covers nothing and works', async ({
+    page,
+  }) => {
+    await page.goto(preview.url);
+    const offer = page.getByRole('button', { name: '试用演示' });
+    await expect(offer).toBeInViewport({ ratio: 1 });
+    const app = await page.locator('#root').boundingBox();
+    expect((await offer.boundingBox()).y).toBeGreaterThan(app.y + app.height);
+    await offer.click();
+    await expect(page.getByTestId(/^row:/).first()).toBeVisible();
+  });
+});

@@ -53,9 +53,12 @@ body {
   overflow: hidden;
 }
 
+/* The app gives up room to the preview's bar. */
+body,
 #root {
   display: flex;
   flex-direction: column;
+  min-height: 0;
 }
 
 /* Drawn inside the control, where a card or a scrolling row cannot clip it. */

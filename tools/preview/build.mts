@@ -1,6 +1,6 @@
 // Builds all that the `pr-tracker` command needs, so that it runs with no node_modules.
 import { build as esbuild } from 'esbuild';
-import { readdirSync, statSync } from 'node:fs';
+import { chmodSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { build as vite } from 'vite';
 
@@ -42,6 +42,9 @@ await vite({
     },
   },
 });
+
+// A global install from the checkout links to this very file.
+chmodSync('dist/preview/cli.js', 0o755);
 
 await esbuild({
   entryPoints: ['tools/preview/page/index.ts'],
