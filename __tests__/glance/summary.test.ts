@@ -1,4 +1,4 @@
-import { summarize } from '../../src/core/glance/summary';
+import { summarizer } from '../../src/core/glance/summary';
 import { SECTIONS } from '../../src/core/model/item';
 import { parseLink } from '../../src/core/model/link';
 import { setLanguage, t } from '../../src/i18n';
@@ -212,14 +212,11 @@ describe('the summary', () => {
           ci: 'failure',
         }),
       );
-      const summary = summarize(
-        {
-          items: { pr, issue: [] },
-          totals: { unread: { pr: 9999 * pr.length, issue: 0 } },
-          settings: { privateServers: [] },
-        },
-        t,
-      );
+      const summary = summarizer(t)({
+        items: { pr, issue: [] },
+        totals: { unread: { pr: 9999 * pr.length, issue: 0 } },
+        settings: { privateServers: [] },
+      });
       expect(Buffer.byteLength(JSON.stringify(summary))).toBeLessThan(32_000);
       expect(summary.attentionNote).toBe('19980 more on your phone');
       expect(summary.latest[0].title).toBe(`a${character.repeat(98)}…`);

@@ -1,3 +1,4 @@
+import * as fc from 'fast-check';
 import { SORT_FIELDS } from '../../src/core/model/settings/views';
 import { sortedBy } from '../../src/core/query';
 import { makeItem } from '../support/makeItem';
@@ -117,4 +118,38 @@ describe('grouping', () => {
     });
     expect(shown.entries[2].items()).toEqual([items[0], items[2]]);
   });
+});
+
+test('any number of ties is settled as a plain comparison would', () => {
+  const second = fc.nat(3).map(n => Date.UTC(2027, 0, 1, 0, 0, n));
+  const row = fc.record({
+    createdAt: second,
+    updatedAt: second,
+    commentCount: fc.nat(2),
+  });
+  const keys = {
+    created: 'createdAt',
+    updated: 'updatedAt',
+    comments: 'commentCount',
+  };
+  fc.assert(
+    fc.property(
+      fc.array(row, { maxLength: 120, size: 'max' }),
+      fc.constantFrom(...Object.keys(keys)),
+      fc.boolean(),
+      (rows, field, ascending) => {
+        const items = rows.map(facts => makeItem({ row: facts }));
+        const plain = items.toSorted(
+          ({ row: a }, { row: b }) =>
+            (a[keys[field]] - b[keys[field]]) * (ascending ? 1 : -1) ||
+            b.createdAt - a.createdAt ||
+            b.number - a.number,
+        );
+        expect(list(items, '', { field, ascending }).titles).toEqual(
+          plain.map(item => item.row.title),
+        );
+      },
+    ),
+    { seed: 20270106 },
+  );
 });

@@ -1,11 +1,10 @@
 import type { Clock } from '../ports';
 import type { Store } from '../store/store';
 import type { Snapshot } from '../tracker/snapshot';
-import { titler } from './naming';
 import type { Surfaces, Translate } from './ports';
 import { updateSearch } from './search';
 import { entryPicker } from './searchEntries';
-import { summarize, syncedAt } from './summary';
+import { summarizer, syncedAt } from './summary';
 
 interface Source {
   store: Store;
@@ -43,9 +42,10 @@ export function followGlance(
     t('glance.locale'),
   ];
 
+  const summarize = summarizer(t);
   follow(listed, async snapshot => {
-    const json =
-      snapshot.servers.length > 0 ? JSON.stringify(summarize(snapshot, t)) : '';
+    const summary = summarize(snapshot);
+    const json = snapshot.servers.length > 0 ? JSON.stringify(summary) : '';
     if (json !== (await surfaces.readSummary())) {
       await surfaces.writeSummary(json);
     }
@@ -56,12 +56,6 @@ export function followGlance(
     snapshot => surfaces.writeSyncedAt(syncedAt(snapshot)),
   );
 
-  const pick = entryPicker(surfaces.searchLimit());
-  follow(listed, ({ items, settings }) =>
-    updateSearch(
-      tracker,
-      surfaces,
-      pick(items.pr.concat(items.issue), titler(settings.privateServers, t)),
-    ),
-  );
+  const pick = entryPicker(surfaces.searchLimit(), t);
+  follow(listed, snapshot => updateSearch(tracker, surfaces, pick(snapshot)));
 }

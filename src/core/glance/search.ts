@@ -3,12 +3,12 @@ import { linkTo } from '../model/link';
 import type { Clock } from '../ports';
 import type { Store } from '../store/store';
 import type { Surfaces } from './ports';
-import { toEntry, type Wanted } from './searchEntries';
+import { toEntry, type Picked, type Wanted } from './searchEntries';
 import {
   differingPages,
-  emptySums,
   IN_DOUBT,
   record,
+  releasePages,
   resetLedger,
   type Line,
 } from './searchLedger';
@@ -19,20 +19,11 @@ const PASS_MS = 1500;
 
 type Step = Wanted | (Line & { fingerprint: null });
 
-function sumsOf(wanted: readonly Wanted[]) {
-  const sums = emptySums();
-  for (const { page, fingerprint } of wanted) {
-    sums[page] = (sums[page] ?? 0) + fingerprint;
-  }
-  return sums;
-}
-
 /** What must go or change, which cannot wait, and what is merely missing. */
 function compare(
-  wanted: readonly Wanted[],
+  candidates: Wanted[],
   held: ReadonlyMap<number, Record<string, number>>,
 ) {
-  const candidates = wanted.filter(({ page }) => held.has(page));
   const keys = new Set(candidates.map(({ key }) => key));
   const wrong: Step[] = [...held].flatMap(([page, lines]) =>
     Object.keys(lines)
@@ -67,20 +58,21 @@ async function send(store: Store, surfaces: Surfaces, steps: Step[]) {
 export async function updateSearch(
   { store, now }: { store: Store; now: Clock },
   surfaces: Surfaces,
-  wanted: readonly Wanted[],
+  { sums, on }: Picked,
 ) {
   const deadline = now() + PASS_MS;
-  const sums = sumsOf(wanted);
   let held = await differingPages(store, sums);
   if (!held) {
     await resetLedger(store, () => surfaces.clearSearch());
     held = new Map(sums.map((_, page) => [page, {}]));
   }
-  const { wrong, missing } = compare(wanted, held);
+  if (held.size === 0) return true;
+  const { wrong, missing } = compare(on(held), held);
   const batches = chunks(wrong.concat(missing), BATCH);
   for (const [index, batch] of batches.entries()) {
     if (index * BATCH > wrong.length && now() > deadline) return false;
     await send(store, surfaces, batch);
   }
+  releasePages(store, [...held.keys()]);
   return true;
 }

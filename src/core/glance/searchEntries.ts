@@ -1,9 +1,12 @@
-import type { Item } from '../model/item';
+import { itemKey, type Item } from '../model/item';
 import { linkTo } from '../model/link';
-import { referenceOf, type Titler } from './naming';
-import type { SearchEntry } from './ports';
-import { firstOf, mostRelevant } from './ranking';
-import { PAGES, type Line } from './searchLedger';
+import { memo } from '../model/memo';
+import type { Snapshot } from '../tracker/snapshot';
+import { itemChanges } from './itemChanges';
+import { referenceOf, titler, type Titler } from './naming';
+import type { SearchEntry, Translate } from './ports';
+import { leaders, mostRelevant } from './ranking';
+import { emptySums, PAGES, type Line } from './searchLedger';
 
 /** An entry that system search should hold. */
 export interface Wanted extends Line {
@@ -13,46 +16,96 @@ export interface Wanted extends Line {
   rank: number;
 }
 
+/** All that system search should hold. */
+export interface Picked {
+  /** Of the fingerprints on each of the ledger's pages. */
+  sums: readonly number[];
+  /** Makes the entries of some pages. None is kept, since there can be one for every item. */
+  on(pages: { has(page: number): boolean }): Wanted[];
+}
+
 /* eslint-disable no-bitwise -- FNV-1a, which takes whole UTF-16 units here */
 function hash(text: string, seed = 0x811c9dc5) {
+  const { imul } = Math;
+  const { length } = text;
   let value = seed;
-  for (let index = 0; index < text.length; index += 1) {
-    value = Math.imul(value ^ text.charCodeAt(index), 0x01000193);
+  for (let index = 0; index < length; index += 1) {
+    value = imul(value ^ text.charCodeAt(index), 0x01000193);
   }
   return value >>> 0;
 }
 /* eslint-enable no-bitwise */
 
+const pageOf = (keyHash: number) => Math.floor((keyHash / 2 ** 32) * PAGES);
+
+// Each start hashes every item, so what many have in common is hashed once.
+const hashServer = memo((id: string) => hash(itemKey(id, '')));
+const hashName = memo((name: string) => hash(name));
+const hashKey = ({ server, row }: Item) => hash(row.id, hashServer(server.id));
+
 function want(item: Item, title: string, rank: number): Wanted {
-  const { key } = item;
-  const keyHash = hash(key);
+  const { key, repo, row } = item;
+  const keyHash = hashKey(item);
+  const seed = keyHash + hashName(repo.fullName);
   return {
     key,
-    page: Math.floor((keyHash / 2 ** 32) * PAGES),
-    fingerprint: hash(`${rank} ${referenceOf(item)} ${title}`, keyHash),
+    page: pageOf(keyHash),
+    fingerprint: hash(title, hash(`${rank} ${row.number} `, seed)),
     item,
     title,
     rank,
   };
 }
 
-/** Gives the entries for a list of items, and hashes again only those that changed. */
-export function entryPicker(limit: number) {
-  const known = new WeakMap<Item, Wanted>();
-  const cached = (item: Item, title: string, rank: number) => {
-    const earlier = known.get(item);
-    if (earlier?.title === title && earlier.rank === rank) return earlier;
-    const wanted = want(item, title, rank);
-    known.set(item, wanted);
-    return wanted;
+function add(sums: number[], { page, fingerprint }: Wanted, sign: 1 | -1) {
+  sums[page] = (sums[page] ?? 0) + sign * fingerprint;
+}
+
+type Picker = (items: Snapshot['items'], titleOf: Titler) => Picked;
+
+function mostRelevantItems(limit: number): Picker {
+  const changesIn = itemChanges();
+  const first = leaders(limit, mostRelevant);
+  return (items, titleOf) => {
+    const wanted = first(changesIn(items)).map((item, rank) =>
+      want(item, titleOf(item), rank),
+    );
+    const sums = emptySums();
+    wanted.forEach(entry => add(sums, entry, 1));
+    return { sums, on: pages => wanted.filter(({ page }) => pages.has(page)) };
   };
-  // An index that takes everything does its own ranking.
-  return (items: readonly Item[], titleOf: Titler) =>
-    limit === Infinity
-      ? items.map(item => cached(item, titleOf(item), 0))
-      : firstOf(items, limit, mostRelevant).map((item, rank) =>
-          cached(item, titleOf(item), rank),
-        );
+}
+
+/** An index that takes everything does its own ranking. */
+function everyItem(): Picker {
+  const changesIn = itemChanges();
+  const sums = emptySums();
+  return (items, titleOf) => {
+    const { gone, come, all } = changesIn(items);
+    const entryOf = (item: Item) => want(item, titleOf(item), 0);
+    gone.forEach(item => add(sums, entryOf(item), -1));
+    come.forEach(item => add(sums, entryOf(item), 1));
+    return {
+      sums,
+      on: pages =>
+        all()
+          .filter(item => pages.has(pageOf(hashKey(item))))
+          .map(entryOf),
+    };
+  };
+}
+
+/** Gives the entries for each snapshot in turn, and hashes only the items that changed. */
+export function entryPicker(limit: number, t: Translate) {
+  let current: { wording: string; pick: Picker } | undefined;
+  return ({ items, settings: { privateServers } }: Snapshot) => {
+    const wording = [t('glance.locale'), ...privateServers].join();
+    if (current?.wording !== wording) {
+      const pick = limit === Infinity ? everyItem() : mostRelevantItems(limit);
+      current = { wording, pick };
+    }
+    return current.pick(items, titler(privateServers, t));
+  };
 }
 
 export const toEntry = ({ item, title, rank }: Wanted): SearchEntry => ({

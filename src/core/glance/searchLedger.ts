@@ -40,6 +40,9 @@ export async function differingPages(store: Store, wanted: readonly number[]) {
     : null;
 }
 
+export const releasePages = (store: Store, pages: readonly number[]) =>
+  store.unload(pages.map(pageSlot));
+
 /** Empties the ledger. The sums go first and return last, so one that is cut short starts over. */
 export async function resetLedger(store: Store, clear: () => Promise<void>) {
   await store.update(draft => draft.remove(sumsSlot.key));

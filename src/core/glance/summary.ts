@@ -1,11 +1,13 @@
 import { present } from '../model/collections';
-import { SECTIONS, type Item, type Section } from '../model/item';
+import type { Item } from '../model/item';
 import { linkTo } from '../model/link';
 import { counts } from '../model/rules';
 import type { Snapshot } from '../tracker/snapshot';
-import { referenceOf, shorten, titler } from './naming';
+import { Census } from './census';
+import { itemChanges } from './itemChanges';
+import { referenceOf, shorten, titler, type Titler } from './naming';
 import type { Translate } from './ports';
-import { firstOf, hasNews, mostRelevant, newest } from './ranking';
+import { hasNews, leaders, mostRelevant, newest } from './ranking';
 import { SUMMARY_VERSION, type Summary, type SummaryItem } from './schema';
 
 const LATEST_ITEMS = 3;
@@ -14,27 +16,14 @@ const WATCH_ITEMS = 20;
 const unreadText = (count: number, t: Translate) =>
   count > 0 ? t('glance.unreadCount', { count }) : null;
 
-const countOpen = (items: readonly Item[]) =>
-  items.filter(({ row }) => row.state === 'open').length;
-
-function sectionsOf(items: readonly Item[], t: Translate) {
-  const sums = new Map<Section, { total: number; unread: number }>();
-  for (const item of items) {
-    const sum = sums.get(item.section) ?? { total: 0, unread: 0 };
-    sum.total += 1;
-    if (counts(item)) sum.unread += item.unreadCount;
-    sums.set(item.section, sum);
-  }
-  return SECTIONS.flatMap(section => {
-    const sum = sums.get(section);
-    if (!sum) return [];
-    return {
+const sectionsOf = ({ sections }: Census, t: Translate) =>
+  [...sections]
+    .filter(([, { total }]) => total > 0)
+    .map(([section, { total, unread }]) => ({
       label: t(`filter.sections.${section}`),
-      total: sum.total,
-      status: unreadText(sum.unread, t) ?? '',
-    };
-  });
-}
+      total,
+      status: unreadText(unread, t) ?? '',
+    }));
 
 function attentionNote(count: number, t: Translate) {
   if (count === 0) return t('glance.nothingNew');
@@ -43,39 +32,46 @@ function attentionNote(count: number, t: Translate) {
     : '';
 }
 
-export function summarize(
-  { items, totals, settings }: Pick<Snapshot, 'items' | 'totals' | 'settings'>,
-  t: Translate,
-): Summary {
-  const titleOf = titler(settings.privateServers, t);
-  const brief = (item: Item): SummaryItem => ({
-    link: linkTo(item.key),
-    title: shorten(titleOf(item)),
-    reference: referenceOf(item),
-    unread: item.unreadCount,
-    ci: item.ci ?? 'absent',
-    status: present([
-      unreadText(item.unreadCount, t),
-      item.ci && t(`lists.ci.${item.ci}`),
-    ]).join(' · '),
-  });
-  const all = items.pr.concat(items.issue);
-  const news = all.filter(hasNews);
-  return {
-    version: SUMMARY_VERSION,
-    locale: t('glance.locale'),
-    synced: t('glance.synced'),
-    ago: t('glance.ago'),
-    unread: {
-      label: t('glance.unread'),
-      value: totals.unread.pr + totals.unread.issue,
-    },
-    pulls: { label: t('glance.pulls'), value: countOpen(items.pr) },
-    issues: { label: t('glance.issues'), value: countOpen(items.issue) },
-    latest: firstOf(all.filter(counts), LATEST_ITEMS, newest).map(brief),
-    sections: sectionsOf(all, t),
-    attention: firstOf(news, WATCH_ITEMS, mostRelevant).map(brief),
-    attentionNote: attentionNote(news.length, t),
+const brief = (item: Item, titleOf: Titler, t: Translate): SummaryItem => ({
+  link: linkTo(item.key),
+  title: shorten(titleOf(item)),
+  reference: referenceOf(item),
+  unread: item.unreadCount,
+  ci: item.ci ?? 'absent',
+  status: present([
+    unreadText(item.unreadCount, t),
+    item.ci && t(`lists.ci.${item.ci}`),
+  ]).join(' · '),
+});
+
+type Listed = Pick<Snapshot, 'items' | 'totals' | 'settings'>;
+
+/** Gives the summary of each snapshot in turn. */
+export function summarizer(t: Translate) {
+  const changesIn = itemChanges();
+  const census = new Census();
+  const latest = leaders(LATEST_ITEMS, newest, counts);
+  const attention = leaders(WATCH_ITEMS, mostRelevant, hasNews);
+  return ({ items, totals, settings }: Listed): Summary => {
+    const changes = changesIn(items);
+    const titleOf = titler(settings.privateServers, t);
+    census.update(changes);
+    return {
+      version: SUMMARY_VERSION,
+      locale: t('glance.locale'),
+      synced: t('glance.synced'),
+      ago: t('glance.ago'),
+      unread: {
+        label: t('glance.unread'),
+        value: totals.unread.pr + totals.unread.issue,
+      },
+      pulls: { label: t('glance.pulls'), value: census.open.pr },
+      issues: { label: t('glance.issues'), value: census.open.issue },
+      latest: latest(changes).map(item => brief(item, titleOf, t)),
+      sections: sectionsOf(census, t),
+      attention: attention(changes).map(item => brief(item, titleOf, t)),
+      attentionNote: attentionNote(census.withNews, t),
+    };
   };
 }
 

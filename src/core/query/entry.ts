@@ -10,19 +10,12 @@ export interface ItemEntry {
   item: Item;
 }
 
-/** With all that is worked out once for an item. */
+/** With what every pass over a list reads. There is one an item, so it holds no more than that. */
 export interface Entry extends ItemEntry {
   /** Unread comments; none if the item is muted or snoozed. */
   unread: number;
-  /** In whole seconds, as GitHub gives them. */
-  created: number;
-  updated: number;
-  /** Its position in the order that settles ties. */
-  place: number;
   /** The folded title, once it has been needed. */
   title: string | null;
-  /** Its rows in a list grouped by label, likewise. */
-  labelled: Record<string, ItemEntry> | null;
 }
 
 export const entryOf = (item: Item): Entry => ({
@@ -30,11 +23,7 @@ export const entryOf = (item: Item): Entry => ({
   key: item.key,
   item,
   unread: item.unreadCount && counts(item) ? item.unreadCount : 0,
-  created: Math.floor(item.row.createdAt / 1000),
-  updated: Math.floor(item.row.updatedAt / 1000),
-  place: 0,
   title: null,
-  labelled: null,
 });
 
 export const titleOf = (entry: Entry) =>

@@ -19,7 +19,7 @@ export interface Choice {
 export interface FacetOption {
   value: string;
   count: number;
-  /** A label's, from the newest item that has it. */
+  /** A label's, from the first item that has it. */
   color?: string;
 }
 
@@ -120,14 +120,12 @@ export function facetOptions(
   const countOf = (value: string) =>
     finder.match(scope, [...rest, { key, negated: false, values: [value] }])
       .entries.length;
-  const counted = tally(
-    entries.map(({ item }) => item),
-    key,
-  );
+  const counted = tally(entries, key);
   const colors = new Map<string, string>();
   if (key === 'label') {
-    entries.forEach(({ item }) =>
-      item.labels.forEach(
+    // Items share their lists of labels, so there are far fewer.
+    new Set(entries.map(({ item }) => item.labels)).forEach(labels =>
+      labels.forEach(
         ({ name, color }) => colors.has(name) || colors.set(name, color),
       ),
     );

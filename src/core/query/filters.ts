@@ -1,7 +1,7 @@
 import { hostOf } from '../github/hosts';
 import { SECTIONS, type Item } from '../model/item';
 import { fold } from './fold';
-import { memo } from './memo';
+import { memo } from '../model/memo';
 import { readCount, readDate, readRange, type PointReader } from './ranges';
 import type { Key } from './syntax';
 

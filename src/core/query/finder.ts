@@ -3,7 +3,7 @@ import { SORT_FIELDS, type Layout } from '../model/settings/views';
 import { planOf, sectionClauses, type Fault, type Plan } from './clauses';
 import { sumUnread, titleOf, type Entry } from './entry';
 import { mapGroups, type Group } from './groups';
-import { memo } from './memo';
+import { memo } from '../model/memo';
 import { Order } from './order';
 import { passing, Selections } from './selections';
 import { eachInSlices, type Slices } from './slices';
@@ -118,7 +118,7 @@ export class Finder {
     return {
       selections: new Selections(order),
       unread: null as readonly Entry[] | null,
-      valuesOf: memo((key: Key) => tally(order.items, key)),
+      valuesOf: memo((key: Key) => tally(order.entries, key)),
       someTitleHas: memo((text: string) =>
         order.entries.some(entry => titleOf(entry).includes(text)),
       ),

@@ -2,7 +2,7 @@ import { SECTIONS } from '../model/item';
 import type { Grouping } from '../model/settings/views';
 import { sumUnread, type Entry } from './entry';
 import { compareText, fold, naturalKey } from './fold';
-import { memo } from './memo';
+import { memo } from '../model/memo';
 
 /** Never empty, and never altered. */
 export interface Group {

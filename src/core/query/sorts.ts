@@ -1,6 +1,7 @@
 import type { Layout, SortField } from '../model/settings/views';
 import type { Entry } from './entry';
-import { compareText, naturalKey } from './fold';
+import { naturalKey } from './fold';
+import { created, type NumberOf } from './numberSort';
 import { eachInSlices, type Slices } from './slices';
 
 export type Sort = Pick<Layout, 'field' | 'ascending'>;
@@ -8,8 +9,6 @@ export type Sort = Pick<Layout, 'field' | 'ascending'>;
 export const sameSort = (a: Sort, b: Sort) =>
   a.field === b.field && a.ascending === b.ascending;
 
-/** A whole number under 2^33. */
-export type NumberOf = (entry: Entry) => number;
 type TextOf = (entry: Entry) => string;
 
 const CI_URGENCY = { success: 1, pending: 2, failure: 3 };
@@ -18,8 +17,8 @@ export const SORT_KEYS: Record<
   SortField,
   { number: NumberOf } | { text: TextOf }
 > = {
-  updated: { number: entry => entry.updated },
-  created: { number: entry => entry.created },
+  updated: { number: ({ item }) => Math.floor(item.row.updatedAt / 1000) },
+  created: { number: created },
   title: { text: ({ item }) => item.row.title },
   unread: { number: ({ item }) => item.unreadCount },
   comments: { number: ({ item }) => item.row.commentCount },
@@ -39,12 +38,6 @@ export const sortedBy = (layout: Layout, field: SortField): Layout => {
   };
 };
 
-/** Ties go to the newer item, in either direction. Nothing here changes with a sync. */
-export const compareTies = (a: Entry, b: Entry) =>
-  b.created - a.created ||
-  b.item.row.number - a.item.row.number ||
-  compareText(a.key, b.key);
-
 /** Numbers each text by its place in natural order. */
 export function* rankTexts(
   entries: readonly Entry[],
@@ -63,24 +56,4 @@ export function* rankTexts(
   const byText = new Map<string, number>();
   keys.forEach((key, text) => byText.set(text, ranks.get(key) ?? 0));
   return byText;
-}
-
-const PLACES = 2 ** 20;
-
-/** One number that holds an entry's key and, below it, its place among ties. */
-export function weigher(keyOf: NumberOf, ascending: boolean) {
-  const scale = ascending ? PLACES : -PLACES;
-  return (entry: Entry) => keyOf(entry) * scale + entry.place;
-}
-
-/** Sorts bare numbers, which an engine does natively, with no call for each comparison. */
-export function sortByWeight(
-  entries: readonly Entry[],
-  weigh: (entry: Entry) => number,
-  byPlace: readonly Entry[],
-): Entry[] {
-  const weights = new Float64Array(entries.map(weigh)).sort();
-  // A Uint32Array keeps the low bits, of negative numbers too.
-  const lowBits = new Uint32Array(weights);
-  return entries.map((_, at) => byPlace[lowBits[at]! % PLACES]!);
 }

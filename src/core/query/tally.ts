@@ -1,10 +1,10 @@
-import type { Item } from '../model/item';
+import type { Entry } from './entry';
 import { examplesOf, FILTERS } from './filters';
 import { compareText, fold } from './fold';
 import type { Key } from './syntax';
 
 export interface Counted {
-  /** As the first item that has it spells it. */
+  /** In its commonest spelling. */
   value: string;
   folded: string;
   /** Null for a value that does not come from the items. */
@@ -12,7 +12,7 @@ export interface Counted {
 }
 
 /** A key's values: those it always offers, then the items' own, commonest first. Equal names are one. */
-export function tally(items: readonly Item[], key: Key): Counted[] {
+export function tally(entries: readonly Entry[], key: Key): Counted[] {
   const some = key === 'in' ? undefined : FILTERS[key].some;
   const spellings = new Map<string, number>();
   const add = (value: string) => {
@@ -20,14 +20,17 @@ export function tally(items: readonly Item[], key: Key): Counted[] {
     return false;
   };
   if (some) {
-    items.forEach(item => some(item, add));
+    entries.forEach(({ item }) => some(item, add));
   }
   const counted = new Map<string, Counted & { count: number }>();
-  spellings.forEach((count, value) => {
+  const byUse = [...spellings].sort(
+    ([a, ofA], [b, ofB]) => ofB - ofA || compareText(a, b),
+  );
+  for (const [value, count] of byUse) {
     const folded = fold(value);
     const known = counted.get(folded) ?? { value, folded, count: 0 };
     counted.set(folded, { ...known, count: known.count + count });
-  });
+  }
   const examples = examplesOf(key);
   return [
     ...examples.map(

@@ -1,5 +1,6 @@
 import { present } from '../model/collections';
 import type { Kind, Label } from '../model/item';
+import { memo } from '../model/memo';
 import type { Problem } from '../model/problem';
 import type { RepoRef, Repository } from '../model/repository';
 import type { Server, ServerStatus } from '../model/server';
@@ -13,6 +14,18 @@ export const serverPrefix = (serverId: string) => `s/${serverId}/`;
 export const cachePrefix = (serverId: string) => `s/${serverId}/cache/`;
 /** What only the user removes. */
 export const keptPrefix = (serverId: string) => `s/${serverId}/kept/`;
+
+/** Each change looks up several keys a repository, and a key that is built once is hashed once. */
+export function perRepo<T>(
+  prefix: (serverId: string) => string,
+  name: string,
+  empty: T,
+) {
+  const keysOn = memo((serverId: string) =>
+    memo((id: string) => `${prefix(serverId)}${name}/${id}`),
+  );
+  return ({ serverId, id }: RepoRef) => slot(keysOn(serverId)(id), empty);
+}
 
 export const formatSlot = slot('format', 0);
 export const settingsSlot = slot<Partial<Settings>>('settings', {});
@@ -37,8 +50,7 @@ export const statusSlot = (serverId: string) =>
 export const repoIdsSlot = (serverId: string) =>
   slot<string[]>(`${keptPrefix(serverId)}repos`, []);
 
-export const repoSlot = ({ serverId, id }: RepoRef) =>
-  slot<Repository | null>(`${keptPrefix(serverId)}repo/${id}`, null);
+export const repoSlot = perRepo<Repository | null>(keptPrefix, 'repo', null);
 
 /** What a repository's pull requests, or its issues, need in order to count and alert the same after a refetch. Times are the server's. */
 export interface Ledger {
@@ -57,11 +69,11 @@ export interface Ledger {
   owed?: Record<string, boolean>;
 }
 
-export const ledgersSlot = ({ serverId, id }: RepoRef) =>
-  slot<Partial<Record<Kind, Ledger>>>(
-    `${keptPrefix(serverId)}ledger/${id}`,
-    {},
-  );
+export const ledgersSlot = perRepo<Partial<Record<Kind, Ledger>>>(
+  keptPrefix,
+  'ledger',
+  {},
+);
 
 /** A walk over a list of items, newest first, which can stop and resume. */
 export interface Pass {
@@ -93,14 +105,14 @@ export interface RepoCache extends Partial<Record<Kind, Progress>> {
   problem?: Problem;
 }
 
-export const repoCacheSlot = ({ serverId, id }: RepoRef) =>
-  slot<RepoCache>(`${cachePrefix(serverId)}repo/${id}`, {});
-
-const NO_LABELS: Record<string, Label> = {};
+export const repoCacheSlot = perRepo<RepoCache>(cachePrefix, 'repo', {});
 
 /** By node id, so that a rename or a new colour reaches every row at once. */
-export const labelsSlot = ({ serverId, id }: RepoRef) =>
-  slot(`${cachePrefix(serverId)}labels/${id}`, NO_LABELS);
+export const labelsSlot = perRepo<Record<string, Label>>(
+  cachePrefix,
+  'labels',
+  {},
+);
 
 export const findServer = (reader: Reader, serverId: string) =>
   reader.get(serversSlot).find(({ id }) => id === serverId);

@@ -79,6 +79,11 @@ export class Store implements Reader {
     return damaged;
   }
 
+  /** Frees the memory of slots, which must be loaded again before their next use. */
+  unload(slots: readonly Slot<unknown>[]) {
+    slots.forEach(({ key }) => this.values.delete(key));
+  }
+
   /** Runs `change` against the latest values and saves what it did, so that no writer overwrites another. */
   update<T>(change: (draft: Draft) => T): Promise<T> {
     return this.lock(async () => {

@@ -2,9 +2,10 @@ import type { Notice } from '../model/change';
 import { sameJson } from '../model/collections';
 import type { Row } from '../model/item';
 import type { Mark } from '../model/mark';
+import { memo } from '../model/memo';
 import type { RepoRef } from '../model/repository';
-import { slot, type Draft, type Reader, type Slot } from './slot';
-import { cachePrefix, keptPrefix } from './slots';
+import type { Draft, Reader, Slot } from './slot';
+import { cachePrefix, keptPrefix, perRepo } from './slots';
 
 /** Item numbers to a shard: few enough that marking one item rewrites only a few kilobytes. */
 const SHARD_WIDTH = 64;
@@ -16,6 +17,10 @@ interface Numbered {
 
 const NONE: never[] = [];
 const IDENTITY = new Set(['id', 'number', 'kind']);
+
+const shardKeys = memo((range: number) =>
+  memo((indexKey: string) => `${indexKey}/${range}`),
+);
 
 const isShard = (value: unknown) =>
   Array.isArray(value) &&
@@ -31,21 +36,15 @@ const holdsState = (entry: Numbered) =>
 
 /** One entry an item, sharded by repository and range of item numbers. */
 class Table<T extends Numbered> {
-  private readonly name: string;
-  private readonly prefix: (serverId: string) => string;
+  /** Lists the shards that exist, so that loading never scans the keys. */
+  readonly index: (repo: RepoRef) => Slot<number[]>;
 
   constructor(name: string, prefix: (serverId: string) => string) {
-    this.name = name;
-    this.prefix = prefix;
-  }
-
-  /** Lists the shards that exist, so that loading never scans the keys. */
-  index({ serverId, id }: RepoRef) {
-    return slot<number[]>(`${this.prefix(serverId)}${this.name}/${id}`, NONE);
+    this.index = perRepo<number[]>(prefix, name, NONE);
   }
 
   shard(repo: RepoRef, range: number): Slot<T[]> {
-    const key = `${this.index(repo).key}/${range}`;
+    const key = shardKeys(range)(this.index(repo).key);
     return { key, empty: NONE, isWhole: isShard };
   }
 

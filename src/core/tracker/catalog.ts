@@ -16,6 +16,7 @@ import type { Reader } from '../store/slot';
 import { labelsSlot, ledgersSlot } from '../store/slots';
 import { marks, rows } from '../store/tables';
 import { deriveItems, sameItem, type Context } from './derive';
+import { Sharing } from './sharing';
 import type { Snapshot, Totals } from './snapshot';
 
 interface Shard {
@@ -48,6 +49,7 @@ export class Catalog {
       [syncComments, syncStatuses, syncLabels, syncReviews],
       [settings.ignoredAuthors, settings.ignoreBots],
     ]);
+    const sharing = new Sharing();
     const next = new Map<string, Shard>();
     const replaced: Shard[] = [];
     for (const { server, repo } of sources) {
@@ -69,7 +71,15 @@ export class Catalog {
           shard.staleAt <= now ||
           keepIfSame(shard.inputs, inputs) === inputs
         ) {
-          const context = { server, repo, labels, floors, settings, now };
+          const context = {
+            server,
+            repo,
+            labels,
+            floors,
+            settings,
+            now,
+            sharing,
+          };
           shard = { inputs, ...this.build(stored, marked, context) };
           replaced.push(shard);
         }
@@ -111,7 +121,12 @@ export class Catalog {
         if (item.involved) unread.involved += item.unreadCount;
       }
     }
-    return { items, unread, staleAt };
+    // The copies have no spare room.
+    return {
+      items: { pr: items.pr.slice(), issue: items.issue.slice() },
+      unread,
+      staleAt,
+    };
   }
 
   private adopt(next: Map<string, Shard>, replaced: Shard[]) {

@@ -1,4 +1,4 @@
-import { keepIfSame } from '../model/collections';
+import { sameJson } from '../model/collections';
 import {
   itemKey,
   type Item,
@@ -17,6 +17,7 @@ import {
 } from '../model/rules';
 import type { Server } from '../model/server';
 import type { Settings } from '../model/settings';
+import { NO_LABELS, type Sharing } from './sharing';
 
 export interface Context {
   server: Server;
@@ -25,26 +26,18 @@ export interface Context {
   floors: Record<Kind, number>;
   settings: Settings;
   now: number;
-}
-
-const NO_LABELS: readonly Label[] = [];
-
-function labelsOf(ids: string[], known: Context['labels']) {
-  const labels: Label[] = [];
-  for (const id of ids) {
-    const label = known[id];
-    if (label) labels.push(label);
-  }
-  return labels;
+  sharing: Sharing;
 }
 
 /** Joins rows with the user's choices, and leaves out those that are not listed. */
 export function deriveItems(stored: Row[], marked: Mark[], context: Context) {
   const { server, repo, settings, now } = context;
+  const share = context.sharing.within(context.labels);
   const isIgnored = authorFilter(settings);
   const marksById = new Map(marked.map(mark => [mark.id, mark]));
   const items: Item[] = [];
   for (const row of stored) {
+    const labels = share(row);
     const visibility = visibilityOf(repo, row.kind);
     const involved = involvesMe(row);
     if (visibility === 'hidden' || (visibility === 'mine' && !involved))
@@ -67,10 +60,7 @@ export function deriveItems(stored: Row[], marked: Mark[], context: Context) {
       server,
       repo,
       row,
-      labels:
-        settings.syncLabels && row.labelIds
-          ? labelsOf(row.labelIds, context.labels)
-          : NO_LABELS,
+      labels: settings.syncLabels ? labels : NO_LABELS,
       ci,
       ciChanged:
         checks?.turnedAt !== undefined && checks.turnedAt !== mark?.ciSeen,
@@ -97,4 +87,4 @@ export const sameItem = (a: Item, b: Item) =>
   a.turn === b.turn &&
   a.repo === b.repo &&
   a.server === b.server &&
-  keepIfSame(a.labels, b.labels) === a.labels;
+  sameJson(a.labels, b.labels);

@@ -15,9 +15,6 @@ import { useListState } from './useListState';
 import { useReading } from './useReading';
 import { useSlices } from './useSlices';
 
-/** Long enough for the list to be drawn, and for the next batch of a sync to arrive. */
-const PREPARE_AFTER_MS = 300;
-
 /** One tab's list: filtered, sorted and grouped as the user has set it. */
 export function useListView(kind: Kind) {
   const items = useSnapshot(snapshot => snapshot.items[kind]);
@@ -49,13 +46,12 @@ export function useListView(kind: Kind) {
     () => arrange(groups, layout, collapsed),
     [groups, layout, collapsed],
   );
-  useSlices(
-    useCallback(
-      () => finder.prepareTyping(scope, layout),
-      [finder, scope, layout],
-    ),
-    PREPARE_AFTER_MS,
+  // While the keyboard rises, so that a list which nobody filters costs neither the time nor the memory.
+  const prepare = useCallback(
+    () => finder.prepareTyping(scope, layout),
+    [finder, scope, layout],
   );
+  useSlices(caret === null ? null : prepare, 0);
 
   const clear = useCallback(
     () => update(last => withView(last, ALL_VIEW)),
