@@ -131,13 +131,20 @@ test('2,000 comments open at the first unread one, with few of them drawn', asyn
   }
   await app.connect();
   await expect(app.row('acme/app#1').getByTestId('unread-count')).toBeVisible();
+  // On a slow device the comments are measured well after the jump.
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Emulation.setCPUThrottlingRate', { rate: 4 });
   await openFirst(app);
 
   const comment = (number: number) =>
     page.getByTestId('comment').filter({ hasText: `Remark ${number}.` });
   await expect(comment(1501).getByTestId('unread-mark')).toBeInViewport();
-  // The jump ends once the comment shows, which need not be at the very top.
-  await expect(comment(1)).not.toBeInViewport();
+  await expect(comment(1499)).not.toBeInViewport();
+  const topOf = async locator => (await locator.boundingBox()).y;
+  const edge = await topOf(page.getByTestId('conversation'));
+  await expect
+    .poll(async () => Math.abs((await topOf(comment(1501))) - edge))
+    .toBeLessThan(30);
   expect(await page.getByTestId('comment').count()).toBeLessThan(60);
   await expect(
     detailOf(page).getByRole('heading', { name: 'Fix login' }).first(),
@@ -147,6 +154,21 @@ test('2,000 comments open at the first unread one, with few of them drawn', asyn
   await openFirst(app);
   await expect(comment(1)).toBeInViewport();
   await expect(page.getByTestId('unread-mark')).toHaveCount(0);
+});
+
+test('a short thread scrolls as far towards its first unread comment as it can', async ({
+  app,
+  page,
+  github,
+}) => {
+  const pull = github.ago(7_200_000, () => addPull(github, { body: BODY }));
+  pull.check('build', 'SUCCESS').check('lint', 'SUCCESS');
+  for (const author of ['me', 'other', 'other', 'other']) {
+    pull.comment(author, 'A remark');
+  }
+  await app.connect();
+  await openFirst(app);
+  await expect(page.getByTestId('comment').last()).toBeInViewport({ ratio: 1 });
 });
 
 test('opening fetches what the last sync missed, and counts it as read', async ({

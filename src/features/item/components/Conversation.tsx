@@ -31,7 +31,7 @@ export function Conversation({ visit, item, onFilter, onTitleHidden }: Props) {
   const state = useVisit(visit, item);
   const { marked, arrivals } = state;
   const comments = state.thread?.comments ?? NO_COMMENTS;
-  const { list, jumpTo, onLoad } = useJumpToUnread(
+  const { list, jumpTo, onLoad, onDrag } = useJumpToUnread(
     comments.findIndex(({ id }) => marked.has(id)),
     state.isOpening,
   );
@@ -59,6 +59,7 @@ export function Conversation({ visit, item, onFilter, onTitleHidden }: Props) {
           paddingBottom: bottom + size.touch + space.md,
         }}
         onLoad={onLoad}
+        onScrollBeginDrag={onDrag}
         onScroll={({ nativeEvent }) => {
           notePlace(nativeEvent);
           onTitleHidden(nativeEvent.contentOffset.y > TITLE_HIDDEN_FROM);
