@@ -6,9 +6,11 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { BackHandler, Linking, Platform } from 'react-native';
+import { version } from '../../package.json';
 import { App } from '../../src/app/App';
 import { linkTo } from '../../src/core/model/link';
 import { FORMAT_VERSION, formatSlot } from '../../src/core/store/slots';
+import { notifier } from '../../src/platform/notifier';
 import { queryClient } from '../../src/shared/sync';
 import { createHarness, MINUTE } from '../support/harness';
 
@@ -46,7 +48,16 @@ beforeEach(() => {
     });
 });
 
-afterEach(() => queryClient.clear());
+afterEach(() => {
+  queryClient.clear();
+  jest.useRealTimers();
+});
+
+/** With fake timers the app moves on only while a test waits for it, and so inside `act`. */
+function showApp() {
+  jest.useFakeTimers({ doNotFake: ['Date'] });
+  return render(<App />);
+}
 
 /** A pull request with one unread comment, and the app started cold by a link to it. */
 async function startByLink(beforeRequest?) {
@@ -61,7 +72,7 @@ async function startByLink(beforeRequest?) {
   h.github.beforeRequest = beforeRequest;
   const refresh = jest.spyOn(h.tracker.items, 'refresh');
   Linking.getInitialURL.mockResolvedValue(link);
-  await render(<App />);
+  await showApp();
   return { h, pull, link, refresh };
 }
 
@@ -69,7 +80,7 @@ describe('starting', () => {
   test('data from a newer version gets a message and is left alone', async () => {
     const { storage } = mockHarness;
     storage.values.set(formatSlot.key, String(FORMAT_VERSION + 1));
-    await render(<App />);
+    await showApp();
     await findText('Update PR Tracker');
     expect(storage.writes).toEqual([]);
   });
@@ -78,18 +89,30 @@ describe('starting', () => {
     jest
       .spyOn(mockHarness.storage, 'getMany')
       .mockRejectedValueOnce(new Error('locked'));
-    await render(<App />);
+    await showApp();
     await fireEvent.press(await findText('Try again'));
     expect(await findText('Connect')).toBeTruthy();
   });
 
   test('deleting the last server leads to Quick start', async () => {
     const server = await mockHarness.connect();
-    await render(<App />);
+    await showApp();
     await findText('Pull Requests');
     await act(() => mockHarness.tracker.servers.remove(server.id));
     expect(await findText('Connect')).toBeTruthy();
   });
+});
+
+test('Settings shows the package’s version, even when the permission cannot be read', async () => {
+  const permission = jest
+    .spyOn(notifier, 'permission')
+    .mockRejectedValue(new Error('unavailable'));
+  await mockHarness.connect();
+  await showApp();
+  await fireEvent.press(await screen.findByLabelText('Settings'));
+  await findText(version);
+  expect(permission).toHaveBeenCalled();
+  permission.mockRestore();
 });
 
 describe('a link', () => {
@@ -108,7 +131,7 @@ describe('a link', () => {
 
   test('to an item that is gone gives a note', async () => {
     const server = await mockHarness.connect();
-    await render(<App />);
+    await showApp();
     await findText('Pull Requests');
     await sendLink(linkTo(`${server.id}/PR_gone`));
     await findText('This item is no longer here');

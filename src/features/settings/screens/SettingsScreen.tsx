@@ -1,4 +1,3 @@
-import { version } from '../../../../package.json';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../shared/navigation';
 import { SettingChoice } from '../../../shared/settings';
@@ -8,6 +7,7 @@ import { Chip, LinkRow, Page, SectionCard } from '../../../shared/ui';
 import { ClearCacheRow } from '../components/ClearCacheRow';
 import { PageLink } from '../components/PageLink';
 import { mutedItems, snoozedItems } from '../quietItems';
+import { VERSION } from '../version';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
@@ -103,7 +103,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           }}
         />
         <ClearCacheRow />
-        <LinkRow icon="info" label={t('settings.version')} value={version} />
+        <LinkRow icon="info" label={t('settings.version')} value={VERSION} />
       </SectionCard>
     </Page>
   );
