@@ -12,8 +12,9 @@ const ACTIVITY = [
   'merge',
   'close',
   'reopen',
+  'approval',
+  'changesRequested',
 ] as const;
-const VERDICTS = ['approval', 'changesRequested'] as const;
 
 export function EventCards() {
   const { t } = useTranslation();
@@ -22,6 +23,12 @@ export function EventCards() {
     off: t('alerts.reach.off'),
     involved: t('alerts.reach.involved'),
     all: t('alerts.reach.all'),
+  };
+  const needsBeta = beta ? undefined : t('alerts.activity.needsBeta');
+  const help: Partial<Record<(typeof ACTIVITY)[number], string>> = {
+    status: t('alerts.activity.statusHelp'),
+    approval: needsBeta,
+    changesRequested: needsBeta,
   };
   return (
     <>
@@ -48,18 +55,7 @@ export function EventCards() {
             key={event}
             setting={EVENT_SETTINGS[event]}
             label={t(`alerts.events.${event}`)}
-            help={
-              event === 'status' ? t('alerts.activity.statusHelp') : undefined
-            }
-            labels={labels}
-          />
-        ))}
-        {VERDICTS.map(event => (
-          <SettingChoice
-            key={event}
-            setting={EVENT_SETTINGS[event]}
-            label={t(`alerts.events.${event}`)}
-            help={beta ? undefined : t('alerts.activity.needsBeta')}
+            help={help[event]}
             labels={labels}
           />
         ))}

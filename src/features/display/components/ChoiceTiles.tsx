@@ -1,29 +1,31 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { settingsTable, type Settings } from '../../../core/model/settings';
 import { radius, space, stylesHook } from '../../../shared/theme';
+import { useSetting } from '../../../shared/tracker';
 import { Icon, Text, Touchable } from '../../../shared/ui';
 
-interface Props<Value extends string> {
+type PicturedKey = 'theme' | 'accent' | 'labelStyle';
+
+interface Props<Key extends PicturedKey> {
+  setting: Key;
   /** Spoken name of the group. */
   label: string;
-  values: readonly Value[];
-  value: Value;
-  onChange: (value: Value) => void;
-  nameOf: (value: Value) => string;
-  renderPicture: (value: Value) => ReactNode;
+  nameOf: (value: Settings[Key]) => string;
+  renderPicture: (value: Settings[Key]) => ReactNode;
 }
 
 const LEAST_WIDTH = 62;
 
-/** A row of choices, each with a picture of what it does. */
-export function ChoiceTiles<Value extends string>({
+/** A setting's choices in a row, each with a picture of what it does. */
+export function ChoiceTiles<Key extends PicturedKey>({
+  setting,
   label,
-  values,
-  value,
-  onChange,
   nameOf,
   renderPicture,
-}: Props<Value>) {
+}: Props<Key>) {
+  const [value, onChange] = useSetting(setting);
+  const values = settingsTable[setting].values as readonly Settings[Key][];
   const styles = useStyles();
   // Large text wraps the tiles rather than their names.
   const flexBasis = LEAST_WIDTH * useWindowDimensions().fontScale;

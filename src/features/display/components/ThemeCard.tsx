@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Rect } from 'react-native-svg';
-import { settingsTable } from '../../../core/model/settings';
 import { useTranslation } from '../../../i18n';
 import {
   colorsFor,
@@ -17,8 +16,7 @@ import { ChoiceTiles } from './ChoiceTiles';
 export function ThemeCard() {
   const { t } = useTranslation();
   const { scheme } = useTheme();
-  const [theme, setTheme] = useSetting('theme');
-  const [accent, setAccent] = useSetting('accent');
+  const [accent] = useSetting('accent');
   return (
     <SectionCard
       icon="palette"
@@ -28,9 +26,7 @@ export function ThemeCard() {
     >
       <ChoiceTiles
         label={t('display.theme.title')}
-        values={settingsTable.theme.values}
-        value={theme}
-        onChange={setTheme}
+        setting="theme"
         nameOf={value => t(`display.theme.${value}`)}
         renderPicture={value => (
           <Miniature
@@ -41,9 +37,7 @@ export function ThemeCard() {
       />
       <ChoiceTiles
         label={t('display.accent.title')}
-        values={settingsTable.accent.values}
-        value={accent}
-        onChange={setAccent}
+        setting="accent"
         nameOf={value => t(`display.accent.${value}`)}
         renderPicture={value => (
           <View

@@ -1,13 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { settingsTable } from '../../../core/model/settings';
 import { fold } from '../../../core/query/fold';
 import { useTranslation } from '../../../i18n';
 import { LabelFace } from '../../../shared/item';
 import type { ScreenProps } from '../../../shared/navigation';
 import { space, stylesHook } from '../../../shared/theme';
-import { useSetting, useSnapshot, useTracker } from '../../../shared/tracker';
+import { useSnapshot, useTracker } from '../../../shared/tracker';
 import {
   Page,
   SearchField,
@@ -26,7 +25,6 @@ export function LabelsScreen({ navigation }: ScreenProps<'Labels'>) {
   const styles = useStyles();
   const tracker = useTracker();
   const items = useSnapshot(snapshot => snapshot.items);
-  const [look, setLook] = useSetting('labelStyle');
   const [search, setSearch] = useState('');
   // Earlier choices lead the list. New ones do not reorder it, or the row would slip from under the finger.
   const [chosen] = useState(() => {
@@ -63,9 +61,7 @@ export function LabelsScreen({ navigation }: ScreenProps<'Labels'>) {
             >
               <ChoiceTiles
                 label={t('display.labels.style')}
-                values={settingsTable.labelStyle.values}
-                value={look}
-                onChange={setLook}
+                setting="labelStyle"
                 nameOf={value => t(`display.labels.${value}`)}
                 renderPicture={value => (
                   <LabelFace label={SAMPLE} look={value} />
