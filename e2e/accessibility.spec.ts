@@ -181,6 +181,10 @@ test('the main job can be done with the keyboard alone', async ({
   await keyboard.type('ghp_fake\n');
   await expect.poll(() => alerts.badge).toBe(1);
 
+  await tabTo(app.button('State'));
+  await keyboard.press('Tab');
+  await expect(page.getByTestId('view:all')).toBeFocused();
+
   await use(app.button('Sort'));
   await tabTo(page.getByRole('radio', { name: 'Title' }));
   await keyboard.press('Escape');

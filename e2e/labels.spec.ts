@@ -46,6 +46,42 @@ test('a tap on a label filters, and a long press excludes', async ({
   await expectListed(page, ['section:others', 'acme/app#2']);
 });
 
+test('the blank around a label belongs to it, and a slip can be undone', async ({
+  app,
+  page,
+  clock,
+}) => {
+  const chip = page.getByTestId('label:bug');
+  const target = await chip.locator('..').boundingBox();
+  expect(Math.min(target.width, target.height)).toBeGreaterThanOrEqual(44);
+  const { x, y, height } = await chip.boundingBox();
+
+  await app.field('Filter').fill('state:open');
+  await clock.advance(1000);
+  await page.mouse.click(x + 10, y + height + 8);
+  await expect(app.field('Filter')).toHaveValue(/^state:open label:bug/);
+  await app.button('Undo').click();
+  await expect(app.field('Filter')).toHaveValue('state:open');
+});
+
+test('a tap on the words above a label, beside it or on the next row opens an item', async ({
+  app,
+  page,
+}) => {
+  const { x, y, height } = await page.getByTestId('label:bug').boundingBox();
+  for (const [left, top, number] of [
+    [x + 10, y - 12, 1],
+    [x + 220, y + 10, 1],
+    [x + 10, y + height + 15, 2],
+  ]) {
+    await page.mouse.click(left, top);
+    await expect(page.getByText(`Pull request #${number}`)).toBeVisible();
+    await app.button('Back').click();
+    await expect(page.getByTestId('item-detail')).toHaveCount(0);
+    await expect(app.field('Filter')).toHaveValue('');
+  }
+});
+
 test('labels can be pinned, hidden and restyled', async ({
   app,
   page,

@@ -249,3 +249,23 @@ test.describe('in a wide window', () => {
     }
   });
 });
+
+test('on a phone on its side, the chips and views fold away to leave room for rows', async ({
+  app,
+  page,
+  github,
+}) => {
+  const repo = github.addRepo('acme/low');
+  [1, 2, 3].forEach(() => repo.openPull({ by: 'me', title: 'Short' }));
+  await page.setViewportSize({ width: 844, height: 390 });
+  await app.connect();
+  await expect(app.row('acme/low#2')).toBeInViewport({ ratio: 1 });
+  await expect(app.button('Label')).toHaveCount(0);
+
+  await app.field('Filter').fill('is:unr');
+  await expect(page.getByTestId('suggestion:unread')).toBeVisible();
+  await app.field('Filter').fill('');
+  await app.button('Filters and views').click();
+  await expect(app.button('Label')).toBeVisible();
+  await expect(app.tab('My turn')).toBeVisible();
+});

@@ -95,6 +95,14 @@ test('an action that cannot be saved says so, and offers no Undo', async () => {
   expect(screen.getAllByTestId('unread-count')).toHaveLength(4);
 });
 
+test('a toast can be closed, and its action stands', async () => {
+  await showLists();
+  await speak(1, 'mute');
+  await fireEvent.press(screen.getByLabelText('Close message'));
+  expect(screen.queryByTestId('toast')).toBeNull();
+  expect(h.item(pulls[0]).muted).toBe(true);
+});
+
 test('pulling the list syncs', async () => {
   await showLists();
   h.clock.advance(MINUTE);

@@ -3,6 +3,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',
+  closeMessage: 'Close message',
   delete: 'Delete',
   dismiss: 'Dismiss',
   done: 'Done',

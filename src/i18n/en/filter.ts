@@ -1,13 +1,14 @@
 export const filter = {
   field: 'Filter',
   placeholder: 'Filter by title, #12 or key:value',
+  unfold: 'Filters and views',
   tooLong: 'A filter can be up to {{limit}} characters long.',
   textUnreadable: 'The stored text could not be read. Try again.',
   faults: {
     unknownKey:
       '“{{key}}:” is not a filter key, and no title has this text, so it is left out.',
     noValue: '“{{key}}:” needs a value right after the colon.',
-    choice: '“{{value}}” is not a value of {{key}}:. Use {{examples}}.',
+    choice: '“{{key}}:” has no value “{{value}}”. Use {{examples}}.',
     date: '“{{value}}” is not a date. Write 2027-01-06, >7d or 30d..7d.',
     count: '“{{value}}” is not a number. Write 3, >10 or 1..5.',
   },

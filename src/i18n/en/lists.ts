@@ -47,6 +47,8 @@ export const lists = {
     muted: 'Muted',
     unmuted: 'Unmuted',
     woken: 'Snooze ended',
+    include: 'Showing items labelled “{{name}}”',
+    exclude: 'Leaving out items labelled “{{name}}”',
   },
   snooze: {
     title: 'Snooze',

@@ -1,10 +1,10 @@
 export const settings = {
   title: 'Settings',
   outOfRange: 'Enter a whole number from {{min}} to {{max}}.',
-  sources: { title: 'Sources', help: 'What is tracked, and how often' },
-  lists: { title: 'Lists', help: 'How items look and which ones show' },
-  alerts: { title: 'Alerts', help: 'What may interrupt you' },
-  app: { title: 'App', help: 'No account, no analytics' },
+  sources: { title: 'Sources', help: 'What is tracked, and how often.' },
+  lists: { title: 'Lists', help: 'How items look and which ones show.' },
+  alerts: { title: 'Alerts', help: 'What may interrupt you.' },
+  app: { title: 'App', help: 'No account, no analytics.' },
   pages: {
     Servers: 'Servers',
     Repositories: 'Repositories',
@@ -37,7 +37,7 @@ export const settings = {
   },
   sync: {
     when: 'When to sync',
-    whenHelp: 'Pull a list down to sync at any time',
+    whenHelp: 'Pull a list down to sync at any time.',
     interval: 'Sync interval (minutes)',
     intervalHelp:
       'In the background the system decides, and waits at least 15 minutes.',
@@ -46,7 +46,7 @@ export const settings = {
     wifiOnly: 'Wi-Fi only',
     wifiOnlyHelp: 'No background refresh on mobile data.',
     what: 'What to sync',
-    whatHelp: 'What is off is neither requested nor shown',
+    whatHelp: 'What is off is neither requested nor shown.',
     syncComments: 'Comments',
     syncCommentsHelp: 'Needed for unread counts and comment alerts.',
     syncStatuses: 'Statuses',
@@ -58,7 +58,7 @@ export const settings = {
     syncLinks: 'Closing links',
     syncLinksHelp: 'Which pull request closes which issue.',
     history: 'History',
-    historyHelp: 'How long finished work stays in the lists',
+    historyHelp: 'How long finished work stays in the lists.',
     retention: 'Keep merged and closed items (days)',
     retentionHelp:
       'Counted from the last update. Muted items stay, and so do unread ones that involve you.',

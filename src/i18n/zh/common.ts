@@ -6,6 +6,7 @@ export const common: Translated<typeof english> = {
   back: '返回',
   cancel: '取消',
   clear: '清除',
+  closeMessage: '关闭消息',
   delete: '删除',
   dismiss: '关闭',
   done: '完成',

@@ -3,13 +3,14 @@ import type { Translated } from '../translated';
 
 export const filter: Translated<typeof english> = {
   field: '筛选',
-  placeholder: '按标题、#12 或 键:值 筛选',
+  placeholder: '标题、#12 或 label:bug',
+  unfold: '筛选项与视图',
   tooLong: '筛选条件最多 {{limit}} 个字符。',
   textUnreadable: '无法读取已保存的正文，请重试。',
   faults: {
     unknownKey: '“{{key}}:”不是筛选键，也没有标题包含这段文字，已忽略。',
     noValue: '“{{key}}:”的冒号后面需要紧跟一个值。',
-    choice: '“{{value}}”不是 {{key}}: 的值。可用：{{examples}}。',
+    choice: '“{{key}}:”没有“{{value}}”这个值。可用：{{examples}}。',
     date: '“{{value}}”不是日期。请写成 2027-01-06、>7d 或 30d..7d。',
     count: '“{{value}}”不是数字。请写成 3、>10 或 1..5。',
   },
@@ -20,11 +21,11 @@ export const filter: Translated<typeof english> = {
     merged: '已合并',
     closed: '已关闭',
     others: '其他',
-    snoozed: '已延后',
+    snoozed: '已推迟',
   },
   noLabel: '无标签',
   facets: { repo: '仓库', label: '标签', author: '作者', state: '状态' },
-  states: { open: '开启', closed: '已关闭', merged: '已合并' },
+  states: { open: '开放', closed: '已关闭', merged: '已合并' },
   chip: {
     one: '{{facet}}：{{value}}',
     notOne: '{{facet}}：排除 {{value}}',
@@ -74,8 +75,8 @@ export const filter: Translated<typeof english> = {
     summary: '{{field}}，{{order}}',
   },
   views: {
-    title: '已存视图',
-    help: '它们是列表上方的标签页。要添加视图，请先筛选或排序，再点标签页旁的书签。',
+    title: '已保存的视图',
+    help: '它们是列表上方的选项卡。要添加视图，请先筛选或排序，再点选项卡旁的书签。',
     supplied: { all: '全部', myTurn: '轮到我', unread: '未读' },
     add: '保存视图',
     replace: '替换视图',

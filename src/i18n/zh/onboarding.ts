@@ -3,7 +3,7 @@ import type { Translated } from '../translated';
 
 export const onboarding: Translated<typeof english> = {
   title: '快速开始',
-  pitch: '哪些拉取请求和议题需要你，第一时间知道。',
+  pitch: '第一时间知道哪些拉取请求和议题正在等你处理。',
   steps: {
     server: '选择服务器',
     create: '获取个人访问令牌',

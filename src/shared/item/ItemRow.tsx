@@ -55,6 +55,7 @@ export function ItemRow({
       labels={labels}
       look={show.labelStyle}
       greyed={muted}
+      compact={compact}
       onFilter={onLabel}
     />
   );
@@ -151,5 +152,5 @@ const useStyles = stylesHook(({ colors }) => ({
     alignItems: 'center',
     gap: 4,
   },
-  apart: { marginTop: 4 },
+  apart: { marginTop: space.xs },
 }));

@@ -40,7 +40,7 @@ export function RowByline({ item: { server, repo, row }, show }: Props) {
           variant="caption"
           tone="quiet"
           numberOfLines={1}
-          style={styles.yielding}
+          style={styles.author}
         >
           {afterPlace ? `· ${row.author}` : row.author}
         </Text>
@@ -82,5 +82,7 @@ function RowTime({
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   yielding: { flexShrink: 1 },
+  // The avatar says who too, so the author gives way before the repository.
+  author: { flexShrink: 8 },
   time: { flexShrink: 0, maxWidth: '50%', marginLeft: 'auto', paddingLeft: 4 },
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Label } from '../../core/model/item';
 import { useTranslation } from '../../i18n';
+import { size } from '../theme';
 import { Text } from '../ui';
 import { LabelFace, type LabelFilter } from './LabelChip';
 import { countFitting, LABEL_GAP } from './labelLayout';
@@ -11,15 +12,14 @@ interface Props {
   labels: readonly Label[];
   look: RowSettings['labelStyle'];
   greyed: boolean;
+  compact: boolean;
   onFilter?: LabelFilter;
 }
 
 const USUAL_WIDTH = 240;
-/** Reaches down into the row's padding, not up over the words that open the item. */
-const REACH = { top: 6, bottom: 17, left: 2, right: 2 };
 
 /** One line of chips, and "+N" for those that do not fit. */
-export function RowLabels({ labels, look, greyed, onFilter }: Props) {
+export function RowLabels({ labels, look, greyed, compact, onFilter }: Props) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(USUAL_WIDTH);
@@ -43,11 +43,11 @@ export function RowLabels({ labels, look, greyed, onFilter }: Props) {
           key={place}
           accessible={false}
           tabIndex={-1}
-          hitSlop={REACH}
           onPress={() => onFilter?.(label.name, 'include')}
           onLongPress={() => onFilter?.(label.name, 'exclude')}
           style={({ pressed }) => [
             styles.chip,
+            compact ? styles.compactReach : styles.reach,
             !onFilter && styles.inert,
             pressed && styles.pressed,
           ]}
@@ -74,6 +74,13 @@ export function RowLabels({ labels, look, greyed, onFilter }: Props) {
   );
 }
 
+const reaching = (above: number, below: number) => ({
+  paddingTop: above,
+  marginTop: -above,
+  paddingBottom: below,
+  marginBottom: -below,
+});
+
 const styles = StyleSheet.create({
   line: {
     flexGrow: 1,
@@ -83,7 +90,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: LABEL_GAP,
   },
-  chip: { flexShrink: 1 },
+  chip: {
+    flexShrink: 1,
+    minWidth: size.touch,
+    paddingHorizontal: LABEL_GAP / 2,
+    marginHorizontal: -LABEL_GAP / 2,
+  },
+  // A target takes the blank around its chip: never the words that open the item, nor the next row.
+  reach: reaching(9, 12),
+  compactReach: reaching(2, 7),
   inert: { pointerEvents: 'none' },
   pressed: { opacity: 0.6 },
 });

@@ -1,8 +1,11 @@
 import { useMemo } from 'react';
-import type { ItemKey } from '../../core/model/item';
+import type { ItemKey, Kind } from '../../core/model/item';
+import { labelFilterPatch, listKey } from '../../core/query';
 import { t } from '../../i18n';
 import { useAttempt, useTracker } from '../tracker';
 import { useToast } from '../ui';
+import { withEmoji } from './emoji';
+import type { LabelFilter } from './LabelChip';
 import { dateTime } from './time';
 
 type Undo = () => Promise<unknown>;
@@ -44,6 +47,18 @@ export function useItemActions() {
             ? t('lists.done.woken')
             : t('lists.snooze.until', { time: dateTime(until, tracker.now()) }),
         ),
+      filterByLabel(kind: Kind, ...[name, mode]: Parameters<LabelFilter>) {
+        const list = listKey(kind);
+        const { query } = tracker.snapshot().settings[list];
+        const undo = () =>
+          tracker.updateSettings(now => ({ [list]: { ...now[list], query } }));
+        return offerUndo(
+          tracker
+            .updateSettings(now => labelFilterPatch(now, kind, name, mode))
+            .then(() => undo),
+          t(`lists.done.${mode}`, { name: withEmoji(name) }),
+        );
+      },
     };
   }, [tracker, attempt, toast]);
 }

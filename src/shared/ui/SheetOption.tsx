@@ -7,6 +7,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface Props extends RowText, Omit<TouchableProps, 'children'> {
   /** Makes it one of a set of choices: a `radio`, unless the role says `checkbox`. */
   selected?: boolean;
+  leading?: ReactNode;
   trailing?: ReactNode;
 }
 
@@ -17,11 +18,13 @@ export function SheetOption({
   icon,
   danger,
   selected,
+  leading,
   trailing,
   style,
   ...rest
 }: Props) {
   const styles = useStyles();
+  const oneOfMany = rest.role === 'checkbox';
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}
@@ -30,9 +33,16 @@ export function SheetOption({
       style={[styles.bar, selected && styles.selected, style]}
       {...rest}
     >
+      {oneOfMany && (
+        <Icon
+          name={selected ? 'check-box-filled' : 'check-box-outline-blank'}
+          tone={selected ? 'accent' : 'quiet'}
+        />
+      )}
+      {leading}
       <RowContent label={label} help={help} icon={icon} danger={danger} />
       {trailing}
-      {selected && <Icon name="check" tone="accent" />}
+      {selected && !oneOfMany && <Icon name="check" tone="accent" />}
     </Touchable>
   );
 }

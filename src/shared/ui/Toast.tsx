@@ -7,8 +7,10 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../../i18n';
 import { radius, size, space, stylesHook } from '../theme';
 import type { Action } from './Button';
+import { Icon } from './Icon';
 import { screenTurns, useIsTaken } from './sheetTurns';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -72,6 +74,7 @@ export function useToast(): (toast: Toast) => void {
 }
 
 export function CurrentToast() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const toast = useContext(ToastContext);
   const setToast = useContext(SetToastContext);
@@ -101,6 +104,14 @@ export function CurrentToast() {
           </Text>
         </Touchable>
       )}
+      <Touchable
+        feedback="shrink"
+        aria-label={t('common.closeMessage')}
+        onPress={() => setToast?.(undefined)}
+        style={styles.close}
+      >
+        <Icon name="close" size={18} tone="onStrong" />
+      </Touchable>
     </View>
   );
 }
@@ -116,14 +127,15 @@ const useStyles = stylesHook(({ colors }) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: space.xs,
     width: '100%',
-    maxWidth: size.readable,
+    maxWidth: 480,
     minHeight: size.touch,
-    paddingHorizontal: space.md,
+    paddingLeft: space.md,
     borderRadius: radius.md,
     backgroundColor: colors.text,
   },
+  close: { alignItems: 'center' },
   danger: { backgroundColor: colors.danger },
   message: { flex: 1, paddingVertical: space.sm },
   action: { textAlign: 'center', textDecorationLine: 'underline' },

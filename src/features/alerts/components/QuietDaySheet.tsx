@@ -124,6 +124,7 @@ export function QuietDaySheet({ day, visible, onClose }: Props) {
             label={moment.weekdaysShort(each)}
             aria-label={moment.weekdays(each)}
             selected={days.includes(each)}
+            style={styles.day}
             onPress={() =>
               setDays(
                 days.includes(each)
@@ -141,5 +142,6 @@ export function QuietDaySheet({ day, visible, onClose }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
   time: { flexGrow: 1, flexBasis: 130 },
+  day: { minWidth: '23%' },
   heading: { marginTop: space.sm },
 });

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import type { Item, Kind } from '../../../core/model/item';
-import { labelFilterPatch } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
 import {
   arrangeLabels,
   LabelChip,
+  useItemActions,
   withEmoji,
   type LabelFilter,
 } from '../../../shared/item';
 import { space } from '../../../shared/theme';
-import { useAttempt, useSnapshot, useTracker } from '../../../shared/tracker';
+import { useSnapshot } from '../../../shared/tracker';
 import { Text } from '../../../shared/ui';
 import { Block } from './Block';
 
@@ -21,18 +21,11 @@ interface Props {
 /** Every label, also those that the rows hide. */
 export function Labels({ item, onFilter }: Props) {
   const { t } = useTranslation();
-  const tracker = useTracker();
-  const attempt = useAttempt();
+  const { filterByLabel } = useItemActions();
   const pinned = useSnapshot(({ settings }) => settings.pinnedLabels);
   const { kind } = item.row;
   const filter: LabelFilter = (name, mode) =>
-    attempt(
-      tracker
-        .updateSettings(settings =>
-          labelFilterPatch(settings, kind, name, mode),
-        )
-        .then(() => onFilter(kind)),
-    );
+    filterByLabel(kind, name, mode).then(() => onFilter(kind));
 
   return (
     item.labels.length > 0 && (

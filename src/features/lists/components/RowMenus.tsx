@@ -6,7 +6,6 @@ import {
   type ReactNode,
 } from 'react';
 import type { Item, Kind } from '../../../core/model/item';
-import { labelFilterPatch } from '../../../core/query';
 import { t } from '../../../i18n';
 import {
   SnoozeSheet,
@@ -15,7 +14,6 @@ import {
   type LabelFilter,
 } from '../../../shared/item';
 import type { Tone } from '../../../shared/theme';
-import { useAttempt, useTracker } from '../../../shared/tracker';
 import { ActionSheet, type IconName } from '../../../shared/ui';
 
 export interface RowAction {
@@ -51,9 +49,8 @@ export function RowMenus({
   kind: Kind;
   children: ReactNode;
 }) {
-  const tracker = useTracker();
-  const attempt = useAttempt();
-  const { markRead, markUnread, setMuted, snooze } = useItemActions();
+  const { markRead, markUnread, setMuted, snooze, filterByLabel } =
+    useItemActions();
   // The item outlasts the sheet, which would otherwise go blank as it slides away.
   const [{ item, sheet }, setOpen] = useState<{
     item?: Item;
@@ -91,14 +88,9 @@ export function RowMenus({
         ];
       },
       showMenu: target => setOpen({ item: target, sheet: 'menu' }),
-      filterByLabel: (name, mode) =>
-        attempt(
-          tracker.updateSettings(now =>
-            labelFilterPatch(now, kind, name, mode),
-          ),
-        ),
+      filterByLabel: (name, mode) => filterByLabel(kind, name, mode),
     }),
-    [kind, tracker, attempt, markRead, markUnread, setMuted],
+    [kind, markRead, markUnread, setMuted, filterByLabel],
   );
 
   return (

@@ -55,19 +55,15 @@ export function FacetSheet({ facet, controls, count, ...sheet }: Props) {
       }
       selected={hasValue(choice.values, item.value)}
       testID={`option:${item.value}`}
+      leading={
+        !!item.color && (
+          <View style={[styles.dot, { backgroundColor: `#${item.color}` }]} />
+        )
+      }
       trailing={
-        <>
-          {!!item.color && (
-            <View style={[styles.dot, { backgroundColor: `#${item.color}` }]} />
-          )}
-          <Text
-            variant="meta"
-            tone="quiet"
-            style={!hasValue(choice.values, item.value) && styles.unticked}
-          >
-            {item.count}
-          </Text>
-        </>
+        <Text variant="meta" tone="quiet">
+          {item.count}
+        </Text>
       }
       onPress={() => choose(toggleValue(choice, item.value))}
     />
@@ -80,11 +76,13 @@ export function FacetSheet({ facet, controls, count, ...sheet }: Props) {
       closeLabel={t('filter.picker.show', { count })}
       scroll={false}
       header={
-        <SearchField
-          label={t('filter.picker.search')}
-          value={search}
-          onChangeText={setSearch}
-        />
+        facet !== 'state' && (
+          <SearchField
+            label={t('filter.picker.search')}
+            value={search}
+            onChangeText={setSearch}
+          />
+        )
       }
       footer={
         <View style={styles.footer}>
@@ -120,8 +118,6 @@ export function FacetSheet({ facet, controls, count, ...sheet }: Props) {
 
 const styles = StyleSheet.create({
   dot: { width: 12, height: 12, borderRadius: radius.pill },
-  // Keeps the counts in one column.
-  unticked: { marginRight: 20 + space.sm },
   options: { gap: space.xs },
   footer: {
     flexDirection: 'row',

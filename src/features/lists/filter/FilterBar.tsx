@@ -1,15 +1,21 @@
-import { useEffect, useRef, type ComponentRef } from 'react';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import {
   Keyboard,
   ScrollView,
-  StyleSheet,
+  useWindowDimensions,
   View,
   type TextInput,
 } from 'react-native';
 import { caretAfterEdit, type Suggestion } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
-import { space } from '../../../shared/theme';
-import { Pill, SearchField, Spinner, Text } from '../../../shared/ui';
+import { space, stylesHook } from '../../../shared/theme';
+import {
+  IconButton,
+  Pill,
+  SearchField,
+  Spinner,
+  Text,
+} from '../../../shared/ui';
 import { FacetChips } from './FacetChips';
 import { SortButton } from './SortButton';
 import type { ListView } from './useListView';
@@ -17,15 +23,21 @@ import { ViewTabs } from './ViewTabs';
 import { faultText } from './wording';
 
 const SAVE_TYPING_AFTER_MS = 250;
+/** In a lower window, such as a phone on its side, the chips and views would leave the list one row. */
+const LEAST_ROOMY_HEIGHT = 480;
 
 /** The field, chips and saved views above a list. They all edit the one query. */
 export function FilterBar({ view }: { view: ListView }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { controls } = view;
   const { state, update, setTyping, found } = controls;
   const field = useRef<ComponentRef<typeof TextInput>>(null);
   const strip = useRef<ComponentRef<typeof ScrollView>>(null);
   const [fault] = found.faults;
+  const low = useWindowDimensions().height < LEAST_ROOMY_HEIGHT;
+  const [unfolded, setUnfolded] = useState(false);
+  const folded = low && !unfolded;
 
   // Not on blur: in a browser, a press on a suggestion blurs the field first.
   useEffect(() => {
@@ -57,6 +69,8 @@ export function FilterBar({ view }: { view: ListView }) {
           : `${suggestion.label} · ${suggestion.count}`
       }
       icon="add"
+      // Until a term is begun these are all the keys, which would stand between a keyboard and the list.
+      tabIndex={found.completing ? 0 : -1}
       testID={`suggestion:${suggestion.label}`}
       onPress={() => take(suggestion)}
     />
@@ -85,6 +99,15 @@ export function FilterBar({ view }: { view: ListView }) {
           }
           onSubmitEditing={() => setTyping(null)}
         />
+        {low && (
+          <IconButton
+            icon="filter-list"
+            label={t('filter.unfold')}
+            tone={unfolded ? 'accent' : 'text'}
+            aria-expanded={unfolded}
+            onPress={() => setUnfolded(!unfolded)}
+          />
+        )}
         <SortButton controls={controls} />
       </View>
       {fault && (
@@ -106,15 +129,15 @@ export function FilterBar({ view }: { view: ListView }) {
         contentContainerStyle={styles.strip}
       >
         {found.completing && suggestions}
-        <FacetChips controls={controls} count={view.count} />
-        {!found.completing && suggestions}
+        {!folded && <FacetChips controls={controls} count={view.count} />}
+        {!folded && !found.completing && suggestions}
       </ScrollView>
-      <ViewTabs controls={controls} />
+      {folded ? <View style={styles.rule} /> : <ViewTabs controls={controls} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = stylesHook(({ colors }) => ({
   top: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -127,4 +150,5 @@ const styles = StyleSheet.create({
   spinner: { paddingRight: space.sm },
   fault: { paddingHorizontal: space.gutter, paddingTop: space.xs },
   strip: { gap: space.xs, paddingHorizontal: space.gutter },
-});
+  rule: { height: space.xs, borderBottomWidth: 1, borderColor: colors.line },
+}));

@@ -1,5 +1,5 @@
 import { useCallback, useState, type ComponentProps } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   GROUPINGS,
   SORT_FIELDS,
@@ -7,6 +7,7 @@ import {
 } from '../../../core/model/settings/views';
 import { layoutOf, sortedBy, withLayout } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
+import { space } from '../../../shared/theme';
 import { IconButton, Sheet, Text } from '../../../shared/ui';
 import { PillChoice } from './PillChoice';
 import type { Controls } from './useListView';
@@ -18,7 +19,7 @@ const PREPARE_AFTER_MS = 200;
 
 function Choice<Value>(props: ComponentProps<typeof PillChoice<Value>>) {
   return (
-    <View>
+    <View style={styles.choice}>
       <Text variant="meta" aria-hidden>
         {props.label}
       </Text>
@@ -88,3 +89,5 @@ export function SortButton({ controls }: { controls: Controls }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ choice: { marginTop: space.xs } });
