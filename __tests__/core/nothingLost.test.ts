@@ -196,3 +196,15 @@ test('Clear cache that storage stops half-way loses no item', async () => {
 
   expect(h.items().length).toBe(300);
 });
+
+test('CI that turns after the device’s clock was set back alerts with its new result', async () => {
+  const pull = repo.openPull({ by: 'me' });
+  await h.connect();
+  for (const state of ['FAILURE', 'SUCCESS']) {
+    pull.check('build', state);
+    await h.sync();
+    h.clock.skew -= HOUR;
+  }
+
+  expect(h.heard()).toEqual(['#1: status failure', '#1: status success']);
+});

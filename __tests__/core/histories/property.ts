@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { ACTIVITY } from './activity';
+import { ACTIVITY, pick } from './activity';
 import { CHOICES } from './choices';
 import { APP_STEPS, play } from './play';
 import { FAULTS } from './troubles';
@@ -65,6 +65,24 @@ const step = fc.oneof(
   },
 );
 
+/** Half of all histories do only a few things between syncs, over and over, which reaches corners that a broad mix seldom does. */
+const habits = sometimes(
+  2,
+  fc.array(
+    weighted({ ...ACTIVITY, ...CHOICES }, { comment: 3, ci: 3, flood: 0 }),
+    { minLength: 3, maxLength: 7 },
+  ),
+);
+
+const withHabits = ([plan, names]) => ({
+  ...plan,
+  steps: plan.steps.map((one, index) =>
+    names && !(one.name in APP_STEPS)
+      ? { ...one, name: pick(names, one.n + index) }
+      : one,
+  ),
+});
+
 const history = fc.record({
   items: fc.array(fc.tuple(fc.nat(2), fc.nat(59)), {
     minLength: 1,
@@ -77,4 +95,7 @@ const history = fc.record({
 
 /** Rejects with the seed and the shortest failing history that it can find. */
 export const playHistories = options =>
-  fc.assert(fc.asyncProperty(history, play), { unbiased: true, ...options });
+  fc.assert(fc.asyncProperty(fc.tuple(history, habits).map(withHabits), play), {
+    unbiased: true,
+    ...options,
+  });

@@ -57,14 +57,15 @@ const TOPICS: Partial<Record<AlertEvent, string>> = {
 export function joinChanges<T extends Change>(
   ...lists: (readonly T[] | undefined)[]
 ): T[] {
-  const all = lists.flatMap(list => list ?? []).sort((a, b) => a.at - b.at);
+  const all = lists.flatMap(list => list ?? []);
+  // The order of finding decides, because a CI result has the device's time, which can be set back.
   const latest = new Map(
     all.map(change => [
       TOPICS[change.event] ?? `${change.event} ${change.id}`,
       change,
     ]),
   );
-  const kept = [...latest.values()];
+  const kept = [...latest.values()].sort((a, b) => a.at - b.at);
   const quoted = quotedOf(kept);
   return kept.map(change =>
     change === quoted ? change : { ...change, excerpt: undefined },
