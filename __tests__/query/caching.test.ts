@@ -133,3 +133,18 @@ test('one changed item is placed without reading the titles of the rest', () => 
   );
   expect(reads).toBeLessThan(20);
 });
+
+test('a word is found in titles however far apart they stand', () => {
+  const places = [0, 1, 7, 8, 9, 17, 33, 34, 280, 299];
+  const items = titled(
+    ...Array.from({ length: 300 }, (_, at) =>
+      places.includes(at) ? `Needle ${at}` : `Hay ${at}`,
+    ),
+  );
+  const finder = new Finder();
+  finish(finder.prepareTyping(scopeOf(items), LAYOUT));
+  expect(list(items, 'needle', { finder }).titles).toEqual(
+    places.map(at => `Needle ${at}`),
+  );
+  expect(list(items, '-hay', { finder }).count).toBe(places.length);
+});

@@ -32,13 +32,10 @@ export interface Arrangement {
 
 const itemsOf = (entries: readonly Entry[]) => entries.map(({ item }) => item);
 
-const labelled = new WeakMap<Entry, Record<string, ItemEntry>>();
-
 /** An item can stand under several labels, and each of its rows needs a key of its own. */
 function rowUnder(id: string, entry: Entry): ItemEntry {
   const { key, item } = entry;
-  let rows = labelled.get(entry);
-  if (!rows) labelled.set(entry, (rows = {}));
+  const rows = (entry.labelled ??= {});
   return (rows[id] ??= { type: 'item', key: `${key} ${id}`, item });
 }
 

@@ -14,16 +14,27 @@ export interface ItemEntry {
 export interface Entry extends ItemEntry {
   /** Unread comments; none if the item is muted or snoozed. */
   unread: number;
+  /** In whole seconds, as GitHub gives them. */
+  created: number;
+  /** Its position among a tab's entries, as `readAhead` last found it. */
+  place: number;
   /** The folded title, once it has been needed. */
   title: string | null;
+  /** Its rows in a list grouped by label, likewise. */
+  labelled: Record<string, ItemEntry> | null;
 }
+
+export const toSeconds = (time: number) => Math.floor(time / 1000);
 
 export const entryOf = (item: Item): Entry => ({
   type: 'item',
   key: item.key,
   item,
   unread: item.unreadCount && counts(item) ? item.unreadCount : 0,
+  created: toSeconds(item.row.createdAt),
+  place: 0,
   title: null,
+  labelled: null,
 });
 
 export const titleOf = (entry: Entry) =>

@@ -1,8 +1,9 @@
-import { SECTIONS } from '../model/item';
-import type { Grouping } from '../model/settings/views';
+import { SECTIONS, type Item } from '../model/item';
+import { memo } from '../model/memo';
+import type { Grouping, Layout } from '../model/settings/views';
 import { sumUnread, type Entry } from './entry';
 import { compareText, fold, naturalKey } from './fold';
-import { memo } from '../model/memo';
+import type { Order } from './order';
 
 /** Never empty, and never altered. */
 export interface Group {
@@ -37,24 +38,13 @@ export function mapGroups(
   return changed;
 }
 
-type Collect = (membersOf: (name: string) => Entry[]) => (entry: Entry) => void;
+/** One name, or an item's labels. */
+type Names = string | Item['labels'];
 
-const COLLECTORS: Record<Exclude<Grouping, 'none'>, Collect> = {
-  section: membersOf => entry => membersOf(entry.item.section).push(entry),
-  repo: membersOf => entry => membersOf(entry.item.repo.fullName).push(entry),
-  label: membersOf => entry => {
-    const { labels } = entry.item;
-    if (labels.length === 0) {
-      membersOf('').push(entry);
-    }
-    labels.forEach(({ name }) => {
-      const members = membersOf(name);
-      // Two of its labels can differ by an accent alone.
-      if (members[members.length - 1] !== entry) {
-        members.push(entry);
-      }
-    });
-  },
+const NAMES: Record<Exclude<Grouping, 'none'>, (item: Item) => Names> = {
+  section: item => item.section,
+  repo: item => item.repo.fullName,
+  label: ({ labels }) => (labels.length ? labels : ''),
 };
 
 const sectionOrder = (name: string) =>
@@ -63,21 +53,32 @@ const sectionOrder = (name: string) =>
 const compareNames = (a: string, b: string) =>
   Number(!a) - Number(!b) || compareText(nameOrder(a), nameOrder(b));
 
-/** Keeps the entries' order within each group. Names that differ only by case are one group. */
-export function groupBy(
-  entries: readonly Entry[],
-  grouping: Grouping,
-): Group[] {
+/** Every entry, sorted within its groups. Names that differ only by case or accents are one group. */
+export function groupBy(order: Order, layout: Layout): Group[] {
+  const { grouping } = layout;
+  const entries = order.all(layout);
   if (grouping === 'none') {
     return entries.length ? [groupOf('', entries)] : [];
   }
   const byId = new Map<string, [name: string, members: Entry[]]>();
   const membersOf = memo((name: string) => {
-    const found = byId.get(foldName(name)) ?? [name, []];
-    byId.set(foldName(name), found);
-    return found[1];
+    const [known = name, members = []] = byId.get(foldName(name)) ?? [];
+    byId.set(foldName(name), [known < name ? known : name, members]);
+    return members;
   });
-  entries.forEach(COLLECTORS[grouping](membersOf));
+  const listsUnder = memo((names: Names) =>
+    typeof names === 'string'
+      ? [membersOf(names)]
+      : [...new Set(names.map(({ name }) => membersOf(name)))],
+  );
+  const namesOf = NAMES[grouping];
+  const listsOf = order.readAhead(entries.length, ({ item }) =>
+    listsUnder(namesOf(item)),
+  );
+  entries.forEach(entry => {
+    const lists = listsOf(entry);
+    for (let at = 0; at < lists.length; at++) lists[at]!.push(entry);
+  });
   return [...byId.values()]
     .sort(([a], [b]) =>
       grouping === 'section'

@@ -4,13 +4,11 @@ import { compareText } from './fold';
 /** A whole number under 2^33. */
 export type NumberOf = (entry: Entry) => number;
 
-/** In whole seconds, as GitHub gives them. */
-export const created: NumberOf = ({ item }) =>
-  Math.floor(item.row.createdAt / 1000);
+export const created: NumberOf = entry => entry.created;
 
 /** Ties go to the newer item, in either direction. Nothing here changes with a sync. */
 const compareTies = (a: Entry, b: Entry) =>
-  created(b) - created(a) ||
+  b.created - a.created ||
   b.item.row.number - a.item.row.number ||
   compareText(a.key, b.key);
 

@@ -2,12 +2,13 @@ import { difference } from '../model/difference';
 import type { Item } from '../model/item';
 import type { SortField } from '../model/settings/views';
 import { entryOf, type Entry } from './entry';
-import { precedes, sortByNumber, type NumberOf } from './numberSort';
+import { created, precedes, sortByNumber, type NumberOf } from './numberSort';
 import { finish, type Slices } from './slices';
 import { rankTexts, sameSort, SORT_KEYS, type Sort } from './sorts';
 
 /** Past this many changes, starting afresh is quicker than moving each one. */
 const MOST_PATCHES = 200;
+const LONG_PASS = 200;
 
 /** The first position whose value is not before the one sought. */
 function bisect<Value>(
@@ -64,15 +65,34 @@ export class Order {
     return true;
   }
 
+  /**
+   * Stands in for `read` in a pass over `count` entries in a list's order. Most of such a pass is spent
+   * waiting for items scattered over memory, so for a long one they are read first, as they lie.
+   */
+  readAhead<Value>(count: number, read: (entry: Entry) => Value) {
+    if (count < LONG_PASS || count < this.entries.length / 2) {
+      return read;
+    }
+    const values = this.entries.map((entry, place) => {
+      entry.place = place;
+      return read(entry);
+    });
+    return (entry: Entry) => values[entry.place]!;
+  }
+
   all(sort: Sort): readonly Entry[] {
     if (!this.sorted || !sameSort(this.sorted.sort, sort)) {
-      this.sorted = { sort, entries: this.sort(this.entries, sort) };
+      this.sorted = { sort, entries: this.sorter(sort, 0)(this.entries) };
     }
     return this.sorted.entries;
   }
 
-  sort(entries: readonly Entry[], { field, ascending }: Sort): Entry[] {
-    return sortByNumber(entries, finish(this.keysOf(field)), ascending);
+  /** For lists that hold `count` entries in all. */
+  sorter({ field, ascending }: Sort, count: number) {
+    const read = finish(this.keysOf(field));
+    const keyOf = read === created ? read : this.readAhead(count, read);
+    return (entries: readonly Entry[]) =>
+      sortByNumber(entries, keyOf, ascending);
   }
 
   /** Gives a field's keys as numbers. For a text, the first call is the slow one. */

@@ -28,6 +28,11 @@ export const passing = (
   clauses: readonly Clause[],
 ) => clauses.reduce((left, { test }) => left.filter(test), entries);
 
+const allOf = (clauses: readonly Clause[]) =>
+  clauses
+    .map(({ test }) => test)
+    .reduce((earlier, test) => entry => earlier(entry) && test(entry));
+
 const untestedIn = (source: Selection, clauses: readonly Clause[]) =>
   clauses.filter(({ id }) => !source.clauses.some(tested => tested.id === id));
 
@@ -59,17 +64,10 @@ export class Selections {
     const isSorted = sameSort(source.layout, layout);
     let result = source;
     if (untested.length > 0 || !isSorted) {
-      const needle = untested.find(clause => clause.needle)?.needle;
-      const rest = untested.filter(
-        clause => !needle || clause.needle !== needle,
-      );
-      const groups = mapGroups(source.groups, entries => {
-        const indexed = needle && source.titles?.get(entries)?.holding(needle);
-        const left = indexed
-          ? passing(indexed, rest)
-          : passing(entries, untested);
-        return isSorted ? left : this.order.sort(left, layout);
-      });
+      const left = this.narrow(source, untested);
+      const groups = isSorted
+        ? left
+        : mapGroups(left, this.order.sorter(layout, rowCount(left)));
       result = { clauses, layout, groups, rows: rowCount(groups) };
     }
     this.recent = [...new Set([result, source, ...this.recent])].slice(0, KEPT);
@@ -90,6 +88,24 @@ export class Selections {
     selection.titles = titles;
   }
 
+  private narrow(
+    { groups, titles, rows }: Selection,
+    clauses: readonly Clause[],
+  ) {
+    const needle = clauses.find(clause => clause.needle)?.needle;
+    if (titles && needle) {
+      const rest = clauses.filter(clause => clause.needle !== needle);
+      return mapGroups(groups, entries =>
+        passing(titles.get(entries)!.holding(needle), rest),
+      );
+    }
+    if (clauses.length === 0) {
+      return groups;
+    }
+    const passes = this.order.readAhead(rows, allOf(clauses));
+    return mapGroups(groups, entries => entries.filter(passes));
+  }
+
   private cheapestSource(
     clauses: readonly Clause[],
     layout: Layout,
@@ -107,7 +123,7 @@ export class Selections {
     if (cheapest) {
       return cheapest.source;
     }
-    const groups = groupBy(this.order.all(layout), layout.grouping);
+    const groups = groupBy(this.order, layout);
     return { clauses: [], layout, groups, rows: rowCount(groups) };
   }
 }

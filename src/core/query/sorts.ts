@@ -1,5 +1,5 @@
 import type { Layout, SortField } from '../model/settings/views';
-import type { Entry } from './entry';
+import { toSeconds, type Entry } from './entry';
 import { naturalKey } from './fold';
 import { created, type NumberOf } from './numberSort';
 import { eachInSlices, type Slices } from './slices';
@@ -17,7 +17,7 @@ export const SORT_KEYS: Record<
   SortField,
   { number: NumberOf } | { text: TextOf }
 > = {
-  updated: { number: ({ item }) => Math.floor(item.row.updatedAt / 1000) },
+  updated: { number: ({ item }) => toSeconds(item.row.updatedAt) },
   created: { number: created },
   title: { text: ({ item }) => item.row.title },
   unread: { number: ({ item }) => item.unreadCount },

@@ -14,13 +14,14 @@ export type TextReader = (
 export type Reading = (read: TextReader, signal: AbortSignal) => Promise<void>;
 
 const CHUNK = 25;
-const CHUNKS_IN_A_READING = 20;
+const FIRST_READING = 500;
 
 const breathe = () => new Promise<void>(resolve => setTimeout(resolve, 0));
 
 /** One `in:body` or `in:comments` search. It keeps verdicts, never text, and a verdict lasts until its row is fetched again. */
 export class TextSearch {
   private readonly verdicts = new WeakMap<Row, boolean>();
+  private judged = 0;
   private readonly sought: NonNullable<Plan['deep']>;
 
   constructor(sought: NonNullable<Plan['deep']>) {
@@ -30,13 +31,12 @@ export class TextSearch {
   /** `known` passes on the matches found so far. `reading` then gives the work that is left on all that it was shown. */
   round() {
     const waiting = new Set<Entry>();
+    // Each round goes through all the candidates, so each reads as much as those before it.
+    const most = Math.max(FIRST_READING, this.judged);
     const known = (candidates: readonly Entry[]) =>
       candidates.filter(entry => {
         const verdict = this.verdicts.get(entry.item.row);
-        if (
-          verdict === undefined &&
-          waiting.size < CHUNK * CHUNKS_IN_A_READING
-        ) {
+        if (verdict === undefined && waiting.size < most) {
           waiting.add(entry);
         }
         return verdict;
@@ -62,6 +62,7 @@ export class TextSearch {
           : (await read(keys, place)).map(fold),
       ),
     );
+    this.judged += entries.length;
     entries.forEach(({ item }, at) =>
       this.verdicts.set(
         item.row,

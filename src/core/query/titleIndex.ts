@@ -1,5 +1,8 @@
 import { titleOf, type Entry } from './entry';
 
+/** Titles that are passed over at a time, on the way to a distant match. */
+const STRIDE = 8;
+
 /** Titles as one string, so that the engine skips those without a match natively. */
 export class TitleIndex {
   private readonly entries: readonly Entry[];
@@ -25,8 +28,9 @@ export class TitleIndex {
       at >= 0;
       at = text.indexOf(needle, ends[row++])
     ) {
-      while (ends[row]! <= at) {
-        row++;
+      if (ends[row]! <= at) {
+        while (ends[row + STRIDE]! <= at) row += STRIDE;
+        while (ends[row]! <= at) row++;
       }
       found.push(entries[row]!);
     }
