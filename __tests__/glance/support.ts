@@ -9,6 +9,8 @@ export function memorySurfaces(limit = Infinity) {
     json: '',
     syncedAt: 0,
     index: new Map(),
+    /** Each pinned shortcut's title by link, or null if it is disabled. */
+    pinned: new Map(),
     /** The writes since this was last emptied. */
     log: [],
     /** Called once a change to the index has taken effect; throw to lose the answer. */
@@ -33,6 +35,11 @@ export function memorySurfaces(limit = Infinity) {
       entries.forEach(entry => surfaces.index.set(entry.link, entry));
       surfaces.log.push(`search +${entries.length} -${removed.length}`);
       surfaces.afterSearch?.();
+    },
+    pinnedLinks: async () => [...surfaces.pinned.keys()],
+    async updatePinned(entries, removed) {
+      entries.forEach(({ link, title }) => surfaces.pinned.set(link, title));
+      removed.forEach(link => surfaces.pinned.set(link, null));
     },
     async clearSearch() {
       surfaces.index.clear();

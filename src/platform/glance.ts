@@ -9,4 +9,7 @@ export const surfaces: Surfaces = {
   updateSearch: (entries, removed) =>
     NativeGlance.updateSearch(entries, removed),
   clearSearch: () => NativeGlance.clearSearch(),
+  pinnedLinks: () => NativeGlance.pinnedLinks(),
+  updatePinned: (entries, removed) =>
+    NativeGlance.updatePinned(entries, removed),
 };

@@ -10,4 +10,6 @@ export const surfaces: Surfaces = {
   searchLimit: () => 0,
   updateSearch: nothing,
   clearSearch: nothing,
+  pinnedLinks: async () => [],
+  updatePinned: nothing,
 };

@@ -1,6 +1,7 @@
 import type { Clock } from '../ports';
 import type { Store } from '../store/store';
 import type { Snapshot } from '../tracker/snapshot';
+import { updatePinned } from './pinned';
 import type { Surfaces, Translate } from './ports';
 import { updateSearch } from './search';
 import { entryPicker } from './searchEntries';
@@ -55,6 +56,8 @@ export function followGlance(
     snapshot => [syncedAt(snapshot)],
     snapshot => surfaces.writeSyncedAt(syncedAt(snapshot)),
   );
+
+  follow(listed, snapshot => updatePinned(snapshot, surfaces, t));
 
   const pick = entryPicker(surfaces.searchLimit(), t);
   follow(listed, snapshot => updateSearch(tracker, surfaces, pick(snapshot)));

@@ -22,6 +22,10 @@ export interface Surfaces {
   /** Removes entries by link, then adds or replaces others. */
   updateSearch(entries: SearchEntry[], removed: string[]): Promise<void>;
   clearSearch(): Promise<void>;
+  /** The entries that the user has put on the home screen. */
+  pinnedLinks(): Promise<string[]>;
+  /** Renames and enables some of those, and disables the removed and takes their titles away. */
+  updatePinned(entries: SearchEntry[], removed: string[]): Promise<void>;
 }
 
 type Word =

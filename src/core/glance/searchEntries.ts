@@ -108,7 +108,11 @@ export function entryPicker(limit: number, t: Translate) {
   };
 }
 
-export const toEntry = ({ item, title, rank }: Wanted): SearchEntry => ({
+export const toEntry = ({
+  item,
+  title,
+  rank,
+}: Pick<Wanted, 'item' | 'title' | 'rank'>): SearchEntry => ({
   link: linkTo(item.key),
   title,
   reference: referenceOf(item),
