@@ -69,22 +69,29 @@ test.each([
 test('an item that the first sync’s list could not show is still history', async () => {
   const issue = repo.openIssue();
   issue.comment('other', 'Old');
-  h.github.fail({ node: issue.id, as: 'forbid' }, { operation: 'List' });
+  h.github.failAlways({ node: issue.id, as: 'forbid' }, { operation: 'List' });
   await h.connect();
+  h.github.clearFaults();
   expect(h.items()).toEqual([]);
   await h.sync();
 
   expect([h.item(issue).unreadCount, h.heard()]).toEqual([0, []]);
 });
 
-test('an item that is reopened while a first sync waits to resume brings no history', async () => {
-  const issue = repo.openIssue({ body: 'Hi @me' }).close();
+test('an item that is reopened while a first sync waits to resume shows its waiting replies', async () => {
+  const issue = h.github.ago(HOUR, () =>
+    repo.openIssue({ by: 'me' }).comment().item.close(),
+  );
+  repo.openPull();
   h.github.fail('offline', { operation: 'List', nth: 2 });
   await h.connect();
   issue.reopen();
   await h.sync();
 
-  expect(h.heard()).toEqual(['#1: reopen other']);
+  expect([h.item(issue).unreadCount, h.heard()]).toEqual([
+    1,
+    ['#1: reopen other'],
+  ]);
 });
 
 test('a reopening in the very second of the first sync alerts', async () => {
@@ -132,6 +139,16 @@ describe('a comment in the second of another item’s change alerts', () => {
   test('though that item is deleted', async () => {
     await syncNow();
     first.delete();
+    await syncNow();
+    second.comment();
+
+    expect(await heardNext()).toEqual(['#2: comment other']);
+  });
+
+  test('though that item is deleted before it can be read', async () => {
+    h.github.beforeRequest = ({ operation }) =>
+      operation === 'Items' && first.delete();
+    await syncNow();
     await syncNow();
     second.comment();
 
@@ -207,4 +224,32 @@ test('CI that turns after the device’s clock was set back alerts with its new 
   }
 
   expect(h.heard()).toEqual(['#1: status failure', '#1: status success']);
+});
+
+test('an item that is reopened between the first sync’s two lists brings no history', async () => {
+  const issue = repo.openIssue({ body: 'Hi @me' }).close();
+  let lists = 0;
+  h.github.beforeRequest = ({ operation }) => {
+    if (operation === 'List' && ++lists === 2) issue.reopen();
+  };
+  await h.connect();
+  await h.sync();
+
+  expect([h.item(issue).section, h.heard()]).toEqual(['mentioned', []]);
+});
+
+test('a read mark outlasts a first sync that cannot read its item', async () => {
+  const issue = h.github.ago(
+    HOUR,
+    () => repo.openIssue({ by: 'me' }).comment().item,
+  );
+  repo.openIssue();
+  await h.connect();
+  await h.tracker.items.markRead([h.item(issue).key]);
+  h.github.failAlways({ node: issue.id, as: 'forbid' }, { operation: 'Items' });
+  await hideAndShow('issue');
+  h.github.clearFaults();
+  await h.sync();
+
+  expect(h.item(issue).unreadCount).toBe(0);
 });

@@ -35,14 +35,16 @@ function settle(draft: Draft, { feed, id }: Target) {
 function postpone(
   draft: Draft,
   session: Session,
-  { feed, id, first }: Target,
+  target: Target,
   tooLarge: boolean,
 ) {
+  const { feed, id, first, listedAt } = target;
   session.problems.set(
     feed.repo.id,
     tooLarge ? 'itemTooLarge' : 'itemsUnreadable',
   );
   owe(draft, feed, id, first);
+  planRevisit(draft, session, target, { changedAt: listedAt, alone: true });
 }
 
 /** What is stored of each target. */

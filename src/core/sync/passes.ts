@@ -81,7 +81,7 @@ export function startPass(
     merge(draft, cache, {
       reconciledAt: draft.get(cache).reconciledAt ?? session.now(),
     });
-  } else if (newest > watermark || (revisit ?? ledger.owed)) {
+  } else if (newest > watermark || revisit) {
     const since = watermark - OVERLAP_MS;
     patchProgress(draft, feed, {
       pass: { phase: 'changed', newest, since, cursor: null },
@@ -106,11 +106,16 @@ function moveHeard(draft: Draft, feed: Feed, heardThrough: number) {
 }
 
 /** A read mark from before the repository was hidden goes if its item is gone and the new floor covers it. */
-function dropCoveredMarks(draft: Draft, feed: Feed, { floor }: Ledger) {
+function dropCoveredMarks(
+  draft: Draft,
+  feed: Feed,
+  { floor, owed = {} }: Ledger,
+) {
   for (const mark of marksOf(draft, feed)) {
     if (
       !mark.read ||
       mark.read.after > floor ||
+      mark.id in owed ||
       rows.get(draft, feed.repo, mark)
     )
       continue;

@@ -21,6 +21,8 @@ import type { Session } from './session';
 
 interface Walk extends Feed {
   pass: Pass;
+  /** Which of its items to list. */
+  which: Pass['phase'];
 }
 
 const FEEDS_PER_REQUEST = 50;
@@ -93,7 +95,7 @@ function roomTest({ store, server }: Session) {
 async function step(
   session: Session,
   walks: Walk[],
-  { phase, cursor }: Pass,
+  { which, pass: { cursor } }: Walk,
   fits: ReturnType<typeof roomTest>,
 ) {
   const read: { list: Walk; page: ListPage }[] = [];
@@ -101,7 +103,7 @@ async function step(
     for (const { list: feed, page } of await listItems(
       session.client,
       batch,
-      phase,
+      which,
       cursor,
     )) {
       if (typeof page === 'string') session.problems.set(feed.repo.id, page);
@@ -135,19 +137,22 @@ export async function walk(
   const withPass = (list: readonly Feed[]) =>
     list.flatMap(({ repo, kind }): Walk[] => {
       const { pass } = progressOf(store, { repo, kind });
-      return pass && isShown(store, { repo, kind })
-        ? [{ repo, kind, pass }]
-        : [];
+      if (!pass || !isShown(store, { repo, kind })) return [];
+      // An item that is reopened between the two lists is in neither, and its last minutes would pass for news.
+      const { busy, baselined } = ledgerOf(store, { repo, kind }) ?? {};
+      const anyState = pass.phase === 'closed' && busy && !baselined;
+      return [{ repo, kind, pass, which: anyState ? 'changed' : pass.phase }];
     });
   const fits = roomTest(session);
   let queue = withPass(feeds);
   for (let head = queue[0]; head; head = queue[0]) {
-    const { phase, cursor } = head.pass;
+    const { cursor } = head.pass;
+    const { which } = head;
     const alike = queue.filter(
-      ({ pass }) => pass.phase === phase && pass.cursor === null,
+      feed => feed.which === which && feed.pass.cursor === null,
     );
     const group = cursor === null ? alike.slice(0, FEEDS_PER_REQUEST) : [head];
-    const moved = await step(session, group, head.pass, fits);
+    const moved = await step(session, group, head, fits);
     const next = withPass(moved);
     queue = [
       ...next.filter(({ pass }) => pass.cursor === null),
