@@ -136,6 +136,16 @@ describe('a comment in the second of another item’s change alerts', () => {
     expect(await heardNext()).toEqual(['#2: comment other']);
   });
 
+  test('though that item is opened in vain', async () => {
+    await syncNow();
+    h.github.fail({ node: first.id, as: 'forbid' }, { times: 2 });
+    await expect(h.tracker.items.refresh(h.item(first).key)).rejects.toThrow();
+    await syncNow();
+    second.comment();
+
+    expect(await heardNext()).toEqual(['#2: comment other']);
+  });
+
   test('though that item is deleted', async () => {
     await syncNow();
     first.delete();

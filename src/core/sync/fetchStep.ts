@@ -44,7 +44,9 @@ function postpone(
     tooLarge ? 'itemTooLarge' : 'itemsUnreadable',
   );
   owe(draft, feed, id, first);
-  planRevisit(draft, session, target, { changedAt: listedAt, alone: true });
+  // Opening an item gives 0, which is no change.
+  const changedAt = listedAt || undefined;
+  planRevisit(draft, session, target, { changedAt, alone: true });
 }
 
 /** What is stored of each target. */
