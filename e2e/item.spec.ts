@@ -24,6 +24,14 @@ const session = await renew(token, { retries: 3, backoff: 'exponential', jitter:
 
 ![Screenshot](https://images.example.test/shot.png)`;
 
+const topOf = async locator => (await locator.boundingBox()).y;
+async function expectAtTop(comment) {
+  const list = comment.page().getByTestId('conversation');
+  await expect
+    .poll(async () => Math.abs((await topOf(comment)) - (await topOf(list))))
+    .toBeLessThan(30);
+}
+
 const openFirst = app => app.row('acme/app#1').getByText('Fix login').click();
 const addPull = (github, options = {}) =>
   github
@@ -140,11 +148,7 @@ test('2,000 comments open at the first unread one, with few of them drawn', asyn
     page.getByTestId('comment').filter({ hasText: `Remark ${number}.` });
   await expect(comment(1501).getByTestId('unread-mark')).toBeInViewport();
   await expect(comment(1499)).not.toBeInViewport();
-  const topOf = async locator => (await locator.boundingBox()).y;
-  const edge = await topOf(page.getByTestId('conversation'));
-  await expect
-    .poll(async () => Math.abs((await topOf(comment(1501))) - edge))
-    .toBeLessThan(30);
+  await expectAtTop(comment(1501));
   expect(await page.getByTestId('comment').count()).toBeLessThan(60);
   await expect(
     detailOf(page).getByRole('heading', { name: 'Fix login' }).first(),
@@ -170,6 +174,44 @@ test('a short thread scrolls as far towards its first unread comment as it can',
   await openFirst(app);
   await expect(page.getByTestId('comment').last()).toBeInViewport({ ratio: 1 });
 });
+
+for (const scrolls of [false, true]) {
+  test(`when the refresh lengthens the overview, ${scrolls ? 'a reader who has scrolled is left alone' : 'the first unread comment returns to the top'}`, async ({
+    app,
+    page,
+    github,
+  }) => {
+    const pull = github.ago(7_200_000, () => addPull(github, { body: BODY }));
+    for (let number = 1; number <= 20; number++) {
+      pull.comment('other', `Remark ${number}.`);
+    }
+    await app.connect();
+    let answer;
+    const held = new Promise(resolve => (answer = resolve));
+    github.beforeRequest = () => held;
+    ['build', 'lint', 'test'].forEach(name => pull.check(name, 'SUCCESS'));
+    await openFirst(app);
+    const first = page.getByTestId('comment').filter({ hasText: 'Remark 1.' });
+    await expectAtTop(first);
+
+    // Lets the jump end, as there is no sign of that to wait for.
+    await page.waitForTimeout(1000);
+    if (scrolls) {
+      await page
+        .getByTestId('conversation')
+        .evaluate(list => (list.scrollTop = 0));
+      await expect(titleOf(page, 'Fix login')).toBeInViewport();
+    }
+    answer();
+    await expect(page.getByText('CI / lint')).toBeAttached();
+    await page.waitForTimeout(1000);
+    if (scrolls) {
+      await expect(titleOf(page, 'Fix login')).toBeInViewport();
+    } else {
+      await expectAtTop(first);
+    }
+  });
+}
 
 test('opening fetches what the last sync missed, and counts it as read', async ({
   app,

@@ -31,7 +31,7 @@ export function Conversation({ visit, item, onFilter, onTitleHidden }: Props) {
   const state = useVisit(visit, item);
   const { marked, arrivals } = state;
   const comments = state.thread?.comments ?? NO_COMMENTS;
-  const { list, jumpTo, onLoad, onDrag } = useJumpToUnread(
+  const { list, jumpTo, onLoad, onDrag, noteOffset } = useJumpToUnread(
     comments.findIndex(({ id }) => marked.has(id)),
     state.isOpening,
   );
@@ -62,6 +62,7 @@ export function Conversation({ visit, item, onFilter, onTitleHidden }: Props) {
         onScrollBeginDrag={onDrag}
         onScroll={({ nativeEvent }) => {
           notePlace(nativeEvent);
+          noteOffset(nativeEvent.contentOffset.y);
           onTitleHidden(nativeEvent.contentOffset.y > TITLE_HIDDEN_FROM);
         }}
       />

@@ -31,15 +31,15 @@ const nextFrame = () => new Promise(requestAnimationFrame);
 export function useJumpToUnread(firstUnread: number, isOpening: boolean) {
   const list = useRef<List>(null);
   const [loaded, setLoaded] = useState(false);
-  const placed = useRef({ offset: 0, top: NaN });
+  const scroll = useRef({ offset: 0, jumping: false, byUser: false });
   const opened = useRef(false);
-  const dragged = useRef(false);
   const jumps = useRef(Promise.resolve());
 
   const settleAt = useCallback(async (index: number) => {
+    scroll.current.jumping = true;
     // The heights around a far comment are estimates, which each jump corrects.
     let before = NaN;
-    for (let tries = 0; tries < MOST_TRIES && !dragged.current; tries++) {
+    for (let tries = 0; tries < MOST_TRIES && !scroll.current.byUser; tries++) {
       await list.current?.scrollToIndex({
         index,
         viewOffset: -space.sm,
@@ -47,13 +47,14 @@ export function useJumpToUnread(firstUnread: number, isOpening: boolean) {
       });
       // Until the next frame the list reports where it meant to go, not where it is.
       await nextFrame();
-      const top = list.current ? topOf(list.current, index) : before;
+      const top = list.current ? topOf(list.current, index) : space.sm;
       // One of the last comments cannot reach the top, and stops coming nearer.
       if (isNear(top, space.sm) || isNear(top, before)) {
-        return;
+        break;
       }
       before = top;
     }
+    scroll.current.jumping = false;
   }, []);
 
   useEffect(() => {
@@ -62,23 +63,12 @@ export function useJumpToUnread(firstUnread: number, isOpening: boolean) {
     }
     opened.current = !isOpening;
     jumps.current = jumps.current.then(async () => {
-      const view = list.current;
-      if (!view || firstUnread < 0) {
+      if (!list.current || firstUnread < 0) {
         return;
       }
-      const place = () => ({
-        offset: view.getAbsoluteLastScrollOffset(),
-        top: topOf(view, firstUnread),
-      });
-      const { offset, top } = place();
-      const scrolledAway =
-        !isNear(offset, placed.current.offset) &&
-        !isNear(top, placed.current.top);
-      const needless =
-        offset === 0 ? isInView(view, firstUnread) : isNear(top, space.sm);
-      if (!scrolledAway && !needless) {
+      const hasJumped = scroll.current.offset > 0;
+      if (hasJumped || !isInView(list.current, firstUnread)) {
         await settleAt(firstUnread);
-        placed.current = place();
       }
     });
   }, [loaded, firstUnread, isOpening, settleAt]);
@@ -86,12 +76,20 @@ export function useJumpToUnread(firstUnread: number, isOpening: boolean) {
   return {
     list,
     async jumpTo(index: number) {
-      dragged.current = false;
+      scroll.current.byUser = false;
       if (list.current && !isInView(list.current, index)) {
         await settleAt(index);
       }
     },
     onLoad: () => setLoaded(true),
-    onDrag: () => (dragged.current = true),
+    onDrag() {
+      scroll.current.byUser = true;
+    },
+    /** A wheel or a key scrolls without a drag. */
+    noteOffset(offset: number) {
+      const last = scroll.current;
+      last.byUser ||= !last.jumping && !isNear(offset, last.offset);
+      last.offset = offset;
+    },
   };
 }
