@@ -84,6 +84,7 @@ export const lists = {
     lines: 'Lines changed',
     milestone: 'Milestone',
     assignees: 'Assignees',
+    server: 'Server',
   },
   labels: {
     hint: 'Shows the items with this label',

@@ -84,6 +84,7 @@ export const lists: Translated<typeof english> = {
     lines: '变更行数',
     milestone: '里程碑',
     assignees: '负责人',
+    server: '服务器',
   },
   labels: {
     hint: '显示带有此标签的条目',

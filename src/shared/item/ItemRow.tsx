@@ -1,5 +1,6 @@
 import { View, type ViewProps } from 'react-native';
 import type { Item, ItemKey } from '../../core/model/item';
+import { counts } from '../../core/model/rules';
 import { useTranslation } from '../../i18n';
 import { fonts, space, stylesHook } from '../theme';
 import { Avatar, CountBadge, Text, Touchable } from '../ui';
@@ -42,7 +43,7 @@ export function ItemRow({
   const show = useRowSettings();
   const { key, repo, row, muted, unreadCount } = item;
   const compact = show.compactRows;
-  const calls = unreadCount > 0 && !muted && item.snoozedUntil === null;
+  const calls = unreadCount > 0 && counts(item);
   const labels = show.showLabels
     ? arrangeLabels(item.labels, show.pinnedLabels, show.hiddenLabels)
     : [];

@@ -69,7 +69,7 @@ export function LabelChip({ label, onFilter }: Props) {
 }
 
 const useStyles = stylesHook(({ colors }) => ({
-  target: { alignItems: 'flex-start', flexShrink: 1, maxWidth: '100%' },
+  target: { flexShrink: 1, maxWidth: '100%' },
   dot: {
     width: 9,
     height: 9,

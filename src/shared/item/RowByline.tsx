@@ -11,17 +11,11 @@ interface Props {
 }
 
 /** Where the item is, who wrote it and when. The number and the time never give way to a long name. */
-export function RowByline({ item: { server, repo, row }, show }: Props) {
-  const place = [
-    show.showServer && server.label,
-    show.showRepository && repo.fullName,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-  const afterPlace = !!place || show.showNumber;
+export function RowByline({ item: { repo, row }, show }: Props) {
+  const afterPlace = show.showRepository || show.showNumber;
   return (
     <View style={styles.line}>
-      {!!place && (
+      {show.showRepository && (
         <Text
           variant="meta"
           tone="quiet"
@@ -29,7 +23,7 @@ export function RowByline({ item: { server, repo, row }, show }: Props) {
           ellipsizeMode="middle"
           style={styles.yielding}
         >
-          {place}
+          {repo.fullName}
         </Text>
       )}
       {show.showNumber && (
@@ -40,7 +34,7 @@ export function RowByline({ item: { server, repo, row }, show }: Props) {
           variant="caption"
           tone="quiet"
           numberOfLines={1}
-          style={styles.author}
+          style={styles.yielding}
         >
           {afterPlace ? `· ${row.author}` : row.author}
         </Text>
@@ -82,7 +76,5 @@ function RowTime({
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   yielding: { flexShrink: 1 },
-  // The avatar says who too, so the author gives way before the repository.
-  author: { flexShrink: 8 },
   time: { flexShrink: 0, maxWidth: '50%', marginLeft: 'auto', paddingLeft: 4 },
 });

@@ -13,7 +13,10 @@ interface Props {
 }
 
 /** The facts that are off until the user asks for them, and the end of a snooze. */
-export function RowDetails({ item: { row, snoozedUntil }, show }: Props) {
+export function RowDetails({
+  item: { server, row, snoozedUntil },
+  show,
+}: Props) {
   const { t } = useTranslation();
   const { pull, milestone, assignees, commentCount } = row;
   const details = [
@@ -56,6 +59,14 @@ export function RowDetails({ item: { row, snoozedUntil }, show }: Props) {
         icon="person"
         name={t('lists.details.assignees')}
         text={assignees.join(', ')}
+      />
+    ),
+    show.showServer && (
+      <Detail
+        key="server"
+        icon="dns"
+        name={t('lists.details.server')}
+        text={server.label}
       />
     ),
   ].filter(Boolean);
