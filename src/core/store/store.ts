@@ -1,12 +1,10 @@
-import { chunks, sameJson } from '../model/collections';
+import { sameJson } from '../model/collections';
 import { parseJson } from '../model/json';
 import { createLock } from '../model/lock';
 import { TrackerError } from '../model/problem';
 import type { Storage } from '../ports';
+import { Disk } from './disk';
 import type { Draft, Reader, Slot } from './slot';
-
-/** Safely inside what Android's SQLite takes in one statement. */
-const KEYS_PER_CALL = 500;
 
 const fits = ({ empty, isWhole }: Slot<unknown>, value: unknown) =>
   isWhole
@@ -17,24 +15,16 @@ const fits = ({ empty, isWhole }: Slot<unknown>, value: unknown) =>
           typeof value === typeof empty &&
           Array.isArray(value) === Array.isArray(empty)));
 
-async function asStorageError<T>(call: () => Promise<T>) {
-  try {
-    return await call();
-  } catch (error) {
-    throw new TrackerError('storage', String(error));
-  }
-}
-
 /** Stored values, mirrored in memory once loaded. A change reaches memory only once it is saved. */
 export class Store implements Reader {
   private readonly values = new Map<string, unknown>();
   private readonly lock = createLock();
-  private readonly storage: Storage;
+  private readonly disk: Disk;
   private readonly onChange: () => void;
   private sealed = false;
 
   constructor(storage: Storage, onChange: () => void) {
-    this.storage = storage;
+    this.disk = new Disk(storage);
     this.onChange = onChange;
   }
 
@@ -53,15 +43,8 @@ export class Store implements Reader {
     this.sealed = true;
   }
 
-  async read(keys: readonly string[]) {
-    const parts = await asStorageError(() =>
-      Promise.all(
-        chunks(keys, KEYS_PER_CALL).map(part => this.storage.getMany(part)),
-      ),
-    );
-    return keys.map(
-      (key, index) => parts[Math.floor(index / KEYS_PER_CALL)]?.[key] ?? null,
-    );
+  read(keys: readonly string[]) {
+    return this.disk.read(keys);
   }
 
   /** Brings slots into memory, and gives the keys of those that were unreadable. */
@@ -118,7 +101,7 @@ export class Store implements Reader {
   /** Removes all that is stored under a prefix, whether or not an index lists it. */
   purge(prefix: string) {
     return this.lock(async () => {
-      const keys = await asStorageError(() => this.storage.getAllKeys());
+      const keys = await this.disk.allKeys();
       const doomed = keys.filter(key => key.startsWith(prefix));
       await this.commit(new Map(), new Map(), doomed);
     });
@@ -136,17 +119,10 @@ export class Store implements Reader {
       ...changed.map(([key, value]) => [key, JSON.stringify(value)] as const),
       ...texts,
     ];
-    // Should they overflow one call, the texts go ahead and the values still land together.
-    for (const part of chunks(entries, KEYS_PER_CALL).reverse()) {
-      await asStorageError(() =>
-        this.storage.setMany(Object.fromEntries(part)),
-      );
-    }
-    changed.forEach(([key, value]) => this.values.set(key, value));
-    removed.forEach(key => this.values.delete(key));
-    if (changed.length + removed.length > 0) this.onChange();
-    for (const part of chunks(removed, KEYS_PER_CALL)) {
-      await asStorageError(() => this.storage.removeMany(part));
-    }
+    await this.disk.write({ entries, removed }, () => {
+      changed.forEach(([key, value]) => this.values.set(key, value));
+      removed.forEach(key => this.values.delete(key));
+      if (changed.length + removed.length > 0) this.onChange();
+    });
   }
 }

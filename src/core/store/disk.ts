@@ -1,0 +1,140 @@
+import { chunks } from '../model/collections';
+import { parseJson } from '../model/json';
+import { TrackerError } from '../model/problem';
+import type { Storage } from '../ports';
+
+/** Safely inside what Android's SQLite takes in one statement. */
+const KEYS_PER_CALL = 500;
+/** With up to three bytes a character, a page stays under a megabyte. */
+const PAGE_LENGTH = 250_000;
+/** Holds the number of the journal's pages, while there is one. */
+const JOURNAL = 'journal';
+
+type Entry = readonly [key: string, text: string];
+
+interface Write {
+  entries: readonly Entry[];
+  removed: readonly string[];
+}
+
+/** A write that is saved whole, and may not have reached its own keys yet. */
+interface Journal extends Write {
+  pages: number;
+}
+
+const pageKey = (page: number) => `${JOURNAL}/${page}`;
+const pageKeys = (length: number) =>
+  Array.from({ length }, (_, page) => pageKey(page));
+
+function paginate(write: Write) {
+  // Half an emoji at the end of a page would not survive being stored.
+  const text = JSON.stringify(write).replace(
+    /[\ud800-\udfff]/g,
+    half => `\\u${half.charCodeAt(0).toString(16)}`,
+  );
+  return pageKeys(Math.ceil(text.length / PAGE_LENGTH)).map(
+    (key, page): Entry => [
+      key,
+      text.slice(page * PAGE_LENGTH, (page + 1) * PAGE_LENGTH),
+    ],
+  );
+}
+
+async function asStorageError<T>(call: () => Promise<T>) {
+  try {
+    return await call();
+  } catch (error) {
+    throw new TrackerError('storage', String(error));
+  }
+}
+
+/** Storage on which a write of any size lands whole or not at all. Writes must take turns. */
+export class Disk {
+  private readonly storage: Storage;
+  /** Undefined until it has been looked for. */
+  private journal: Journal | null | undefined;
+
+  constructor(storage: Storage) {
+    this.storage = storage;
+  }
+
+  async read(keys: readonly string[]) {
+    const [journal, texts] = await Promise.all([
+      this.findJournal(),
+      this.get(keys),
+    ]);
+    if (!journal) return texts;
+    const written = new Map(journal.entries);
+    const removed = new Set(journal.removed);
+    return keys.map((key, index) =>
+      removed.has(key) ? null : (written.get(key) ?? texts[index] ?? null),
+    );
+  }
+
+  async allKeys() {
+    await this.replay();
+    return asStorageError(() => this.storage.getAllKeys());
+  }
+
+  /** Calls `onSaved` at the moment from which a restart would find the entries. */
+  async write(write: Write, onSaved: () => void) {
+    const { entries, removed } = write;
+    if (entries.length + removed.length > 0) await this.replay();
+    if (entries.length <= KEYS_PER_CALL) {
+      await this.set(entries);
+      onSaved();
+      return this.remove(removed);
+    }
+    const pages = paginate(write);
+    await this.set([...pages, [JOURNAL, String(pages.length)]]);
+    this.journal = { ...write, pages: pages.length };
+    onSaved();
+    // It is saved either way: reads see the journal, and the next write replays it first.
+    await Promise.allSettled([this.replay()]);
+  }
+
+  private async findJournal() {
+    if (this.journal !== undefined) return this.journal;
+    const [count] = await this.get([JOURNAL]);
+    const pages = Number(count) || 0;
+    const text = (await this.get(pageKeys(pages))).join('');
+    const write = text ? (parseJson(text) as Write | undefined) : undefined;
+    if (this.journal === undefined)
+      this.journal = write ? { ...write, pages } : null;
+    return this.journal;
+  }
+
+  private async replay() {
+    const journal = await this.findJournal();
+    if (!journal) return;
+    await this.set(journal.entries);
+    await this.remove(journal.removed);
+    await this.remove([JOURNAL, ...pageKeys(journal.pages)]);
+    this.journal = null;
+  }
+
+  private async get(keys: readonly string[]) {
+    const parts = await asStorageError(() =>
+      Promise.all(
+        chunks(keys, KEYS_PER_CALL).map(part => this.storage.getMany(part)),
+      ),
+    );
+    return keys.map(
+      (key, index) => parts[Math.floor(index / KEYS_PER_CALL)]?.[key] ?? null,
+    );
+  }
+
+  private async set(entries: readonly Entry[]) {
+    for (const part of chunks(entries, KEYS_PER_CALL)) {
+      await asStorageError(() =>
+        this.storage.setMany(Object.fromEntries(part)),
+      );
+    }
+  }
+
+  private async remove(keys: readonly string[]) {
+    for (const part of chunks(keys, KEYS_PER_CALL)) {
+      await asStorageError(() => this.storage.removeMany(part));
+    }
+  }
+}
