@@ -1,6 +1,5 @@
 import type { Change, Notice } from '../model/change';
 import { unlessEmpty } from '../model/collections';
-import type { Item } from '../model/item';
 import type { RepoRef } from '../model/repository';
 import type { Draft, Reader } from '../store/slot';
 import { allRepos } from '../store/slots';
@@ -68,14 +67,19 @@ export function linkComments(pending: TrackedChange[] = []): TrackedChange[] {
   );
 }
 
-/** A merge or a CI result has no read mark of its own, so reading the item marks the change itself. */
-export function noteRead(draft: Draft, { repo, row }: Item) {
-  editNotice(draft, repo, row, lists =>
+const identify = ({ event, id, at }: Change) => `${event} ${id} ${at}`;
+
+/** A merge or a CI result has no read mark of its own, so reading marks the changes of the notice as it was `seen`. */
+export function noteRead(draft: Draft, repo: RepoRef, seen: AlertState) {
+  const known = new Set(LISTS.flatMap(list => seen[list] ?? []).map(identify));
+  editNotice(draft, repo, seen, lists =>
     Object.fromEntries(
       LISTS.map(list => [
         list,
         linkComments(lists[list]).map(change =>
-          change.inComment ? change : { ...change, read: true },
+          change.inComment || !known.has(identify(change))
+            ? change
+            : { ...change, read: true },
         ),
       ]),
     ),

@@ -4,7 +4,7 @@ import { repoKey } from '../model/repository';
 import { authorFilter, unreadOf } from '../model/rules';
 import type { Settings } from '../model/settings';
 import type { Reader } from '../store/slot';
-import { ledgersSlot } from '../store/slots';
+import { readFloor } from '../store/slots';
 import { marks } from '../store/tables';
 import { EVENT_SETTINGS } from './events';
 import type { TrackedChange } from './notices';
@@ -37,7 +37,7 @@ export function userRules(reader: Reader, settings: Settings) {
 
   return (item: Item) => {
     const { repo, row } = item;
-    const floor = reader.get(ledgersSlot(repo))[row.kind]?.floor ?? 0;
+    const floor = readFloor(reader, repo, row.kind);
     const unread = new Set(
       unreadOf(row, marks.get(reader, repo, row), floor).map(({ id }) => id),
     );

@@ -15,7 +15,8 @@ export const SECTIONS = [
 ] as const;
 export type Section = (typeof SECTIONS)[number];
 
-export type ItemState = 'open' | 'closed' | 'merged';
+export const ITEM_STATES = ['open', 'closed', 'merged'] as const;
+export type ItemState = (typeof ITEM_STATES)[number];
 export type CiState = 'success' | 'pending' | 'failure';
 
 /** Why an open item waits for the user. */
@@ -98,6 +99,8 @@ export interface Row extends Authored {
   /** The sync options that it was fetched with, as bits. */
   scope: number;
 }
+
+export type Identity = Pick<Row, 'id' | 'number' | 'kind'>;
 
 /** The server's id and GitHub's node id. */
 export type ItemKey = string;

@@ -1,5 +1,5 @@
 import type { CommentStub, Kind } from './item';
-import { DAY_MS, isWithin, OVERLAP_MS } from './time';
+import { HOUR_MS, isWithin, OVERLAP_MS } from './time';
 
 /** Everything up to `after` is read, and so are the later comments in `seen`. Times are the server's. */
 interface ReadLine {
@@ -13,7 +13,7 @@ export interface Mark {
   number: number;
   kind: Kind;
   read?: ReadLine;
-  /** Device time of the last reading. */
+  /** Device time of the last reading or unmuting. */
   readOn?: number;
   /** Marked unread by the user. */
   flagged?: true;
@@ -32,7 +32,7 @@ export const isUnread = (
 
 /** Stops short of the newest comment shown, so that one which syncs late is still unread. */
 export function readThrough(
-  shown: readonly CommentStub[],
+  shown: readonly Pick<CommentStub, 'id' | 'at'>[],
   read: ReadLine | undefined,
   floor: number,
 ): ReadLine {
@@ -50,6 +50,6 @@ export function readThrough(
   };
 }
 
-/** While this holds, the item may be open or its reading undone, so nothing of it is pruned. */
+/** While this holds, the item may be open or an action on it undone, so nothing of it is pruned. */
 export const wasJustRead = (mark: Mark | undefined, now: number) =>
-  isWithin(DAY_MS / 24, mark?.readOn, now);
+  isWithin(HOUR_MS, mark?.readOn, now);

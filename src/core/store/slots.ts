@@ -75,6 +75,10 @@ export const ledgersSlot = perRepo<Partial<Record<Kind, Ledger>>>(
   {},
 );
 
+/** Before a first sync has set the floor, all is history. */
+export const readFloor = (reader: Reader, repo: RepoRef, kind: Kind) =>
+  reader.get(ledgersSlot(repo))[kind]?.floor ?? Infinity;
+
 /** A walk over a list of items, newest first, which can stop and resume. */
 export interface Pass {
   /** A full pass takes the open items, then the closed ones. */

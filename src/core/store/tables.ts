@@ -1,6 +1,6 @@
 import type { Notice } from '../model/change';
 import { sameJson } from '../model/collections';
-import type { Row } from '../model/item';
+import type { Identity, Row } from '../model/item';
 import type { Mark } from '../model/mark';
 import { memo } from '../model/memo';
 import type { RepoRef } from '../model/repository';
@@ -106,7 +106,7 @@ export const notices = new Table<Notice>('notices', keptPrefix);
 export const TABLES = [rows, marks, notices];
 
 /** The item's mark, or a blank one to fill in. */
-export const markFor = (reader: Reader, repo: RepoRef, row: Row): Mark =>
+export const markFor = (reader: Reader, repo: RepoRef, row: Identity): Mark =>
   marks.get(reader, repo, row) ?? {
     id: row.id,
     number: row.number,

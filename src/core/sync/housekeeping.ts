@@ -4,7 +4,7 @@ import { isHeld, retentionStart } from '../model/rules';
 import { sharedScope } from '../model/scope';
 import { dropRow } from '../store/dropping';
 import { merge, type Draft } from '../store/slot';
-import { ledgersSlot, repoCacheSlot, reposOf } from '../store/slots';
+import { ledgersSlot, readFloor, repoCacheSlot, reposOf } from '../store/slots';
 import { marks, notices, rows } from '../store/tables';
 import { ledgerOf, rowsOf } from './feed';
 import type { Session } from './session';
@@ -48,8 +48,7 @@ export function dropExpired(draft: Draft, { server, settings, now }: Session) {
   for (const repo of reposOf(draft, server.id)) {
     for (const row of rows.all(draft, repo)) {
       if (row.state === 'open' || row.updatedAt >= start) continue;
-      const floor =
-        ledgerOf(draft, { repo, kind: row.kind })?.floor ?? Infinity;
+      const floor = readFloor(draft, repo, row.kind);
       if (!isHeld(row, marks.get(draft, repo, row), floor, now()))
         dropRow(draft, repo, row);
     }

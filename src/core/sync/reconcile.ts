@@ -12,11 +12,16 @@ import { unreadOf } from '../model/rules';
 import { covers } from '../model/scope';
 import { DAY_MS, isWithin } from '../model/time';
 import { merge, type Draft } from '../store/slot';
-import { labelsSlot, patchRepo, repoCacheSlot } from '../store/slots';
+import {
+  labelsSlot,
+  patchRepo,
+  readFloor,
+  repoCacheSlot,
+} from '../store/slots';
 import { marks, rows } from '../store/tables';
 import { decodeComments, pageKeys } from '../store/texts';
 import { inBatches } from './batches';
-import { feedsOf, ledgerOf, owe, progressOf, rowsOf, type Feed } from './feed';
+import { feedsOf, owe, progressOf, rowsOf, type Feed } from './feed';
 import { isAuthor } from './involvement';
 import { noteAnswer } from './probing';
 import type { Session } from './session';
@@ -56,7 +61,7 @@ async function compareOpen(
 
 /** What the open counts do not cover and a deletion would make wrong: closed items, and unread comments. */
 function uncounted({ store }: Session, feed: Feed) {
-  const floor = ledgerOf(store, feed)?.floor ?? Infinity;
+  const floor = readFloor(store, feed.repo, feed.kind);
   return rowsOf(store, feed).flatMap(row =>
     [
       ...(row.state === 'open' ? [] : [row]),

@@ -13,7 +13,7 @@ import { counts } from '../model/rules';
 import type { Server } from '../model/server';
 import type { Settings } from '../model/settings';
 import type { Reader } from '../store/slot';
-import { labelsSlot, ledgersSlot } from '../store/slots';
+import { labelsSlot, readFloor } from '../store/slots';
 import { marks, rows } from '../store/tables';
 import { deriveItems, sameItem, type Context } from './derive';
 import { Sharing } from './sharing';
@@ -54,10 +54,9 @@ export class Catalog {
     const replaced: Shard[] = [];
     for (const { server, repo } of sources) {
       const labels: Record<string, Label> = reader.get(labelsSlot(repo));
-      const ledgers = reader.get(ledgersSlot(repo));
       const floors = {
-        pr: ledgers.pr?.floor ?? Infinity,
-        issue: ledgers.issue?.floor ?? Infinity,
+        pr: readFloor(reader, repo, 'pr'),
+        issue: readFloor(reader, repo, 'issue'),
       };
       const shared = [rules, server, repo, labels, floors.pr, floors.issue];
       for (const range of reader.get(rows.index(repo))) {

@@ -35,7 +35,7 @@ interface Ports {
 
 type SettingsPatch = Partial<Settings>;
 
-/** Few enough for one atomic write, so that no repository is left half cleared. */
+/** Few enough to need little room, since Clear cache is the cure for full storage. */
 const REPOS_PER_WRITE = 50;
 
 const needsMoreData = (before: Settings, after: Settings) =>

@@ -2,7 +2,7 @@ import { itemKey, webUrlOf, type Item, type ItemKey } from '../model/item';
 import { authorFilter, unreadOf } from '../model/rules';
 import type { Settings } from '../model/settings';
 import type { Comment, ItemLink, Thread } from '../model/thread';
-import { ledgersSlot } from '../store/slots';
+import { readFloor } from '../store/slots';
 import { marks } from '../store/tables';
 import {
   decodeComments,
@@ -60,7 +60,7 @@ export function threadReaders({ state, store, whenReady }: Core) {
 
     const { settings, items } = state.snapshot();
     const { opening, comments, checkList } = stored;
-    const floor = store.get(ledgersSlot(repo))[row.kind]?.floor ?? Infinity;
+    const floor = readFloor(store, repo, row.kind);
     const isIgnored = authorFilter(settings);
     const unread = settings.syncComments ? unreadOf(row, mark, floor) : [];
     const links = settings.syncLinks
