@@ -1,10 +1,9 @@
 import type { ItemKey } from '../../core/model/item';
+import { HOUR_MS } from '../../core/model/time';
 import { notifier } from '../../platform/notifier';
 import type { Button } from '../../platform/notifierTypes';
 import { requestOpen } from './openRequests';
 import { tracker } from './tracker';
-
-const HOUR_MS = 3_600_000;
 
 const actions: Record<Button, (keys: ItemKey[]) => Promise<unknown>> = {
   markRead: keys => tracker.items.markRead(keys),

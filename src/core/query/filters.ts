@@ -1,9 +1,9 @@
 import { hostOf } from '../github/hosts';
-import { SECTIONS, type Item } from '../model/item';
-import { fold } from './fold';
+import { ITEM_STATES, SECTIONS, type Item } from '../model/item';
+import { fold, nameKey } from './fold';
 import { memo } from '../model/memo';
 import { readCount, readDate, readRange, type PointReader } from './ranges';
-import type { Key } from './syntax';
+import type { Key, Qualifier } from './syntax';
 
 type Test = (item: Item) => boolean;
 
@@ -22,6 +22,7 @@ export interface Filter {
 }
 
 export const ME = '@me';
+const ANY = '*';
 
 /** A filter whose values are each read by themselves. */
 const eachValue =
@@ -83,9 +84,11 @@ const names = (
   expects: 'choice',
   examples: [],
   test(values) {
-    const wanted = new Set(values.map(fold));
-    const isWanted = memo((name: string) =>
-      spellings(fold(name)).some(spelling => wanted.has(spelling)),
+    const wanted = new Set(values.map(nameKey));
+    const isWanted = memo(
+      (name: string) =>
+        wanted.has(ANY) ||
+        spellings(nameKey(name)).some(spelling => wanted.has(spelling)),
     );
     return item => some(item, isWanted);
   },
@@ -114,7 +117,7 @@ function people(some: SomeValue): Filter {
   };
 }
 
-const STATES = equalsEach(['open', 'closed', 'merged'], item => item.row.state);
+const STATES = equalsEach(ITEM_STATES, item => item.row.state);
 
 /** What each key means. `in:` is not here, because it says where words are looked for. */
 export const FILTERS: Record<Exclude<Key, 'in'>, Filter> = {
@@ -165,6 +168,27 @@ export const FILTERS: Record<Exclude<Key, 'in'>, Filter> = {
     item => item.row.commentCount,
   ),
 };
+
+/** The key that a term is about: GitHub's `is:open` is about the state. */
+export const subjectOf = ({ key, values }: Qualifier): Key =>
+  key === 'is' &&
+  values.length > 0 &&
+  values.every(value => Object.hasOwn(STATES, fold(value)))
+    ? 'state'
+    : key;
+
+/** An item has one of each, so two terms about the same one can only mean either. */
+export const SINGLE_VALUED: readonly Key[] = [
+  'repo',
+  'org',
+  'server',
+  'author',
+  'milestone',
+  'base',
+  'state',
+  'section',
+  'status',
+];
 
 export const PLACES = ['title', 'body', 'comments'] as const;
 export type Place = (typeof PLACES)[number];

@@ -1,8 +1,7 @@
 import type { Item } from '../../core/model/item';
 import type { Server } from '../../core/model/server';
+import { HOUR_MS } from '../../core/model/time';
 import { t } from '../../i18n';
-
-const HOUR_MS = 3_600_000;
 
 /** A pull request with something for every display option to show. */
 export function sampleItem(server: Server, now: number): Item {

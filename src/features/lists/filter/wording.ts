@@ -1,4 +1,4 @@
-import { SECTIONS } from '../../../core/model/item';
+import { ITEM_STATES, SECTIONS } from '../../../core/model/item';
 import {
   SUPPLIED_VIEWS,
   type Layout,
@@ -14,8 +14,6 @@ import {
 import { t } from '../../../i18n';
 import { withEmoji } from '../../../shared/item';
 
-const STATES = ['open', 'closed', 'merged'] as const;
-
 export function groupTitle({ by, name }: GroupHeader): string {
   const section = SECTIONS.find(known => by === 'section' && known === name);
   if (section) {
@@ -26,13 +24,13 @@ export function groupTitle({ by, name }: GroupHeader): string {
 
 export const faultText = (fault: Fault): string =>
   t(`filter.faults.${fault.kind}`, {
-    key: fault.key,
+    key: 'key' in fault ? fault.key : '',
     value: 'value' in fault ? fault.value : '',
     examples: fault.kind === 'choice' ? examplesOf(fault.key).join(', ') : '',
   });
 
 export function valueText(facet: Facet, value: string): string {
-  const state = STATES.find(known => facet === 'state' && known === value);
+  const state = ITEM_STATES.find(known => facet === 'state' && known === value);
   return state ? t(`filter.states.${state}`) : withEmoji(value);
 }
 
