@@ -67,3 +67,22 @@ test.each([
     issueList: { ...defaults.issueList, query: expected },
   });
 });
+
+test.each([
+  ['label:bug,docs label:ui', 'label', 'x', 'label:ui label:bug,docs,x '],
+  ['label:bug,docs label:ui', 'label', 'docs', 'label:ui label:bug '],
+  [
+    'label:a,b label:c,d -label:e',
+    'label',
+    'x',
+    'label:a,b label:c,d,x -label:e ',
+  ],
+  ['label:"🐛 defect"', 'label', ':bug: defect', ''],
+  ['(label:a OR label:b) c OR d', 'label', 'x', 'c OR d label:a,b,x '],
+  ['is:pr is:open', 'state', 'closed', 'is:pr state:open,closed '],
+  ['is:pr is:open', 'state', 'open', 'is:pr '],
+  ['is:open,draft', 'state', 'closed', 'is:open,draft state:closed '],
+])('on %s, the %s picker ticks %s', (query, facet, value, expected) => {
+  const choice = toggleValue(readChoice(query, facet), value);
+  expect(writeChoice(query, facet, choice)).toBe(expected);
+});

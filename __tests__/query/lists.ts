@@ -22,11 +22,13 @@ export function list(items, query, options = {}) {
     finder = new Finder(),
     caret = null,
     hidden,
+    commentsOff,
     collapsed = [],
     ...rest
   } = options;
   const layout = { ...LAYOUT, ...rest };
-  const found = finder.find(scopeOf(items, hidden), query, layout, caret);
+  const scope = { ...scopeOf(items, hidden), commentsOff };
+  const found = finder.find(scope, query, layout, caret);
   const arranged = arrange(found.groups, layout, collapsed);
   return {
     ...found,

@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
-import { KEYS, parse, print, tokenize } from '../../src/core/query/syntax';
+import { parse } from '../../src/core/query/parse';
+import { KEYS, print } from '../../src/core/query/syntax';
+import { tokenize } from '../../src/core/query/tokens';
 import { labelled, list } from './lists';
 import { makeItem } from '../support/makeItem';
 
@@ -8,6 +10,11 @@ const seeded = { seed: 20270106, numRuns: 3000 };
 const pieces = [
   ...KEYS.map(key => `${key}:`),
   ...'-:,"“”„\\#@<>=* \t\n，：é漢😀',
+  ..."()（）'’「」、＂–",
+  ' OR ',
+  ' AND ',
+  'NOT ',
+  'sort:',
   '..',
   '7d',
   '12',

@@ -14,10 +14,10 @@ const running = new AbortController().signal;
 async function search(
   among,
   query,
-  { finder = new Finder(), read = reader() } = {},
+  { finder = new Finder(), read = reader(), commentsOff = false } = {},
 ) {
   for (;;) {
-    const shown = list(among, query, { finder });
+    const shown = list(among, query, { finder, commentsOff });
     if (!shown.reading) {
       return shown;
     }
@@ -79,4 +79,31 @@ test('a view that searches text has an unread count too', async () => {
     counts: [2],
     reading: null,
   });
+});
+
+test.each([
+  ['localhost:3000', 'See localhost:3000'],
+  ['🐛', 'A :bug: here'],
+])('%s is looked for in the text', async (word, text) => {
+  const read = async keys =>
+    keys.map(key => (key === items[1].key ? text : ''));
+  expect(await search(items, `${word} in:body`, { read })).toMatchObject({
+    titles: ['In the body'],
+    faults: [],
+  });
+});
+
+test('comments are read again when their sync option changes', async () => {
+  const [finder, query] = [new Finder(), 'timeout in:comments'];
+  const off = {
+    finder,
+    commentsOff: true,
+    read: async keys => keys.map(() => ''),
+  };
+  expect(await search(items, query, off)).toMatchObject({
+    count: 0,
+    faults: [{ kind: 'noComments' }],
+  });
+  expect((await search(items, query, { finder })).count).toBe(1);
+  expect((await search(items, query, off)).count).toBe(0);
 });

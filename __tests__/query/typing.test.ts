@@ -20,6 +20,8 @@ test.each([
   'label:debug,bug -status:success,pending',
   'created:2027-01-01..2027-02-01',
   '"crash" in:title',
+  "label:'good first issue' author:@me",
+  'is:unread (label:bug OR label:debug) NOT author:other',
 ])('no keystroke of %s empties the list', query => {
   const finder = new Finder();
   for (let caret = 0; caret <= query.length; caret++) {
@@ -82,4 +84,30 @@ test.each([
   ['abx cd', 'ab cd', 2],
 ])('the caret after %s becomes %s', (before, after, caret) => {
   expect(caretAfterEdit(before, after)).toBe(caret);
+});
+
+test.each([
+  ['label:area:', 'label:area:ui '],
+  ['label:"type:', 'label:"type: bug" '],
+  ['label::bu', 'label:":bug: defect" '],
+  ['label::bug:', 'label:":bug: defect" '],
+  ['label:🐛', 'label:":bug: defect" '],
+  ['label:area:ui, typ', 'label:area:ui,"type: bug" '],
+  ['author:@an', 'author:ana '],
+  ['(author:an', '(author:ana '],
+  ['\u200eauthor:an\u200b', '\u200eauthor:ana '],
+])('%s keeps the list and is finished as %s', (query, finished) => {
+  const names = labelled('area:ui', 'type: bug', ':bug: defect');
+  const some = [makeItem({ row: { author: 'ana' }, labels: names })];
+  expect(list(some, query, { caret: query.length })).toMatchObject({
+    count: 1,
+    suggestions: [{ query: finished }],
+  });
+});
+
+test('a fault in another term does not drop the word being typed', () => {
+  expect(typing('sort:updated-desc cr')).toMatchObject({
+    titles: ['Crash'],
+    faults: [{ key: 'sort' }],
+  });
 });

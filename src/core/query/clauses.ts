@@ -1,7 +1,17 @@
 import type { Section } from '../model/item';
 import { titleOf, type Entry } from './entry';
-import { FILTERS, ME, PLACES, type Filter, type Place } from './filters';
-import { fold } from './fold';
+import {
+  FILTERS,
+  ME,
+  PLACES,
+  SINGLE_VALUED,
+  subjectOf,
+  type Filter,
+  type Place,
+} from './filters';
+import { fold, hasEmoji, holds } from './fold';
+import { referencesOf, refersTo } from './references';
+import { isMeantAsKey } from './strayKeys';
 import {
   printTerm,
   type Key,
@@ -17,11 +27,14 @@ export interface Clause {
   test: (entry: Entry) => boolean;
   /** Set if the test is that the title holds this text. */
   needle?: string;
+  /** Of clauses that share this, any one will do. */
+  oneOf?: string;
 }
 
-/** Why a term was left out. */
+/** Why a term was left out, or (`noTitle`, `noComments`) cannot match. */
 export type Fault =
-  | { kind: 'unknownKey'; key: string }
+  | { kind: 'unknownKey' | 'noTitle'; key: string }
+  | { kind: 'tangled' | 'noComments' }
   | { kind: 'noValue'; key: Key }
   | { kind: Filter['expects']; key: Key; value: string };
 
@@ -39,17 +52,16 @@ export interface Plan {
 
 export interface PlanContext {
   now: number;
+  commentsOff?: boolean;
+  /** Only for a message: what a query means never rests on the items. */
   someTitleHas(text: string): boolean;
 }
 
-const NUMBERS = /^#\d*(,#?\d*)*$/;
 // Not `std::vector` or `https://`.
-const KEY_LIKE = /^([a-z][a-z-]*):(?![:/])/;
+const KEY_LIKE = /^([a-z][a-z-]*):(?![:/])(.?)/;
 
-const signed = (term: Term, id: string, test: Clause['test']): Clause => ({
-  id,
-  test: term.negated ? entry => !test(entry) : test,
-});
+const signed = (term: Term, clause: Clause): Clause =>
+  term.negated ? { id: clause.id, test: entry => !clause.test(entry) } : clause;
 
 function qualifierClause(term: Qualifier, filter: Filter, now: number) {
   const test = filter.test(term.values, now);
@@ -57,40 +69,50 @@ function qualifierClause(term: Qualifier, filter: Filter, now: number) {
     return { kind: filter.expects, key: term.key, value: test.bad };
   }
   const when = filter.expects === 'date' ? now : '';
-  return signed(term, `${printTerm(term)} ${when}`, ({ item }) => test(item));
+  return signed(term, {
+    id: `${printTerm(term)} ${when}`,
+    test: ({ item }) => test(item),
+    oneOf: SINGLE_VALUED.find(key => key === subjectOf(term)),
+  });
 }
 
 function titleClause({ text, negated }: Needle): Clause {
+  const id = `${negated ? '-' : ''}"${text}`;
+  if (hasEmoji(text)) {
+    return { id, test: entry => holds(titleOf(entry), text) !== negated };
+  }
   return negated
-    ? { id: `-"${text}`, test: entry => !titleOf(entry).includes(text) }
+    ? { id, test: entry => !titleOf(entry).includes(text) }
     : {
-        id: `"${text}`,
+        id,
         needle: text,
         // The hottest line of a keystroke, so it spares the call where it can.
         test: entry => (entry.title ?? titleOf(entry)).includes(text),
       };
 }
 
-function readWord(term: Word, context: PlanContext, deep: boolean) {
+function readWord(term: Word): Clause | Needle | Fault | null {
   const text = fold(term.text);
   const needle = { text, negated: term.negated };
   if (term.quoted) {
     return text ? needle : null;
   }
-  if (NUMBERS.test(text)) {
-    const numbers = text.match(/\d+/g)?.map(Number);
-    return numbers
-      ? signed(term, printTerm(term), ({ item }) =>
-          numbers.includes(item.row.number),
-        )
-      : null;
+  if (term.tangled) {
+    return { kind: 'tangled' };
+  }
+  const id = printTerm(term);
+  const references = referencesOf(term);
+  if (references) {
+    const test: Clause['test'] = ({ item }) =>
+      references.some(reference => refersTo(reference, item));
+    return references.length ? signed(term, { id, test, oneOf: '#' }) : null;
   }
   if (text === ME) {
-    return signed(term, printTerm(term), ({ item }) => item.involved);
+    return signed(term, { id, test: ({ item }) => item.involved });
   }
-  const key = KEY_LIKE.exec(text)?.[1];
-  if (key && !(deep && text.endsWith(':')) && !context.someTitleHas(text)) {
-    return { kind: 'unknownKey', key } as const;
+  const [, key = '', value] = KEY_LIKE.exec(text) ?? [];
+  if (value && isMeantAsKey(key)) {
+    return { kind: 'unknownKey', key };
   }
   return text === '-' || text === '' ? null : needle;
 }
@@ -122,15 +144,32 @@ function placesOf(terms: readonly Term[]): Place[] {
   );
 }
 
+/** Makes one clause of those that share a `oneOf`. */
+function joinAlternatives(clauses: readonly Clause[]) {
+  const joined = new Map<string | Clause, Clause>();
+  for (const clause of clauses) {
+    const slot = clause.oneOf ?? clause;
+    const earlier = joined.get(slot);
+    joined.set(
+      slot,
+      earlier
+        ? {
+            id: `either ${earlier.id} ${clause.id}`,
+            test: entry => earlier.test(entry) || clause.test(entry),
+          }
+        : clause,
+    );
+  }
+  return [...joined.values()];
+}
+
 /** A term that has no meaning yet narrows nothing. */
 export function planOf(terms: readonly Term[], context: PlanContext): Plan {
   const places = placesOf(terms);
   const isDeep = places.some(place => place !== 'title');
   const plan: Plan = { clauses: [], deep: null, faults: [] };
   for (const term of terms) {
-    const part = term.key
-      ? readQualifier(term, context.now)
-      : readWord(term, context, isDeep);
+    const part = term.key ? readQualifier(term, context.now) : readWord(term);
     if (!part) {
       continue;
     }
@@ -142,9 +181,21 @@ export function planOf(terms: readonly Term[], context: PlanContext): Plan {
       (plan.deep ??= { needles: [], places }).needles.push(part);
     } else {
       plan.clauses.push(titleClause(part));
+      const key = KEY_LIKE.exec(part.text)?.[1];
+      if (
+        key &&
+        !term.key &&
+        !term.quoted &&
+        !context.someTitleHas(part.text)
+      ) {
+        plan.faults.push({ kind: 'noTitle', key });
+      }
     }
   }
-  return plan;
+  if (context.commentsOff && plan.deep?.places.includes('comments')) {
+    plan.faults.push({ kind: 'noComments' });
+  }
+  return { ...plan, clauses: joinAlternatives(plan.clauses) };
 }
 
 /** Leaves out the hidden sections, except those that the query asks for by name. */

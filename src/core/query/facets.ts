@@ -1,6 +1,8 @@
+import { subjectOf } from './filters';
 import type { Finder, Scope } from './finder';
-import { fold } from './fold';
-import { parse, print, type Qualifier, type Term } from './syntax';
+import { nameKey } from './fold';
+import { parse } from './parse';
+import { print, type Qualifier, type Term } from './syntax';
 import { tally } from './tally';
 
 export const FACETS = ['repo', 'label', 'author', 'state'] as const;
@@ -24,22 +26,31 @@ export interface FacetOption {
 }
 
 export const hasValue = (values: readonly string[], value: string) =>
-  values.map(fold).includes(fold(value));
+  values.map(nameKey).includes(nameKey(value));
 
 const without = (values: readonly string[], dropped: readonly string[]) =>
   values.filter(value => !hasValue(dropped, value));
 
 const distinct = (values: readonly string[]) => [
-  ...new Map(values.map(value => [fold(value), value])).values(),
+  ...new Map(values.map(value => [nameKey(value), value])).values(),
 ];
 
-const otherTerms = (query: string, facet: Facet) =>
-  parse(query).filter(term => term.key !== facet);
+/** Parts a query into the terms that a facet's picker stands for, and the rest. */
+function split(query: string, facet: Facet) {
+  const all = parse(query);
+  const about = all.filter(
+    (term): term is Qualifier => !!term.key && subjectOf(term) === facet,
+  );
+  // `label:bug,docs label:ui` is neither "any" nor "all", so the picker takes one list.
+  const list =
+    facet === 'label' &&
+    about.filter(term => !term.negated && term.values.length > 1).pop();
+  const own = about.filter(term => !list || term === list || term.negated);
+  return { own, rest: all.filter(term => !own.some(one => one === term)) };
+}
 
 export function readChoice(query: string, facet: Facet): Choice {
-  const terms = parse(query).filter(
-    (term): term is Qualifier => term.key === facet && term.values.length > 0,
-  );
+  const terms = split(query, facet).own.filter(term => term.values.length > 0);
   const valuesOf = (some: Qualifier[]) =>
     distinct(some.flatMap(term => term.values));
   const wanted = terms.filter(term => !term.negated);
@@ -51,7 +62,7 @@ export function readChoice(query: string, facet: Facet): Choice {
   return { mode, values: valuesOf(wanted), excluded };
 }
 
-/** Rewrites the facet's terms and keeps the rest of the query. */
+/** Rewrites the terms that `readChoice` read, and keeps the rest of the query. */
 export function writeChoice(
   query: string,
   key: Facet,
@@ -69,7 +80,7 @@ export function writeChoice(
     { key, negated: true, values: unwanted },
   ];
   return print([
-    ...otherTerms(query, key),
+    ...split(query, key).rest,
     ...terms.filter(term => term.values.length),
   ]);
 }
@@ -115,7 +126,7 @@ export function facetOptions(
 ) {
   const { values, excluded } = readChoice(query, key);
   const first = [...values, ...excluded];
-  const rest = otherTerms(query, key);
+  const rest = split(query, key).rest;
   const { entries, reading } = finder.match(scope, rest);
   const countOf = (value: string) =>
     finder.match(scope, [...rest, { key, negated: false, values: [value] }])
@@ -130,12 +141,12 @@ export function facetOptions(
       ),
     );
   }
-  const onTop = new Set(first.map(fold));
+  const onTop = new Set(first.map(nameKey));
   const options: FacetOption[] = [
     ...distinct(first).map(value => ({
       value,
       count: null,
-      ...counted.find(({ folded }) => folded === fold(value)),
+      ...counted.find(({ folded }) => folded === nameKey(value)),
     })),
     ...counted.filter(({ folded }) => !onTop.has(folded)),
   ].map(({ value, count }) => ({

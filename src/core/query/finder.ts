@@ -2,14 +2,16 @@ import type { Item, Section } from '../model/item';
 import { SORT_FIELDS, type Layout } from '../model/settings/views';
 import { planOf, sectionClauses, type Fault, type Plan } from './clauses';
 import { sumUnread, titleOf, type Entry } from './entry';
+import { holds } from './fold';
 import { mapGroups, type Group } from './groups';
 import { memo } from '../model/memo';
 import { Order } from './order';
+import { parse } from './parse';
 import { passing, Selections } from './selections';
 import { eachInSlices, type Slices } from './slices';
 import { sortedBy } from './sorts';
 import { complete, type Offer } from './suggestions';
-import { parse, tokenize, type Key, type Term } from './syntax';
+import type { Key, Term } from './syntax';
 import { tally } from './tally';
 import { TextSearch, type Reading } from './textSearch';
 
@@ -18,6 +20,8 @@ export interface Scope {
   items: readonly Item[];
   hiddenSections: readonly Section[];
   now: number;
+  /** Comments are not synced, so none is read. */
+  commentsOff?: boolean;
 }
 
 export interface Found extends Offer {
@@ -35,6 +39,7 @@ const KEPT_SEARCHES = 32;
 export class Finder {
   private readonly order = new Order();
   private readonly searches = new Map<string, TextSearch>();
+  private commentsOff = false;
   /** Lasts until an item changes. */
   private derived = this.derive();
 
@@ -46,23 +51,17 @@ export class Finder {
     caret: number | null = null,
   ): Found {
     this.enter(scope);
-    const tokens = tokenize(query);
-    const typed = this.run(
-      scope,
-      tokens.map(({ term }) => term),
-      layout,
-    );
+    const typed = this.run(scope, parse(query), layout);
     if (caret === null) {
       return { ...typed, suggestions: [], completing: false };
     }
-    const { settled, ...offer } = complete(
-      query,
-      tokens,
-      caret,
-      this.derived.valuesOf,
-    );
+    const { settled, ...offer } = complete(query, caret, this.derived.valuesOf);
     const isBlank = typed.groups.length === 0 && !typed.reading;
-    const fallsBack = settled && (isBlank || typed.faults.length > 0);
+    // A fault that stays without the half-typed term is another term's.
+    const fallsBack =
+      settled &&
+      (isBlank ||
+        this.plan(scope, settled).faults.length < typed.faults.length);
     return {
       ...(fallsBack ? this.run(scope, settled, layout) : typed),
       ...offer,
@@ -120,20 +119,28 @@ export class Finder {
       unread: null as readonly Entry[] | null,
       valuesOf: memo((key: Key) => tally(order.entries, key)),
       someTitleHas: memo((text: string) =>
-        order.entries.some(entry => titleOf(entry).includes(text)),
+        order.entries.some(entry => holds(titleOf(entry), text)),
       ),
     };
   }
 
-  private enter({ items }: Scope) {
+  private enter({ items, commentsOff = false }: Scope) {
+    if (commentsOff !== this.commentsOff) {
+      this.commentsOff = commentsOff;
+      this.searches.clear();
+    }
     if (this.order.update(items)) {
       this.derived = this.derive();
     }
   }
 
-  private plan({ now, hiddenSections }: Scope, terms: readonly Term[]) {
+  private plan(
+    { now, hiddenSections, commentsOff }: Scope,
+    terms: readonly Term[],
+  ) {
     const plan = planOf(terms, {
       now,
+      commentsOff,
       someTitleHas: this.derived.someTitleHas,
     });
     return {

@@ -1,5 +1,13 @@
+import { withEmoji } from '../model/emoji';
+
 const BEYOND_ASCII = /[^ -~]/;
-const ACCENTS = /[\u0300-\u036f]/g;
+/** Zero-width spaces and direction marks, which come along with pasted text. */
+export const INVISIBLE =
+  /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
+/** Accents, and the selectors that make `⚠` a picture. */
+const MARKS = /[\u0300-\u036f]|\ufe0e|\ufe0f/;
+const IGNORED = new RegExp(`${MARKS.source}|${INVISIBLE.source}`, 'g');
+const EMOJI = /[\u2100-\u2bff\u20e3\ud83c-\ud83e]/;
 
 /** Letters whose stroke is no separate accent, and the punctuation that phones type. */
 const PLAIN: Record<string, string> = {
@@ -17,6 +25,7 @@ const PLAIN: Record<string, string> = {
   '”': '"',
   '–': '-',
   '—': '-',
+  '−': '-',
 };
 const UNPLAIN = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
 
@@ -28,10 +37,22 @@ export function fold(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(ACCENTS, '')
+    .replace(IGNORED, '')
     .replace(UNPLAIN, letter => PLAIN[letter] ?? letter)
     .normalize('NFC');
 }
+
+const asDrawn = (folded: string) =>
+  folded.includes(':') ? fold(withEmoji(folded)) : folded;
+
+/** The form in which names are compared, where `:bug:` is the 🐛 that is drawn for it. */
+export const nameKey = (name: string) => asDrawn(fold(name));
+
+export const hasEmoji = (text: string) => EMOJI.test(text);
+
+/** Whether one folded text holds another, as it is written or as it is drawn. */
+export const holds = (text: string, sought: string) =>
+  text.includes(sought) || (hasEmoji(sought) && asDrawn(text).includes(sought));
 
 /** Compares as text in natural order, `v2` before `v10`: each number is led by its length. */
 export const naturalKey = (text: string) =>

@@ -14,6 +14,7 @@ interface Point extends Range {
 export type PointReader = (text: string, now: number) => Point | null;
 
 const UNITS = { h: 'hours', d: 'days', w: 'weeks', y: 'years' } as const;
+const DAY = /^\d{4}[-/.年]\d\d?[-/.月]\d\d?日?$/;
 const EVERYTHING: Range = { min: -Infinity, max: Infinity };
 
 export const readCount: PointReader = text =>
@@ -28,8 +29,8 @@ export const readDate: PointReader = (text, now) => {
       .valueOf();
     return { min: then, max: then, since: true };
   }
-  const day = moment(text, ['YYYY-MM-DD', 'YYYY-M-D', 'YYYY/M/D'], true);
-  return day.isValid()
+  const day = DAY.test(text) ? moment(text, 'YYYY-M-D') : null;
+  return day?.isValid()
     ? { min: day.valueOf(), max: day.endOf('day').valueOf() }
     : null;
 };

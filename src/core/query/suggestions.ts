@@ -1,12 +1,9 @@
-import { fold } from './fold';
-import {
-  KEYS,
-  printTerm,
-  type Key,
-  type Qualifier,
-  type Token,
-} from './syntax';
+import { examplesOf, ME } from './filters';
+import { fold, nameKey } from './fold';
+import { termsOf } from './parse';
+import { KEYS, printTerm, type Key, type Qualifier, type Term } from './syntax';
 import type { Counted } from './tally';
+import { tokenize, type Token } from './tokens';
 
 export interface Suggestion {
   label: string;
@@ -24,14 +21,14 @@ export interface Offer {
 
 interface Completion extends Offer {
   /** The query's terms if the one being typed is left at its last whole value; null if it is whole. */
-  settled: Token['term'][] | null;
+  settled: Term[] | null;
 }
 
 const MOST_SUGGESTIONS = 12;
 
 function replace(
   query: string,
-  { start, end }: Omit<Token, 'term'>,
+  { start, end }: Pick<Token, 'start' | 'end'>,
   text: string,
 ) {
   const rest = query.slice(end);
@@ -50,18 +47,23 @@ function valueSuggestions(
   term: Qualifier,
   known: readonly Counted[],
 ) {
-  const startsValue = /[:：,，]["“”„]?$/.test(
-    query.slice(token.start, token.end),
-  );
-  const earlier = startsValue ? term.values : term.values.slice(0, -1);
-  const typed = startsValue ? '' : fold(term.values[earlier.length] ?? '');
-  const taken = [...earlier.map(fold), typed];
+  const earlier = token.awaitsValue ? term.values : term.values.slice(0, -1);
+  const typed = fold(term.values[earlier.length] ?? '');
+  const isLogin = examplesOf(term.key).some(example => example === ME);
+  const name = nameKey(isLogin ? typed.replace(/^@/, '') : typed);
+  const same = [typed, name];
+  const taken = [...earlier.map(nameKey), ...same];
+  // Half of a shortcode is found only in the name as it is written.
   const fitting = known.filter(
-    ({ folded }) => folded.includes(typed) && !taken.includes(folded),
+    ({ value, folded }) =>
+      (folded.includes(name) || fold(value).includes(typed)) &&
+      !taken.includes(folded),
   );
+  const leads = ({ folded }: Counted) =>
+    same.some(text => folded.startsWith(text));
   const suggestions = [
-    ...fitting.filter(({ folded }) => folded.startsWith(typed)),
-    ...fitting.filter(({ folded }) => !folded.startsWith(typed)),
+    ...fitting.filter(leads),
+    ...fitting.filter(value => !leads(value)),
   ]
     .slice(0, MOST_SUGGESTIONS)
     .map(({ value, count }) => ({
@@ -73,23 +75,22 @@ function valueSuggestions(
         `${printTerm({ ...term, values: [...earlier, value] })} `,
       ),
     }));
-  const isWhole = known.some(({ folded }) => folded === typed);
-  const isHalf = typed === '' || (suggestions.length > 0 && !isWhole);
+  const isWhole = known.some(({ folded }) => same.includes(folded));
+  const isHalf = name === '' || (suggestions.length > 0 && !isWhole);
   return { suggestions, earlier, isHalf };
 }
 
 /** What could follow at the caret: keys for a word, values for a key. */
 export function complete(
   query: string,
-  tokens: readonly Token[],
   caret: number,
   valuesOf: (key: Key) => readonly Counted[],
 ): Completion {
+  const tokens = tokenize(query);
   const token = tokens.find(({ start, end }) => start < caret && caret <= end);
-  const term = token?.term;
-  const others = tokens
-    .filter(other => other !== token)
-    .map(other => other.term);
+  const term = typeof token?.piece === 'object' ? token.piece : null;
+  const withInstead = (terms: Term[]) =>
+    termsOf(tokens.flatMap(other => (other === token ? terms : [other.piece])));
   if (token && term?.key) {
     const { suggestions, earlier, isHalf } = valueSuggestions(
       query,
@@ -101,7 +102,7 @@ export function complete(
     return {
       suggestions,
       completing: true,
-      settled: isHalf ? [...others, ...rest] : null,
+      settled: isHalf ? withInstead(rest) : null,
     };
   }
   const span = token ?? { start: caret, end: caret };
@@ -115,7 +116,7 @@ export function complete(
   return {
     suggestions,
     completing: !!token,
-    settled: token && suggestions.length ? others : null,
+    settled: term && suggestions.length ? withInstead([]) : null,
   };
 }
 

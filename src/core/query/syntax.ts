@@ -32,67 +32,34 @@ export interface Word {
   text: string;
   /** A quoted word is only ever text, whatever it looks like. */
   quoted: boolean;
+  /** Set if the text is an `OR` or `NOT` expression that no term can say. */
+  tangled?: true;
 }
 
 export type Term = Qualifier | Word;
 
-export interface Token {
-  term: Term;
-  start: number;
-  end: number;
-}
+// Phones curl quotes, and Chinese keyboards have punctuation of their own.
+export const QUOTES = '"“”„＂';
+export const APOSTROPHES = "'‘’＇";
+export const CORNERS = '「『';
+export const COMMAS = ',，、';
+export const OPENS = '(（';
+export const CLOSES = ')）';
 
-// Phones curl quotes, and Chinese keyboards type wide colons and commas.
-const QUOTES = '"“”„';
-const QUOTED = `[${QUOTES}](?:\\\\[\\\\${QUOTES}]|[^${QUOTES}])*[${QUOTES}]?`;
-const VALUE = `${QUOTED}|[^\\s,，]+`;
-const TERM = new RegExp(
-  `(-?)(?:(${KEYS.join('|')})[:：]((?:${VALUE}|[,，])*)|(${QUOTED})|(\\S+))`,
-  'gi',
-);
-const VALUES = new RegExp(VALUE, 'g');
-const OPENS_QUOTE = new RegExp(`^[${QUOTES}]`);
-const QUOTING = new RegExp(`\\\\([\\\\${QUOTES}])|[${QUOTES}]`, 'g');
 const NEEDS_ESCAPE = new RegExp(`[\\\\${QUOTES}]`, 'g');
-const NEEDS_QUOTES = new RegExp(`[\\s,，${QUOTES}]`);
-
-const unquote = (text: string) =>
-  OPENS_QUOTE.test(text) ? text.replace(QUOTING, '$1') : text;
+const NEEDS_QUOTES = new RegExp(
+  `^[${APOSTROPHES}${CORNERS}]|[\\s${COMMAS}${QUOTES}${OPENS}${CLOSES}]`,
+);
 
 const quote = (text: string) => `"${text.replace(NEEDS_ESCAPE, '\\$&')}"`;
 
-function termOf([, minus, name, values, phrase, word]: RegExpMatchArray): Term {
-  const negated = minus === '-';
-  const key = KEYS.find(known => known === name?.toLowerCase());
-  if (key) {
-    const written = values?.match(VALUES) ?? [];
-    return { key, negated, values: written.map(unquote).filter(Boolean) };
-  }
-  return {
-    key: null,
-    negated,
-    text: word ?? unquote(phrase ?? ''),
-    quoted: word === undefined,
-  };
-}
-
-/** Every text has a reading: an open quote runs to the end, and an unknown key is a word. */
-export const tokenize = (text: string): Token[] =>
-  Array.from(text.matchAll(TERM), match => ({
-    term: termOf(match),
-    start: match.index,
-    end: match.index + match[0].length,
-  }));
-
-export const parse = (text: string) => tokenize(text).map(({ term }) => term);
-
-const printValue = (value: string) =>
-  NEEDS_QUOTES.test(value) ? quote(value) : value;
+export const printValues = (values: readonly string[]) =>
+  values.map(value => (NEEDS_QUOTES.test(value) ? quote(value) : value)).join();
 
 export function printTerm(term: Term): string {
   const sign = term.negated ? '-' : '';
   if (term.key) {
-    return `${sign}${term.key}:${term.values.map(printValue).join(',')}`;
+    return `${sign}${term.key}:${printValues(term.values)}`;
   }
   return sign + (term.quoted ? quote(term.text) : term.text);
 }

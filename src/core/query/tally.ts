@@ -1,6 +1,6 @@
 import type { Entry } from './entry';
 import { examplesOf, FILTERS } from './filters';
-import { compareText, fold } from './fold';
+import { compareText, nameKey } from './fold';
 import type { Key } from './syntax';
 
 export interface Counted {
@@ -27,7 +27,7 @@ export function tally(entries: readonly Entry[], key: Key): Counted[] {
     ([a, ofA], [b, ofB]) => ofB - ofA || compareText(a, b),
   );
   for (const [value, count] of byUse) {
-    const folded = fold(value);
+    const folded = nameKey(value);
     const known = counted.get(folded) ?? { value, folded, count: 0 };
     counted.set(folded, { ...known, count: known.count + count });
   }

@@ -3,7 +3,7 @@ import type { ItemKey, Row } from '../model/item';
 import type { Plan } from './clauses';
 import { titleOf, type Entry } from './entry';
 import type { Place } from './filters';
-import { fold } from './fold';
+import { fold, holds } from './fold';
 
 export type TextReader = (
   keys: ItemKey[],
@@ -68,7 +68,7 @@ export class TextSearch {
         item.row,
         this.sought.needles.every(
           ({ text, negated }) =>
-            byPlace.some(texts => texts[at]?.includes(text)) !== negated,
+            byPlace.some(texts => holds(texts[at] ?? '', text)) !== negated,
         ),
       ),
     );

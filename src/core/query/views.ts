@@ -8,8 +8,9 @@ import {
 } from '../model/settings/views';
 import { withLabel } from './facets';
 import { fold } from './fold';
+import { parse } from './parse';
 import { sameSort } from './sorts';
-import { parse, print, printTerm } from './syntax';
+import { print, printTerm } from './syntax';
 
 export const [ALL_VIEW] = SUPPLIED_VIEWS;
 

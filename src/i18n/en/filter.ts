@@ -6,7 +6,12 @@ export const filter = {
   textUnreadable: 'The stored text could not be read. Try again.',
   faults: {
     unknownKey:
-      '“{{key}}:” is not a filter key, and no title has this text, so it is left out.',
+      '“{{key}}:” is not a filter key, so it is left out. To search for the text, put it in quotes.',
+    noTitle: '“{{key}}:” is not a filter key, and no title has this text.',
+    tangled:
+      'This OR or NOT is left out. OR joins values of one key, as label:a,b does, and NOT takes one term.',
+    noComments:
+      'Comments are not synced, so they cannot be searched. Turn them on in Sync options.',
     noValue: '“{{key}}:” needs a value right after the colon.',
     choice: '“{{key}}:” has no value “{{value}}”. Use {{examples}}.',
     date: '“{{value}}” is not a date. Write 2027-01-06, >7d or 30d..7d.',

@@ -8,7 +8,11 @@ export const filter: Translated<typeof english> = {
   tooLong: '筛选条件最多 {{limit}} 个字符。',
   textUnreadable: '无法读取已保存的正文，请重试。',
   faults: {
-    unknownKey: '“{{key}}:”不是筛选键，也没有标题包含这段文字，已忽略。',
+    unknownKey: '“{{key}}:”不是筛选键，已忽略。要搜索这段文字，请加上引号。',
+    noTitle: '“{{key}}:”不是筛选键，也没有标题包含这段文字。',
+    tangled:
+      '已忽略这处 OR 或 NOT。OR 只能连接同一个键的值，相当于 label:a,b；NOT 只能用于一个条件。',
+    noComments: '评论未同步，无法搜索。请在“同步选项”中开启。',
     noValue: '“{{key}}:”的冒号后面需要紧跟一个值。',
     choice: '“{{key}}:”没有“{{value}}”这个值。可用：{{examples}}。',
     date: '“{{value}}”不是日期。请写成 2027-01-06、>7d 或 30d..7d。',

@@ -1,5 +1,5 @@
 export { CiDot } from './CiDot';
-export { withEmoji } from './emoji';
+export { withEmoji } from '../../core/model/emoji';
 export { ItemRow } from './ItemRow';
 export { LabelChip, LabelFace, type LabelFilter } from './LabelChip';
 export { arrangeLabels, labelKey } from './labelLayout';

@@ -1,7 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 import type { GroupHeader } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
-import { withEmoji } from '../../../shared/item';
 import { space, stylesHook } from '../../../shared/theme';
 import { Icon, IconButton, Text, Touchable } from '../../../shared/ui';
 import { groupTitle } from '../filter';
@@ -21,7 +20,7 @@ export function GroupBar({ header, unnamed, onToggle }: Props) {
   const counted = useCountsReady();
   const markAllRead = useMarkAllRead();
   const roomy = useWindowDimensions().fontScale < 1.3;
-  const name = withEmoji(groupTitle(header));
+  const name = groupTitle(header);
   const unread = counted ? header.unread : 0;
   return (
     <View style={styles.bar}>

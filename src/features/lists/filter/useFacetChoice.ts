@@ -26,7 +26,9 @@ export function useFacetChoice(
 
   const choose = (next: Choice) => {
     setChoice(next);
-    update(last => ({ ...last, query: writeChoice(last.query, facet, next) }));
+    // From the query as it was, where the terms that the picker left alone are still told apart.
+    const query = writeChoice(opened.query, facet, next);
+    update(last => ({ ...last, query }));
   };
   return { options, choice, choose };
 }

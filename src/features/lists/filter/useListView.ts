@@ -19,6 +19,7 @@ import { useSlices } from './useSlices';
 export function useListView(kind: Kind) {
   const items = useSnapshot(snapshot => snapshot.items[kind]);
   const hiddenSections = useSnapshot(({ settings }) => settings.hiddenSections);
+  const commentsOff = useSnapshot(({ settings }) => !settings.syncComments);
   // Whole minutes, so that a render alone runs no query.
   const now = moment(useNow()).startOf('minute').valueOf();
   const [finder] = useState(() => new Finder());
@@ -32,8 +33,8 @@ export function useListView(kind: Kind) {
   const layout = layoutOf(state);
 
   const scope = useMemo(
-    () => ({ items, hiddenSections, now }),
-    [items, hiddenSections, now],
+    () => ({ items, hiddenSections, now, commentsOff }),
+    [items, hiddenSections, now, commentsOff],
   );
   const [found, searching] = useReading(
     useCallback(

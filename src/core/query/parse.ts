@@ -1,0 +1,80 @@
+import { referencesOf } from './references';
+import { printTerm, type Term } from './syntax';
+import { tokenize, type Piece } from './tokens';
+
+/** A term or a bracketed group: the terms that must all hold, and how it is written. */
+interface Part {
+  terms: Term[];
+  text: string;
+}
+
+const tangle = (text: string): Part => ({
+  text,
+  terms: [{ key: null, negated: false, text, quoted: false, tangled: true }],
+});
+
+/** A part's term, if it has one only, and that one can be negated or joined. */
+function soleTerm({ terms: [term, ...more] }: Part) {
+  const isPlain = term && !term.negated && (term.key || !term.tangled);
+  return isPlain && more.length === 0 ? term : null;
+}
+
+function not(part: Part): Part {
+  const [term, text] = [soleTerm(part), `NOT ${part.text}`];
+  return term ? { text, terms: [{ ...term, negated: true }] } : tangle(text);
+}
+
+function or(left: Part, right: Part): Part {
+  const text = `${left.text} OR ${right.text}`;
+  const [a, b] = [soleTerm(left), soleTerm(right)];
+  if (a?.key && a.key === b?.key) {
+    return { text, terms: [{ ...a, values: [...a.values, ...b.values] }] };
+  }
+  const terms = [...left.terms, ...right.terms];
+  // Numbers side by side already mean any of them.
+  return terms.every(term => !term.negated && referencesOf(term))
+    ? { text, terms }
+    : tangle(text);
+}
+
+function takePart(rest: Piece[]): Part | null {
+  const piece = rest[0];
+  if (!piece || piece === ')' || piece === 'AND' || piece === 'OR') {
+    return null;
+  }
+  rest.shift();
+  if (piece === 'NOT') {
+    const part = takePart(rest);
+    return part && not(part);
+  }
+  if (piece !== '(') {
+    return { terms: [piece], text: printTerm(piece) };
+  }
+  const group = takeGroup(rest);
+  return group.terms.length ? { ...group, text: `( ${group.text} )` } : null;
+}
+
+function takeGroup(rest: Piece[]): Part {
+  const parts: Part[] = [];
+  let operator: Piece | undefined;
+  while (rest.length > 0 && operator !== ')') {
+    const part = takePart(rest);
+    const left = part && operator === 'OR' && parts.pop();
+    if (part) {
+      parts.push(left ? or(left, part) : part);
+    }
+    const isOperator = rest[0] === ')' || rest[0] === 'AND' || rest[0] === 'OR';
+    operator = isOperator ? rest.shift() : undefined;
+  }
+  return {
+    terms: parts.flatMap(({ terms }) => terms),
+    text: parts.map(({ text }) => text).join(' '),
+  };
+}
+
+/** Says GitHub's `AND`, `OR`, `NOT` and brackets in plain terms. An operator with nothing to work on yet is ignored. */
+export const termsOf = (pieces: readonly Piece[]) =>
+  takeGroup([...pieces]).terms;
+
+export const parse = (text: string) =>
+  termsOf(tokenize(text).map(({ piece }) => piece));
