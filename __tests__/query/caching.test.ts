@@ -127,7 +127,7 @@ test('one changed item is placed without reading the titles of the rest', () => 
   finder.find(scopeOf(items), 'item', layout);
   reads = 0;
   finder.find(
-    scopeOf(items.with(500, { ...items[500], unreadCount: 1 })),
+    scopeOf(items.with(500, makeItem({ row: { title: 'Item 77b' } }))),
     'item',
     layout,
   );

@@ -82,15 +82,15 @@ function everyItem(): Picker {
   const sums = emptySums();
   return (items, titleOf) => {
     const { gone, come, all } = changesIn(items);
-    const entryOf = (item: Item) => want(item, titleOf(item), 0);
-    gone.forEach(item => add(sums, entryOf(item), -1));
-    come.forEach(item => add(sums, entryOf(item), 1));
+    const wanted = (item: Item) => want(item, titleOf(item), 0);
+    gone.forEach(item => add(sums, wanted(item), -1));
+    come.forEach(item => add(sums, wanted(item), 1));
     return {
       sums,
       on: pages =>
         all()
           .filter(item => pages.has(pageOf(hashKey(item))))
-          .map(entryOf),
+          .map(wanted),
     };
   };
 }

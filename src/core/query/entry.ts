@@ -10,32 +10,36 @@ export interface ItemEntry {
   item: Item;
 }
 
-/** With what every pass over a list reads. There is one an item, so it holds no more than that. */
-export interface Entry extends ItemEntry {
-  /** Unread comments; none if the item is muted or snoozed. */
-  unread: number;
-  /** In whole seconds, as GitHub gives them. */
-  created: number;
-  /** Its position among a tab's entries, as `readAhead` last found it. */
-  place: number;
-  /** The folded title, once it has been needed. */
-  title: string | null;
-  /** Its rows in a list grouped by label, likewise. */
-  labelled: Record<string, ItemEntry> | null;
-}
-
 export const toSeconds = (time: number) => Math.floor(time / 1000);
 
-export const entryOf = (item: Item): Entry => ({
-  type: 'item',
-  key: item.key,
-  item,
-  unread: item.unreadCount && counts(item) ? item.unreadCount : 0,
-  created: toSeconds(item.row.createdAt),
-  place: 0,
-  title: null,
-  labelled: null,
-});
+/** With what every pass over a list reads. There is one an item, so it holds no more than that. */
+export class Entry implements ItemEntry {
+  readonly item: Item;
+  /** Unread comments; none if the item is muted or snoozed. */
+  readonly unread: number;
+  /** In whole seconds, as GitHub gives them. */
+  readonly created: number;
+  /** Its position among a tab's entries, as `readAhead` last found it. */
+  place = 0;
+  /** The folded title, once it has been needed. */
+  title: string | null = null;
+  /** Its rows in a list grouped by label, once there has been one. */
+  labelled: Record<string, ItemEntry> | null = null;
+
+  constructor(item: Item) {
+    this.item = item;
+    this.unread = item.unreadCount && counts(item) ? item.unreadCount : 0;
+    this.created = toSeconds(item.row.createdAt);
+  }
+
+  get type() {
+    return 'item' as const;
+  }
+
+  get key() {
+    return this.item.key;
+  }
+}
 
 export const titleOf = (entry: Entry) =>
   (entry.title ??= fold(entry.item.row.title));

@@ -12,11 +12,19 @@ const compareTies = (a: Entry, b: Entry) =>
   b.item.row.number - a.item.row.number ||
   compareText(a.key, b.key);
 
-/** Tells which entries `sortByNumber` would put before one. */
-export function precedes(entry: Entry, keyOf: NumberOf, ascending: boolean) {
-  const [key, sign] = [keyOf(entry), ascending ? 1 : -1];
-  return (other: Entry) =>
-    ((keyOf(other) - key) * sign || compareTies(other, entry)) < 0;
+/** Tells which entries a sort would put before one. */
+export function precedes(
+  entry: Entry,
+  keyOf: (entry: Entry) => number | string,
+  ascending: boolean,
+) {
+  const key = keyOf(entry);
+  return (other: Entry) => {
+    const its = keyOf(other);
+    return its === key
+      ? compareTies(other, entry) < 0
+      : its < key === ascending;
+  };
 }
 
 const PLACES = 2 ** 20;

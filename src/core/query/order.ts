@@ -1,10 +1,16 @@
 import { difference } from '../model/difference';
 import type { Item } from '../model/item';
 import type { SortField } from '../model/settings/views';
-import { entryOf, type Entry } from './entry';
+import { Entry } from './entry';
 import { created, precedes, sortByNumber, type NumberOf } from './numberSort';
 import { finish, type Slices } from './slices';
-import { rankTexts, sameSort, SORT_KEYS, type Sort } from './sorts';
+import {
+  comparableKey,
+  rankTexts,
+  sameSort,
+  SORT_KEYS,
+  type Sort,
+} from './sorts';
 
 /** Past this many changes, starting afresh is quicker than moving each one. */
 const MOST_PATCHES = 200;
@@ -52,7 +58,7 @@ export class Order {
     if (gone.size + come.length === 0) {
       return false;
     }
-    const added = come.map(entryOf);
+    const added = come.map(item => new Entry(item));
     const left = gone.size
       ? this.entries.filter(({ item }) => gone.has(item))
       : [];
@@ -125,7 +131,7 @@ export class Order {
     }
     const { sort } = this.sorted;
     const entries = without(this.sorted.entries, left);
-    const keyOf = finish(this.keysOf(sort.field));
+    const keyOf = comparableKey(sort.field);
     for (const entry of added) {
       const place = bisect(entries, precedes(entry, keyOf, sort.ascending));
       entries.splice(place, 0, entry);

@@ -38,6 +38,14 @@ export const sortedBy = (layout: Layout, field: SortField): Layout => {
   };
 };
 
+/** For placing a few entries, which is not worth ranking every text for. */
+export function comparableKey(field: SortField) {
+  const key = SORT_KEYS[field];
+  return 'number' in key
+    ? key.number
+    : (entry: Entry) => naturalKey(key.text(entry));
+}
+
 /** Numbers each text by its place in natural order. */
 export function* rankTexts(
   entries: readonly Entry[],

@@ -33,6 +33,7 @@ export interface Context {
 export function deriveItems(stored: Row[], marked: Mark[], context: Context) {
   const { server, repo, settings, now } = context;
   const share = context.sharing.within(context.labels);
+  const keyStart = itemKey(server.id, '');
   const isIgnored = authorFilter(settings);
   const marksById = new Map(marked.map(mark => [mark.id, mark]));
   const items: Item[] = [];
@@ -56,7 +57,7 @@ export function deriveItems(stored: Row[], marked: Mark[], context: Context) {
           ).length
         : 0;
     items.push({
-      key: itemKey(server.id, row.id),
+      key: keyStart + row.id,
       server,
       repo,
       row,

@@ -29,6 +29,7 @@ export class Sharing {
       return { ids: ids.map(this.text), labels };
     };
     return (row: Row) => {
+      row.author = this.text(row.author);
       if (row.avatarUrl) row.avatarUrl = this.text(row.avatarUrl);
       if (!row.labelIds) return NO_LABELS;
       const name = row.labelIds.join();

@@ -54,7 +54,7 @@ export function holdOrder({
     if (current) {
       kept.push(current);
     } else if (item ? wasSynced(entry.item, item) : touching) {
-      kept.push({ ...entry, item: item ?? entry.item });
+      kept.push({ type: 'item', key: entry.key, item: item ?? entry.item });
     }
   }
   const shown = kept.filter(

@@ -19,7 +19,8 @@ export function ViewTabs({ controls }: { controls: Controls }) {
   const { finder, scope, state, update } = controls;
   const views = useSnapshot(({ settings }) => settings.savedViews);
   const countsAreWhole = useSnapshot(({ phase }) => phase === 'ready');
-  const [saving, setSaving] = useState(false);
+  // Null until the sheet is first wanted, so that typing does not redraw its form.
+  const [saving, setSaving] = useState<boolean | null>(null);
   const current = currentView(views, state);
   const [{ counts }] = useReading(
     useCallback(() => finder.countUnread(scope, views), [finder, scope, views]),
@@ -56,13 +57,15 @@ export function ViewTabs({ controls }: { controls: Controls }) {
           onPress={() => setSaving(true)}
         />
       </View>
-      <SaveViewSheet
-        visible={saving}
-        onClose={() => setSaving(false)}
-        state={state}
-        onSaved={view => update(last => withView(last, view))}
-        onManage={() => navigation.navigate('SavedViews')}
-      />
+      {saving !== null && (
+        <SaveViewSheet
+          visible={saving}
+          onClose={() => setSaving(false)}
+          state={state}
+          onSaved={view => update(last => withView(last, view))}
+          onManage={() => navigation.navigate('SavedViews')}
+        />
+      )}
     </View>
   );
 }
