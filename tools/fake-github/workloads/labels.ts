@@ -16,6 +16,8 @@ const COLORS = {
 };
 
 export const LABELS = Object.keys(COLORS);
+/** Those that GitHub does not give a new repository. */
+export const OWN_LABELS = LABELS.slice(5);
 
 /** Gives a repository the usual labels in their usual colours. */
 export function paintLabels(repo: Repo): void {

@@ -30,8 +30,8 @@ export function workloadSkewed(github: FakeGitHub, seed = 1): FakeGitHub {
     const isThread = number === ISSUES;
     const issue = later(() =>
       huge.openIssue({
-        by: isThread ? github.login : writer.person(),
-        title: writer.title('issue'),
+        by: isThread ? github.login : writer.author(),
+        title: writer.rareTitle('issue'),
         body: number % 100 === 0 ? hugeBody(writer) : writer.body(),
         labels: isThread ? labels : writer.sample(labels, 2),
       }),
@@ -40,6 +40,9 @@ export function workloadSkewed(github: FakeGitHub, seed = 1): FakeGitHub {
       later(() => issue.comment(writer.person(), writer.text()));
     }
   }
+
+  // The app opens on pull requests, so this one has it load the huge repository first.
+  later(() => huge.openPull({ title: writer.title('pull') }));
 
   const small = github.addRepo('acme/tools');
   for (let count = 0; count < 5; count++) {

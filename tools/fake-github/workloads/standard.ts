@@ -1,7 +1,7 @@
 import type { FakeGitHub } from '../fakeGitHub';
 import type { Item } from '../world/item';
 import type { Repo } from '../world/repo';
-import { LABELS, paintLabels } from './labels';
+import { LABELS, OWN_LABELS, paintLabels } from './labels';
 import { Writer } from './writer';
 
 const HOUR = 3_600_000;
@@ -22,8 +22,8 @@ function addItem(github: FakeGitHub, repo: Repo, plan: Plan, writer: Writer) {
   const { kind, role, pending } = plan;
   const me = github.login;
   const options = {
-    by: role === 'author' ? me : writer.person(),
-    title: writer.title(kind),
+    by: role === 'author' ? me : writer.author(),
+    title: writer.rareTitle(kind),
     body: writer.body() + (role === 'mentioned' ? `\n\ncc @${me}` : ''),
     labels: writer.sample(LABELS, 2),
     assignees: role === 'assignee' ? [me] : [],
@@ -61,6 +61,8 @@ function fill(github: FakeGitHub, repoCount: number, seed: number) {
       github.addRepo(writer.repoName(index)),
     );
     paintLabels(repo);
+    // Beyond GitHub's own, each repository chooses its colours.
+    OWN_LABELS.forEach(name => repo.label(name, { color: writer.color() }));
     // Two repositories in five hold one pull request and one issue of the viewer's.
     const role = index % 5 < 2 ? ROLES[involved++ % ROLES.length] : undefined;
     const mine = writer.below(ITEMS_OF_A_KIND);

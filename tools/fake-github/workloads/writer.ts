@@ -57,6 +57,15 @@ export class Writer {
     return this.pick(PEOPLE);
   }
 
+  /** One of 2,000, since far more people open items than the few who discuss them. */
+  author(): string {
+    return `${this.person()}${this.below(100)}`;
+  }
+
+  color(): string {
+    return this.below(0x1000000).toString(16).padStart(6, '0');
+  }
+
   repoName(index: number): string {
     return `${this.pick(OWNERS)}/${this.pick(PROJECTS)}-${index + 1}`;
   }
@@ -64,6 +73,11 @@ export class Writer {
   title(kind: 'pull' | 'issue'): string {
     const opening = this.pick(kind === 'pull' ? CHANGES : TROUBLES);
     return `${opening} ${this.pick(AREAS)} ${this.pick(SETTINGS)}`;
+  }
+
+  /** Real titles seldom repeat. */
+  rareTitle(kind: 'pull' | 'issue'): string {
+    return `${this.title(kind)} (${this.below(1000)})`;
   }
 
   text(sentences = 1 + this.below(3)): string {
