@@ -32,6 +32,25 @@ test('a whole day is quiet from midnight to midnight', () => {
   ).toEqual([false, true, true, false]);
 });
 
+test('a notification tells the night’s CI result, not the evening’s', async () => {
+  const { h, mine } = await scene();
+  mine.check('build', 'FAILURE');
+  await h.sync();
+  await h.tracker.updateSettings(quietForAnHour(h.clock.now()));
+  mine.check('build', 'SUCCESS');
+  await h.sync();
+  h.clock.advance(2 * HOUR);
+  await h.sync();
+  mine.comment('other', 'Good morning');
+  await h.sync();
+
+  expect(h.heard()).toEqual([
+    '#1: status failure',
+    'digest',
+    '#1: status success, comment other',
+  ]);
+});
+
 /** The instants at which quiet hours begin or end. Jest cannot change its own time zone. */
 function turnsInNewYork(settings, start) {
   const script = `

@@ -139,7 +139,10 @@ function gather(
   events: TrackedChange[],
 ) {
   lists[stage] = joinChanges(lists[stage], lists.held, events);
-  lists.shown = joinChanges(lists.digest, lists.summary, lists.shown);
+  // Both roll-ups are later than what is shown, but either may be the later of the two.
+  const rolledUp = [...(lists.digest ?? []), ...(lists.summary ?? [])];
+  rolledUp.sort((a, b) => a.at - b.at);
+  lists.shown = joinChanges(lists.shown, rolledUp);
   lists.held = lists.summary = lists.digest = [];
 }
 
