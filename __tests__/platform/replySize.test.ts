@@ -49,13 +49,20 @@ test('a reply that comes in parts is read whole', async () => {
   expect(await outcome).toMatchObject({ body: { login: 'me' } });
 });
 
-test('a reply that never ends is cut off once it passes the limit', async () => {
-  const { outcome, send } = await begin();
-  const incremental = native.sendRequest.mock.calls[0][6];
-  expect(incremental).toBe(true);
-  send('[', 1);
-  send('1,', LIMITS.replyBytes + 1);
+test.each([
+  ['iOS', LIMITS.replyBytes + 1],
+  // It counts the bytes once, before it reads any.
+  ['Android', 0],
+])(
+  'on %s, a reply that never ends is cut off once it passes the limit',
+  async (_, loaded) => {
+    const { outcome, send } = await begin();
+    const incremental = native.sendRequest.mock.calls[0][6];
+    expect(incremental).toBe(true);
+    send('[', 0);
+    send('1,'.repeat(LIMITS.replyBytes / 2), loaded);
 
-  expect(await outcome).toMatchObject({ kind: 'tooLarge' });
-  expect(native.abortRequest).toHaveBeenCalledWith(1);
-});
+    expect(await outcome).toMatchObject({ kind: 'tooLarge' });
+    expect(native.abortRequest).toHaveBeenCalledWith(1);
+  },
+);

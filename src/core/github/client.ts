@@ -1,6 +1,7 @@
 import axios, {
   type AxiosAdapter,
   type AxiosInstance,
+  type AxiosProgressEvent,
   type AxiosRequestConfig,
   type AxiosResponse,
 } from 'axios';
@@ -43,6 +44,12 @@ function problemOf({ status, header }: Reply): ProblemKind {
   if (status === 404 || status === 410) return 'notFound';
   if (status === 403 && header('x-github-sso')) return 'sso';
   return status < 400 ? 'moved' : 'refused';
+}
+
+/** On Android `loaded` stands still, so the text that has arrived is measured too. */
+function received({ loaded, event }: AxiosProgressEvent) {
+  const { target } = (event ?? {}) as { target?: { responseText?: string } };
+  return Math.max(loaded, target?.responseText?.length ?? 0);
 }
 
 /** Talks to one server, and turns every failure into a `TrackerError`. */
@@ -152,8 +159,8 @@ export class Client {
         timeout,
         signal: download.signal,
         // XMLHttpRequest has no limit of its own, and would hold all that a server sends.
-        onDownloadProgress: ({ loaded }) => {
-          if (loaded > LIMITS.replyBytes) abort();
+        onDownloadProgress: progress => {
+          if (received(progress) > LIMITS.replyBytes) abort();
         },
       });
       return { ...response, data: response.data ?? '' };
