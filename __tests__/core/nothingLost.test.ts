@@ -263,3 +263,16 @@ test('a read mark outlasts a first sync that cannot read its item', async () => 
 
   expect(h.item(issue).unreadCount).toBe(0);
 });
+
+test('an item that is closed and reopened in one second of a refetch comes back', async () => {
+  const issue = repo.openIssue();
+  await h.connect();
+  await h.tracker.clearCache();
+  issue.close();
+  h.github.fail('offline', { operation: 'List', nth: 2 });
+  await syncNow();
+  issue.reopen();
+  await h.sync();
+
+  expect(h.item(issue)?.section).toBe('others');
+});

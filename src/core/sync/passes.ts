@@ -127,16 +127,27 @@ function dropCoveredMarks(
   }
 }
 
-export function finishPass(draft: Draft, feed: Feed, pass: Pass) {
+export function finishPass(
+  draft: Draft,
+  session: Session,
+  feed: Feed,
+  pass: Pass,
+) {
   const ledger = ledgerOf(draft, feed);
   if (!ledger) return;
   const { watermark, revisit = {} } = progressOf(draft, feed);
+  // A fresh update leaves an item to read again, unless that item moved from one list to the other unseen.
+  const missed =
+    pass.phase === 'closed' &&
+    pass.newest >= pass.since &&
+    isFresh(session, pass.newest) &&
+    !unlessEmpty(revisit);
   patchProgress(draft, feed, {
     pass: undefined,
     // After a list with gaps it stays short of the newest update, so that the next sync lists again.
     watermark: pass.partial
       ? watermark && watermark - 1
-      : Math.max(watermark ?? 0, pass.newest),
+      : Math.max(watermark ?? 0, pass.newest - Number(missed)),
   });
   if (inFirstSync(ledger)) {
     const partial = pass.partial ?? flag(!ledger.baselined && ledger.partial);

@@ -56,7 +56,12 @@ function targetsOn(session: Session, walks: { list: Walk; page: ListPage }[]) {
   return [...urgent, ...others];
 }
 
-function advance(draft: Draft, feed: Walk, { items, next, partial }: ListPage) {
+function advance(
+  draft: Draft,
+  session: Session,
+  feed: Walk,
+  { items, next, partial }: ListPage,
+) {
   const pass = { ...feed.pass, partial: flag(feed.pass.partial ?? partial) };
   // The watermark rests on what was listed, in case the list lags behind the probe.
   if (pass.phase === 'changed' && pass.cursor === null)
@@ -71,7 +76,7 @@ function advance(draft: Draft, feed: Walk, { items, next, partial }: ListPage) {
       pass: { ...pass, phase: 'closed', cursor: null },
     });
   } else {
-    finishPass(draft, feed, pass);
+    finishPass(draft, session, feed, pass);
   }
 }
 
@@ -121,7 +126,7 @@ async function step(
   await fetchAll(session, targetsOn(session, read));
   await session.save(draft => {
     for (const { list: feed, page } of read) {
-      if (isShown(draft, feed)) advance(draft, feed, page);
+      if (isShown(draft, feed)) advance(draft, session, feed, page);
     }
   });
   return read.map(({ list: feed }) => feed);
