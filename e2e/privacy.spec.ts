@@ -27,6 +27,7 @@ test('a whole run contacts only the user’s servers, and a token goes only to i
   const sent = [];
   const logged = [];
   context.on('request', request => sent.push(request));
+  page.on('pageerror', error => logged.push(error.stack));
   page.on('console', line =>
     logged.push(
       line.text(),
@@ -57,7 +58,9 @@ test('a whole run contacts only the user’s servers, and a token goes only to i
     await app.button('Back').click();
   }
   // Errors are where a request, with its headers, tends to be logged or stored.
-  for (const fault of ['offline', 'loginPage', 'cutOff', 502, 401]) {
+  const body = JSON.stringify({ errors: [{ message: TOKENS[HOST] }] });
+  const quoting = { reply: { status: 200, headers: {}, body } };
+  for (const fault of ['offline', 'loginPage', 'cutOff', quoting, 502, 401]) {
     company.failAlways(fault);
     await app.sync();
     company.clearFaults();
