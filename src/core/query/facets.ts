@@ -1,9 +1,10 @@
 import { subjectOf } from './filters';
+import type { Entry } from './entry';
 import type { Finder, Scope } from './finder';
 import { nameKey } from './fold';
 import { parse } from './parse';
 import { print, type Qualifier, type Term } from './syntax';
-import { tally } from './tally';
+import { tally, type Counted } from './tally';
 
 export const FACETS = ['repo', 'label', 'author', 'state'] as const;
 export type Facet = (typeof FACETS)[number];
@@ -117,6 +118,19 @@ export function withLabel(
   return print([...kept, { key: 'label', negated, values: [name] }]);
 }
 
+/** Stops once each label has one, which is usually after a few items. */
+function colorsOf(labels: readonly Counted[], entries: readonly Entry[]) {
+  const lacking = new Set(labels.map(({ value }) => value));
+  const colors = new Map<string, string>();
+  entries.some(({ item }) => {
+    item.labels.forEach(
+      ({ name, color }) => lacking.delete(name) && colors.set(name, color),
+    );
+    return lacking.size === 0;
+  });
+  return colors;
+}
+
 /** A facet's values, the chosen ones on top, each with the items that the rest of the query leaves it. */
 export function facetOptions(
   finder: Finder,
@@ -132,15 +146,7 @@ export function facetOptions(
     finder.match(scope, [...rest, { key, negated: false, values: [value] }])
       .entries.length;
   const counted = tally(entries, key);
-  const colors = new Map<string, string>();
-  if (key === 'label') {
-    // Items share their lists of labels, so there are far fewer.
-    new Set(entries.map(({ item }) => item.labels)).forEach(labels =>
-      labels.forEach(
-        ({ name, color }) => colors.has(name) || colors.set(name, color),
-      ),
-    );
-  }
+  const colors = key === 'label' ? colorsOf(counted, entries) : undefined;
   const onTop = new Set(first.map(nameKey));
   const options: FacetOption[] = [
     ...distinct(first).map(value => ({
@@ -152,7 +158,7 @@ export function facetOptions(
   ].map(({ value, count }) => ({
     value,
     count: count ?? countOf(value),
-    color: colors.get(value),
+    color: colors?.get(value),
   }));
   return { options, reading };
 }

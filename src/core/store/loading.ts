@@ -1,8 +1,14 @@
 import type { RepoRef } from '../model/repository';
 import { dropRepoCache } from './dropping';
-import { labelsSlot, ledgersSlot, repoCacheSlot, repoSlot } from './slots';
+import {
+  labelsSlot,
+  ledgersSlot,
+  repoCacheSlot,
+  repoSlot,
+  type FirstRows,
+} from './slots';
 import type { Store } from './store';
-import { rows, TABLES } from './tables';
+import { marks, rows, TABLES } from './tables';
 
 const cacheSlots = (repo: RepoRef) => [
   repoCacheSlot(repo),
@@ -10,9 +16,9 @@ const cacheSlots = (repo: RepoRef) => [
   rows.index(repo),
 ];
 
-/** Loads all that lists and counts need of some repositories, and no text. One whose cache is damaged is set to be fetched again. */
-export async function loadRepos(store: Store, repos: readonly RepoRef[]) {
-  const damaged = await store.load(
+/** All of some repositories but their shards. Gives the keys that were unreadable. */
+const loadHeads = (store: Store, repos: readonly RepoRef[]) =>
+  store.load(
     repos.flatMap(repo => [
       repoSlot(repo),
       ledgersSlot(repo),
@@ -21,6 +27,23 @@ export async function loadRepos(store: Store, repos: readonly RepoRef[]) {
       ...TABLES.map(table => table.index(repo)),
     ]),
   );
+
+/** Loads only the shards that the first screen shows, however large their repositories are. */
+export async function loadFirstRows(store: Store, first: readonly FirstRows[]) {
+  await loadHeads(store, first);
+  await store.load(
+    first.flatMap(repo =>
+      (repo.ranges ?? store.get(rows.index(repo))).flatMap(range => [
+        rows.shard(repo, range),
+        marks.shard(repo, range),
+      ]),
+    ),
+  );
+}
+
+/** Loads all that lists and counts need of some repositories, and no text. One whose cache is damaged is set to be fetched again. */
+export async function loadRepos(store: Store, repos: readonly RepoRef[]) {
+  const damaged = await loadHeads(store, repos);
   await store.load(
     repos.flatMap(repo =>
       TABLES.flatMap(table => [...table.shards(store, repo)]),

@@ -30,7 +30,9 @@ export function perRepo<T>(
 export const formatSlot = slot('format', 0);
 export const settingsSlot = slot<Partial<Settings>>('settings', {});
 export const serversSlot = slot<Server[]>('servers', []);
-export const firstReposSlot = slot<RepoRef[]>('first-repos', []);
+/** Where the rows that the app opens on are: in these shards, or else anywhere in the repository. */
+export type FirstRows = RepoRef & { ranges?: number[] };
+export const firstReposSlot = slot<FirstRows[]>('first-repos', []);
 /** Deleted servers whose data may still be on disk. */
 export const leftoversSlot = slot<string[]>('leftovers', []);
 

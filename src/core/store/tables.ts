@@ -10,6 +10,8 @@ import { cachePrefix, keptPrefix, perRepo } from './slots';
 /** Item numbers to a shard: few enough that marking one item rewrites only a few kilobytes. */
 const SHARD_WIDTH = 64;
 
+export const rangeOf = (number: number) => Math.floor(number / SHARD_WIDTH);
+
 interface Numbered {
   id: string;
   number: number;
@@ -58,7 +60,7 @@ class Table<T extends Numbered> {
 
   get(reader: Reader, repo: RepoRef, { id, number }: Numbered) {
     return reader
-      .get(this.shard(repo, Math.floor(number / SHARD_WIDTH)))
+      .get(this.shard(repo, rangeOf(number)))
       .find(entry => entry.id === id && entry.number === number);
   }
 
@@ -78,7 +80,7 @@ class Table<T extends Numbered> {
   }
 
   private replace(draft: Draft, repo: RepoRef, old: Numbered, added: T[]) {
-    const range = Math.floor(old.number / SHARD_WIDTH);
+    const range = rangeOf(old.number);
     const shard = this.shard(repo, range);
     const entries = [
       ...draft.get(shard).filter(({ id }) => id !== old.id),

@@ -8,19 +8,14 @@ import type { SyncRequest } from '../model/syncRun';
 import type { Clock, Secrets, Storage } from '../ports';
 import { dropRepoCache } from '../store/dropping';
 import { merge } from '../store/slot';
-import {
-  allRepos,
-  firstReposSlot,
-  serversSlot,
-  settingsSlot,
-} from '../store/slots';
+import { allRepos, serversSlot, settingsSlot } from '../store/slots';
 import { Lanes } from '../sync/lanes';
 import { refreshItem } from '../sync/refreshItem';
 import { Runner } from '../sync/runner';
 import { readRuns } from '../sync/runs';
 import type { Core } from './core';
 import { markActions } from './markActions';
-import { openStore, sweep } from './opening';
+import { openStore, rememberFirstRows, sweep } from './opening';
 import { repoActions } from './repoActions';
 import { serverActions } from './serverActions';
 import { State } from './state';
@@ -114,12 +109,9 @@ export function createTracker({ storage, secrets, now, adapter }: Ports) {
       runner.visible = new Set(keys);
     },
 
-    /** The next start loads these rows before the rest. */
     async rememberFirstRows(keys: readonly ItemKey[]) {
       await whenReady();
-      const repos = new Set(present(keys.map(key => state.item(key)?.repo)));
-      const refs = [...repos].map(({ serverId, id }) => ({ serverId, id }));
-      await store.update(draft => draft.set(firstReposSlot, refs));
+      await rememberFirstRows(store, present(keys.map(key => state.item(key))));
     },
 
     updateSettings: (

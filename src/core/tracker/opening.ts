@@ -1,6 +1,7 @@
+import type { Item } from '../model/item';
 import { TrackerError } from '../model/problem';
 import type { Secrets } from '../ports';
-import { loadRepos } from '../store/loading';
+import { loadFirstRows, loadRepos } from '../store/loading';
 import {
   firstReposSlot,
   FORMAT_VERSION,
@@ -13,6 +14,7 @@ import {
   statusSlot,
 } from '../store/slots';
 import type { Store } from '../store/store';
+import { rangeOf } from '../store/tables';
 import type { State } from './state';
 
 /** Removes the data and tokens of servers that are no more. iOS keeps tokens even past an uninstall. */
@@ -36,6 +38,16 @@ export async function sweep(store: Store, secrets: Secrets) {
   };
   // What cannot be removed now is tried again at the next start.
   await Promise.allSettled([wipeData(), wipeTokens()]);
+}
+
+/** Has the next start load these items before the rest. */
+export function rememberFirstRows(store: Store, items: readonly Item[]) {
+  const first = [...new Set(items.map(({ repo }) => repo))].map(repo => {
+    const own = items.filter(item => item.repo === repo);
+    const ranges = new Set(own.map(({ row }) => rangeOf(row.number)));
+    return { serverId: repo.serverId, id: repo.id, ranges: [...ranges] };
+  });
+  return store.update(draft => draft.set(firstReposSlot, first));
 }
 
 /** Loads the stored data, the rows that the app opens on first. */
@@ -64,7 +76,7 @@ export async function openStore(state: State) {
   );
   const first = store.get(firstReposSlot);
   if (first.length > 0) {
-    await loadRepos(store, first);
+    await loadFirstRows(store, first);
     state.report({ phase: 'firstRows' });
   }
   await loadRepos(store, repos);

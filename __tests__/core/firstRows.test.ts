@@ -1,0 +1,54 @@
+import { createHarness } from '../support/harness';
+
+/** 130 issues fill three shards. The last is muted, and is the row that the app opens on. */
+async function remembered() {
+  const h = createHarness();
+  const repo = h.github.addRepo('acme/app');
+  const issues = Array.from({ length: 130 }, () => repo.openIssue({}));
+  h.github.addRepo('acme/docs').openIssue({});
+  await h.connect();
+  const { key } = h.item(issues.at(-1));
+  await h.tracker.items.setMuted([key], true);
+  await h.tracker.rememberFirstRows([key]);
+  return h;
+}
+
+async function shownFirst(h) {
+  let first;
+  h.start().subscribe(() => {
+    if (h.tracker.snapshot().phase === 'firstRows') first ??= h.items();
+  });
+  await h.tracker.open();
+  return first;
+}
+
+test('a start shows the shard of the first rows, with its marks, before the rest', async () => {
+  const h = await remembered();
+  const first = await shownFirst(h);
+  expect(first.map(({ row, muted }) => [row.number, muted])).toEqual([
+    [128, false],
+    [129, false],
+    [130, true],
+  ]);
+  expect(h.items()).toHaveLength(131);
+});
+
+test('first rows that were stored as a repository alone load all of it', async () => {
+  const h = await remembered();
+  const { serverId, id } = h.repo('acme/app');
+  h.storage.values.set('first-repos', JSON.stringify([{ serverId, id }]));
+  expect(await shownFirst(h)).toHaveLength(130);
+  expect(h.items()).toHaveLength(131);
+});
+
+test('a damaged first shard is fetched again', async () => {
+  const h = await remembered();
+  const shard = [...h.storage.values.keys()].find(key =>
+    /\/rows\/.*\/2$/.test(key),
+  );
+  h.storage.values.set(shard, '[{"id"');
+  await h.restart();
+  await h.sync();
+  expect(h.items()).toHaveLength(131);
+  expect(h.items().filter(({ muted }) => muted)).toHaveLength(1);
+});
