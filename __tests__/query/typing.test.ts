@@ -111,3 +111,20 @@ test('a fault in another term does not drop the word being typed', () => {
     faults: [{ key: 'sort' }],
   });
 });
+
+test.each([
+  ['NOT label:', ' crash', ['Crash']],
+  ['NOT is:unr', ' crash', ['Crash']],
+  ['NOT (is:unr', ') crash', ['Crash']],
+  ['label:debug OR l', ' label:bug', ['Docs']],
+  ['is:open OR is:dr', ' is:unread', ['Crash']],
+  ['crash state:cl', ' OR state:open', ['Crash']],
+])(
+  'the operator of the half-typed %s does not pass to a neighbour in%s',
+  (before, after, titles) => {
+    expect(typing(before + after, before.length)).toMatchObject({
+      titles,
+      faults: [],
+    });
+  },
+);

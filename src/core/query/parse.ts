@@ -19,12 +19,20 @@ function soleTerm({ terms: [term, ...more] }: Part) {
   return isPlain && more.length === 0 ? term : null;
 }
 
+const isEmpty = ({ terms }: Part) => terms.length === 0;
+
 function not(part: Part): Part {
+  if (isEmpty(part)) {
+    return part;
+  }
   const [term, text] = [soleTerm(part), `NOT ${part.text}`];
   return term ? { text, terms: [{ ...term, negated: true }] } : tangle(text);
 }
 
 function or(left: Part, right: Part): Part {
+  if (isEmpty(left) || isEmpty(right)) {
+    return isEmpty(left) ? right : left;
+  }
   const text = `${left.text} OR ${right.text}`;
   const [a, b] = [soleTerm(left), soleTerm(right)];
   if (a?.key && a.key === b?.key) {
@@ -51,7 +59,7 @@ function takePart(rest: Piece[]): Part | null {
     return { terms: [piece], text: printTerm(piece) };
   }
   const group = takeGroup(rest);
-  return group.terms.length ? { ...group, text: `( ${group.text} )` } : null;
+  return isEmpty(group) ? group : { ...group, text: `( ${group.text} )` };
 }
 
 function takeGroup(rest: Piece[]): Part {
@@ -68,7 +76,7 @@ function takeGroup(rest: Piece[]): Part {
   }
   return {
     terms: parts.flatMap(({ terms }) => terms),
-    text: parts.map(({ text }) => text).join(' '),
+    text: parts.flatMap(({ text }) => text || []).join(' '),
   };
 }
 

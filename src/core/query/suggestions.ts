@@ -3,7 +3,7 @@ import { fold, nameKey } from './fold';
 import { termsOf } from './parse';
 import { KEYS, printTerm, type Key, type Qualifier, type Term } from './syntax';
 import type { Counted } from './tally';
-import { tokenize, type Token } from './tokens';
+import { tokenize, type Piece, type Token } from './tokens';
 
 export interface Suggestion {
   label: string;
@@ -89,8 +89,13 @@ export function complete(
   const tokens = tokenize(query);
   const token = tokens.find(({ start, end }) => start < caret && caret <= end);
   const term = typeof token?.piece === 'object' ? token.piece : null;
+  // Brackets hold the term's place, or its `NOT` or `OR` would pass to a neighbour.
   const withInstead = (terms: Term[]) =>
-    termsOf(tokens.flatMap(other => (other === token ? terms : [other.piece])));
+    termsOf(
+      tokens.flatMap((other): Piece[] =>
+        other === token ? ['(', ...terms, ')'] : [other.piece],
+      ),
+    );
   if (token && term?.key) {
     const { suggestions, earlier, isHalf } = valueSuggestions(
       query,
