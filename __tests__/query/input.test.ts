@@ -79,6 +79,8 @@ test.each([
   ['label:bug,docs, is:unread', [12]],
   ['#12, #15', [12, 15]],
   ['-#12, 15', [20]],
+  ['-＃１２， ＃１５', [20]],
+  ['label:bug， ＃15', []],
   ['cra\u200bsh\u200f', [12]],
   ['\u200elabel:\u200b"good first issue"', [12]],
   ['label:"⚠ urgent"', [15]],

@@ -35,6 +35,8 @@ const inAnyCaseOrWidth = (names: readonly string[]) =>
 
 const MINUS = '[-－–—−]';
 const COMMA = `[${COMMAS}]`;
+const HASH = '[#＃]';
+const DIGITS = '[0-9０-９]+';
 const KEY = `(?:${inAnyCaseOrWidth(KEYS)}|(?:${inAnyCaseOrWidth(GITHUB_KEYS)})(?!.[:/]))[:：]`;
 const UNBRACKETED = `[^\\s${OPENS}${CLOSES}]`;
 const BRACKETED = `[${OPENS}]${UNBRACKETED}*[${CLOSES}]`;
@@ -53,9 +55,9 @@ function grammar(closes: string) {
   const operator = `(?:${OPERATORS.join('|')})(?:${end}|(?=${OPEN}))`;
   const value = `${QUOTED}|${SINGLE_QUOTED}[${APOSTROPHES}]?|${upTo(COMMAS)}`;
   // A list goes on past a space after its comma, unless a term of another kind starts there.
-  const comma = `\\s*${COMMA}(?:\\s+(?![\\s#${OPENS}${closes}]|$|${MINUS}|${KEY}|${operator}))?`;
+  const comma = `\\s*${COMMA}(?:\\s+(?![\\s${OPENS}${closes}]|$|${HASH}|${MINUS}|${KEY}|${operator}))?`;
   const phrase = `${QUOTED}|${SINGLE_QUOTED}[${APOSTROPHES}](?![^\\s${COMMAS}${CLOSES}])`;
-  const numbers = `#\\d+(?:${COMMA}\\s*#?\\d+)+${COMMA}?${end}`;
+  const numbers = `${HASH}${DIGITS}(?:${COMMA}\\s*${HASH}?${DIGITS})+${COMMA}?${end}`;
   return {
     token: new RegExp(
       `(${operator}|${MINUS}(?=${OPEN}))|(${OPEN})|([${closes}])|` +
