@@ -1,4 +1,4 @@
-import { createHarness } from '../support/harness';
+import { createHarness, HOUR } from '../support/harness';
 
 /** 130 issues fill three shards. The last is muted, and is the row that the app opens on. */
 async function remembered() {
@@ -51,4 +51,44 @@ test('a damaged first shard is fetched again', async () => {
   await h.sync();
   expect(h.items()).toHaveLength(131);
   expect(h.items().filter(({ muted }) => muted)).toHaveLength(1);
+});
+
+describe('what a kill left on disk, but no index lists, stays out of a start', () => {
+  /** Saves the action's values and then stops, before the keys that it removes are gone. */
+  async function killedIn(h, action) {
+    const { removeMany } = h.storage;
+    await new Promise(resolve => {
+      h.storage.removeMany = () => new Promise(() => resolve());
+      action();
+    });
+    h.storage.removeMany = removeMany;
+    await h.restart();
+  }
+
+  test('rows, after Clear cache', async () => {
+    const h = await remembered();
+    h.clock.advance(HOUR);
+    await h.sync();
+    await killedIn(h, () => h.tracker.clearCache());
+    await h.sync();
+    expect(h.items()).toHaveLength(131);
+  });
+
+  test('a mark, after Undo', async () => {
+    const h = await remembered();
+    const { key } = h.items().find(({ row }) => row.number === 2);
+    await h.tracker.rememberFirstRows([key]);
+    const undo = await h.tracker.items.markUnread([key]);
+    await killedIn(h, undo);
+    expect(h.badge()).toBe(0);
+  });
+
+  test('a repository, which can then be added again', async () => {
+    const h = await remembered();
+    const repo = h.repo('acme/app');
+    await killedIn(h, () => h.tracker.repos.remove([repo]));
+    await h.tracker.repos.add(repo.serverId, 'acme/app');
+    await h.sync();
+    expect(h.items()).toHaveLength(131);
+  });
 });

@@ -33,10 +33,13 @@ export async function loadFirstRows(store: Store, first: readonly FirstRows[]) {
   await loadHeads(store, first);
   await store.load(
     first.flatMap(repo =>
-      (repo.ranges ?? store.get(rows.index(repo))).flatMap(range => [
-        rows.shard(repo, range),
-        marks.shard(repo, range),
-      ]),
+      // A kill can leave a shard on disk that its index has dropped.
+      [rows, marks].flatMap(table =>
+        store
+          .get(table.index(repo))
+          .filter(range => repo.ranges?.includes(range) ?? true)
+          .map(range => table.shard(repo, range)),
+      ),
     ),
   );
 }

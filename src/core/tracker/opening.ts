@@ -74,7 +74,12 @@ export async function openStore(state: State) {
   const repos = servers.flatMap(({ id: serverId }) =>
     store.get(repoIdsSlot(serverId)).map(id => ({ serverId, id })),
   );
-  const first = store.get(firstReposSlot);
+  // What a kill left of a removed repository must not pass for one that is known.
+  const first = store
+    .get(firstReposSlot)
+    .filter(({ serverId, id }) =>
+      store.get(repoIdsSlot(serverId)).includes(id),
+    );
   if (first.length > 0) {
     await loadFirstRows(store, first);
     state.report({ phase: 'firstRows' });
