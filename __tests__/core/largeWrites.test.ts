@@ -79,3 +79,19 @@ test('a journal is cut into pages between characters, and overwrites no later wr
     'key 0': 'new',
   });
 });
+
+test('a large write that frees room needs no more than its journal takes', async () => {
+  const storage = memoryStorage({ cache: 'x' });
+  const entries = Array.from({ length: 600 }, (_, n) => [`key ${n}`, 'kept']);
+  storage.beforeWrite = () => {
+    storage.full = ['journal', 'cache'].every(key => storage.values.has(key));
+  };
+  const disk = new Disk(storage);
+  await disk.write({ entries, removed: ['cache'] }, () => {});
+  await disk.write({ entries: [['later', 'saved']], removed: [] }, () => {});
+
+  expect(Object.fromEntries(storage.values)).toEqual({
+    ...Object.fromEntries(entries),
+    later: 'saved',
+  });
+});

@@ -107,8 +107,9 @@ export class Disk {
   private async replay() {
     const journal = await this.findJournal();
     if (!journal) return;
-    await this.set(journal.entries);
+    // Removals go first, as the entries may need the room.
     await this.remove(journal.removed);
+    await this.set(journal.entries);
     await this.remove([JOURNAL, ...pageKeys(journal.pages)]);
     this.journal = null;
   }
