@@ -81,6 +81,23 @@ test('Undo brings back no held alert that has become untrue', async () => {
   expect(h.heard()).toEqual([]);
 });
 
+test.each(SILENCING.slice(1))(
+  'Undo of %s brings back no held alert that has been read since',
+  async (_, silence) => {
+    const { h, mine, keys } = await scene();
+    await h.tracker.updateSettings(quietForAnHour(h.clock.now()));
+    mine.close('other');
+    await h.sync();
+    const undo = await silence(h, keys(mine));
+    await h.tracker.items.markShown(h.item(mine).key, []);
+    await undo();
+    h.clock.advance(2 * HOUR);
+    await h.sync();
+
+    expect(h.heard()).toEqual([]);
+  },
+);
+
 test.each(SILENCING)('Undo of %s repeats no alert', async (_, silence) => {
   const { h, mine, keys } = await scene();
   mine.comment('other', 'One');

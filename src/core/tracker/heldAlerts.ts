@@ -35,13 +35,16 @@ export function withdrawHeld(
   return { from: item, changes: held.filter(silences) };
 }
 
-/** Puts them back, but for a CI result or a state that has given way to another since. */
+/** Puts them back, but for what was read since, and a CI result or a state that has given way to another. */
 export function restoreHeld(
   draft: Draft,
   { from, changes }: Withdrawn,
+  readSince: boolean,
   { repo, row, ci }: Item = from,
 ) {
   const restored = changes
+    // A comment's own read mark decides.
+    .filter(change => !readSince || change.inComment)
     .filter(change => change.event !== 'status' || change.ci === ci)
     .filter(
       ({ event }) =>

@@ -64,7 +64,8 @@ export function markActions({ state, store, now, act }: Core) {
       if (!later.get(repoSlot(repo))) return;
       const mark = markFor(later, repo, which);
       marks.put(later, repo, reverted(mark, patch, before));
-      if (held) restoreHeld(later, held, state.item(key));
+      const readSince = mark.readOn !== (patch.readOn ?? before.readOn);
+      if (held) restoreHeld(later, held, readSince, state.item(key));
     };
   }
 
