@@ -97,6 +97,23 @@ test.each([
 });
 
 test.each([
+  'Docs crash (closes #7)',
+  'Mend it (see acme/app#7, #8)',
+  '修复崩溃 （关闭 #7）',
+])('the pasted title %s finds itself', title => {
+  const pasted = makeItem({ row: { number: 30, title } });
+  expect(list([...items, pasted], title).items()).toEqual([pasted]);
+});
+
+test.each([
+  ['(#12 #15)', [12, 15]],
+  ['(crash #12 OR #15)', [12]],
+  ['(label:bug #12)', [12]],
+])('%s still holds numbers', (query, numbers) => {
+  expect(outcome(query)).toEqual([numbers, []]);
+});
+
+test.each([
   ['crash OR export', 'tangled'],
   ['label:bug OR author:bob', 'tangled'],
   ['(label:bug label:x) OR label:docs', 'tangled'],

@@ -93,6 +93,14 @@ describe('grouping', () => {
     );
   });
 
+  test('labels that are drawn alike share a group', () => {
+    const alike = ['🐛 bug', ':bug: bug'].map((name, at) =>
+      makeItem({ row: { title: `${at}` }, labels: labelled(name) }),
+    );
+    const { lines } = list(alike, '', { grouping: 'label' });
+    expect(lines).toEqual(['label::bug: bug', '0', '1']);
+  });
+
   test('repositories follow the direction when they are also the sort', () => {
     const { lines } = list(items, '', {
       grouping: 'repo',

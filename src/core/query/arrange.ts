@@ -1,7 +1,8 @@
 import type { Item } from '../model/item';
 import type { Grouping, Layout } from '../model/settings/views';
 import type { Entry, ItemEntry } from './entry';
-import { flatten, foldName, rowCount, type Group } from './groups';
+import { fold } from './fold';
+import { flatten, rowCount, type Group } from './groups';
 
 export interface GroupHeader {
   type: 'header';
@@ -59,7 +60,7 @@ export function arrange(
       parts.push(entries);
       continue;
     }
-    const id = `${by}:${foldName(name)}`;
+    const id = `${by}:${fold(name)}`;
     const collapsed = collapsedSet.has(id);
     const shown = collapsed ? [] : entries;
     const count = entries.length;

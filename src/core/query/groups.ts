@@ -2,7 +2,7 @@ import { SECTIONS, type Item } from '../model/item';
 import { memo } from '../model/memo';
 import type { Grouping, Layout } from '../model/settings/views';
 import { sumUnread, type Entry } from './entry';
-import { compareText, fold, naturalKey } from './fold';
+import { compareText, nameKey, naturalKey } from './fold';
 import type { Order } from './order';
 
 /** Never empty, and never altered. */
@@ -14,7 +14,7 @@ export interface Group {
 }
 
 // Both grow only with the names of repositories and labels.
-export const foldName = memo(fold);
+const keyOf = memo(nameKey);
 const nameOrder = memo(naturalKey);
 
 const groupOf = (name: string, entries: readonly Entry[]): Group => ({
@@ -53,7 +53,7 @@ const sectionOrder = (name: string) =>
 const compareNames = (a: string, b: string) =>
   Number(!a) - Number(!b) || compareText(nameOrder(a), nameOrder(b));
 
-/** Every entry, sorted within its groups. Names that differ only by case or accents are one group. */
+/** Every entry, sorted within its groups. Names that a filter takes as one are one group. */
 export function groupBy(order: Order, layout: Layout): Group[] {
   const { grouping } = layout;
   const entries = order.all(layout);
@@ -62,8 +62,8 @@ export function groupBy(order: Order, layout: Layout): Group[] {
   }
   const byId = new Map<string, [name: string, members: Entry[]]>();
   const membersOf = memo((name: string) => {
-    const [known = name, members = []] = byId.get(foldName(name)) ?? [];
-    byId.set(foldName(name), [known < name ? known : name, members]);
+    const [known = name, members = []] = byId.get(keyOf(name)) ?? [];
+    byId.set(keyOf(name), [known < name ? known : name, members]);
     return members;
   });
   const listsUnder = memo((names: Names) =>

@@ -1,5 +1,5 @@
 import { referencesOf } from './references';
-import { printTerm, type Term } from './syntax';
+import { printTerm, type Term, type Word } from './syntax';
 import { tokenize, type Piece } from './tokens';
 
 /** A term or a bracketed group: the terms that must all hold, and how it is written. */
@@ -45,6 +45,19 @@ function or(left: Part, right: Part): Part {
     : tangle(text);
 }
 
+const isWord = (piece: Piece): piece is Word =>
+  typeof piece !== 'string' && !piece.key;
+
+/** In brackets that hold only prose, as a title's `(closes #12)` does, a number is text too. */
+function quoteRemark(rest: Piece[]) {
+  const inside = rest.slice(0, Math.max(rest.indexOf(')'), 0));
+  if (inside.every(isWord) && inside.some(word => !referencesOf(word))) {
+    inside.forEach((word, at) => {
+      if (referencesOf(word)) rest[at] = { ...word, quoted: true };
+    });
+  }
+}
+
 function takePart(rest: Piece[]): Part | null {
   const piece = rest[0];
   if (!piece || piece === ')' || piece === 'AND' || piece === 'OR') {
@@ -58,6 +71,7 @@ function takePart(rest: Piece[]): Part | null {
   if (piece !== '(') {
     return { terms: [piece], text: printTerm(piece) };
   }
+  quoteRemark(rest);
   const group = takeGroup(rest);
   return isEmpty(group) ? group : { ...group, text: `( ${group.text} )` };
 }
