@@ -1,5 +1,5 @@
 const headlessAreas =
-  'core|query|alerts|fake-github|glance|native|support|tooling';
+  'core|query|alerts|fake-github|summary|text|native|support|tooling';
 const headlessTests = `/__tests__/(${headlessAreas})/`;
 
 // Packages that ship only ES modules or untranspiled React Native source.
@@ -16,6 +16,8 @@ const untranspiled = [
   'gemoji',
   'github-slugger',
   'marked',
+  'p-limit',
+  'yocto-queue',
   'react-error-boundary',
   'whatwg-url-minimum',
 ];

@@ -1,6 +1,6 @@
 import { inspect } from 'node:util';
 import { GITHUB_COM } from '../../src/core/github/hosts';
-import { glanceHarness } from '../glance/support';
+import { summaryHarness } from '../summary/support';
 
 const TOKEN = 'ghp_Canary0123456789';
 const LOGS = ['debug', 'error', 'info', 'log', 'trace', 'warn'];
@@ -33,7 +33,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test('the token is in the keychain and its own server’s Authorization header, and nowhere else', async () => {
   const logs = LOGS.map(name => jest.spyOn(console, name).mock.calls);
-  const { h, surfaces } = glanceHarness();
+  const { h, surfaces } = summaryHarness();
   const elsewhere = h.addWorld('elsewhere.test');
   const issue = h.github.addRepo('acme/app').openIssue({ title: 'Needle' });
   const { id } = await h.connect({ token: h.github.addToken(TOKEN) });

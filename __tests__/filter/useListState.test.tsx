@@ -8,7 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { labelFilterPatch } from '../../src/core/query';
 import { createTracker } from '../../src/core/tracker';
 import { useListState } from '../../src/features/lists/filter/useListState';
-import { ThemeProvider } from '../../src/shared/theme';
+import { Themed } from '../../src/shared/theme';
 import { problemText, TrackerContext } from '../../src/shared/tracker';
 import { ToastProvider } from '../../src/shared/ui';
 import { memorySecrets } from '../support/memorySecrets';
@@ -24,11 +24,11 @@ async function setUp() {
   await tracker.open();
   const wrapper = ({ children }) => (
     <SafeAreaProvider>
-      <ThemeProvider mode="light" accent="blue">
+      <Themed mode="light" accent="blue">
         <ToastProvider>
           <TrackerContext value={tracker}>{children}</TrackerContext>
         </ToastProvider>
-      </ThemeProvider>
+      </Themed>
     </SafeAreaProvider>
   );
   const { result, unmount } = await renderHook(() => useListState('pr'), {

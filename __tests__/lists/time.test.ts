@@ -1,5 +1,5 @@
 import { setLanguage } from '../../src/i18n';
-import { dateTime, shortAge, timeAgo } from '../../src/shared/item/time';
+import { dateTime, shortAge, relativeTime } from '../../src/shared/item/time';
 
 const now = new Date(2027, 5, 15, 14, 30).getTime();
 const MINUTE = 60_000;
@@ -16,7 +16,7 @@ test.each([
   [65 * DAY, '2mo', '2 months ago'],
   [800 * DAY, '2y', '2 years ago'],
 ])('%d ms ago is "%s", spoken as "%s"', (age, short, spoken) => {
-  expect([shortAge(now - age, now), timeAgo(now - age, now)]).toEqual([
+  expect([shortAge(now - age, now), relativeTime(now - age, now)]).toEqual([
     short,
     spoken,
   ]);

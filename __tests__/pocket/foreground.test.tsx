@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { queryClient, useSyncTriggers } from '../../src/shared/sync';
-import { ThemeProvider } from '../../src/shared/theme';
+import { Themed } from '../../src/shared/theme';
 import { TrackerContext } from '../../src/shared/tracker';
 import { ToastProvider } from '../../src/shared/ui';
 import { createHarness, HOUR, MINUTE } from '../support/harness';
@@ -21,11 +21,11 @@ afterEach(() => jest.useRealTimers());
 async function openApp(h) {
   const wrapper = ({ children }) => (
     <TrackerContext value={h.tracker}>
-      <ThemeProvider mode="light" accent="blue">
+      <Themed mode="light" accent="blue">
         <QueryClientProvider client={queryClient}>
           <ToastProvider>{children}</ToastProvider>
         </QueryClientProvider>
-      </ThemeProvider>
+      </Themed>
     </TrackerContext>
   );
   const sync = jest.spyOn(h.tracker, 'sync');

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useSnapshot } from '../shared/tracker';
-import { RootNavigator } from './navigation/RootNavigator';
+import { ScreenStack } from './navigation/ScreenStack';
 import { Providers } from './providers/Providers';
 import { tracker } from './services/tracker';
 import { StartPage } from './StartPage';
@@ -19,7 +19,7 @@ export function App() {
 function Content() {
   const phase = useSnapshot(snapshot => snapshot.phase);
   return phase === 'firstRows' || phase === 'ready' ? (
-    <RootNavigator />
+    <ScreenStack />
   ) : (
     <StartPage phase={phase} />
   );

@@ -13,8 +13,8 @@ jest.mock('@notifee/react-native', () =>
 );
 
 // The app's own native module has no stand-in, and its browser twin does nothing.
-jest.mock('../../src/platform/glance', () =>
-  require('../../src/platform/glance.web'),
+jest.mock('../../src/platform/surfaces', () =>
+  require('../../src/platform/surfaces.web'),
 );
 
 // This library ships no stand-in.

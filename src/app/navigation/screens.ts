@@ -9,18 +9,18 @@ import { RepositoriesScreen } from '../../features/repositories/screens/Reposito
 import { ServerEditScreen } from '../../features/servers/screens/ServerEditScreen';
 import { ServersScreen } from '../../features/servers/screens/ServersScreen';
 import { MutedScreen } from '../../features/settings/screens/MutedScreen';
-import { SettingsScreen } from '../../features/settings/screens/SettingsScreen';
+import { SettingsMenuScreen } from '../../features/settings/screens/SettingsMenuScreen';
 import { SnoozedScreen } from '../../features/settings/screens/SnoozedScreen';
 import { SyncSettingsScreen } from '../../features/settings/screens/SyncSettingsScreen';
 import type { Routes, ScreenProps } from '../../shared/navigation';
-import { HomeScreen } from '../split/HomeScreen';
+import { Workspace } from '../split/Workspace';
 import { ItemScreen } from './ItemScreen';
 
 /** Every screen that needs a server. The first is where the app opens. */
 export const screens = {
-  Home: HomeScreen,
+  Home: Workspace,
   Item: ItemScreen,
-  Settings: SettingsScreen,
+  Settings: SettingsMenuScreen,
   Servers: ServersScreen,
   ServerEdit: ServerEditScreen,
   Repositories: RepositoriesScreen,

@@ -1,7 +1,7 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { setLanguage } from '../../i18n';
 import { systemLanguage } from '../../platform/locale';
-import { ThemeProvider } from '../../shared/theme';
+import { Themed } from '../../shared/theme';
 import { useSnapshot } from '../../shared/tracker';
 
 /** Applies the theme and the language that the settings name. */
@@ -13,8 +13,8 @@ export function Appearance({ children }: { children: ReactNode }) {
     setLanguage(language === 'system' ? systemLanguage() : language);
   }, [language]);
   return (
-    <ThemeProvider mode={theme} accent={accent}>
+    <Themed mode={theme} accent={accent}>
       {children}
-    </ThemeProvider>
+    </Themed>
   );
 }

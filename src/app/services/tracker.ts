@@ -1,8 +1,8 @@
 import { followAlerts } from '../../core/alerts';
-import { followGlance } from '../../core/glance';
+import { followSummary } from '../../core/summary';
 import { createTracker } from '../../core/tracker';
 import { setLanguage, t } from '../../i18n';
-import { surfaces } from '../../platform/glance';
+import { surfaces } from '../../platform/surfaces';
 import { systemLanguage } from '../../platform/locale';
 import { notifier } from '../../platform/notifier';
 import { secrets } from '../../platform/secrets';
@@ -25,4 +25,4 @@ tracker.follow(async () => {
   spoken = wanted;
 });
 followAlerts(tracker, notifier);
-followGlance(tracker, surfaces, t);
+followSummary(tracker, surfaces, t);

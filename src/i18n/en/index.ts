@@ -2,7 +2,7 @@ import { alerts } from './alerts';
 import { common } from './common';
 import { display } from './display';
 import { filter } from './filter';
-import { glance } from './glance';
+import { summary } from './summary';
 import { health } from './health';
 import { item } from './item';
 import { lists } from './lists';
@@ -26,6 +26,6 @@ export const en = {
   servers,
   repositories,
   settings,
-  glance,
+  summary,
   problems,
 };

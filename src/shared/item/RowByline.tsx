@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Item } from '../../core/model/item';
 import { Text } from '../ui';
-import { dateTime, shortAge, timeAgo } from './time';
+import { dateTime, shortAge, relativeTime } from './time';
 import { useNow } from './useNow';
 import type { RowSettings } from './useRowSettings';
 
@@ -62,7 +62,7 @@ function RowTime({
   return (
     <Text
       role={relative ? 'img' : undefined}
-      aria-label={relative ? timeAgo(at, now) : undefined}
+      aria-label={relative ? relativeTime(at, now) : undefined}
       variant="caption"
       tone="quiet"
       numberOfLines={1}

@@ -5,6 +5,6 @@ export { LabelChip, LabelFace, type LabelFilter } from './LabelChip';
 export { arrangeLabels, labelKey } from './labelLayout';
 export { StateChip, TurnChip } from './MarkChip';
 export { SnoozeSheet } from './SnoozeSheet';
-export { dateTime, timeAgo } from './time';
+export { dateTime, relativeTime } from './time';
 export { useItemActions } from './useItemActions';
 export { useNow, useTimeText } from './useNow';

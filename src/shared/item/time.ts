@@ -4,7 +4,7 @@ import { t } from '../../i18n';
 const UNITS = ['years', 'months', 'days', 'hours', 'minutes'] as const;
 
 /** A server's clock may run ahead of the device's, which must not read as the future. */
-export const timeAgo = (at: number, now: number) =>
+export const relativeTime = (at: number, now: number) =>
   now - at < 60_000 ? t('lists.time.justNow') : moment(at).from(now);
 
 export function shortAge(at: number, now: number): string {

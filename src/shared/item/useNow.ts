@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useTracker } from '../tracker';
-import { dateTime, timeAgo } from './time';
+import { dateTime, relativeTime } from './time';
 import { useRowSettings } from './useRowSettings';
 
 const MINUTE_MS = 60_000;
@@ -43,5 +43,5 @@ export function useNow(): number {
 export function useTimeText(at: number): string {
   const now = useNow();
   const { timeFormat } = useRowSettings();
-  return (timeFormat === 'relative' ? timeAgo : dateTime)(at, now);
+  return (timeFormat === 'relative' ? relativeTime : dateTime)(at, now);
 }

@@ -1,5 +1,5 @@
 export * from './colors';
 export * from './metrics';
 export * from './stylesHook';
-export * from './ThemeProvider';
+export * from './Themed';
 export { fonts } from '../../platform/fonts';

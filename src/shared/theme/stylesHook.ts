@@ -4,7 +4,7 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
-import { useTheme, type Theme } from './ThemeProvider';
+import { useTheme, type Theme } from './Themed';
 
 type Styles = Record<string, ViewStyle | TextStyle | ImageStyle>;
 

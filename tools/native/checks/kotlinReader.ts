@@ -9,7 +9,10 @@ import {
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
-import { SUMMARY_VERSION, type Summary } from '../../../src/core/glance/schema';
+import {
+  SUMMARY_VERSION,
+  type Summary,
+} from '../../../src/core/summary/schema';
 import type { Files } from '../files';
 
 /** ktlint is here for the copy of kotlinx.serialization in its jar. */

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import {
   SUMMARY_VERSION,
   summarySchema,
-} from '../../../src/core/glance/schema';
+} from '../../../src/core/summary/schema';
 import { noticeFor } from './notice';
 
-const NOTICE = `// ${noticeFor('src/core/glance/schema.ts')}`;
+const NOTICE = `// ${noticeFor('src/core/summary/schema.ts')}`;
 const READ_HELP =
   'Gives nothing for a missing, corrupt or newer summary, which shows the empty face.';
 

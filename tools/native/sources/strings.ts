@@ -4,8 +4,8 @@ import { jsonFile, resources } from './notice';
 
 type Table = Record<string, string>;
 
-const split = ({ common, glance }: typeof en | typeof zh) => {
-  const { local_network: localNetwork, ...faces } = glance.native;
+const split = ({ common, summary }: typeof en | typeof zh) => {
+  const { local_network: localNetwork, ...faces } = summary.native;
   return {
     faces: { app_name: common.appName, ...faces },
     info: { NSLocalNetworkUsageDescription: localNetwork },

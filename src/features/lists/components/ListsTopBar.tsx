@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
-import { timeAgo, useNow } from '../../../shared/item';
+import { relativeTime, useNow } from '../../../shared/item';
 import { useRootNavigation } from '../../../shared/navigation';
 import { useSync } from '../../../shared/sync';
 import { fonts } from '../../../shared/theme';
@@ -80,7 +80,7 @@ function SyncStatus() {
     }
     return lastSync === null
       ? t('lists.sync.never')
-      : t('lists.sync.done', { time: timeAgo(lastSync, now) });
+      : t('lists.sync.done', { time: relativeTime(lastSync, now) });
   }
 
   return (

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../../i18n';
-import { timeAgo, useNow } from '../../../shared/item';
+import { relativeTime, useNow } from '../../../shared/item';
 import { useSync } from '../../../shared/sync';
 import { space } from '../../../shared/theme';
 import { Banner } from '../../../shared/ui';
@@ -17,7 +17,7 @@ export function OfflineBanner() {
   const title =
     lastSync === null
       ? t('lists.sync.never')
-      : t('lists.sync.last', { time: timeAgo(lastSync, now) });
+      : t('lists.sync.last', { time: relativeTime(lastSync, now) });
   return (
     <Banner tone="quiet" icon="cloud-off" title={title} style={styles.banner} />
   );

@@ -6,7 +6,7 @@ import {
 } from '../../../core/model/server';
 import type { Snapshot } from '../../../core/tracker/snapshot';
 import { t } from '../../../i18n';
-import { dateTime, timeAgo } from '../../../shared/item';
+import { dateTime, relativeTime } from '../../../shared/item';
 import { problemText } from '../../../shared/tracker';
 
 export type Fix =
@@ -52,7 +52,7 @@ const joined = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
 
 const ageOf = ({ since }: Problem, now: number) =>
-  t('lists.trouble.since', { time: timeAgo(since, now) });
+  t('lists.trouble.since', { time: relativeTime(since, now) });
 
 /** What stops a server from syncing, if anything. Offline, the banner above the list says all there is to say. */
 function stoppage(
@@ -63,7 +63,7 @@ function stoppage(
   const error = status?.lastError;
   const lastSync =
     online && status?.lastSyncAt
-      ? t('lists.sync.last', { time: timeAgo(status.lastSyncAt, now) })
+      ? t('lists.sync.last', { time: relativeTime(status.lastSyncAt, now) })
       : null;
   const about = { id: server.id, serverId: server.id };
   if (server.tokenRejected) {

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { hostOf } from '../../../core/github/hosts';
 import { isPaused, type Server } from '../../../core/model/server';
 import { useTranslation } from '../../../i18n';
-import { dateTime, timeAgo, useNow } from '../../../shared/item';
+import { dateTime, relativeTime, useNow } from '../../../shared/item';
 import { radius, space, stylesHook } from '../../../shared/theme';
 import { problemText, useSnapshot } from '../../../shared/tracker';
 import { Chip, Icon, IconTile, Text, Touchable } from '../../../shared/ui';
@@ -37,7 +37,7 @@ export function ServerCard({ server, onPress }: Props) {
         <Text variant="caption" tone="quiet">
           {status?.lastSyncAt
             ? t('servers.status.lastSynced', {
-                time: timeAgo(status.lastSyncAt, now),
+                time: relativeTime(status.lastSyncAt, now),
               })
             : t('servers.status.neverSynced')}
         </Text>

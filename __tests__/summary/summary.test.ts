@@ -1,10 +1,10 @@
-import { summarizer } from '../../src/core/glance/summary';
+import { summarizer } from '../../src/core/summary/summary';
 import { SECTIONS } from '../../src/core/model/item';
 import { parseLink } from '../../src/core/model/link';
 import { setLanguage, t } from '../../src/i18n';
 import { HOUR } from '../support/harness';
 import { makeItem } from '../support/makeItem';
-import { connected, glanceHarness, hide } from './support';
+import { connected, summaryHarness, hide } from './support';
 
 const titles = items => items.map(({ title }) => title);
 const counts = ({ unread, pulls, issues }) =>
@@ -14,7 +14,7 @@ afterEach(() => setLanguage('en'));
 
 describe('the widget', () => {
   it('has no summary before a server exists, and none once the last is deleted', async () => {
-    const fresh = glanceHarness();
+    const fresh = summaryHarness();
     await fresh.h.tracker.open();
     expect(fresh.surfaces.takeLog()).not.toContain('summary');
 

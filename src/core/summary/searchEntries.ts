@@ -99,7 +99,7 @@ function everyItem(): Picker {
 export function entryPicker(limit: number, t: Translate) {
   let current: { wording: string; pick: Picker } | undefined;
   return ({ items, settings: { privateServers } }: Snapshot) => {
-    const wording = [t('glance.locale'), ...privateServers].join();
+    const wording = [t('summary.locale'), ...privateServers].join();
     if (current?.wording !== wording) {
       const pick = limit === Infinity ? everyItem() : mostRelevantItems(limit);
       current = { wording, pick };

@@ -1,4 +1,4 @@
-export const glance = {
+export const summary = {
   /** The system words dates in this language. */
   locale: 'en',
   synced: 'Synced',

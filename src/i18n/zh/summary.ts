@@ -1,7 +1,7 @@
-import type { glance as english } from '../en/glance';
+import type { summary as english } from '../en/summary';
 import type { Translated } from '../translated';
 
-export const glance: Translated<typeof english> = {
+export const summary: Translated<typeof english> = {
   locale: 'zh-Hans',
   synced: '同步于',
   ago: '前',

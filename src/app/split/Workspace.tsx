@@ -25,7 +25,7 @@ const lists = (
 );
 
 /** The lists and the open item. */
-export function HomeScreen({ navigation, route }: ScreenProps<'Home'>) {
+export function Workspace({ navigation, route }: ScreenProps<'Home'>) {
   const trail = route.params?.trail ?? NO_TRAIL;
   // Measured, because the window's own size can lag behind an iPad's split.
   const { width } = useSafeAreaFrame();

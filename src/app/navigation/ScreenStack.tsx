@@ -25,7 +25,7 @@ const pages = Object.entries(screens).map(([name, screen]) => (
 ));
 const documentTitle = { formatter: () => t('common.appName') };
 
-export function RootNavigator() {
+export function ScreenStack() {
   const hasServer = useSnapshot(({ servers }) => servers.length > 0);
   const loaded = useSnapshot(({ phase }) => phase === 'ready');
   const [mounted, setMounted] = useState(false);

@@ -15,7 +15,7 @@ interface Source {
 }
 
 /** Keeps the widget, the watch and system search in step with the lists. */
-export function followGlance(
+export function followSummary(
   tracker: Source,
   surfaces: Surfaces,
   t: Translate,
@@ -40,7 +40,7 @@ export function followGlance(
     items.issue,
     servers.length,
     settings.privateServers.join(),
-    t('glance.locale'),
+    t('summary.locale'),
   ];
 
   const summarize = summarizer(t);

@@ -41,7 +41,7 @@ type Word =
 export interface Translate {
   (
     key:
-      `glance.${Word}` | `filter.sections.${Section}` | `lists.ci.${CiState}`,
+      `summary.${Word}` | `filter.sections.${Section}` | `lists.ci.${CiState}`,
   ): string;
-  (key: `glance.${'unreadCount' | 'more'}`, values: { count: number }): string;
+  (key: `summary.${'unreadCount' | 'more'}`, values: { count: number }): string;
 }

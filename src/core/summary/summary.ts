@@ -14,7 +14,7 @@ const LATEST_ITEMS = 3;
 const WATCH_ITEMS = 20;
 
 const unreadText = (count: number, t: Translate) =>
-  count > 0 ? t('glance.unreadCount', { count }) : null;
+  count > 0 ? t('summary.unreadCount', { count }) : null;
 
 const sectionsOf = ({ sections }: Census, t: Translate) =>
   [...sections]
@@ -26,9 +26,9 @@ const sectionsOf = ({ sections }: Census, t: Translate) =>
     }));
 
 function attentionNote(count: number, t: Translate) {
-  if (count === 0) return t('glance.nothingNew');
+  if (count === 0) return t('summary.nothingNew');
   return count > WATCH_ITEMS
-    ? t('glance.more', { count: count - WATCH_ITEMS })
+    ? t('summary.more', { count: count - WATCH_ITEMS })
     : '';
 }
 
@@ -58,15 +58,15 @@ export function summarizer(t: Translate) {
     census.update(changes);
     return {
       version: SUMMARY_VERSION,
-      locale: t('glance.locale'),
-      synced: t('glance.synced'),
-      ago: t('glance.ago'),
+      locale: t('summary.locale'),
+      synced: t('summary.synced'),
+      ago: t('summary.ago'),
       unread: {
-        label: t('glance.unread'),
+        label: t('summary.unread'),
         value: totals.unread.pr + totals.unread.issue,
       },
-      pulls: { label: t('glance.pulls'), value: census.open.pr },
-      issues: { label: t('glance.issues'), value: census.open.issue },
+      pulls: { label: t('summary.pulls'), value: census.open.pr },
+      issues: { label: t('summary.issues'), value: census.open.issue },
       latest: latest(changes).map(item => brief(item, titleOf, t)),
       sections: sectionsOf(census, t),
       attention: attention(changes).map(item => brief(item, titleOf, t)),

@@ -1,5 +1,5 @@
-import { followGlance } from '../../src/core/glance';
-import { summarySchema } from '../../src/core/glance/schema';
+import { followSummary } from '../../src/core/summary';
+import { summarySchema } from '../../src/core/summary/schema';
 import { t } from '../../src/i18n';
 import { createHarness } from '../support/harness';
 
@@ -50,12 +50,12 @@ export function memorySurfaces(limit = Infinity) {
 }
 
 /** The harness with the surfaces following its tracker, after each restart too. */
-export function glanceHarness(limit) {
+export function summaryHarness(limit) {
   const h = createHarness();
   const surfaces = memorySurfaces(limit);
   const { start } = h;
   h.start = () => {
-    followGlance(start(), surfaces, t);
+    followSummary(start(), surfaces, t);
     return h.tracker;
   };
   h.start();
@@ -64,7 +64,7 @@ export function glanceHarness(limit) {
 
 /** One pull request of mine and two of others' items, opened a minute apart, and synced. */
 export async function connected(limit) {
-  const { h, surfaces } = glanceHarness(limit);
+  const { h, surfaces } = summaryHarness(limit);
   const app = h.github.addRepo('acme/app');
   const docs = h.github.addRepo('acme/docs');
   const minutesAgo = (minutes, act) => h.github.ago(minutes * 60_000, act);

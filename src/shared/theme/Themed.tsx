@@ -19,7 +19,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function ThemeProvider({ mode, accent, children }: Props) {
+export function Themed({ mode, accent, children }: Props) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = mode === 'system' ? systemScheme : mode;
   const theme = useMemo(() => themeFor(scheme, accent), [scheme, accent]);

@@ -1,6 +1,6 @@
 import { parseLink } from '../../src/core/model/link';
 import { workloadS } from '../../tools/fake-github';
-import { connected, glanceHarness, hide } from './support';
+import { connected, summaryHarness, hide } from './support';
 
 const ALL = ['Crash on start', 'Fix login', 'Mend a typo'];
 const searches = surfaces =>
@@ -135,7 +135,7 @@ describe('the record of what was sent', () => {
 
 describe('2,000 items', () => {
   it('go in batches over several passes if the index is slow; then a change is small, and a removal never waits', async () => {
-    const { h, surfaces } = glanceHarness();
+    const { h, surfaces } = summaryHarness();
     workloadS(h.github);
     surfaces.afterSearch = () => h.clock.advance(2000);
     const server = await h.connect();

@@ -9,7 +9,7 @@ import { PageLink } from '../components/PageLink';
 import { mutedItems, snoozedItems } from '../quietItems';
 import { VERSION } from '../version';
 
-export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const servers = useSnapshot(snapshot => snapshot.servers.length);
   const troubled = useSnapshot(snapshot =>

@@ -12,8 +12,8 @@ export function titler(
   t: Translate,
 ): Titler {
   const untitled = {
-    pr: t('glance.untitled.pr'),
-    issue: t('glance.untitled.issue'),
+    pr: t('summary.untitled.pr'),
+    issue: t('summary.untitled.issue'),
   };
   return ({ server, row }) =>
     privateServers.includes(server.id) ? untitled[row.kind] : row.title;

@@ -1,4 +1,4 @@
-import type { Surfaces } from '../core/glance/ports';
+import type { Surfaces } from '../core/summary/ports';
 import { NativeGlance } from './specs/NativeGlance';
 
 export const surfaces: Surfaces = {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { entryPicker } from '../../src/core/glance/searchEntries';
-import { summarizer } from '../../src/core/glance/summary';
+import { entryPicker } from '../../src/core/summary/searchEntries';
+import { summarizer } from '../../src/core/summary/summary';
 import { t } from '../../src/i18n';
 import { makeItem } from '../support/makeItem';
 
