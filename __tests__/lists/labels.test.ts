@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { withEmoji } from '../../src/core/model/emoji';
+import { withEmoji } from '../../src/core/text';
 import { arrangeLabels, countFitting } from '../../src/shared/item/labelLayout';
 import { labelPaint } from '../../src/shared/item/labelPaint';
 import { colorsFor } from '../../src/shared/theme';

@@ -1,4 +1,4 @@
-import { withEmoji } from '../model/emoji';
+import { withEmoji } from '../text';
 
 const BEYOND_ASCII = /[^ -~]/;
 /** Zero-width spaces and direction marks, which come along with pasted text. */

@@ -5,7 +5,7 @@ import { useTranslation } from '../../i18n';
 import { fonts, space, stylesHook } from '../theme';
 import { Avatar, CountBadge, Text, Touchable } from '../ui';
 import { CiDot } from './CiDot';
-import { withEmoji } from '../../core/model/emoji';
+import { withEmoji } from '../../core/text';
 import type { LabelFilter } from './LabelChip';
 import { arrangeLabels } from './labelLayout';
 import { MarkChip } from './MarkChip';

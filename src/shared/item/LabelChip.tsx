@@ -3,7 +3,7 @@ import type { Label } from '../../core/model/item';
 import { useTranslation } from '../../i18n';
 import { radius, stylesHook, useTheme } from '../theme';
 import { Chip, Touchable } from '../ui';
-import { withEmoji } from '../../core/model/emoji';
+import { withEmoji } from '../../core/text';
 import { labelPaint } from './labelPaint';
 import { useRowSettings, type RowSettings } from './useRowSettings';
 

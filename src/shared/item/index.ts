@@ -1,5 +1,5 @@
 export { CiDot } from './CiDot';
-export { withEmoji } from '../../core/model/emoji';
+export { withEmoji } from '../../core/text';
 export { ItemRow } from './ItemRow';
 export { LabelChip, LabelFace, type LabelFilter } from './LabelChip';
 export { arrangeLabels, labelKey } from './labelLayout';

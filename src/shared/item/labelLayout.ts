@@ -1,5 +1,5 @@
 import type { Label } from '../../core/model/item';
-import { withEmoji } from '../../core/model/emoji';
+import { withEmoji } from '../../core/text';
 
 /** Labels with equal names are one label, whatever their repository or letter case. */
 export const labelKey = ({ name }: Label) => name.toLowerCase();

@@ -4,7 +4,7 @@ import { labelFilterPatch, listKey } from '../../core/query';
 import { t } from '../../i18n';
 import { useAttempt, useTracker } from '../tracker';
 import { useToast } from '../ui';
-import { withEmoji } from '../../core/model/emoji';
+import { withEmoji } from '../../core/text';
 import type { LabelFilter } from './LabelChip';
 import { dateTime } from './time';
 

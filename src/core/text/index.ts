@@ -1,0 +1,3 @@
+export { withEmoji } from './emoji';
+export { excerptOf } from './excerpt';
+export { findMentions } from './mentions';
