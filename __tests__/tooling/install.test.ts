@@ -22,8 +22,8 @@ test('the installed command pulls in no package, and the lock names no registry'
     ...optionalDependencies,
   }).toEqual({});
   const locked = Object.values(readJson('package-lock.json').packages);
-  const hosts = locked.flatMap(({ resolved }) =>
-    resolved ? new URL(resolved).host : [],
+  const hosts = locked.flatMap(({ resolved, link }) =>
+    resolved && !link ? new URL(resolved).host : [],
   );
   expect(hosts.filter(host => host !== 'registry.npmjs.org')).toEqual([]);
 });

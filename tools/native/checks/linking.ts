@@ -5,7 +5,6 @@ import { join } from 'node:path';
 import { captures, filesAt, type Files } from '../files';
 
 interface Manifest {
-  devDependencies: Record<string, string>;
   codegenConfig: {
     name: string;
     ios: { modulesProvider: Record<string, string> };
@@ -33,7 +32,10 @@ const reactNative = ({ root }: Files, ...args: string[]) =>
 
 export function* checkAutolinking(files: Files) {
   const linked = JSON.parse(reactNative(files, 'config')) as Autolinking;
-  const libraries = Object.keys(manifestOf(files).devDependencies).filter(
+  const app = JSON.parse(files.text('src/package.json')) as {
+    dependencies: Record<string, string>;
+  };
+  const libraries = Object.keys(app.dependencies).filter(
     name =>
       name !== 'react-native' &&
       files.find(`node_modules/${name}/*.podspec`).length > 0,

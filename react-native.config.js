@@ -1,0 +1,16 @@
+const { join } = require('node:path');
+const app = require('./src/package.json');
+
+// Autolinking reads only the root package.json, and the app's libraries are listed in src/.
+const libraries = Object.keys(app.dependencies)
+  .filter(name => name !== 'react-native')
+  .map(name => [name, { root: join(__dirname, 'node_modules', name) }]);
+
+module.exports = {
+  project: {
+    ios: { automaticPodsInstallation: true },
+    // The CLI does not read shared.gradle, which sets the application id.
+    android: { packageName: 'dev.prtracker.app' },
+  },
+  dependencies: Object.fromEntries(libraries),
+};
