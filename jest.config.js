@@ -18,6 +18,7 @@ const untranspiled = [
   'marked',
   'markdown-it',
   'parse5',
+  'sugar-high',
   'entities',
   'p-limit',
   'yocto-queue',
