@@ -29,6 +29,14 @@ export class FakeGitHub extends World {
   oldSchema: boolean;
   rateLimits: boolean;
   readonly inlineAvatars: boolean;
+  /** How many of a search's matches can be paged through. */
+  searchCap = 1000;
+  /** A query that holds a search is `FORBIDDEN` as a whole. */
+  searchRefused = false;
+  /** What a search does with hits in `ssoHidden` repositories. */
+  ssoSearchHits: 'forbidden' | 'dropped' = 'forbidden';
+  /** `requestedReviewer` is null where it is a team. */
+  nullTeamReviewers = false;
   /** Every API request since `clearLog`. Preflights and avatars are left out. */
   requests: LoggedRequest[] = [];
   /** Awaited before each API request is answered. */
@@ -54,6 +62,7 @@ export class FakeGitHub extends World {
       scopes: ['repo'],
       checks: 'readable',
       watchList: true,
+      teams: true,
       ...options,
     });
     return value;

@@ -20,6 +20,8 @@ export interface Args {
   before?: string | null;
   id?: string;
   ids?: string[];
+  type?: string;
+  query?: string;
   owner?: string;
   name?: string;
   number?: number;

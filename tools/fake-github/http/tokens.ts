@@ -12,6 +12,8 @@ export interface Token {
   checks: 'readable' | 'rollupRefused' | 'runsRefused';
   /** False for a fine-grained token without the Watching permission. */
   watchList: boolean;
+  /** False for a token that is refused `/user/teams`. */
+  teams: boolean;
 }
 
 export const SSO_MESSAGE =

@@ -7,9 +7,10 @@ import { iso, sha1 } from '../world/ids';
 import { repoBody, userBody } from './bodies';
 import { listIssues } from './issues';
 import { pageOf } from './page';
+import { listTeams, requestedReviewers } from './teams';
 
 const REPO_PATH =
-  /^\/(?:repos\/([^/]+\/[^/]+)|repositories\/(\d+))(\/issues)?$/;
+  /^\/(?:repos\/([^/]+\/[^/]+)|repositories\/(\d+))(\/issues|\/pulls\/(\d+)\/requested_reviewers)?$/;
 
 function watchList({ github, request, site, token }: Exchange): FakeResponse {
   if (!token?.watchList) {
@@ -32,7 +33,8 @@ function watchList({ github, request, site, token }: Exchange): FakeResponse {
 
 function repository(exchange: Exchange): FakeResponse {
   const { github, request, site, token } = exchange;
-  const [, name, serial, rest = ''] = REPO_PATH.exec(request.path) ?? [];
+  const [, name, serial, rest = '', number] =
+    REPO_PATH.exec(request.path) ?? [];
   const repo = name
     ? github.findRepo(name)
     : github.repos.find(known => known.serial === Number(serial));
@@ -55,6 +57,9 @@ function repository(exchange: Exchange): FakeResponse {
       'x-github-sso': `required; url=${site.web}/orgs/${repo.owner}/sso?authorization_request=A1`,
     });
   }
+  if (number) {
+    return requestedReviewers(exchange, repo, Number(number));
+  }
   return rest ? listIssues(exchange, repo) : json(200, repoBody(site, repo));
 }
 
@@ -63,11 +68,14 @@ function route(exchange: Exchange): FakeResponse {
   if (request.method !== 'GET') {
     return notFound();
   }
-  if (request.path !== '/user' && request.path !== '/user/subscriptions') {
+  if (!/^\/user(\/subscriptions|\/teams)?$/.test(request.path)) {
     return repository(exchange);
   }
   if (!token) {
     return problem(401, 'Requires authentication');
+  }
+  if (request.path === '/user/teams') {
+    return listTeams(exchange);
   }
   return request.path === '/user'
     ? json(200, userBody(site, token.login))

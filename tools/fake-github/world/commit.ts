@@ -1,5 +1,6 @@
 import { sha1 } from './ids';
 import type { Pull } from './pull';
+import type { Login } from './world';
 
 export const STATUS_STATES = [
   'EXPECTED',
@@ -39,10 +40,21 @@ export interface StatusOptions {
   url?: string;
 }
 
+/** One app's or one workflow's runs on a commit. */
+export interface CheckSuite {
+  serial: number;
+  app: string;
+  workflow: string | null;
+  event: string;
+  createdAt: number;
+  runs: CheckRun[];
+}
+
 export interface CheckRun {
   type: 'CheckRun';
   serial: number;
   commit: Commit;
+  suite: CheckSuite;
   name: string;
   state: CheckState;
   app: string;
@@ -64,16 +76,36 @@ export interface CommitStatus extends StatusOptions {
 const isAmong = (states: readonly string[], state: string) =>
   states.includes(state);
 
+/** From the newest run of each check; null until there are some and all have finished. */
+export function conclusionOf({ runs }: CheckSuite): CheckState | null {
+  const states = [...new Map(runs.map(run => [run.name, run.state])).values()];
+  if (states.some(state => isAmong(UNFINISHED, state))) {
+    return null;
+  }
+  return (
+    states.find(state => isAmong(FAILED, state)) ??
+    states.find(state => state === 'SUCCESS') ??
+    states[0] ??
+    null
+  );
+}
+
 /** A commit and its CI. Nothing here moves the pull request's `updatedAt`. */
 export class Commit {
+  readonly type = 'PullRequestCommit';
   readonly pull: Pull;
   readonly serial: number;
   readonly createdAt: number;
+  readonly author: Login;
+  message: string;
+  suites: CheckSuite[] = [];
   /** Oldest first, superseded runs included. */
   runs: CheckRun[] = [];
   statuses: CommitStatus[] = [];
 
-  constructor(pull: Pull) {
+  constructor(pull: Pull, author: Login, message: string) {
+    this.author = author;
+    this.message = message;
     this.pull = pull;
     this.serial = pull.world.serial();
     this.createdAt = pull.world.time();
@@ -101,45 +133,56 @@ export class Commit {
       : 'PENDING';
   }
 
-  check(
-    name: string,
-    state: CheckState,
-    {
-      app = 'github-actions',
-      workflow = 'CI',
-      event = 'pull_request',
-      title,
-    }: CheckOptions = {},
-  ): void {
+  /** Gives the suite of that app and workflow, making it if need be. */
+  suite({
+    app = 'github-actions',
+    workflow = 'CI',
+    event = 'pull_request',
+  }: CheckOptions): CheckSuite {
+    let suite = this.suites.find(
+      known =>
+        known.app === app &&
+        known.workflow === workflow &&
+        known.event === event,
+    );
+    if (!suite) {
+      const [serial, createdAt] = [this.suites.length, this.pull.world.time()];
+      suite = { serial, app, workflow, event, createdAt, runs: [] };
+      this.suites.push(suite);
+    }
+    return suite;
+  }
+
+  check(name: string, state: CheckState, options: CheckOptions = {}): void {
     const { world } = this.pull;
+    const suite = this.suite(options);
+    const { app, workflow, event } = suite;
     const progress = {
       state,
-      title: title ?? null,
+      title: options.title ?? null,
       completedAt: isAmong(UNFINISHED, state) ? null : world.time(),
     };
-    const running = this.runs.find(
-      run =>
-        run.completedAt === null &&
-        run.name === name &&
-        run.app === app &&
-        run.event === event &&
-        run.workflow === workflow,
+    const running = suite.runs.find(
+      run => run.completedAt === null && run.name === name,
     );
     if (running) {
       Object.assign(running, progress);
       return;
     }
-    this.runs.push({
+    const run: CheckRun = {
       type: 'CheckRun',
       serial: world.serial(),
       commit: this,
+      suite,
       name,
       app,
       workflow,
       event,
       startedAt: world.time(),
       ...progress,
-    });
+    };
+    this.runs.push(run);
+    suite.runs.push(run);
   }
 
   status(context: string, state: StatusState, options?: StatusOptions): void {

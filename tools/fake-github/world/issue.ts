@@ -1,6 +1,7 @@
 import { Item, type ItemOptions } from './item';
 import type { Pull } from './pull';
 import type { Repo } from './repo';
+import type { Login } from './world';
 
 export class Issue extends Item {
   readonly type = 'Issue';
@@ -15,8 +16,16 @@ export class Issue extends Item {
   }
 
   /** Gives the issue as it is in `target`: new ids and number, old dates. */
-  transfer(target: Repo): Issue {
-    const { author: by, title, body, assignees, state, closedAt } = this;
+  transfer(target: Repo, actor: Login = 'other'): Issue {
+    const {
+      author: by,
+      title,
+      body,
+      assignees,
+      state,
+      stateReason,
+      closedAt,
+    } = this;
     const moved = this.world.at(this.createdAt, () =>
       target.openIssue({ by, title, body, assignees }),
     );
@@ -26,6 +35,9 @@ export class Issue extends Item {
       );
     }
     this.delete();
-    return Object.assign(moved, { state, closedAt }).touch();
+    Object.assign(moved, { state, stateReason, closedAt });
+    return moved.record('TransferredEvent', actor, {
+      fromRepository: this.repo,
+    });
   }
 }

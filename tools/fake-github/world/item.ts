@@ -1,4 +1,5 @@
 import { Comment, type InlineComment, type Review } from './comments';
+import type { CloseReason, EventDetails, TimelineEvent } from './events';
 import { Post } from './post';
 import type { Label, Repo } from './repo';
 import type { Login } from './world';
@@ -15,29 +16,13 @@ export interface ItemOptions {
   milestone?: string;
 }
 
-export interface TimelineEvent {
-  type:
-    | 'AssignedEvent'
-    | 'UnassignedEvent'
-    | 'ClosedEvent'
-    | 'MergedEvent'
-    | 'ReopenedEvent'
-    | 'ReviewRequestedEvent'
-    | 'ReviewRequestRemovedEvent';
-  serial: number;
-  createdAt: number;
-  actor: Login;
-  /** Who was assigned or asked. */
-  subject: Login;
-}
-
 /** What issues and pull requests share. */
 export abstract class Item extends Post {
   readonly repo: Repo;
   readonly number: number;
   title: string;
   state: 'OPEN' | 'CLOSED' | 'MERGED' = 'OPEN';
-  stateReason: 'COMPLETED' | 'NOT_PLANNED' | 'REOPENED' | null = null;
+  stateReason: CloseReason | 'REOPENED' | null = null;
   closedAt: number | null = null;
   milestone: string | null;
   labels: Label[];
@@ -77,19 +62,46 @@ export abstract class Item extends Post {
     return comment.touch();
   }
 
-  retitle(title: string): this {
-    this.title = title;
-    return this.touch();
-  }
-
-  label(...names: string[]): this {
-    const added = names.map(name => this.repo.label(name));
-    this.unlabel(...names).labels.push(...added);
+  override touch(): this {
+    super.touch();
+    this.world.index(this);
     return this;
   }
 
+  retitle(title: string, by: Login = 'other'): this {
+    const previousTitle = this.title;
+    this.title = title;
+    return this.record('RenamedTitleEvent', by, {
+      previousTitle,
+      currentTitle: title,
+    });
+  }
+
+  label(...names: string[]): this {
+    return this.labelBy('other', ...names);
+  }
+
   unlabel(...names: string[]): this {
-    this.labels = this.labels.filter(label => !names.includes(label.name));
+    return this.unlabelBy('other', ...names);
+  }
+
+  labelBy(by: Login, ...names: string[]): this {
+    for (const label of names.map(name => this.repo.label(name))) {
+      if (!this.labels.includes(label)) {
+        this.labels = [...this.labels, label];
+        this.record('LabeledEvent', by, { label });
+      }
+    }
+    return this.touch();
+  }
+
+  unlabelBy(by: Login, ...names: string[]): this {
+    for (const label of this.labels.filter(({ name }) =>
+      names.includes(name),
+    )) {
+      this.labels = this.labels.filter(other => other !== label);
+      this.record('UnlabeledEvent', by, { label });
+    }
     return this.touch();
   }
 
@@ -103,7 +115,7 @@ export abstract class Item extends Post {
       return this;
     }
     this.assignees.push(login);
-    return this.record('AssignedEvent', by, login);
+    return this.record('AssignedEvent', by, { subject: login });
   }
 
   unassign(login: string, by: Login = 'other'): this {
@@ -111,21 +123,18 @@ export abstract class Item extends Post {
       return this;
     }
     this.assignees = this.assignees.filter(other => other !== login);
-    return this.record('UnassignedEvent', by, login);
+    return this.record('UnassignedEvent', by, { subject: login });
   }
 
   /** Does nothing unless the item is open. */
-  close(
-    by: Login = 'other',
-    reason: 'COMPLETED' | 'NOT_PLANNED' = 'COMPLETED',
-  ): this {
+  close(by: Login = 'other', reason: CloseReason = 'COMPLETED'): this {
     if (this.state !== 'OPEN') {
       return this;
     }
     this.state = 'CLOSED';
     this.stateReason = reason;
     this.closedAt = this.world.time();
-    return this.record('ClosedEvent', by);
+    return this.record('ClosedEvent', by, { stateReason: reason });
   }
 
   /** Does nothing unless the item is closed and not merged. */
@@ -136,7 +145,7 @@ export abstract class Item extends Post {
     this.state = 'OPEN';
     this.stateReason = 'REOPENED';
     this.closedAt = null;
-    return this.record('ReopenedEvent', by);
+    return this.record('ReopenedEvent', by, { stateReason: 'REOPENED' });
   }
 
   /** Leaves no tombstone: the item and its comments simply stop resolving. */
@@ -147,13 +156,14 @@ export abstract class Item extends Post {
     repo.pulls = repo.pulls.filter(pull => pull.id !== this.id);
   }
 
-  protected record(
+  /** Adds an event to the timeline. */
+  record(
     type: TimelineEvent['type'],
     actor: Login,
-    subject: Login = null,
+    details: EventDetails = {},
   ): this {
     const [serial, createdAt] = [this.world.serial(), this.world.time()];
-    this.events.push({ type, serial, createdAt, actor, subject });
+    this.events.push({ type, serial, createdAt, actor, ...details });
     return this.touch();
   }
 }

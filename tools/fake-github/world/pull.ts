@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { Review, type Verdict } from './comments';
 import {
   Commit,
@@ -6,10 +7,26 @@ import {
   type StatusOptions,
   type StatusState,
 } from './commit';
+import type { CloseReason } from './events';
 import type { Issue } from './issue';
 import { Item, type ItemOptions } from './item';
 import type { Repo } from './repo';
+import type { Thread } from './thread';
 import type { Login } from './world';
+
+export interface ChangedFile {
+  path: string;
+  additions: number;
+  deletions: number;
+  /** `MODIFIED` unless given. */
+  changeType?: 'ADDED' | 'DELETED' | 'MODIFIED' | 'RENAMED';
+}
+
+const AUTO_MERGE_EVENTS = {
+  MERGE: 'AutoMergeEnabledEvent',
+  SQUASH: 'AutoSquashEnabledEvent',
+  REBASE: 'AutoRebaseEnabledEvent',
+} as const;
 
 export interface PullOptions extends ItemOptions {
   draft?: boolean;
@@ -17,6 +34,8 @@ export interface PullOptions extends ItemOptions {
   reviewers?: string[];
   additions?: number;
   deletions?: number;
+  /** In place of `additions` and `deletions`, which make one file. */
+  files?: ChangedFile[];
 }
 
 interface ReviewOptions {
@@ -32,12 +51,17 @@ export class Pull extends Item {
   additions: number;
   deletions: number;
   mergeable: 'MERGEABLE' | 'CONFLICTING' | 'UNKNOWN' = 'MERGEABLE';
+  files: ChangedFile[];
+  /** When it entered the merge queue, while it is there. */
+  enqueuedAt: number | null = null;
+  autoMerge: { by: Login; at: number; method: string } | null = null;
   mergedAt: number | null = null;
   mergedBy: Login = null;
   head: Commit;
   commits: Commit[];
   /** Pending ones too. */
   reviews: Review[] = [];
+  threads: Thread[] = [];
   reviewRequests: string[] = [];
   closingIssues: Issue[] = [];
 
@@ -45,9 +69,13 @@ export class Pull extends Item {
     super(repo, 'PR', number, options);
     this.draft = options.draft ?? false;
     this.branch = options.branch ?? `change-${number}`;
-    this.additions = options.additions ?? 12;
-    this.deletions = options.deletions ?? 3;
-    this.head = new Commit(this);
+    const { additions = 12, deletions = 3 } = options;
+    this.files = options.files ?? [
+      { path: 'src/index.ts', additions, deletions },
+    ];
+    this.additions = sumBy(this.files, file => file.additions);
+    this.deletions = sumBy(this.files, file => file.deletions);
+    this.head = new Commit(this, this.author, this.title);
     this.commits = [this.head];
     options.reviewers?.forEach(login => this.requestReview(login, this.author));
   }
@@ -79,24 +107,70 @@ export class Pull extends Item {
     if (!this.reviewRequests.includes(login)) {
       this.reviewRequests.push(login);
     }
-    return this.record('ReviewRequestedEvent', by, login);
+    return this.record('ReviewRequestedEvent', by, { subject: login });
   }
 
   removeReviewRequest(login: string, by: Login = 'other'): this {
     this.reviewRequests = this.reviewRequests.filter(other => other !== login);
-    return this.record('ReviewRequestRemovedEvent', by, login);
+    return this.record('ReviewRequestRemovedEvent', by, { subject: login });
   }
 
   /** A new head commit, which has no checks yet. */
-  push(): this {
-    this.head = new Commit(this);
+  push(by = this.author, message = 'Address the review'): this {
+    this.head = new Commit(this, by, message);
     this.commits.push(this.head);
     return this.touch();
   }
 
-  setDraft(draft = true): this {
+  /** Replaces the head commit. */
+  forcePush(by = this.author, message = this.head.message): this {
+    const beforeCommit = this.commits.pop();
+    const afterCommit = this.push(by, message).head;
+    return this.record('HeadRefForcePushedEvent', by, {
+      beforeCommit,
+      afterCommit,
+    });
+  }
+
+  setDraft(draft = true, by = this.author): this {
+    if (draft === this.draft) {
+      return this.touch();
+    }
     this.draft = draft;
-    return this.touch();
+    return this.record(
+      draft ? 'ConvertToDraftEvent' : 'ReadyForReviewEvent',
+      by,
+    );
+  }
+
+  enableAutoMerge(
+    by = this.author,
+    method: keyof typeof AUTO_MERGE_EVENTS = 'MERGE',
+  ): this {
+    this.autoMerge = { by, at: this.world.time(), method };
+    return this.record(AUTO_MERGE_EVENTS[method], by);
+  }
+
+  disableAutoMerge(by = this.author): this {
+    this.autoMerge = null;
+    return this.record('AutoMergeDisabledEvent', by);
+  }
+
+  enqueue(by = this.author): this {
+    this.enqueuedAt = this.world.time();
+    return this.record('AddedToMergeQueueEvent', by);
+  }
+
+  /** Does nothing unless it is in the merge queue. */
+  dequeue(
+    by: Login = 'github-merge-queue[bot]',
+    reason = 'failed_checks',
+  ): this {
+    if (this.enqueuedAt === null) {
+      return this;
+    }
+    this.enqueuedAt = null;
+    return this.record('RemovedFromMergeQueueEvent', by, { reason });
   }
 
   /** Moves no `updatedAt`. */
@@ -108,6 +182,18 @@ export class Pull extends Item {
   /** Finishes the running check of that name, or else starts a new run beside the old ones. */
   check(name: string, state: CheckState, options?: CheckOptions): this {
     this.head.check(name, state, options);
+    return this;
+  }
+
+  /** A workflow's suite that is queued until `check` gives it a run. */
+  queueWorkflow(workflow = 'CI'): this {
+    this.head.suite({ workflow });
+    return this;
+  }
+
+  /** The suite of an installed app that never reports, and so stays queued. */
+  idleApp(app = 'idle-app'): this {
+    this.head.suite({ app, workflow: null });
     return this;
   }
 
@@ -130,11 +216,22 @@ export class Pull extends Item {
     return this.touch();
   }
 
+  override close(by: Login = 'other', reason?: CloseReason): this {
+    this.dequeue(by, 'manual').autoMerge = null;
+    return super.close(by, reason);
+  }
+
+  override delete(): void {
+    this.threads.forEach(thread => this.world.nodes.delete(thread.id));
+    super.delete();
+  }
+
   /** Also closes the linked issues. Does nothing unless it is open. */
   merge(by: Login = 'other'): this {
     if (this.state !== 'OPEN') {
       return this;
     }
+    this.dequeue(by, 'merged');
     // GitHub records a close after every merge.
     this.record('MergedEvent', by).close(by);
     this.state = 'MERGED';

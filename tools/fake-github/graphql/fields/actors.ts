@@ -2,7 +2,7 @@ import { avatarUrl, inlineAvatar } from '../../http/avatars';
 import { nodeId, numberFor } from '../../world/ids';
 import type { Login } from '../../world/world';
 import { connection } from '../connection';
-import type { Args, Fields } from '../resolver';
+import type { Args, Context, Fields } from '../resolver';
 
 interface Actor {
   type: 'User' | 'Bot' | 'Team' | 'Organization';
@@ -17,6 +17,10 @@ export function actor(login: Login): Actor | null {
     return { type: 'Bot', login: login.replace('[bot]', '') };
   }
   return { type: login.includes('/') ? 'Team' : 'User', login };
+}
+
+export function reviewer(name: string, { github }: Context): Actor | null {
+  return github.nullTeamReviewers && name.includes('/') ? null : actor(name);
 }
 
 export function actorConnection(logins: string[], args: Args) {
@@ -44,5 +48,10 @@ export const actorTypes = {
   User: accountFields,
   Bot: accountFields,
   Organization: accountFields,
-  Team: { id: actorId, name: teamName, slug: teamName },
+  Team: {
+    id: actorId,
+    name: teamName,
+    slug: teamName,
+    combinedSlug: ({ login }: Actor) => login,
+  },
 };

@@ -9,6 +9,8 @@ import { postTypes } from './posts';
 import { pullTypes } from './pulls';
 import { repoTypes } from './repos';
 import { rootTypes } from './root';
+import { searchTypes } from './search';
+import { threadTypes } from './threads';
 import { timelineTypes } from './timeline';
 
 const types: Record<string, Fields<never> | undefined> = {
@@ -20,6 +22,8 @@ const types: Record<string, Fields<never> | undefined> = {
   ...pullTypes,
   ...repoTypes,
   ...rootTypes,
+  ...searchTypes,
+  ...threadTypes,
   ...timelineTypes,
 };
 

@@ -2,6 +2,7 @@ import { canSee } from '../../http/tokens';
 import { iso, nodeId, numberFor } from '../../world/ids';
 import type { Issue } from '../../world/issue';
 import type { Item } from '../../world/item';
+import { bodyHtml } from '../bodyHtml';
 import { connection } from '../connection';
 import type { Args, Context, Fields } from '../resolver';
 import { actor, actorConnection } from './actors';
@@ -27,6 +28,7 @@ export function linkConnection(items: Item[], args: Args, context: Context) {
 
 export const itemFields: Fields<Item> = {
   ...postFields,
+  bodyHTML: item => bodyHtml(item.body, item.repo),
   number: item => item.number,
   title: item => item.title,
   state: item => item.state,

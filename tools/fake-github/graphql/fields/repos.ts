@@ -1,15 +1,11 @@
+import { mentions } from '../../search/mentions';
 import { iso } from '../../world/ids';
 import type { Item } from '../../world/item';
 import type { Label, Repo } from '../../world/repo';
 import { connection } from '../connection';
 import { unsupported } from '../errors';
 import type { Args, Fields, IssueFilters } from '../resolver';
-import { reveal } from './root';
-
-function mentions(item: Item, login: string): boolean {
-  const mention = new RegExp(`(^|\\W)@${login}(?![\\w/-])`, 'i');
-  return [item, ...item.replies].some(post => mention.test(post.body));
-}
+import { reveal } from '../reveal';
 
 function matches(item: Item, filters: IssueFilters): boolean {
   const { since, createdBy, assignee, mentioned, states, labels } = filters;
@@ -19,7 +15,8 @@ function matches(item: Item, filters: IssueFilters): boolean {
     (!createdBy || item.author === createdBy) &&
     (!assignee || item.assignees.includes(assignee)) &&
     (!labels || item.labels.some(label => labels.includes(label.name))) &&
-    (!mentioned || mentions(item, mentioned))
+    (!mentioned ||
+      [item, ...item.replies].some(post => mentions(post.body, mentioned)))
   );
 }
 
@@ -79,6 +76,7 @@ const Repository: Fields<Repo> = {
 const labelFields: Fields<Label> = {
   id: label => label.id,
   name: label => label.name,
+  repository: label => label.repo,
   color: label => label.color,
   description: label => label.description,
 };

@@ -1,28 +1,29 @@
+import { constantCase } from 'es-toolkit';
+import { EVENT_TYPES, type TimelineEvent } from '../../world/events';
 import { iso, nodeId } from '../../world/ids';
-import type { Item, TimelineEvent } from '../../world/item';
+import type { Item } from '../../world/item';
+import { Pull } from '../../world/pull';
 import { connection, connectionFields, type Connection } from '../connection';
 import { unsupported } from '../errors';
 import type { Args, Fields } from '../resolver';
-import { actor } from './actors';
+import { actor, reviewer } from './actors';
 
-const TYPE_NAMES: Record<string, string | undefined> = {
-  ASSIGNED_EVENT: 'AssignedEvent',
-  UNASSIGNED_EVENT: 'UnassignedEvent',
-  CLOSED_EVENT: 'ClosedEvent',
-  MERGED_EVENT: 'MergedEvent',
-  REOPENED_EVENT: 'ReopenedEvent',
-  REVIEW_REQUESTED_EVENT: 'ReviewRequestedEvent',
-  REVIEW_REQUEST_REMOVED_EVENT: 'ReviewRequestRemovedEvent',
-  ISSUE_COMMENT: 'IssueComment',
-  PULL_REQUEST_REVIEW: 'PullRequestReview',
-};
+const TYPE_NAMES = Object.fromEntries(
+  [
+    ...EVENT_TYPES,
+    'IssueComment',
+    'PullRequestReview',
+    'PullRequestCommit',
+  ].map(name => [constantCase(name), name]),
+);
 
 export function timelineConnection(item: Item, args: Args) {
   const wanted = (args.itemTypes ?? Object.keys(TYPE_NAMES)).map(
     name => TYPE_NAMES[name] ?? unsupported(`timeline items of type ${name}`),
   );
   const since = args.since ? Date.parse(args.since) : 0;
-  const rows = [...item.events, ...item.replies].filter(
+  const commits = item instanceof Pull ? item.commits : [];
+  const rows = [...item.events, ...commits, ...item.replies].filter(
     row => wanted.includes(row.type) && row.createdAt >= since,
   );
   return connection(rows, args, row => row.createdAt);
@@ -37,18 +38,25 @@ const eventFields: Fields<TimelineEvent> = {
   id: event => nodeId('E', event.serial),
   actor: event => actor(event.actor),
   createdAt: event => iso(event.createdAt),
-  assignee: event => actor(event.subject),
-  requestedReviewer: event => actor(event.subject),
+  assignee: ({ subject = null }) => actor(subject),
+  requestedReviewer: ({ subject = '' }, _, context) =>
+    reviewer(subject, context),
+  stateReason: event => event.stateReason,
+  label: event => event.label,
+  previousTitle: event => event.previousTitle,
+  currentTitle: event => event.currentTitle,
+  fromRepository: event => event.fromRepository,
+  review: event => event.review,
+  previousReviewState: event => event.previousReviewState,
+  dismissalMessage: event => event.reason,
+  beforeCommit: event => event.beforeCommit,
+  afterCommit: event => event.afterCommit,
+  reason: event => event.reason,
+  mergeRefName: () => 'main',
 };
 
 export const timelineTypes = {
   IssueTimelineItemsConnection: timelineFields,
   PullRequestTimelineItemsConnection: timelineFields,
-  AssignedEvent: eventFields,
-  UnassignedEvent: eventFields,
-  ClosedEvent: eventFields,
-  MergedEvent: eventFields,
-  ReopenedEvent: eventFields,
-  ReviewRequestedEvent: eventFields,
-  ReviewRequestRemovedEvent: eventFields,
+  ...Object.fromEntries(EVENT_TYPES.map(type => [type, eventFields])),
 };
