@@ -1,13 +1,19 @@
+import { Work } from './graphql/work';
 import { answerAvatar } from './http/avatars';
 import { PREFLIGHT } from './http/cors';
 import { FaultRule, type Fault, type FaultOptions } from './http/faults';
 import { logEntry } from './http/logEntry';
 import { Quotas, type Bucket, type BucketName } from './http/quota';
+import { noAnswer } from './http/replies';
 import { respond } from './http/respond';
 import { siteOf } from './http/site';
+import { isTooSlow, replyTime } from './http/timing';
 import type { Token } from './http/tokens';
 import type { FakeRequest, FakeResponse, LoggedRequest } from './http/types';
 import { World, type WorldOptions } from './world/world';
+
+/** How long a caller that sets no time-out waits. */
+const DEFAULT_TIMEOUT = 60_000;
 
 export interface FakeGitHubOptions extends WorldOptions {
   /** The login of the first token; `me` unless given. */
@@ -20,6 +26,8 @@ export interface FakeGitHubOptions extends WorldOptions {
   rateLimits?: boolean;
   /** GraphQL gives avatars as `data:` addresses, for a host that does not resolve. */
   inlineAvatars?: boolean;
+  /** Makes it the slow server. Called with each reply's time, to let that much pass. */
+  slow?: (milliseconds: number) => unknown;
 }
 
 /** A world that answers requests as GitHub does. */
@@ -37,6 +45,15 @@ export class FakeGitHub extends World {
   ssoSearchHits: 'forbidden' | 'dropped' = 'forbidden';
   /** `requestedReviewer` is null where it is a team. */
   nullTeamReviewers = false;
+  /** `submittedAt` is null on submitted reviews too. */
+  nullSubmittedAt = false;
+  /** REST gives node ids in their legacy form. */
+  legacyRestIds = false;
+  /** A query for more pull requests by id than this gets a 502. */
+  maxPullsById = Infinity;
+  /** In an answer with more timelines than this, all of them are empty. */
+  maxTimelines = Infinity;
+  slow: FakeGitHubOptions['slow'];
   /** Every API request since `clearLog`. Preflights and avatars are left out. */
   requests: LoggedRequest[] = [];
   /** Awaited before each API request is answered. */
@@ -44,11 +61,13 @@ export class FakeGitHub extends World {
   private readonly tokens = new Map<string, Token>();
   private readonly quotas = new Quotas();
   private rules: FaultRule[] = [];
+  private readonly lateChanges = new Map<() => unknown, number>();
 
   constructor(options: FakeGitHubOptions = {}) {
     super(options);
     this.login = options.login ?? 'me';
     this.token = this.addToken(options.token ?? 'ghp_fake');
+    this.slow = options.slow;
     this.oldSchema = options.oldSchema ?? false;
     this.rateLimits = options.rateLimits ?? true;
     this.inlineAvatars = options.inlineAvatars ?? false;
@@ -63,6 +82,7 @@ export class FakeGitHub extends World {
       checks: 'readable',
       watchList: true,
       teams: true,
+      issues: true,
       ...options,
     });
     return value;
@@ -89,6 +109,12 @@ export class FakeGitHub extends World {
 
   clearFaults(): void {
     this.rules = [];
+  }
+
+  /** A change that is dated now, but that no request sees for `milliseconds`, as on a replica that lags. */
+  showLate(milliseconds: number, change: () => unknown): void {
+    const time = this.now();
+    this.lateChanges.set(() => this.at(time, change), time + milliseconds);
   }
 
   /** Empties the log and gives what it added up to. */
@@ -122,17 +148,35 @@ export class FakeGitHub extends World {
     this.requests.push(request);
     await this.beforeRequest?.(request);
 
+    for (const [apply, dueAt] of this.lateChanges) {
+      if (dueAt <= this.now()) {
+        this.lateChanges.delete(apply);
+        apply();
+      }
+    }
     this.rules = this.rules.filter(rule => rule.active);
     const token = this.tokens.get(request.token ?? '');
     const bucketName = site.path === '/graphql' ? 'graphql' : 'core';
-    const response = respond({
+    const exchange = {
       github: this,
       request,
       site,
       token,
       bucket: this.quota(bucketName, token?.login ?? ''),
       rules: this.rules.filter(rule => rule.offer(request)),
-    });
+      work: new Work(),
+    };
+    let response = respond(exchange);
+    request.cutOff = isTooSlow(exchange);
+    if (this.slow) {
+      const needed = replyTime(exchange, response);
+      request.ms = Math.min(needed, incoming.timeout || DEFAULT_TIMEOUT);
+      if (request.ms < needed) {
+        request.cutOff = true;
+        response = noAnswer('timeout');
+      }
+      await this.slow(request.ms);
+    }
     request.status = response.status;
     request.responseBody = response.body;
     return response;

@@ -75,6 +75,7 @@ export function unlessRefused<Node extends Row>(
 ): Node | Refusal {
   const refused =
     spoiler.strikes(node.id, 'forbid') ||
+    (node.type === 'Issue' && !token.issues) ||
     (node.type === 'CheckRun' && token.checks !== 'readable');
   return refused ? new Refusal('FORBIDDEN', TOKEN_REFUSED) : node;
 }

@@ -40,6 +40,7 @@ export interface Context extends Exchange {
   token: Token;
   cost: Cost;
   spoiler: Spoiler;
+  emptyTimelines: boolean;
 }
 
 /** The fields of one GraphQL type, read from a `Source`. */

@@ -1,4 +1,4 @@
-import { canSee, SSO_MESSAGE } from '../http/tokens';
+import { allowListRefusal, canSee, SSO_MESSAGE } from '../http/tokens';
 import type { Post } from '../world/post';
 import type { Repo } from '../world/repo';
 import type { WorldNode } from '../world/world';
@@ -18,6 +18,13 @@ function repoOf(node: WorldNode): Repo {
   return 'repo' in node ? node.repo : node.item.repo;
 }
 
+function whyForbidden(repo: Repo): string | undefined {
+  if (repo.blocked) {
+    return 'Repository access blocked';
+  }
+  return repo.ssoHidden ? SSO_MESSAGE : allowListRefusal(repo);
+}
+
 /** What the caller gets on asking for a node that is known as `description`. */
 export function reveal(
   node: WorldNode | undefined,
@@ -31,9 +38,8 @@ export function reveal(
   if (!exists) {
     return new Refusal('NOT_FOUND', `Could not resolve to ${description}.`);
   }
-  const { blocked, ssoHidden } = repoOf(node);
-  if (blocked || ssoHidden) {
-    const message = blocked ? 'Repository access blocked' : SSO_MESSAGE;
+  const message = whyForbidden(repoOf(node));
+  if (message) {
     return new Refusal('FORBIDDEN', message);
   }
   return context.spoiler.strikes(node.id, 'omit')

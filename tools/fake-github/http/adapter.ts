@@ -18,8 +18,8 @@ export function axiosAdapter(
       for (const [name, value] of Object.entries(sent.toJSON(true))) {
         headers[name] = String(value);
       }
-      const { method = 'get', data: body } = config;
-      return handler.handle({ method, url, headers, body });
+      const { method = 'get', data: body, timeout } = config;
+      return handler.handle({ method, url, headers, body, timeout });
     };
 
     const request = { responseURL: axios.getUri(config) };

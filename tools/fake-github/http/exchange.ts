@@ -1,4 +1,5 @@
 import type { FakeGitHub } from '../fakeGitHub';
+import type { Work } from '../graphql/work';
 import type { FaultRule } from './faults';
 import type { Bucket } from './quota';
 import type { Site } from './site';
@@ -14,4 +15,5 @@ export interface Exchange {
   bucket: Bucket;
   /** The faults that match this request. */
   rules: FaultRule[];
+  work: Work;
 }

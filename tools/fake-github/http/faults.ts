@@ -1,11 +1,15 @@
 import {
   badCredentials,
+  badGateway,
   graphqlRateLimited,
   html,
+  json,
+  noAnswer,
   notFound,
   problem,
   restRateLimited,
 } from './replies';
+import { TOKEN_REFUSED } from './tokens';
 import type { FakeResponse, LoggedRequest } from './types';
 
 type NodeFaultKind = 'forbid' | 'omit' | 'malform';
@@ -22,11 +26,12 @@ export type Fault =
   | 502
   | 'rateLimited'
   | 'graphqlRateLimited'
+  | 'forbidden'
   | 'timeout'
   | 'offline'
   | 'loginPage'
   | 'cutOff'
-  | { status: 403 | 429; retryAfter: number }
+  | { status: 200 | 403 | 429; retryAfter: number }
   | { reply: FakeResponse }
   | NodeFault;
 
@@ -85,23 +90,30 @@ export function faultReply(fault: Fault): FakeResponse | undefined {
     case 404:
       return notFound();
     case 502:
-      return html(502, '502 Bad Gateway');
+      return badGateway();
     case 'rateLimited':
       return restRateLimited();
     case 'graphqlRateLimited':
       return graphqlRateLimited();
+    case 'forbidden':
+      return json(200, {
+        data: null,
+        errors: [{ type: 'FORBIDDEN', message: TOKEN_REFUSED }],
+      });
     case 'timeout':
     case 'offline':
-      return { status: 0, headers: {}, body: '', failure: fault };
+      return noAnswer(fault);
     case 'loginPage':
       return html(200, 'Sign in to the company network');
     case 'cutOff':
       return undefined;
   }
   if ('retryAfter' in fault) {
-    return problem(fault.status, 'You have exceeded a secondary rate limit.', {
-      'retry-after': String(fault.retryAfter),
-    });
+    const message = 'You have exceeded a secondary rate limit.';
+    const headers = { 'retry-after': String(fault.retryAfter) };
+    return fault.status === 200
+      ? json(200, { errors: [{ message }] }, headers)
+      : problem(fault.status, message, headers);
   }
   return 'reply' in fault ? fault.reply : undefined;
 }

@@ -40,6 +40,8 @@ export function logEntry(
     variables: call?.variables ?? {},
     requestBody,
     points: 0,
+    ms: 0,
+    cutOff: false,
     status: 0,
     responseBody: '',
   };

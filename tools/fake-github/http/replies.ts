@@ -35,6 +35,15 @@ export function problem(
 
 export const notFound = () => problem(404, 'Not Found');
 
+export const badGateway = () => html(502, '502 Bad Gateway');
+
+export const noAnswer = (failure: FakeResponse['failure']): FakeResponse => ({
+  status: 0,
+  headers: {},
+  body: '',
+  failure,
+});
+
 export const badCredentials = () => problem(401, 'Bad credentials');
 
 const RATE_LIMITED = 'API rate limit exceeded for user ID 1.';

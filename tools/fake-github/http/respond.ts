@@ -6,10 +6,12 @@ import { faultReply, isNodeFault } from './faults';
 import { rateHeaders } from './quota';
 import {
   badCredentials,
+  badGateway,
   graphqlRateLimited,
   html,
   restRateLimited,
 } from './replies';
+import { isTooSlow } from './timing';
 import type { FakeResponse, HeaderMap } from './types';
 
 function serve(exchange: Exchange): FakeResponse {
@@ -24,7 +26,8 @@ function serve(exchange: Exchange): FakeResponse {
   if (github.rateLimits && bucket.remaining === 0) {
     return isGraphql ? graphqlRateLimited() : restRateLimited();
   }
-  return isGraphql ? answerGraphql(exchange) : answerRest(exchange);
+  const reply = isGraphql ? answerGraphql(exchange) : answerRest(exchange);
+  return isTooSlow(exchange) ? badGateway() : reply;
 }
 
 /** Headers that GitHub itself adds, and a proxy's page or a refused token's answer lacks. */

@@ -1,3 +1,4 @@
+import { noAnswer } from './replies';
 import type { FakeRequest, FakeResponse } from './types';
 
 export interface Handler {
@@ -8,11 +9,6 @@ export interface Handler {
 export function routeHosts(hosts: Record<string, Handler>): Handler {
   return {
     handle: async request =>
-      hosts[new URL(request.url).host]?.handle(request) ?? {
-        status: 0,
-        headers: {},
-        body: '',
-        failure: 'offline',
-      },
+      hosts[new URL(request.url).host]?.handle(request) ?? noAnswer('offline'),
   };
 }

@@ -6,6 +6,8 @@ export interface FakeRequest {
   url: string;
   headers?: HeaderMap;
   body?: string | null;
+  /** How many milliseconds the caller waits for the slow server. */
+  timeout?: number;
 }
 
 export interface FakeResponse {
@@ -34,6 +36,10 @@ export interface LoggedRequest {
   requestBody: string;
   /** GraphQL points; 0 for REST. */
   points: number;
+  /** How long the caller waited; 0 unless the server is slow. */
+  ms: number;
+  /** It took too long, so the server answered 502 or the caller stopped waiting. */
+  cutOff: boolean;
   status: number;
   responseBody: string;
 }

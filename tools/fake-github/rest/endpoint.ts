@@ -1,7 +1,12 @@
 import type { Exchange } from '../http/exchange';
 import { spend } from '../http/quota';
 import { json, notFound, problem } from '../http/replies';
-import { canSee, SSO_MESSAGE, TOKEN_REFUSED } from '../http/tokens';
+import {
+  allowListRefusal,
+  canSee,
+  SSO_MESSAGE,
+  TOKEN_REFUSED,
+} from '../http/tokens';
 import type { FakeResponse } from '../http/types';
 import { iso, sha1 } from '../world/ids';
 import { repoBody, userBody } from './bodies';
@@ -12,7 +17,8 @@ import { listTeams, requestedReviewers } from './teams';
 const REPO_PATH =
   /^\/(?:repos\/([^/]+\/[^/]+)|repositories\/(\d+))(\/issues|\/pulls\/(\d+)\/requested_reviewers)?$/;
 
-function watchList({ github, request, site, token }: Exchange): FakeResponse {
+function watchList(exchange: Exchange): FakeResponse {
+  const { github, request, token } = exchange;
   if (!token?.watchList) {
     return problem(403, TOKEN_REFUSED);
   }
@@ -20,7 +26,7 @@ function watchList({ github, request, site, token }: Exchange): FakeResponse {
     repo => repo.watched && canSee(token, repo),
   );
   const listed = watched.filter(repo => !repo.ssoHidden);
-  const reply = pageOf(request.url, listed, repo => repoBody(site, repo));
+  const reply = pageOf(request.url, listed, repo => repoBody(exchange, repo));
   const hidden = new Set(
     watched.filter(repo => repo.ssoHidden).map(repo => repo.ownerId),
   );
@@ -57,10 +63,16 @@ function repository(exchange: Exchange): FakeResponse {
       'x-github-sso': `required; url=${site.web}/orgs/${repo.owner}/sso?authorization_request=A1`,
     });
   }
+  const refusal = allowListRefusal(repo);
+  if (refusal) {
+    return problem(403, refusal);
+  }
   if (number) {
     return requestedReviewers(exchange, repo, Number(number));
   }
-  return rest ? listIssues(exchange, repo) : json(200, repoBody(site, repo));
+  return rest
+    ? listIssues(exchange, repo)
+    : json(200, repoBody(exchange, repo));
 }
 
 function route(exchange: Exchange): FakeResponse {

@@ -1,21 +1,21 @@
 import type { Exchange } from '../http/exchange';
 import { json, notFound, problem } from '../http/replies';
-import type { Site } from '../http/site';
 import { TOKEN_REFUSED } from '../http/tokens';
 import type { FakeResponse } from '../http/types';
 import { numberFor } from '../world/ids';
 import type { Repo } from '../world/repo';
 import { teamId } from '../world/teams';
-import { account, organizationBody } from './bodies';
+import { account, organizationBody, restId } from './bodies';
 import { pageOf } from './page';
 
-function simpleTeam(site: Site, name: string) {
+function simpleTeam(exchange: Exchange, name: string) {
+  const { site } = exchange;
   const [org = '', slug] = name.split('/');
   const id = numberFor(name);
   const url = `${site.api}/organizations/${numberFor(org)}/team/${id}`;
   return {
     id,
-    node_id: teamId(name),
+    node_id: restId(exchange, { id: teamId(name), type: 'Team', serial: id }),
     name: slug,
     slug,
     type: 'organization',
@@ -29,11 +29,11 @@ function simpleTeam(site: Site, name: string) {
   };
 }
 
-function teamBody({ github, site }: Exchange, name: string) {
-  const parent = github.teams.find(team => team.name === name)?.parent;
+function teamBody(exchange: Exchange, name: string) {
+  const parent = exchange.github.teams.find(team => team.name === name)?.parent;
   return {
-    ...simpleTeam(site, name),
-    parent: parent ? simpleTeam(site, parent) : null,
+    ...simpleTeam(exchange, name),
+    parent: parent ? simpleTeam(exchange, parent) : null,
   };
 }
 

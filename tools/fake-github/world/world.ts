@@ -27,6 +27,8 @@ export class World {
   /** What `node(id:)` can find. */
   readonly nodes = new Map<string, WorldNode>();
   teams: Team[] = [];
+  /** Owners whose IP allow list refuses every caller. */
+  ipAllowLists: string[] = [];
   readonly searchIndex = new SearchIndex();
   now: () => number;
   private lag = 0;

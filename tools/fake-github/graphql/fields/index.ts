@@ -34,6 +34,16 @@ function plainFields(typeName: string): Fields<never> | undefined {
   return typeName.endsWith('Edge') ? edgeFields : undefined;
 }
 
+export function resolveType(
+  source: { type: string },
+  context: Context,
+): string {
+  if (context.github.slow) {
+    context.work.read(source, source.type);
+  }
+  return source.type;
+}
+
 export function resolveField(
   source: unknown,
   args: Args,
@@ -43,6 +53,9 @@ export function resolveField(
   const resolve =
     (types[name] ?? plainFields(name))?.[fieldName] ??
     unsupported(`${name}.${fieldName}`);
+  if (context.github.slow) {
+    context.work.read(source, name, fieldName);
+  }
   // The schema pairs each type with its source, which TypeScript cannot see.
   return resolve(source as never, args, context);
 }

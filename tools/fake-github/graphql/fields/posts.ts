@@ -57,7 +57,8 @@ const PullRequestReview: Fields<Review> = {
   ...replyFields,
   state: review => review.state,
   commit: review => review.commit,
-  submittedAt: review => iso(review.submittedAt),
+  submittedAt: (review, _, { github }) =>
+    github.nullSubmittedAt ? null : iso(review.submittedAt),
   comments: (review, args) => postConnection(review.comments, args),
 };
 

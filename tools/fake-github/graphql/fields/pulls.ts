@@ -33,6 +33,16 @@ function reviewDecision(pull: Pull): string | null {
   return pull.reviewRequests.length > 0 ? 'REVIEW_REQUIRED' : null;
 }
 
+function mergeStateStatus(pull: Pull): string {
+  if (pull.mergeable !== 'MERGEABLE') {
+    return pull.mergeable === 'UNKNOWN' ? 'UNKNOWN' : 'DIRTY';
+  }
+  if ((reviewDecision(pull) ?? 'APPROVED') !== 'APPROVED') {
+    return 'BLOCKED';
+  }
+  return (pull.head.rollup ?? 'SUCCESS') === 'SUCCESS' ? 'CLEAN' : 'UNSTABLE';
+}
+
 const PullRequest: Fields<Pull> = {
   ...itemFields,
   isDraft: pull => pull.draft,
@@ -55,6 +65,7 @@ const PullRequest: Fields<Pull> = {
   autoMergeRequest: pull => pull.autoMerge,
   commits: (pull, args) => connection(pull.commits, args),
   reviewDecision,
+  mergeStateStatus,
   totalCommentsCount: pull =>
     pull.replies.filter(post => post.type !== 'PullRequestReview' || post.body)
       .length,

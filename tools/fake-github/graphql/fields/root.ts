@@ -1,16 +1,24 @@
 import { HOURLY_LIMIT } from '../../http/quota';
-import { iso } from '../../world/ids';
+import { iso, newFormOf } from '../../world/ids';
 import type { Context, Fields } from '../resolver';
 import { reveal } from '../reveal';
 import { actor } from './actors';
 import { searchConnection } from './search';
 
-const byId = (id: string, context: Context) =>
-  reveal(
-    context.github.nodes.get(id),
-    `a node with the global id of '${id}'`,
-    context,
-  );
+/** Takes an id in either form. */
+function byId(id: string, context: Context) {
+  const { github, work } = context;
+  const newId = newFormOf(id);
+  const team = github.teams.find(known => known.id === newId);
+  if (team) {
+    return actor(team.name);
+  }
+  const node = github.nodes.get(newId);
+  if (node?.type === 'PullRequest') {
+    work.pullsById++;
+  }
+  return reveal(node, `a node with the global id of '${id}'`, context);
+}
 
 const Query: Fields<unknown> = {
   node: (_, { id = '' }, context) => byId(id, context),

@@ -5,7 +5,7 @@ import type { Item } from '../../world/item';
 import { Pull } from '../../world/pull';
 import { connection, connectionFields, type Connection } from '../connection';
 import { unsupported } from '../errors';
-import type { Args, Fields } from '../resolver';
+import type { Args, Context, Fields } from '../resolver';
 import { actor, reviewer } from './actors';
 
 const TYPE_NAMES = Object.fromEntries(
@@ -17,7 +17,12 @@ const TYPE_NAMES = Object.fromEntries(
   ].map(name => [constantCase(name), name]),
 );
 
-export function timelineConnection(item: Item, args: Args) {
+export function timelineConnection(
+  item: Item,
+  args: Args,
+  { work, emptyTimelines }: Context,
+) {
+  work.timelines++;
   const wanted = (args.itemTypes ?? Object.keys(TYPE_NAMES)).map(
     name => TYPE_NAMES[name] ?? unsupported(`timeline items of type ${name}`),
   );
@@ -26,7 +31,7 @@ export function timelineConnection(item: Item, args: Args) {
   const rows = [...item.events, ...commits, ...item.replies].filter(
     row => wanted.includes(row.type) && row.createdAt >= since,
   );
-  return connection(rows, args, row => row.createdAt);
+  return connection(emptyTimelines ? [] : rows, args, row => row.createdAt);
 }
 
 const timelineFields: Fields<Connection> = {
