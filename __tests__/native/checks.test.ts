@@ -26,15 +26,22 @@ import { filesAt } from '../../tools/native/files';
 const project = filesAt(join(__dirname, '../..'));
 const PBXPROJ = 'ios/PRTracker.xcodeproj/project.pbxproj';
 const APP = 'android/app/src/main';
-const GLANCE = 'src/main/java/dev/prtracker/app/glance';
-const KOTLIN_READER = `android/shared/${GLANCE}/Summary.generated.kt`;
+const SUMMARY = 'src/main/java/dev/prtracker/app/summary';
+const KOTLIN_READER = `android/shared/${SUMMARY}/Summary.generated.kt`;
 
 let copy;
 
 beforeEach(() => {
   copy = filesAt(mkdtempSync(join(tmpdir(), 'pr-tracker-native-')));
   const paths = project.find('{ios,android,assets,src/platform/specs}/**/*.*');
-  for (const path of [...paths, 'ios/Podfile', 'app.json', 'package.json']) {
+  for (const path of [
+    ...paths,
+    'ios/Podfile',
+    'app.json',
+    'package.json',
+    'src/package.json',
+    'react-native.config.js',
+  ]) {
     cpSync(join(project.root, path), join(copy.root, path), {
       recursive: true,
     });
@@ -76,7 +83,7 @@ describe('syntax', () => {
     ],
     [
       'Faces.kt does not parse',
-      `android/shared/${GLANCE}/Faces.kt`,
+      `android/shared/${SUMMARY}/Faces.kt`,
       'fun ageText(',
       'fun ageText((',
     ],
@@ -146,7 +153,7 @@ describe('Android modules', () => {
       '',
     ],
     [
-      'missing class .glance.Listener',
+      'missing class .summary.Listener',
       `${APP}/AndroidManifest.xml`,
       'WatchListener',
       'Listener',
@@ -197,7 +204,7 @@ describe('identifiers', () => {
     ],
     [
       'does not listen for /age',
-      `android/shared/${GLANCE}/WearMessages.kt`,
+      `android/shared/${SUMMARY}/WearMessages.kt`,
       '/glance/age',
       '/age',
     ],
@@ -223,9 +230,10 @@ describe('generated files', () => {
 
 describe('linking', () => {
   it('finds a library that is not linked', () => {
-    write(
+    edit(
       'react-native.config.js',
-      "module.exports = { dependencies: { 'react-native-svg': { platforms: { android: null } } } };",
+      /$/,
+      "module.exports.dependencies['react-native-svg'].platforms = { android: null };",
     );
     expect([...checkAutolinking(copy)]).toEqual([
       'react-native-svg is not linked on android',
@@ -234,7 +242,7 @@ describe('linking', () => {
 
   it('finds a method and a provider that the native code lacks', () => {
     edit(
-      'src/platform/specs/NativeGlance.ts',
+      'src/platform/specs/NativeSummary.ts',
       'clearSearch()',
       'clearSearch(all: boolean): Promise<void>;\n  ping()',
     );

@@ -121,8 +121,14 @@ describe('Info.plist', () => {
     expect(info.BGTaskSchedulerPermittedIdentifiers).toEqual([
       'com.transistorsoft.fetch',
     ]);
-    expect(files.text('ios/PRTracker/AppDelegate.swift')).toContain(
-      'TSBackgroundFetch.sharedInstance().didFinishLaunching()',
+    // The library registers the task itself.
+    expect(
+      files.text(
+        'node_modules/react-native-background-fetch/expo/plugin/build/index.js',
+      ),
+    ).toContain('TSBackgroundFetch now calls didFinishLaunching');
+    expect(files.text('ios/PRTracker/AppDelegate.swift')).not.toContain(
+      'TSBackgroundFetch',
     );
     expect(adapters).toContain('BackgroundFetch.configure');
     expect(adapters).not.toContain('scheduleTask');

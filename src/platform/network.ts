@@ -15,10 +15,10 @@ export interface Network {
 // NetInfo would otherwise test the connection against a third party's server.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-function connectionOf({ isConnected, type }: NetInfoState): Connection {
-  // While the state is unknown, a request is the best test.
+function connectionOf({ type }: NetInfoState): Connection {
   return {
-    online: isConnected !== false,
+    // Android reports an unknown state as not connected, as in a start with no screen. A request is the best test.
+    online: type !== 'none',
     wifi: type === 'wifi' || type === 'ethernet',
   };
 }

@@ -1,15 +1,15 @@
 import type { Surfaces } from '../core/summary/ports';
-import { NativeGlance } from './specs/NativeGlance';
+import { NativeSummary } from './specs/NativeSummary';
 
 export const surfaces: Surfaces = {
-  readSummary: () => NativeGlance.readSummary(),
-  writeSummary: json => NativeGlance.writeSummary(json),
-  writeSyncedAt: time => NativeGlance.writeSyncedAt(time),
-  searchLimit: () => NativeGlance.searchLimit() || Infinity,
+  readSummary: () => NativeSummary.readSummary(),
+  writeSummary: json => NativeSummary.writeSummary(json),
+  writeSyncedAt: time => NativeSummary.writeSyncedAt(time),
+  searchLimit: () => NativeSummary.searchLimit() || Infinity,
   updateSearch: (entries, removed) =>
-    NativeGlance.updateSearch(entries, removed),
-  clearSearch: () => NativeGlance.clearSearch(),
-  pinnedLinks: () => NativeGlance.pinnedLinks(),
+    NativeSummary.updateSearch(entries, removed),
+  clearSearch: () => NativeSummary.clearSearch(),
+  pinnedLinks: () => NativeSummary.pinnedLinks(),
   updatePinned: (entries, removed) =>
-    NativeGlance.updatePinned(entries, removed),
+    NativeSummary.updatePinned(entries, removed),
 };

@@ -32,7 +32,10 @@ const platforms: Record<string, Platform> = {
         Boolean(process.env.JAVA_HOME) || works('javac -version'),
       'the Android SDK (set ANDROID_HOME)': hasAndroidSdk(),
     }),
-    commands: [`${gradle} :app:assembleRelease :wear:assembleRelease`],
+    commands: [
+      // APKs install directly. Google Play takes only App Bundles.
+      `${gradle} :app:assembleRelease :wear:assembleRelease :app:bundleRelease :wear:bundleRelease`,
+    ],
   },
   ios: {
     folder: 'ios',

@@ -1,4 +1,5 @@
 import { useLayoutEffect, type ReactNode } from 'react';
+import { Appearance as SystemAppearance } from 'react-native';
 import { setLanguage } from '../../i18n';
 import { systemLanguage } from '../../platform/locale';
 import { Themed } from '../../shared/theme';
@@ -12,6 +13,10 @@ export function Appearance({ children }: { children: ReactNode }) {
   useLayoutEffect(() => {
     setLanguage(language === 'system' ? systemLanguage() : language);
   }, [language]);
+  // Pickers, keyboards and dialogs are drawn by the system.
+  useLayoutEffect(() => {
+    SystemAppearance.setColorScheme(theme === 'system' ? 'auto' : theme);
+  }, [theme]);
   return (
     <Themed mode={theme} accent={accent}>
       {children}

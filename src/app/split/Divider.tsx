@@ -38,7 +38,8 @@ export function Divider({ ratio, windowWidth, onMove, onSettle }: Props) {
   const ratioAt = (x: number) => (x - grabOffset.current) / windowWidth;
 
   const drag = usePanGesture({
-    runOnJS: true,
+    // The callbacks write to a ref, which a worklet would freeze.
+    disableReanimated: true,
     minDistance: 1,
     activeCursor: 'col-resize',
     onBegin: ({ absoluteX }) => {

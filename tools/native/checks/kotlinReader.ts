@@ -86,7 +86,7 @@ export function* checkKotlinReader(files: Files) {
   const work = mkdtempSync(join(tmpdir(), 'pr-tracker-kotlin-'));
   try {
     const sources = files
-      .find('android/shared/**/{GlanceStore,Summary.generated}.kt')
+      .find('android/shared/**/{SummaryStore,Summary.generated}.kt')
       .map(path => resolve(files.root, path));
     run(
       'kotlinc',

@@ -92,9 +92,9 @@ function* compareWithSpec(files: Files, generated: Files) {
   }
 
   const spec = generated.text(
-    'android/app/build/generated/source/codegen/java/com/facebook/fbreact/specs/NativeGlanceSpec.java',
+    'android/app/build/generated/source/codegen/java/com/facebook/fbreact/specs/NativeSummarySpec.java',
   );
-  const kotlin = joined('android/app/**/GlanceModule.kt');
+  const kotlin = joined('android/app/**/SummaryModule.kt');
   for (const method of captures(spec, /public abstract \w+ (\w+)\(/g)) {
     if (!kotlin.includes(`override fun ${method}(`)) {
       yield `The Android module lacks ${method}`;

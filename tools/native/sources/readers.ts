@@ -84,9 +84,9 @@ func decodeSummary(_ json: String) -> Summary? {
   return summary?.version == ${SUMMARY_VERSION} ? summary : nil
 }
 `,
-  'android/shared/src/main/java/dev/prtracker/app/glance/Summary.generated.kt': `${NOTICE}
+  'android/shared/src/main/java/dev/prtracker/app/summary/Summary.generated.kt': `${NOTICE}
 
-package dev.prtracker.app.glance
+package dev.prtracker.app.summary
 
 import kotlinx.serialization.SerialName
 import kotlinx.serialization.Serializable

@@ -61,7 +61,7 @@
         </receiver>
 
         <service
-            android:name=".glance.WatchListener"
+            android:name=".summary.WatchListener"
             android:exported="true">
             <intent-filter>
                 <action android:name="com.google.android.gms.wearable.MESSAGE_RECEIVED" />

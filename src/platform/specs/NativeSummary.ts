@@ -15,4 +15,4 @@ export interface Spec extends TurboModule {
   updatePinned(entries: Entry[], removed: string[]): Promise<void>;
 }
 
-export const NativeGlance = TurboModuleRegistry.getEnforcing<Spec>('Glance');
+export const NativeSummary = TurboModuleRegistry.getEnforcing<Spec>('Summary');
