@@ -1,70 +1,23 @@
 /** Builds the release bundle for each phone and compiles it with Hermes, as the native builds do. */
-import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
-import { join, relative, resolve, sep } from 'node:path';
+import { readFileSync, statSync } from 'node:fs';
+import { relative, sep } from 'node:path';
 import { parseArgs } from 'node:util';
+import { buildBundle, compileBundle } from './bundle';
 
 const LIMIT_BYTES = 6_000_000;
 const NOT_FOR_PHONES =
   /^(tools|web|bench|e2e|__tests__|node_modules\/(graphql|@octokit|react-native-web))\//;
 
-const hermesBuilds: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin',
-  win32: 'win64-bin',
-};
-const hermesc = join(
-  'node_modules/hermes-compiler/hermesc',
-  hermesBuilds[process.platform] ?? 'linux64-bin',
-  'hermesc',
-);
-
 const { values } = parseArgs({
-  options: {
-    entry: { type: 'string', default: 'index.js' },
-    out: { type: 'string', default: 'dist/bundles' },
-  },
+  options: { entry: { type: 'string' }, out: { type: 'string' } },
 });
 
 function build(platform: string): { bytes: number; sources: string[] } {
-  const bundle = resolve(values.out, `${platform}.js`);
-  const flags = {
-    platform,
-    dev: false,
-    minify: false,
-    'entry-file': values.entry,
-    'bundle-output': bundle,
-    'assets-dest': join(values.out, platform),
-    'sourcemap-output': `${bundle}.map`,
-  };
-  const args = Object.entries(flags).map(
-    ([name, value]) => `--${name}=${value}`,
-  );
-  execFileSync(
-    process.execPath,
-    ['node_modules/react-native/cli.js', 'bundle', ...args],
-    {
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
-  execFileSync(
-    hermesc,
-    [
-      '-O',
-      '-w',
-      '-emit-binary',
-      '-output-source-map',
-      '-out',
-      `${bundle}.hbc`,
-      bundle,
-    ],
-    {
-      stdio: 'inherit',
-    },
-  );
+  const bundle = buildBundle(platform, values);
   const { sections }: { sections: { map: { sources: string[] } }[] } =
     JSON.parse(readFileSync(`${bundle}.map`, 'utf8'));
   return {
-    bytes: statSync(`${bundle}.hbc`).size,
+    bytes: statSync(compileBundle(bundle)).size,
     sources: sections
       .flatMap(({ map }) => map.sources)
       .map(source => relative('.', source).replaceAll(sep, '/')),
@@ -73,7 +26,6 @@ function build(platform: string): { bytes: number; sources: string[] } {
 
 const megabytes = (bytes: number) => `${(bytes / 1e6).toFixed(2)} MB`;
 
-mkdirSync(values.out, { recursive: true });
 for (const platform of ['ios', 'android']) {
   const { bytes, sources } = build(platform);
   console.log(
