@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Request } from './messages';
 
-const { HERMES } = process.env;
+const { HERMES = '' } = process.env;
 
 const COMMANDS = {
   // The flag gives scripts `hermescli`, to read files and load bytecode.

@@ -13,10 +13,10 @@ const sourceMapOf = memoize(
 
 function placeOf({ callFrame }: Profiler.ProfileNode) {
   const map = sourceMapOf(callFrame.url);
-  const line = callFrame.lineNumber + 1;
+  const line = Math.max(callFrame.lineNumber, 0) + 1;
   const exact = originalPositionFor(map, {
     line,
-    column: callFrame.columnNumber,
+    column: Math.max(callFrame.columnNumber, 0),
   });
   // A module's wrapper has no place of its own, so the first that follows stands for it.
   let { source } = exact;

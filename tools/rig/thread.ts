@@ -111,15 +111,17 @@ export class Thread {
           })),
         };
       case 'startTiming':
-        return void (this.taskMs -= this.engine.processorMs());
+        this.taskMs -= this.engine.processorMs();
+        return;
       case 'stopTiming':
-        return void (this.taskMs += this.engine.processorMs());
+        this.taskMs += this.engine.processorMs();
+        return;
       case 'commit':
         return this.views.commit(request.children);
       case 'native':
         return this.callNative(request);
       case 'error':
-        return void this.errors.push(request.message);
+        this.errors.push(request.message);
     }
   }
 

@@ -64,7 +64,8 @@ export const nativeModules = ({ modules }: Setup) => ({
   NativeIdleCallbacksCxx: idleCallbacks,
   NativePerformanceCxx: withDefault({ now, timeOrigin: () => 0 }, noop),
   NativeMicrotasksCxx: {
-    queueMicrotask: (work: () => void) =>
-      void Promise.resolve().then(work).catch(reportError),
+    queueMicrotask: (work: () => void) => {
+      Promise.resolve().then(work).catch(reportError);
+    },
   },
 });

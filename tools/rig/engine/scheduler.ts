@@ -6,7 +6,7 @@ const NORMAL = 3;
 /** A phone interrupts React when an event comes. Here it is as if one always might. */
 const YIELD_AFTER_MS = 5;
 
-type Work = (expired: boolean) => Work | void;
+type Work = (expired: boolean) => Work | undefined;
 
 interface Job {
   priority: number;
@@ -24,7 +24,7 @@ export function runJob() {
   if (!job) return;
   currentPriority = job.priority;
   startedAt = now();
-  let rest: Work | void = undefined;
+  let rest: Work | undefined;
   try {
     rest = job.work(job.priority === scheduler.unstable_ImmediatePriority);
   } finally {

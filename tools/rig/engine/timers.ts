@@ -22,7 +22,9 @@ function add(run: () => void, delay: number, every?: number) {
   return id;
 }
 
-const cancel = (id: number) => void pending.delete(id);
+const cancel = (id: number) => {
+  pending.delete(id);
+};
 
 export const nextTimer = () => minBy([...pending.values()], ({ due }) => due);
 

@@ -37,8 +37,9 @@ function scheduleOnUI(_worklets: Packed, { items: jobs = [] }: Packed) {
 
 const pack = (original?: unknown) => ({ original });
 const read = ({ held }: { held: unknown }) => held;
-const write = (cell: { held: unknown }, held: unknown) =>
-  void (cell.held = held);
+const write = (cell: { held: unknown }, held: unknown) => {
+  cell.held = held;
+};
 
 export const workletGlobals = {
   __workletsModuleProxy: withDefault(

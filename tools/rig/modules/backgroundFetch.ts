@@ -12,9 +12,13 @@ export function backgroundFetch(phone: Phone): NativeModule {
     methods: {
       configure: start,
       start,
-      stop: async () => void (phone.backgroundFetchOn = false),
+      stop: async () => {
+        phone.backgroundFetchOn = false;
+      },
       status: async () => AVAILABLE,
-      finish: () => void phone.fetchesFinished++,
+      finish: () => {
+        phone.fetchesFinished++;
+      },
     },
   };
 }

@@ -48,7 +48,9 @@ export function notifee(phone: Phone): NativeModule {
       createTriggerNotification: async (
         notification: Posted,
         trigger: { timestamp: number },
-      ) => void scheduled.set(notification.id, { notification, trigger }),
+      ) => {
+        scheduled.set(notification.id, { notification, trigger });
+      },
       getTriggerNotifications: async () => [...scheduled.values()],
       cancelAllNotificationsWithIds: cancel,
       cancelDisplayedNotificationsWithIds: (ids: string[]) =>
@@ -59,7 +61,9 @@ export function notifee(phone: Phone): NativeModule {
         created.forEach(channel => channels.set(channel.id, channel)),
       getChannels: async () => [...channels.values()],
       async setNotificationCategories() {},
-      setBadgeCount: async (count: number) => void (phone.badge = count),
+      setBadgeCount: async (count: number) => {
+        phone.badge = count;
+      },
       getInitialNotification: async () => phone.launchedBy,
     },
   };

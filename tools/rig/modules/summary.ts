@@ -7,7 +7,9 @@ const ANDROID_SHORTCUTS = 15;
 export const summary = (phone: Phone): NativeModule => ({
   methods: {
     readSummary: async () => phone.summary,
-    writeSummary: async (json: string) => void (phone.summary = json),
+    writeSummary: async (json: string) => {
+      phone.summary = json;
+    },
     async writeSyncedAt() {},
     searchLimit: () => (phone.platform === 'ios' ? 0 : ANDROID_SHORTCUTS),
     async updateSearch() {},

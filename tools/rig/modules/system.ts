@@ -34,7 +34,11 @@ export function systemModules(
       methods: { getColorScheme: () => 'light', setColorScheme() {} },
     },
     HeadlessJsTaskSupport: {
-      methods: { notifyTaskFinished: () => void phone.headlessTasksFinished++ },
+      methods: {
+        notifyTaskFinished: () => {
+          phone.headlessTasksFinished++;
+        },
+      },
     },
     LinkingManager: linking,
     IntentAndroid: linking,

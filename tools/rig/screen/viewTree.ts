@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import type { Node as LayoutNode } from 'yoga-layout';
-import type { Frame, ViewEvent, ViewUpdate } from '../messages';
+import type { ViewEvent, ViewUpdate } from '../messages';
 import {
   applyStyle,
   createLayoutNode,
