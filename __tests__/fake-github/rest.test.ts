@@ -32,12 +32,23 @@ describe("replies against GitHub's OpenAPI description", () => {
   it.each([
     ['/user', '/user', 200],
     ['/user/subscriptions', '/user/subscriptions', 200],
+    ['/user/teams', '/user/teams', 200],
+    [
+      '/repos/{owner}/{repo}/pulls/{pull_number}/requested_reviewers',
+      '/repos/acme/app/pulls/1/requested_reviewers',
+      200,
+    ],
     ['/repos/{owner}/{repo}', '/repos/acme/app', 200],
     ['/repos/{owner}/{repo}', '/repos/acme/none', 404],
     ['/repos/{owner}/{repo}/issues', '/repos/acme/app/issues', 200],
   ])('%s as %s, %d', async (template, path, status) => {
-    const { http, repo } = setUp();
-    repo.openPull({ assignees: ['me'], labels: ['bug'] });
+    const { github, http, repo } = setUp();
+    github.addTeam('acme/core', { members: ['me'], parent: 'acme/eng' });
+    repo.openPull({
+      assignees: ['me'],
+      labels: ['bug'],
+      reviewers: ['me', 'acme/core'],
+    });
     repo.openIssue({ by: null });
     const reply = await http.get(path);
     expect(reply.status).toBe(status);
