@@ -21,6 +21,41 @@ describe('the demo world', () => {
     expect(items.filter(item => item.updatedAt > START)).toEqual([]);
   });
 
+  it('moves the waiting items on in its first two minutes', async () => {
+    let time = START;
+    const github = createDemo(() => time);
+    const pull = (start: string) =>
+      github.repos
+        .flatMap(repo => repo.pulls)
+        .find(({ title }) => title.startsWith(start))!;
+    const states = () => ({
+      draft: pull('Show the next departure').draft,
+      commits: pull('Remember recent searches').commits.length,
+      reviewers: pull('Share one session refresh').reviewRequests,
+      mergeable: pull('Cache map tiles').mergeable,
+      queued: pull('Log which supplier').enqueuedAt !== null,
+      autoMerged: pull('Show platform numbers').state,
+    });
+    expect(states()).toEqual({
+      draft: true,
+      commits: 1,
+      reviewers: ['omar-h'],
+      mergeable: 'MERGEABLE',
+      queued: true,
+      autoMerged: 'OPEN',
+    });
+    time += 120_000;
+    await clientFor(github).http.get('/user');
+    expect(states()).toEqual({
+      draft: false,
+      commits: 2,
+      reviewers: [],
+      mergeable: 'CONFLICTING',
+      queued: false,
+      autoMerged: 'MERGED',
+    });
+  });
+
   it('keeps producing comments, merges and CI results', async () => {
     let time = START;
     const github = createDemo(() => time);

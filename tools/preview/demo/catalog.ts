@@ -1,5 +1,3 @@
-export const VIEWER = 'sam-rivers';
-
 export interface DemoRepo {
   name: string;
   firstNumber: number;
@@ -16,17 +14,17 @@ export const CATALOG: DemoRepo[] = [
     firstNumber: 1284,
     checks: ['lint', 'unit tests', 'build (ios)', 'build (android)'],
     pulls: [
-      'Cache map tiles for offline trips | enhancement, performance',
-      'Fix the keyboard covering the date picker | bug, area: ui',
-      'Add haptics when a stop is reordered | enhancement',
+      'Cache map tiles for offline trips | kind/feature, area: offline',
+      'Fix the keyboard covering the date picker | kind/bug, area: ui',
+      'Add haptics when a stop is reordered | kind/feature',
       'Bump the maps SDK from 11.4 to 11.6 | dependencies',
       'Announce delays to screen readers | area: ui',
     ],
     issues: [
-      'Boarding pass is unreadable in dark mode | bug, area: ui',
-      'Battery drains during live navigation | performance, priority: high',
-      'Support landscape on tablets | enhancement, help wanted',
-      'Crash when a trip has no stops | bug',
+      'Boarding pass is unreadable in dark mode | kind/bug, area: ui',
+      'Battery drains during live navigation | kind/perf, priority: high',
+      'Support landscape on tablets | kind/feature, help wanted',
+      'Crash when a trip has no stops | kind/bug',
     ],
   },
   {
@@ -34,17 +32,17 @@ export const CATALOG: DemoRepo[] = [
     firstNumber: 862,
     checks: ['lint', 'unit tests', 'integration tests'],
     pulls: [
-      'Page the bookings endpoint with cursors | area: api, performance',
-      'Retry failed webhooks with backoff | enhancement',
+      'Page the bookings endpoint with cursors | area: api, kind/perf',
+      'Retry failed webhooks with backoff | kind/feature',
       'Remove the v1 fares endpoint | area: api',
-      'Add an index on itineraries.updated_at | performance',
+      'Add an index on itineraries.updated_at | kind/perf',
       'Bump pg from 8.13.1 to 8.14.0 | dependencies',
     ],
     issues: [
-      'Refunds round to the wrong cent in Swiss francs | bug, priority: high',
-      'Rate-limit headers are missing on 429 | bug, area: api',
-      'Proposal: idempotency keys for bookings | enhancement, area: api',
-      'Search takes 4 s for multi-city trips | performance',
+      'Refunds round to the wrong cent in Swiss francs | kind/bug, priority: high',
+      'Rate-limit headers are missing on 429 | kind/bug, area: api',
+      'Proposal: webhooks for schedule changes | kind/feature, area: api',
+      'Search takes 4 s for multi-city trips | kind/perf',
     ],
   },
   {
@@ -53,16 +51,16 @@ export const CATALOG: DemoRepo[] = [
     checks: ['lint', 'types', 'browser tests'],
     pulls: [
       'Redesign the checkout summary | area: ui, needs review',
-      'Load the seat map only when it is opened | performance',
-      'Keep search filters in the address bar | enhancement',
+      'Load the seat map only when it is opened | kind/perf',
+      'Keep search filters in the address bar | kind/feature',
       'Tighten the content security policy | security',
-      'Translate the help pages into Japanese | documentation',
+      'Translate the help pages into Japanese | kind/docs',
     ],
     issues: [
-      'Back button loses the chosen dates | bug',
-      'Printed itineraries cut off the last day | bug, good first issue',
-      'Let travellers share a read-only trip link | enhancement',
-      'Calendar starts on Sunday in every locale | bug, area: ui',
+      'Back button loses the chosen dates | kind/bug',
+      'Printed itineraries cut off the last day | kind/bug, good first issue',
+      'Let travellers share a read-only trip link | kind/feature',
+      'Calendar starts on Sunday in every locale | kind/bug, area: ui',
     ],
   },
   {
@@ -70,16 +68,16 @@ export const CATALOG: DemoRepo[] = [
     firstNumber: 317,
     checks: ['lint', 'visual tests'],
     pulls: [
-      'Add a compact variant of Button | enhancement, area: ui',
+      'Add a compact variant of Button | kind/feature, area: ui',
       'Raise the contrast of secondary text | area: ui',
-      'Generate colour tokens from one source | enhancement',
-      'Document when to use a sheet or a dialog | documentation',
+      'Generate colour tokens from one source | kind/feature',
+      'Document when to use a sheet or a dialog | kind/docs',
     ],
     issues: [
-      'Tooltip stays open after scrolling | bug, good first issue',
-      'Icons blur at 125% zoom | bug, area: ui',
-      'We need a range slider | enhancement, help wanted',
-      'Focus ring is clipped inside Card | bug',
+      'Tooltip stays open after scrolling | kind/bug, good first issue',
+      'Icons blur at 125% zoom | kind/bug, area: ui',
+      'We need a range slider | kind/feature, help wanted',
+      'Focus ring is clipped inside Card | kind/bug',
     ],
   },
   {
@@ -89,13 +87,13 @@ export const CATALOG: DemoRepo[] = [
     pulls: [
       'Move staging to the new cluster | needs review',
       'Rotate database credentials every 30 days | security',
-      'Alert on queue age instead of queue length | enhancement',
-      'Cache dependencies between CI runs | performance',
+      'Alert on queue age instead of queue length | kind/feature',
+      'Cache dependencies between CI runs | kind/perf',
     ],
     issues: [
       'Nightly backup took 3 hours on Tuesday | priority: high',
-      'Write a runbook for regional failover | documentation',
-      'Preview environments are never cleaned up | bug',
+      'Write a runbook for regional failover | kind/docs',
+      'Preview environments are never cleaned up | kind/bug',
       'Certificate for the status page expires soon | security',
     ],
   },
@@ -104,16 +102,16 @@ export const CATALOG: DemoRepo[] = [
     firstNumber: 96,
     checks: ['test (linux)', 'test (macos)', 'test (windows)'],
     pulls: [
-      'Parse departures after midnight | bug',
-      'Stream large feeds instead of loading them whole | performance',
-      'Add a quick start to the README | documentation, good first issue',
+      'Parse departures after midnight | kind/bug',
+      'Stream large feeds instead of loading them whole | kind/perf',
+      'Add a quick start to the README | kind/docs, good first issue',
       'Release 3.2.0 | needs review',
     ],
     issues: [
-      'Wrong arrival time on the night the clocks change | bug, help wanted',
-      'Support wheelchair boarding information | enhancement',
-      'Feeds with a byte order mark fail to load | bug, good first issue',
-      'Roadmap for 4.0 | documentation',
+      'Wrong arrival time on the night the clocks change | kind/bug, help wanted',
+      'Support wheelchair boarding information | kind/feature',
+      'Feeds with a byte order mark fail to load | kind/bug, good first issue',
+      'Roadmap for 4.0 | kind/docs',
     ],
   },
 ];

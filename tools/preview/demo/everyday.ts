@@ -1,14 +1,23 @@
 import type { Writer } from '../../fake-github/workloads/writer';
 import type { Issue } from '../../fake-github/world/issue';
 import type { Pull } from '../../fake-github/world/pull';
-import type { Repo } from '../../fake-github/world/repo';
-import { VIEWER, type DemoRepo } from './catalog';
+import type { DemoRepo } from './catalog';
+import { runChecks, type Company } from './company';
 import { issueBody, mention, pullBody, remark } from './text';
 
 const HOUR = 3_600_000;
 
 // Dealt out in turn. Their lengths share no factor, so every pairing comes up.
-const ROLES = ['author', 'none', 'commenter', 'none', 'mentioned'] as const;
+const ROLES = [
+  'author',
+  'none',
+  'commenter',
+  'none',
+  'none',
+  'mentioned',
+  'none',
+  'none',
+] as const;
 const FATES = [
   'open',
   'open',
@@ -27,31 +36,29 @@ const RESULTS = [
   null,
 ] as const;
 
-function endPull(
-  pull: Pull,
-  isDone: boolean,
-  checks: string[],
-  writer: Writer,
-) {
-  const dealt = RESULTS[pull.number % RESULTS.length];
-  const result = isDone ? 'SUCCESS' : dealt;
-  if (result) {
-    checks.forEach((name, index) =>
-      pull.check(name, index === checks.length - 1 ? result : 'SUCCESS'),
-    );
-  }
+function endPull(pull: Pull, isDone: boolean, me: string, writer: Writer) {
+  const result = RESULTS[pull.number % RESULTS.length];
   if (isDone) {
-    pull.review(writer.person(), 'APPROVED');
-    pull.merge(writer.person());
-  } else if (result === null) {
-    pull.setDraft();
+    const reviewer = pull.author === 'jo-marsh' ? 'bjornk' : 'jo-marsh';
+    runChecks(pull).review(reviewer, 'APPROVED');
+    pull.merge(reviewer);
+  } else if (pull.author === me) {
+    runChecks(pull).requestReview(writer.person(), me);
+  } else if (result) {
+    runChecks(pull, result).conflict(writer.below(8) === 0);
   } else {
-    pull.conflict(writer.below(8) === 0);
+    pull.setDraft();
   }
 }
 
-/** Adds a repository's catalogued items, spread over every section. */
-export function addEveryday(repo: Repo, entry: DemoRepo, writer: Writer): void {
+/** Adds a repository's catalogued items. Some involve the viewer, but none is their turn. */
+export function addEveryday(
+  company: Company,
+  entry: DemoRepo,
+  writer: Writer,
+): void {
+  const { me } = company;
+  const repo = company.repo(entry.name);
   const { world } = repo;
   const lines = [...entry.pulls, ...entry.issues];
   lines.forEach((line, index) => {
@@ -61,7 +68,7 @@ export function addEveryday(repo: Repo, entry: DemoRepo, writer: Writer): void {
       ROLES[turn % ROLES.length],
       FATES[turn % FATES.length],
     ];
-    const person = role === 'author' ? VIEWER : writer.person();
+    const person = role === 'author' ? me : writer.person();
     const options = {
       by: title.startsWith('Bump') ? 'dependabot[bot]' : person,
       title,
@@ -82,17 +89,18 @@ export function addEveryday(repo: Repo, entry: DemoRepo, writer: Writer): void {
     const say = (by: string) =>
       later(() => item.comment(by, remark(writer, item)));
     if (role === 'commenter') {
-      say(VIEWER);
+      say(me);
     }
     for (let left = writer.below(3); left > 0; left--) {
       say(writer.person());
     }
     if (role === 'mentioned') {
-      later(() => item.comment(writer.person(), mention(writer)));
+      later(() => item.comment(writer.person(), mention(writer, me)));
+      say(me);
     }
     later(() => {
       if (item.type === 'PullRequest') {
-        endPull(item, fate === 'done', entry.checks, writer);
+        endPull(item, fate === 'done', me, writer);
       }
       if (fate !== 'open') {
         item.close(person, fate === 'done' ? 'COMPLETED' : 'NOT_PLANNED');

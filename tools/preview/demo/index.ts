@@ -1,27 +1,41 @@
 import { FakeGitHub } from '../../fake-github/fakeGitHub';
-import { paintLabels } from '../../fake-github/workloads/labels';
 import { Writer } from '../../fake-github/workloads/writer';
+import type { Item } from '../../fake-github/world/item';
 import { DEMO_TOKEN } from '../addresses';
 import { keepBusy } from './activity';
-import { CATALOG, VIEWER } from './catalog';
+import { CATALOG } from './catalog';
+import { addCompany } from './company';
 import { addEveryday } from './everyday';
-import { addFeatured } from './featured';
+import { addLongReview } from './longReview';
+import { addMyPulls } from './myPulls';
+import { addRequests } from './requests';
+import { addWaiting } from './waiting';
+
+const SEED = 2024;
+
+/** Fills a world with a busy morning for its `login`, and gives the items that are their turn. */
+export function addBusyMorning(github: FakeGitHub): { myTurn: Item[] } {
+  const company = addCompany(github);
+  const writer = new Writer(SEED);
+  CATALOG.forEach(entry => addEveryday(company, entry, writer));
+  const myTurn = [
+    addLongReview(company),
+    ...addRequests(company),
+    ...addMyPulls(company),
+  ];
+  addWaiting(company);
+  return { myTurn };
+}
 
 /** A small company's GitHub, in which things keep happening. */
 export function createDemo(now?: () => number): FakeGitHub {
   const github = new FakeGitHub({
     now,
-    login: VIEWER,
+    login: 'sam-rivers',
     token: DEMO_TOKEN,
     inlineAvatars: true,
   });
-  const writer = new Writer(2024);
-  for (const entry of CATALOG) {
-    const repo = github.addRepo(entry.name);
-    paintLabels(repo);
-    addEveryday(repo, entry, writer);
-    addFeatured(github, repo);
-  }
-  keepBusy(github, writer);
+  addBusyMorning(github);
+  keepBusy(github, new Writer(SEED));
   return github;
 }

@@ -1,7 +1,6 @@
 import type { Writer } from '../../fake-github/workloads/writer';
 import type { Issue } from '../../fake-github/world/issue';
 import type { Pull } from '../../fake-github/world/pull';
-import { VIEWER } from './catalog';
 
 const REVIEW_REMARKS = [
   'Tried this on staging and it behaves well :+1:',
@@ -23,12 +22,6 @@ const ISSUE_REMARKS = [
   'Same here. Happy to test a branch :raised_hands:',
 ];
 
-const MENTIONS = [
-  `@${VIEWER} you know this area best. What do you think?`,
-  `Could you take a look before the release, @${VIEWER}?`,
-  `cc @${VIEWER}, since this touches your work from last month.`,
-];
-
 /** Something that has not been said on this item yet, while there is any. */
 export function remark(writer: Writer, item: Issue | Pull): string {
   const all = item.type === 'Issue' ? ISSUE_REMARKS : REVIEW_REMARKS;
@@ -36,7 +29,12 @@ export function remark(writer: Writer, item: Issue | Pull): string {
   return writer.pick(fresh.length > 0 ? fresh : all);
 }
 
-export const mention = (writer: Writer) => writer.pick(MENTIONS);
+export const mention = (writer: Writer, login: string) =>
+  writer.pick([
+    `@${login} you know this area best. What do you think?`,
+    `Could you take a look before the release, @${login}?`,
+    `cc @${login}, since this touches your work from last month.`,
+  ]);
 
 export const pullBody = (
   title: string,
