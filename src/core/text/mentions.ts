@@ -1,8 +1,14 @@
-import { parseDocument, textsOutside } from './document';
+import { descendants, parseHtml } from './html';
+import { withinLimits } from './limits';
+import { MENTION } from './references';
+import { toHtml } from './toHtml';
 
-/** A whole `@login` or `@org/team`. One that follows a letter is part of an e-mail address. */
-const MENTION = /\B@([a-z\d][\w-]*(?:\/[\w-]+)?)(?![\w/-]|\.+\w)/gi;
-const WITHOUT_MENTIONS = ['a', 'blockquote', 'code', 'pre', 'tt'];
+const NOT_PROSE = ['a', 'blockquote', 'code', 'pre', 'samp', 'tt'];
+
+const proseOf = (markdown: string) =>
+  descendants(parseHtml(toHtml(markdown)), NOT_PROSE)
+    .map(node => ('value' in node ? node.value : ''))
+    .join(' ');
 
 /** Those of the names (logins or `org/team`) that the text mentions outside code, links, HTML comments and quotes. */
 export function findMentions(
@@ -16,10 +22,8 @@ export function findMentions(
   );
   if (written.length === 0) return [];
 
-  const nodes = parseDocument(markdown);
-  const prose = nodes
-    ? textsOutside(nodes, WITHOUT_MENTIONS).join(' ')
-    : markdown;
+  // Past the limits a text is shown as written, so all of it is prose.
+  const prose = withinLimits(() => proseOf(markdown)) ?? markdown;
   const found = new Set(prose.toLowerCase().match(MENTION));
   return written.filter(name => found.has(`@${name.toLowerCase()}`));
 }

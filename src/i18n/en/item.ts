@@ -53,13 +53,4 @@ export const item = {
     commented: 'Reviewed',
     dismissed: 'Dismissed',
   },
-  markdown: {
-    plain: 'Too large or too deeply nested to format, so shown as written.',
-    details: 'Details',
-    taskDone: 'Done',
-    taskOpen: 'To do',
-    image: 'Image',
-    loadImage: 'Tap to load from {{host}}',
-    imageFailed: 'Could not load it here. Tap to open it on the web.',
-  },
 } as const;

@@ -6,6 +6,7 @@ import { summary } from './summary';
 import { health } from './health';
 import { item } from './item';
 import { lists } from './lists';
+import { markdown } from './markdown';
 import { onboarding } from './onboarding';
 import { problems } from './problems';
 import { repositories } from './repositories';
@@ -20,6 +21,7 @@ export const zh = {
   filter,
   display,
   item,
+  markdown,
   alerts,
   health,
   onboarding,

@@ -49,13 +49,4 @@ export const item: Translated<typeof english> = {
     commented: '已审查',
     dismissed: '已驳回',
   },
-  markdown: {
-    plain: '内容过大或嵌套过深，无法排版，已按原文显示。',
-    details: '详情',
-    taskDone: '已完成',
-    taskOpen: '待办',
-    image: '图片',
-    loadImage: '点按以从 {{host}} 加载',
-    imageFailed: '无法在此加载。点按以在网页中打开。',
-  },
 };

@@ -77,3 +77,21 @@ export type Colors = typeof light & Accent;
 export function colorsFor(scheme: Scheme, accent: AccentName): Colors {
   return { ...{ light, dark }[scheme], ...accents[accent][scheme] };
 }
+
+/** Ink for code. It is drawn on `inset`, and in a diff on `successTint` and `dangerTint`. */
+export const syntaxColors = {
+  light: {
+    keyword: light.danger,
+    string: '#0a3069',
+    comment: light.quiet,
+    type: light.merged,
+    property: '#0550ae',
+  },
+  dark: {
+    keyword: dark.danger,
+    string: '#a5d6ff',
+    comment: dark.quiet,
+    type: dark.merged,
+    property: '#79c0ff',
+  },
+};

@@ -6,7 +6,7 @@ import { useOpenOnWeb } from '../../../shared/navigation';
 import { useTimeText } from '../../../shared/item';
 import { radius, space, stylesHook } from '../../../shared/theme';
 import { Chip, Icon, Text, Touchable } from '../../../shared/ui';
-import { Markdown } from '../markdown/Markdown';
+import { Markdown } from '../markdown';
 import { verdictLooks } from '../verdicts';
 import { Column, Wrap } from './Block';
 import { Byline } from './Byline';
@@ -68,7 +68,7 @@ export const CommentCard = memo(function Card({
               {path}
             </Text>
           )}
-          <Markdown source={body} />
+          <Markdown source={body} id={comment.id} />
           <Reactions reactions={reactions} />
         </Pressable>
       </View>

@@ -7,7 +7,7 @@ import { space, stylesHook } from '../../../shared/theme';
 import { problemText, useSnapshot } from '../../../shared/tracker';
 import { Banner, Card } from '../../../shared/ui';
 import type { VisitState } from '../hooks/useVisit';
-import { Markdown } from '../markdown/Markdown';
+import { Markdown } from '../markdown';
 import { Actions } from './Actions';
 import { Block, Column, Note } from './Block';
 import { Checks } from './Checks';
@@ -50,7 +50,7 @@ export function Overview({ item, state, onFilter }: Props) {
         {thread ? (
           <>
             <Links item={item} links={thread.links} />
-            <Description thread={thread} />
+            <Description id={item.row.id} thread={thread} />
             <Checks
               item={item}
               checks={thread.checks}
@@ -71,13 +71,13 @@ export function Overview({ item, state, onFilter }: Props) {
   );
 }
 
-function Description({ thread }: { thread: Thread }) {
+function Description({ id, thread }: { id: string; thread: Thread }) {
   const { t } = useTranslation();
   return (
     <Block title={t('item.description')}>
       <Card>
         {thread.body.trim() ? (
-          <Markdown source={thread.body} />
+          <Markdown source={thread.body} id={id} />
         ) : (
           <Note>{t('item.noDescription')}</Note>
         )}

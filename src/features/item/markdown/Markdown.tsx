@@ -1,86 +1,66 @@
-import { createContext, memo, useContext, useMemo } from 'react';
+import { uniqBy } from 'es-toolkit';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMarkdown } from 'react-native-marked';
+import { imagesOf, parseMarkdown } from '../../../core/text';
 import { useTranslation } from '../../../i18n';
 import { space } from '../../../shared/theme';
 import { Text } from '../../../shared/ui';
-import { Details } from './Details';
-import { GitHubRenderer } from './GitHubRenderer';
-import { GitHubTokenizer } from './GitHubTokenizer';
-import { detailsParts, leadingTag } from './htmlTags';
-import { htmlToMarkdown } from './htmlToMarkdown';
-import { isWithinLimits, LIMITS } from './limits';
+import { drawBlocks } from './drawBlocks';
+import { CurrentTextContext, type CommentDetails } from './currentText';
+import { LoadImagesButton } from './LoadImagesButton';
 import { useOrigin } from './origin';
+import { Paged } from './Paged';
 
-/** How many HTML blocks this text is inside. */
-const DepthContext = createContext(0);
+interface Props extends CommentDetails {
+  source: string;
+  /** The comment's or item's node id. Opened folds and loaded images are remembered under it. */
+  id: string;
+}
 
 /** GitHub-flavoured Markdown. */
-export const Markdown = memo(function MarkdownText({
+export function Markdown({
   source,
-}: {
-  source: string;
-}) {
-  const { pageUrl } = useOrigin();
-  const depth = useContext(DepthContext);
-  const fits = useMemo(
-    () => depth < LIMITS.depth && isWithinLimits(source, pageUrl),
-    [depth, source, pageUrl],
-  );
-  return fits ? (
-    <DepthContext value={depth + 1}>
-      <Formatted key={source} source={source} pageUrl={pageUrl} />
-    </DepthContext>
-  ) : (
-    <Plain source={source} />
-  );
-});
-
-function Formatted({ source, pageUrl }: { source: string; pageUrl: string }) {
-  const options = useMemo(
-    () => ({
-      tokenizer: new GitHubTokenizer(pageUrl),
-      renderer: new GitHubRenderer(HtmlBlock),
-    }),
-    [pageUrl],
-  );
-  const blocks = useMarkdown(source, options);
-  return blocks.length > 0 && <View style={styles.blocks}>{blocks}</View>;
-}
-
-function Plain({ source }: { source: string }) {
+  id,
+  originalLines,
+  path,
+  signImages,
+}: Props) {
   const { t } = useTranslation();
-  return (
-    <View style={styles.blocks}>
-      <Text variant="meta" tone="quiet">
-        {t('item.markdown.plain')}
-      </Text>
-      <Text selectable>{source}</Text>
-    </View>
+  const { serverId, webBase, repoName, pageUrl } = useOrigin();
+  const blocks = useMemo(
+    () => parseMarkdown(source, { webBase, repoName, pageUrl }),
+    [source, webBase, repoName, pageUrl],
   );
-}
+  const images = useMemo(
+    () => uniqBy(imagesOf(blocks ?? []), image => image.src),
+    [blocks],
+  );
+  const key = `${serverId}/${id}`;
+  const text = useMemo(
+    () => ({ key, images, originalLines, path, signImages }),
+    [key, images, originalLines, path, signImages],
+  );
 
-function HtmlBlock({ html }: { html: string }) {
-  const depth = useContext(DepthContext);
-  const tag = leadingTag(html);
-  if (tag?.name !== 'details' || tag.closing) {
-    return <Converted html={html} />;
+  if (!blocks) {
+    return (
+      <View testID="markdown" style={styles.blocks}>
+        <Text variant="meta" tone="quiet">
+          {t('markdown.plain')}
+        </Text>
+        <Text selectable>{source}</Text>
+      </View>
+    );
   }
-  const { open, summary, body } = detailsParts(html);
-  // Inner ones wait for a tap, or one text could open any number of others, each up to the limits.
   return (
-    <Details summary={summary} startsOpen={open && depth === 1}>
-      <Markdown source={body} />
-    </Details>
-  );
-}
-
-function Converted({ html }: { html: string }) {
-  const source = useMemo(() => htmlToMarkdown(html), [html]);
-  return source === null ? (
-    <Plain source={html} />
-  ) : (
-    <Markdown source={source} />
+    blocks.length > 0 && (
+      // The key keeps one comment's sideways scrolling from the next that uses these views.
+      <CurrentTextContext key={key} value={text}>
+        <View testID="markdown" style={styles.blocks}>
+          <Paged name="text" blocks={blocks} draw={drawBlocks} />
+          {images.length > 0 && <LoadImagesButton />}
+        </View>
+      </CurrentTextContext>
+    )
   );
 }
 

@@ -1,11 +1,9 @@
 import { createContext, useContext } from 'react';
+import type { LinkBase } from '../../../core/text';
 
-/** Where a text was written, which gives `#12`, `@user` and relative links their meaning. */
-export interface Origin {
+/** Where a text was written. */
+export interface Origin extends LinkBase {
   serverId: string;
-  webBase: string;
-  repoName: string;
-  pageUrl: string;
 }
 
 export const OriginContext = createContext<Origin | null>(null);

@@ -1,0 +1,2 @@
+export { DiffHunk } from './DiffHunk';
+export { Markdown } from './Markdown';
