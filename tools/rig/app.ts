@@ -1,5 +1,4 @@
 import { sum } from 'es-toolkit';
-import { DEFAULT_ENGINE } from './engineProcess';
 import type { Phone } from './phone';
 import { Screen } from './screen/screen';
 import { ROOT_TAG } from './screen/viewTree';
@@ -19,10 +18,10 @@ export class App {
 
   constructor(
     readonly phone: Phone,
-    { headless = false, engine = DEFAULT_ENGINE } = {},
+    { headless = false } = {},
   ) {
     phone.appState = headless ? 'background' : 'active';
-    this.thread = new Thread(phone, engine);
+    this.thread = new Thread(phone);
     this.screen = new Screen(this.thread);
     this.thread.post({ type: 'loadBundle' });
     if (!headless) {

@@ -18,7 +18,14 @@ const COMMANDS = {
     '-Xmicrotask-queue',
     '-Xhermes-internal-test-methods',
   ],
-  'node --jitless': [process.execPath, '--expose-gc', '--jitless'],
+  // Hermes is given bytecode, so here too all is compiled before any timing starts.
+  'node --jitless': [
+    process.execPath,
+    '--expose-gc',
+    '--jitless',
+    '--no-lazy',
+    '--no-flush-bytecode',
+  ],
   /** For work that is not timed. */
   node: [process.execPath, '--expose-gc'],
 };
@@ -38,6 +45,12 @@ const compile = memoize(
       target: 'es2020',
     }).outputFiles[0]!.text,
 );
+
+const running = new Set<() => void>();
+
+/** An engine that is left running keeps this process from ending. */
+export const stopEngines = () => running.forEach(kill => kill());
+process.on('exit', stopEngines);
 
 /** Starts an engine for a bundle. Requests come on its standard output, and answers go through a named pipe. */
 export function startEngine(engine: EngineName, bundle: string) {
@@ -59,11 +72,11 @@ export function startEngine(engine: EngineName, bundle: string) {
   let pipe = 0;
 
   function kill() {
-    process.off('exit', kill);
+    running.delete(kill);
     child.kill('SIGKILL');
     fs.rmSync(folder, { recursive: true, force: true });
   }
-  process.on('exit', kill);
+  running.add(kill);
 
   return {
     kill,

@@ -1,6 +1,7 @@
 import type { Notification } from '@notifee/react-native';
 import { resolve } from 'node:path';
 import type { Handler } from '../fake-github/http/router';
+import { DEFAULT_ENGINE, type EngineName } from './engineProcess';
 
 export const PLATFORMS = ['ios', 'android'] as const;
 export type PlatformName = (typeof PLATFORMS)[number];
@@ -8,6 +9,7 @@ export type PlatformName = (typeof PLATFORMS)[number];
 /** All that outlasts the app's process. Set a field to change what the app finds. */
 export class Phone {
   readonly bundle: string;
+  engine: EngineName = DEFAULT_ENGINE;
   time = Date.UTC(2027, 0, 6, 12);
   window = { width: 390, height: 844 };
   appState: 'active' | 'background' = 'active';

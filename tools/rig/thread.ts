@@ -1,5 +1,5 @@
 import { mapValues, minBy, pull } from 'es-toolkit';
-import { startEngine, type EngineName } from './engineProcess';
+import { startEngine } from './engineProcess';
 import type {
   Idle,
   Instruction,
@@ -26,11 +26,8 @@ export class Thread {
   private idle?: Idle;
   private taskMs = 0;
 
-  constructor(
-    readonly phone: Phone,
-    engine: EngineName,
-  ) {
-    this.engine = startEngine(engine, phone.bundle);
+  constructor(readonly phone: Phone) {
+    this.engine = startEngine(phone.engine, phone.bundle);
     this.modules = nativeModules(phone, this);
     this.views = new ViewTree(phone.window, events =>
       this.post({ type: 'events', events, discrete: false }),

@@ -29,6 +29,18 @@ Object.assign(globalThis, { HermesInternal: { hasPromise: () => true } });
 
 process.on('unhandledRejection', reportError);
 
+// Node loads its locale data on first use. A phone's system has it ready.
+Intl.DateTimeFormat();
+
+function usedBytes() {
+  gc?.();
+  const { heapUsed, external } = process.memoryUsage();
+  return heapUsed + external;
+}
+
+/** Hermes keeps code outside its heap. */
+const codeBytes = usedBytes();
+
 startEventLoop({
   exchange(line) {
     writeFileSync(1, `${line}\n`);
@@ -36,11 +48,7 @@ startEventLoop({
   },
   defer: setImmediate,
   loadBundle: () => script.runInThisContext(),
-  heapBytes() {
-    gc?.();
-    const { heapUsed, external } = process.memoryUsage();
-    return heapUsed + external;
-  },
+  heapBytes: () => usedBytes() - codeBytes,
   startProfile() {
     profiler.connect();
     profiler.post('Profiler.enable');
