@@ -18,7 +18,7 @@ export type Language = 'en' | 'zh';
 const momentLocales: Record<Language, string> = { en: 'en', zh: 'zh-cn' };
 
 i18next.use(initReactI18next).init({
-  resources: { en: { translation: en }, zh: { translation: zh } },
+  resources: { en: { translation: en } },
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
@@ -30,6 +30,8 @@ moment.locale(momentLocales.en);
 
 /** Switches strings and dates together, at once. */
 export function setLanguage(language: Language): void {
+  // On a phone, a language is loaded here, where it is first used.
+  if (language === 'zh') i18next.addResourceBundle('zh', 'translation', zh);
   moment.locale(momentLocales[language]);
   i18next.changeLanguage(language);
 }

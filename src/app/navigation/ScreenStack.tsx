@@ -20,7 +20,7 @@ const pages = Object.entries(screens).map(([name, screen]) => (
   <Stack.Screen
     key={name}
     name={name as keyof Routes}
-    component={screen as ComponentType}
+    getComponent={screen as () => ComponentType}
   />
 ));
 const documentTitle = { formatter: () => t('common.appName') };

@@ -16,21 +16,24 @@ import type { Routes, ScreenProps } from '../../shared/navigation';
 import { Workspace } from '../split/Workspace';
 import { ItemScreen } from './ItemScreen';
 
-/** Every screen that needs a server. The first is where the app opens. */
+/**
+ * Every screen that needs a server. The first is where the app opens. Metro loads an import
+ * where it is first used, so these functions keep a screen's code unloaded until it is shown.
+ */
 export const screens = {
-  Home: Workspace,
-  Item: ItemScreen,
-  Settings: SettingsMenuScreen,
-  Servers: ServersScreen,
-  ServerEdit: ServerEditScreen,
-  Repositories: RepositoriesScreen,
-  SyncSettings: SyncSettingsScreen,
-  SyncHealth: SyncHealthScreen,
-  Snoozed: SnoozedScreen,
-  Muted: MutedScreen,
-  Display: DisplayScreen,
-  Labels: LabelsScreen,
-  SavedViews: SavedViewsScreen,
-  Notifications: NotificationsScreen,
-  AlertHistory: AlertHistoryScreen,
-} satisfies { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };
+  Home: () => Workspace,
+  Item: () => ItemScreen,
+  Settings: () => SettingsMenuScreen,
+  Servers: () => ServersScreen,
+  ServerEdit: () => ServerEditScreen,
+  Repositories: () => RepositoriesScreen,
+  SyncSettings: () => SyncSettingsScreen,
+  SyncHealth: () => SyncHealthScreen,
+  Snoozed: () => SnoozedScreen,
+  Muted: () => MutedScreen,
+  Display: () => DisplayScreen,
+  Labels: () => LabelsScreen,
+  SavedViews: () => SavedViewsScreen,
+  Notifications: () => NotificationsScreen,
+  AlertHistory: () => AlertHistoryScreen,
+} satisfies { [Name in keyof Routes]?: () => ComponentType<ScreenProps<Name>> };
