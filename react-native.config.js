@@ -7,10 +7,6 @@ const libraries = Object.keys(app.dependencies)
   .map(name => [name, { root: join(__dirname, 'node_modules', name) }]);
 
 module.exports = {
-  project: {
-    ios: { automaticPodsInstallation: true },
-    // The CLI does not read shared.gradle, which sets the application id.
-    android: { packageName: 'dev.prtracker.app' },
-  },
+  project: { ios: { automaticPodsInstallation: true } },
   dependencies: Object.fromEntries(libraries),
 };

@@ -1,11 +1,16 @@
 /** Checks the native projects as far as that can be done with no SDK. It is no build. */
+import { checkAndroidImports } from './checks/androidImports';
 import { checkAndroidModules } from './checks/androidModules';
+import { checkAppleImports } from './checks/appleImports';
 import { checkGenerated } from './checks/generated';
+import { checkGradle } from './checks/gradle';
 import { checkIdentifiers } from './checks/identifiers';
-import { checkKotlinReader, hasMicromamba } from './checks/kotlinReader';
+import { checkKotlinReader } from './checks/kotlinReader';
 import { checkAutolinking, checkCodegen } from './checks/linking';
+import { checkObjectiveC } from './checks/objectiveC';
 import { checkSyntax } from './checks/syntax';
 import { checkXcodeTargets } from './checks/xcodeTargets';
+import { hasMicromamba } from './compilers';
 import { filesAt, type Check } from './files';
 
 function run(name: string, check: Check) {
@@ -20,7 +25,12 @@ function run(name: string, check: Check) {
   if (faults.length > 0) process.exitCode = 1;
 }
 
-run('Swift, Kotlin, XML, plists and JSON parse', checkSyntax);
+run('Swift, Kotlin, the Podfile, XML, plists and JSON parse', checkSyntax);
+run('Kotlin imports what the libraries have', checkAndroidImports);
+run(
+  'Swift and Objective-C++ import what the libraries have',
+  checkAppleImports,
+);
 run('Xcode targets hold their files and are embedded', checkXcodeTargets);
 run(
   'Android modules have the classes and resources that they name',
@@ -31,7 +41,13 @@ run('Readers, strings, colours and icons match their sources', checkGenerated);
 run('Libraries autolink on both platforms', checkAutolinking);
 run('Both modules implement what codegen declares', checkCodegen);
 
-const reader =
-  'The Kotlin reader takes a whole summary, and no missing, corrupt or newer one';
-if (hasMicromamba()) run(reader, checkKotlinReader);
-else console.log(`skip ${reader} (needs micromamba)`);
+const withCompilers: Record<string, Check> = {
+  'The Gradle scripts parse': checkGradle,
+  'The Objective-C++ parses, and calls what Swift offers': checkObjectiveC,
+  'The Kotlin reader takes a whole summary, and no missing, corrupt or newer one':
+    checkKotlinReader,
+};
+for (const [name, check] of Object.entries(withCompilers)) {
+  if (hasMicromamba()) run(name, check);
+  else console.log(`skip ${name} (needs micromamba)`);
+}

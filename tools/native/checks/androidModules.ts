@@ -34,7 +34,7 @@ export function* checkAndroidModules(files: Files) {
       yield `settings.gradle does not include :${module}`;
     }
     if (!gradle.includes('shared.gradle')) {
-      yield `:${module} does not take its id and key from shared.gradle`;
+      yield `:${module} does not take its signing key from shared.gradle`;
     }
 
     const main = `android/{${module},shared}/src/main`;

@@ -1,11 +1,4 @@
-import { execFileSync, spawnSync } from 'node:child_process';
-import {
-  existsSync,
-  mkdirSync,
-  mkdtempSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
@@ -13,17 +6,12 @@ import {
   SUMMARY_VERSION,
   type Summary,
 } from '../../../src/core/summary/schema';
+import { COMPILERS, runCompiler } from '../compilers';
 import type { Files } from '../files';
 
-/** ktlint is here for the copy of kotlinx.serialization in its jar. */
-const PACKAGES = ['kotlin=2.3.20', 'ktlint=1.8.0'];
-const TOOLS = resolve(
-  'node_modules/.cache',
-  PACKAGES.join('-').replaceAll('=', '-'),
-);
-const LIBRARIES = join(TOOLS, 'libexec/ktlint/ktlint-cli-all.jar');
+const LIBRARIES = join(COMPILERS, 'libexec/ktlint/ktlint-cli-all.jar');
 const PLUGIN = join(
-  TOOLS,
+  COMPILERS,
   'libexec/kotlin/lib/kotlinx-serialization-compiler-plugin.jar',
 );
 
@@ -61,34 +49,14 @@ const CASES: [name: string, stored: string | null, read: Summary | null][] = [
   ['newer', json({ version: SUMMARY_VERSION + 1 }), null],
 ];
 
-export const hasMicromamba = () =>
-  !spawnSync('micromamba', ['--version']).error;
-
-const micromamba = (...args: string[]) =>
-  execFileSync('micromamba', args, { encoding: 'utf8', stdio: 'pipe' });
-
 /** Compiles and runs the store and reader that the Android widget and the Wear OS app use. */
 export function* checkKotlinReader(files: Files) {
-  if (!existsSync(LIBRARIES) || !existsSync(PLUGIN)) {
-    micromamba(
-      'create',
-      '-y',
-      '-p',
-      TOOLS,
-      '--override-channels',
-      '-c',
-      'conda-forge',
-      ...PACKAGES,
-    );
-  }
-  const run = (...command: string[]) =>
-    micromamba('run', '-p', TOOLS, ...command);
   const work = mkdtempSync(join(tmpdir(), 'pr-tracker-kotlin-'));
   try {
     const sources = files
       .find('android/shared/**/{SummaryStore,Summary.generated}.kt')
       .map(path => resolve(files.root, path));
-    run(
+    runCompiler([
       'kotlinc',
       `-Xplugin=${PLUGIN}`,
       '-cp',
@@ -97,7 +65,7 @@ export function* checkKotlinReader(files: Files) {
       work,
       ...sources,
       join(__dirname, '../ReadStored.kt'),
-    );
+    ]);
 
     const folders = CASES.map(([, stored], index) => {
       const folder = join(work, String(index));
@@ -105,14 +73,14 @@ export function* checkKotlinReader(files: Files) {
       if (stored !== null) writeFileSync(join(folder, 'summary.json'), stored);
       return folder;
     });
-    const lines = run(
+    const lines = runCompiler([
       'java',
       '-Dstdout.encoding=UTF-8',
       '-cp',
       `${work}:${LIBRARIES}`,
       'ReadStoredKt',
       ...folders,
-    ).split('\n');
+    ]).split('\n');
     for (const [index, [name, , read]] of CASES.entries()) {
       if (!isDeepStrictEqual(JSON.parse(lines[index] ?? ''), read)) {
         yield `The Kotlin reader misreads a summary that is ${name}`;

@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { captures, filesAt, type Files } from '../files';
+import { nativeLibraries } from '../libraries';
 
 interface Manifest {
   codegenConfig: {
@@ -12,7 +13,7 @@ interface Manifest {
 }
 
 interface Autolinking {
-  project: Record<string, object | null>;
+  project: Record<string, Record<string, unknown> | null>;
   dependencies: Record<string, { platforms: Record<string, object | null> }>;
 }
 
@@ -32,14 +33,7 @@ const reactNative = ({ root }: Files, ...args: string[]) =>
 
 export function* checkAutolinking(files: Files) {
   const linked = JSON.parse(reactNative(files, 'config')) as Autolinking;
-  const app = JSON.parse(files.text('src/package.json')) as {
-    dependencies: Record<string, string>;
-  };
-  const libraries = Object.keys(app.dependencies).filter(
-    name =>
-      name !== 'react-native' &&
-      files.find(`node_modules/${name}/*.podspec`).length > 0,
-  );
+  const libraries = nativeLibraries(files);
   for (const platform of ['ios', 'android']) {
     if (!linked.project[platform])
       yield `React Native finds no ${platform} project`;
@@ -48,6 +42,16 @@ export function* checkAutolinking(files: Files) {
         yield `${name} is not linked on ${platform}`;
       }
     }
+  }
+
+  const id = linked.project.android?.applicationId;
+  for (const path of files.find('android/*/build.gradle')) {
+    if (!files.text(path).includes(`applicationId = "${id}"`)) {
+      yield `${path} lacks the id ${id}, which npm run android starts`;
+    }
+  }
+  if (!linked.project.ios?.automaticPodsInstallation) {
+    yield 'npm run ios would not install the pods';
   }
 
   // A library that finds no such getter takes the old architecture's path, and crashes with the app closed.

@@ -1,9 +1,10 @@
 import kotlin from '@ast-grep/lang-kotlin';
+import ruby from '@ast-grep/lang-ruby';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 import type { Files } from '../files';
 
-registerDynamicLanguage({ kotlin, swift });
+registerDynamicLanguage({ kotlin, ruby, swift });
 
 /** The parser recovers by marking an error, or by making up an empty token. */
 const firstFault = (node: SgNode): SgNode | undefined =>
@@ -18,17 +19,15 @@ function parseCode(language: string, source: string) {
 
 export function* checkSyntax(files: Files) {
   const parsers: Record<string, (path: string) => unknown> = {
-    swift: path => parseCode('swift', files.text(path)),
-    kt: path => parseCode('kotlin', files.text(path)),
-    'xml,xcscheme,plist,entitlements,xcprivacy': files.xml,
-    'plist,entitlements,xcprivacy': files.plist,
-    'json,xcstrings': path => JSON.parse(files.text(path)),
+    '*.swift': path => parseCode('swift', files.text(path)),
+    '*.kt': path => parseCode('kotlin', files.text(path)),
+    Podfile: path => parseCode('ruby', files.text(path)),
+    '*.{xml,xcscheme,plist,entitlements,xcprivacy}': files.xml,
+    '*.{plist,entitlements,xcprivacy}': files.plist,
+    '*.{json,xcstrings}': path => JSON.parse(files.text(path)),
   };
-  for (const [endings, parser] of Object.entries(parsers)) {
-    const paths = endings
-      .split(',')
-      .flatMap(ending => files.find(`{ios,android}/**/*.${ending}`));
-    for (const path of paths) {
+  for (const [pattern, parser] of Object.entries(parsers)) {
+    for (const path of files.find(`{ios,android}/**/${pattern}`)) {
       try {
         parser(path);
       } catch (error) {
