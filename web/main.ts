@@ -1,6 +1,13 @@
 import { App } from '../src/app/App';
 import { startServices } from '../src/app/services';
 import { mount } from './mount';
+import { OpenElsewhere } from './OpenElsewhere';
+import { takeTabLock } from './tabLock';
 
-startServices();
-mount(App);
+// A browser that blocks site data refuses locks too. The app then says that it cannot read its data.
+if (await takeTabLock().catch(() => true)) {
+  startServices();
+  mount(App);
+} else {
+  mount(OpenElsewhere);
+}

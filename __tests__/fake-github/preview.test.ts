@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createDemo } from '../../tools/preview/demo';
@@ -109,6 +111,40 @@ describe('the preview server', () => {
     expect(await read('/preview/page.js')).toBe('page');
     expect(await read('/assets/app.js')).toBe('app');
     expect(await read('/..%2fpage.js')).toBe('Not found');
+  });
+
+  /** `fetch` would not send a Host of our choosing. PORT stands for the server's port. */
+  async function statusOf(method, address, headers) {
+    const { port } = new URL(address);
+    const sent = request(address, { method, agent: false });
+    for (const [name, value] of Object.entries(headers)) {
+      sent.setHeader(name, value.replace('PORT', port));
+    }
+    const [reply] = await once(sent.end(), 'response');
+    return reply.resume().statusCode;
+  }
+
+  it.each([
+    [200, {}],
+    [200, { origin: 'http://127.0.0.1:PORT' }],
+    [200, { host: 'LocalHost:PORT', origin: 'http://localhost:PORT' }],
+    [403, { host: 'other.test:PORT' }],
+    [403, { host: 'other.test:PORT', origin: 'http://other.test:PORT' }],
+    [403, { host: '127.0.0.1.other.test:PORT' }],
+    [403, { host: '127.0.0.1:1' }],
+    [403, { origin: 'https://other.test' }],
+    [403, { origin: 'http://127.0.0.1:1' }],
+    [403, { origin: 'null' }],
+  ])('answers %i to %j on every route', async (status, headers) => {
+    const token = { ...headers, authorization: 'Bearer demo' };
+    const newDemo = `${server.url}/preview/new-demo`;
+    const demo = await (await fetch(newDemo, { method: 'POST' })).text();
+    expect([
+      await statusOf('GET', `${server.url}/`, headers),
+      await statusOf('POST', newDemo, headers),
+      await statusOf('GET', `${server.url}/preview/github/api/v3/user`, token),
+      await statusOf('GET', demo, headers),
+    ]).toEqual([status, status, status, status]);
   });
 
   it('starts each demo at an address of its own', async () => {

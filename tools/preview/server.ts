@@ -12,6 +12,7 @@ import {
 } from './addresses';
 import { createDemo } from './demo';
 import type { StaticFiles } from './files';
+import { isOwnRequest } from './ownRequest';
 
 const MAX_DEMOS = 5;
 
@@ -38,7 +39,10 @@ export async function startPreview(
     return async (request, response) => {
       const { url = '/', method } = request;
       const file = files.get(url.replace(/\?.*/, ''));
-      if (url.startsWith(`${DEMO_PATH}/`)) {
+      if (!isOwnRequest(request)) {
+        const own = `http://127.0.0.1:${request.socket.localPort}/`;
+        response.writeHead(403).end(`The preview answers only at ${own}`);
+      } else if (url.startsWith(`${DEMO_PATH}/`)) {
         const address = url.replace(DEMO_PATH, DEMO_ORIGIN);
         await relay(github, address, request, response);
       } else if (url === NEW_DEMO_PATH && method === 'POST') {

@@ -9,6 +9,11 @@ export const shell = {
     message:
       'Nothing has been changed. Unlock the device or free some storage, then try again.',
   },
+  openElsewhere: {
+    title: 'PR Tracker is open elsewhere',
+    message:
+      'Use it in the other tab or window, or close that one and try again.',
+  },
   noItem: {
     title: 'Nothing open',
     message: 'Choose a pull request or an issue to read it here.',

@@ -11,6 +11,10 @@ export const shell: Translated<typeof english> = {
     title: '无法读取已保存的数据',
     message: '数据未作任何改动。请解锁设备或清理存储空间后重试。',
   },
+  openElsewhere: {
+    title: 'PR Tracker 已在别处打开',
+    message: '请在另一个标签页或窗口中使用，或将其关闭后重试。',
+  },
   noItem: {
     title: '尚未打开条目',
     message: '选择一个拉取请求或议题，即可在此阅读。',
