@@ -1,60 +1,42 @@
-/** Packs the project, installs the tarball outside the checkout, and tries its command. */
-import assert from 'node:assert/strict';
-import { execFileSync, spawn, spawnSync } from 'node:child_process';
-import { once } from 'node:events';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+/** Installs the command from a tarball and from git, and checks that npm's reports name all that ships. */
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-
-const LICENCES = {
-  LICENSE: /MIT License/,
-  'assets/fonts/OFL.txt': /SIL OPEN FONT LICENSE/,
-  'docs/material-symbols-licence.txt': /Apache License/,
-  'dist/web/licences.md': /^## react-native-web /m,
-  'dist/preview/licences.md': /^## graphql /m,
-};
+import { checkInstall } from './package/installed.mts';
+import { checkReports } from './package/reports.mts';
+import { run } from './package/run.mts';
 
 const folder = mkdtempSync(join(tmpdir(), 'pr-tracker-package-'));
-const modules = join(folder, 'node_modules');
-const command = join(modules, '.bin/pr-tracker');
 
-const npm = (...args: string[]) =>
-  execFileSync('npm', [...args, '--loglevel=error'], { encoding: 'utf8' });
-
-function refusal(...args: string[]) {
-  const { status, stderr } = spawnSync(command, args, { timeout: 30_000 });
-  assert.equal(status, 1);
-  return String(stderr);
+async function tarball() {
+  await run('npm', 'pack', '--pack-destination', folder);
+  return join(folder, ...readdirSync(folder));
 }
 
-async function checkServing() {
-  const preview = spawn(command, ['--port=0'], {
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  try {
-    const signal = AbortSignal.timeout(30_000);
-    const [greeting] = await once(preview.stdout, 'data', { signal });
-    const url = new URL(/http:\S+/.exec(String(greeting))?.[0] ?? '');
-    assert.match(await (await fetch(url)).text(), /<title>PR Tracker/);
-    assert.match(refusal('--port', url.port), /port is in use/);
-  } finally {
-    preview.kill('SIGINT');
-  }
+/** A repository of its own, so that changes not yet committed are checked too. */
+async function repository() {
+  const path = join(folder, 'source.git');
+  const git = (...args: string[]) =>
+    run('git', `--git-dir=${path}`, '--work-tree=.', ...args);
+  const author = ['-c', 'user.name=check', '-c', 'user.email=check@localhost'];
+  await run('git', 'init', '--bare', path);
+  await git('add', '--all');
+  await git(...author, 'commit', '--no-gpg-sign', '--message=Check');
+  return `git+file://${path}`;
 }
 
 try {
-  npm('pack', '--pack-destination', folder);
-  const [tarball = ''] = readdirSync(folder);
-  npm('install', '--prefix', folder, join(folder, tarball));
-  const installed = readdirSync(modules).filter(name => name[0] !== '.');
-  assert.deepEqual(installed, ['pr-tracker']);
-  for (const [path, text] of Object.entries(LICENCES)) {
-    assert.match(readFileSync(join(modules, 'pr-tracker', path), 'utf8'), text);
+  const sources = { tarball: await tarball(), git: await repository() };
+  const count = await checkReports();
+  console.log(
+    `The audit and the bill of materials name all ${count} libraries`,
+  );
+  for (const [name, source] of Object.entries(sources)) {
+    const size = await checkInstall(source, join(folder, name));
+    console.log(
+      `The ${name} install is one package of ${size} MB, and serves the app`,
+    );
   }
-  assert.match(String(execFileSync(command, ['--help'])), /^Usage:/);
-  assert.match(refusal('--prot'), /Unknown option.*--help/s);
-  await checkServing();
-  console.log(`${tarball} installs alone, and its command serves the app`);
 } finally {
   rmSync(folder, { recursive: true });
 }
