@@ -21,6 +21,7 @@ const PAGES = [
   'AlertHistory',
   'Snoozed',
   'Muted',
+  'Privacy',
 ];
 
 /** Enough of everything that no screen is empty. */

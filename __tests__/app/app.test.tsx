@@ -115,6 +115,27 @@ test('Settings shows the package’s version, even when the permission cannot be
   permission.mockRestore();
 });
 
+describe('the privacy policy', () => {
+  test('opens before there is a server, and makes way for the lists', async () => {
+    await showApp();
+    await fireEvent.press(await findText('Privacy policy'));
+    await findText(
+      /use “Hide titles and text” in Settings, under Notifications/,
+    );
+    await act(() => mockHarness.connect());
+    await findText('Pull Requests');
+    expect(screen.queryByText('Nothing is collected')).toBeNull();
+  });
+
+  test('opens from Settings', async () => {
+    await mockHarness.connect();
+    await showApp();
+    await fireEvent.press(await screen.findByLabelText('Settings'));
+    await fireEvent.press(await findText('Privacy policy'));
+    expect(await findText('Nothing is collected')).toBeTruthy();
+  });
+});
+
 describe('a link', () => {
   test('opens its item once from a cold start, though it is reported twice', async () => {
     const launch = jest.spyOn(Date, 'now').mockReturnValue(Date.now());

@@ -5,6 +5,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentProps, type ComponentType } from 'react';
 import { QuickStartScreen } from '../../features/onboarding/screens/QuickStartScreen';
+import { PrivacyScreen } from '../../features/settings/screens/PrivacyScreen';
 import { t } from '../../i18n';
 import { OpenItemContext, type Routes } from '../../shared/navigation';
 import { useSyncTriggers } from '../../shared/sync';
@@ -52,6 +53,12 @@ export function ScreenStack() {
           ) : (
             <Stack.Screen name="QuickStart" component={QuickStartScreen} />
           )}
+          <Stack.Screen
+            name="Privacy"
+            component={PrivacyScreen}
+            // Closes it along with the screens beneath, or it would be left with no way back.
+            navigationKey={String(hasServer)}
+          />
         </Stack.Navigator>
       </NavigationContainer>
     </OpenItemContext>

@@ -17,6 +17,7 @@ export const settings = {
     AlertHistory: 'Alert history',
     Snoozed: 'Snoozed',
     Muted: 'Muted',
+    Privacy: 'Privacy policy',
   },
   every: 'Every {{minutes}} min',
   needsAttention: 'Needs attention',
@@ -62,6 +63,32 @@ export const settings = {
     retention: 'Keep merged and closed items (days)',
     retentionHelp:
       'Counted from the last update. Muted items stay, and so do unread ones that involve you.',
+  },
+  privacy: {
+    collected: {
+      title: 'Nothing is collected',
+      text: 'PR Tracker has no account, no server of its own, no analytics and no advertising. Nothing about you or your work reaches its developers.',
+    },
+    tokens: {
+      title: 'Your tokens',
+      text: 'A token is kept in this device’s keychain, or in a browser until its tab closes. It is sent only to its own server.',
+    },
+    stored: {
+      title: 'Kept on this device',
+      text: 'Pull requests, issues, comments, your marks and your settings are kept in the app’s own storage. They are left out of backups.',
+    },
+    contacted: {
+      title: 'Who is contacted',
+      text: 'Your GitHub or Enterprise server, to sync, and its avatar host, when an avatar is shown. An image or a link in a comment is loaded only when you tap it. Each of these sees your IP address, and has its own privacy policy.',
+    },
+    outside: {
+      title: 'Shown outside the app',
+      text: 'Notifications show titles and parts of comments. The widget, system search and a nearby watch get titles and counts. To keep a server’s titles and comments inside the app, use “$t(alerts.privacy.title)” in Settings, under $t(settings.pages.Notifications).',
+    },
+    deleting: {
+      title: 'Deleting your data',
+      text: 'Deleting a server removes its token and its data from this device. Do that before you uninstall the app, because iOS keeps keychain entries. You can also revoke a token on its server at any time.',
+    },
   },
   onItem: '{{action}}: {{title}}',
   Snoozed: {

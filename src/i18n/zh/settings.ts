@@ -20,6 +20,7 @@ export const settings: Translated<typeof english> = {
     AlertHistory: '提醒历史',
     Snoozed: '已推迟',
     Muted: '已静音',
+    Privacy: '隐私政策',
   },
   every: '每 {{minutes}} 分钟',
   needsAttention: '需要处理',
@@ -64,6 +65,32 @@ export const settings: Translated<typeof english> = {
     retention: '已合并和已关闭条目的保留天数',
     retentionHelp:
       '从最后一次更新算起。已静音的条目，以及与你相关且未读的条目会一直保留。',
+  },
+  privacy: {
+    collected: {
+      title: '不收集任何数据',
+      text: 'PR Tracker 没有账号，没有自己的服务器，也没有统计分析和广告。开发者不会收到任何关于你或你的工作的信息。',
+    },
+    tokens: {
+      title: '你的令牌',
+      text: '令牌保存在此设备的钥匙串中；在浏览器中则保留到标签页关闭为止。它只会发送给所属的服务器。',
+    },
+    stored: {
+      title: '保存在此设备上的内容',
+      text: '拉取请求、议题、评论，以及你的标记和设置，都保存在应用自己的存储空间中，不会进入备份。',
+    },
+    contacted: {
+      title: '会连接哪些服务',
+      text: '同步时连接你的 GitHub 或 Enterprise 服务器，显示头像时连接它的头像主机。评论中的图片和链接只在你点按后才会加载。这些服务都能看到你的 IP 地址，并各有其隐私政策。',
+    },
+    outside: {
+      title: '在应用之外显示的内容',
+      text: '通知会显示标题和评论摘录。小组件、系统搜索和附近的手表会获得标题和数量。若想让某个服务器的标题和评论只留在应用内，请在“设置”的“$t(settings.pages.Notifications)”中开启“$t(alerts.privacy.title)”。',
+    },
+    deleting: {
+      title: '删除你的数据',
+      text: '删除服务器会从此设备上移除它的令牌和数据。iOS 在卸载应用后仍会保留钥匙串条目，因此请先删除服务器再卸载。你也可以随时在服务器上撤销令牌。',
+    },
   },
   onItem: '{{action}}：{{title}}',
   Snoozed: {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
+import type { ScreenProps } from '../../../shared/navigation';
 import {
   FailureBanner,
   HostFields,
@@ -13,7 +14,7 @@ import { Button, Card, IconTile, Page, Text } from '../../../shared/ui';
 import { Step } from '../components/Step';
 
 /** Shown while there is no server. Saving one replaces it with the lists. */
-export function QuickStartScreen() {
+export function QuickStartScreen({ navigation }: ScreenProps<'QuickStart'>) {
   const { t } = useTranslation();
   const tracker = useTracker();
   const { form, failure, submit } = useServerForm();
@@ -53,6 +54,12 @@ export function QuickStartScreen() {
       <Text variant="caption" tone="quiet" style={styles.note}>
         {t('onboarding.privacy')}
       </Text>
+      <Button
+        variant="bare"
+        label={t('settings.pages.Privacy')}
+        style={styles.policy}
+        onPress={() => navigation.navigate('Privacy')}
+      />
     </Page>
   );
 }
@@ -62,4 +69,5 @@ const styles = StyleSheet.create({
   brand: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   steps: { gap: space.lg },
   note: { textAlign: 'center', paddingHorizontal: space.md },
+  policy: { alignSelf: 'center', marginTop: -space.sm },
 });

@@ -103,6 +103,7 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>) {
           }}
         />
         <ClearCacheRow />
+        <PageLink to="Privacy" icon="shield" />
         <LinkRow icon="info" label={t('settings.version')} value={VERSION} />
       </SectionCard>
     </Page>
