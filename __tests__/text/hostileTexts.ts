@@ -65,6 +65,7 @@ export const hostileTexts: Record<string, (length: number) => string> = {
   'huge row spans': n =>
     `<table>${fill('<td rowspan=999>', 1500)}${fill('<tr>', n - 1500)}`,
   'code in a language': n => `\`\`\`tsx\n${fill('<a /`${"', n)}`,
+  'lines of code': n => `\`\`\`tsx\n${fill(`${fill('<a', 100)}\n`, n)}`,
   'blocks of code': n => fill(`\`\`\`tsx\n${fill('<a(/', 9000)}\n\`\`\`\n`, n),
 };
 

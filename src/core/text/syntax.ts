@@ -1,4 +1,5 @@
-import { parse, type TokenType } from 'sugar-high/core';
+import { dropRightWhile } from 'es-toolkit';
+import { parse, type ParseOptions, type TokenType } from 'sugar-high/core';
 import { lang, languages } from 'sugar-high/lang';
 
 export type SyntaxRole = 'keyword' | 'string' | 'comment' | 'type' | 'property';
@@ -17,21 +18,18 @@ const ROLES: Partial<Record<TokenType, SyntaxRole>> = {
   property: 'property',
 };
 
-/** Longer code stays plain, which bounds the tokenizer's work. */
-const MAX_COLORED_LENGTH = 10_000;
+/** The tokenizer's time can grow with the square of its input, so it gets this much at once. */
+export const SECTION_LENGTH = 1200;
 
-/** The tokens of each line, or undefined if the code stays plain. The language is a name, alias or file extension. */
-export function colorLines(
-  lines: readonly string[],
-  language: string,
-): CodeToken[][] | undefined {
-  const code = lines.join('\n');
-  if (!language || code.length > MAX_COLORED_LENGTH) return undefined;
-  const id = lang(language);
-  const config = languages.find(entry => entry.id === id)?.config;
-  if (!config || id === 'plaintext') return undefined;
+function sectionAt(lines: readonly string[], start: number) {
+  let room = SECTION_LENGTH;
+  let end = start;
+  while ((room -= (lines[end]?.length ?? Infinity) + 1) >= 0) end++;
+  return lines.slice(start, end);
+}
 
-  const parsed = parse(code, config).lines;
+function colorSection(lines: string[], config: ParseOptions): CodeToken[][] {
+  const parsed = parse(lines.join('\n'), config).lines;
   return lines.map((text, index) => {
     const line = parsed[index];
     // What the author wrote matters more than its colours.
@@ -44,4 +42,31 @@ export function colorLines(
     }
     return tokens;
   });
+}
+
+function mayEndInStringOrComment(line: CodeToken[]) {
+  const last = line.at(-1);
+  return !last?.text || last.role === 'string' || last.role === 'comment';
+}
+
+/** The tokens of each line, or undefined if the code stays plain. The language is a name, alias or file extension. */
+export function colorLines(
+  lines: readonly string[],
+  language: string,
+): CodeToken[][] | undefined {
+  if (!language) return undefined;
+  const id = lang(language);
+  const config = languages.find(entry => entry.id === id)?.config;
+  if (!config || id === 'plaintext') return undefined;
+
+  const colored: CodeToken[][] = [];
+  for (const [index, text] of lines.entries()) {
+    if (colored[index]) continue;
+    const section = colorSection(sectionAt(lines, index), config);
+    // A string or comment that was cut short is left for the next section, unless it fills most of this one.
+    const whole = dropRightWhile(section, mayEndInStringOrComment);
+    const kept = whole.length > section.length / 2 ? whole : section;
+    colored.push(...(kept.length > 0 ? kept : [[{ text }]]));
+  }
+  return colored;
 }
