@@ -27,6 +27,18 @@ test.each([
   expect(findMentions(text, ['bob'])).toEqual([]);
 });
 
+test.each([
+  ['> [!NOTE]\n> @bob, look', ['bob']],
+  ['> > [!NOTE]\n> > @bob, look', []],
+  ['- > @bob', []],
+  ['<details><summary>@bob</summary></details>', ['bob']],
+  ['<details><summary><a href="/a">@bob</a></summary></details>', []],
+  ['[@bob](mailto:a)', []],
+  ['@<!-- -->bob `@bob`', []],
+])('%j mentions %j', (text, expected) => {
+  expect(findMentions(text, ['bob'])).toEqual(expected);
+});
+
 test('names come back as they were given, and a team is not its organisation', () => {
   const names = ['Bob', 'acme', 'Acme/Core', 'acme/core-ui'];
   expect(findMentions('@bob @acme/core', names)).toEqual(['Bob', 'Acme/Core']);

@@ -50,7 +50,9 @@ export class BlockWriter {
   /** Whether text added now would join the last word. */
   isInWord() {
     const last = this.spans.at(-1);
-    return !this.gap && last?.type === 'text' && /\w/.test(last.text.slice(-1));
+    return (
+      !this.gap && last?.type === 'text' && /[\w)]/.test(last.text.slice(-1))
+    );
   }
 
   endParagraph() {

@@ -3,8 +3,15 @@ import type { Span, TextBlock } from './tree';
 const plainSpan = (text: string): Span => ({ type: 'text', text, styles: [] });
 const BREAK = plainSpan('\n');
 
+/** A callout is written as a quote, but holds the author's own words. */
+export const isQuotation = (block: TextBlock) =>
+  block.type === 'quote' && !block.callout;
+
 /** Every span in reading order, with a line break after each block. */
-export function spansOf(blocks: readonly TextBlock[]): Span[] {
+export function spansOf(
+  blocks: readonly TextBlock[],
+  skips?: (block: TextBlock) => boolean,
+): Span[] {
   const found: Span[] = [];
   const addLine = (spans: readonly Span[]) =>
     [...spans, BREAK].forEach(span => found.push(span));
@@ -12,6 +19,7 @@ export function spansOf(blocks: readonly TextBlock[]): Span[] {
     parent.blocks.forEach(visit);
 
   function visit(block: TextBlock): void {
+    if (skips?.(block)) return;
     switch (block.type) {
       case 'paragraph':
         return addLine(block.spans);

@@ -1,4 +1,4 @@
-import { textOf } from './contents';
+import { isQuotation, textOf } from './contents';
 import { parseMarkdown } from './parseMarkdown';
 
 const EXCERPT_LENGTH = 160;
@@ -10,10 +10,9 @@ const SOURCE_LENGTH = 8000;
 export function excerptOf(markdown: string): string {
   const source = markdown.slice(0, SOURCE_LENGTH);
   const blocks = parseMarkdown(source);
-  const own = blocks?.filter(block =>
-    block.type === 'quote'
-      ? block.callout
-      : block.type !== 'fold' || block.id !== 'email',
+  const own = blocks?.filter(
+    block =>
+      !isQuotation(block) && !(block.type === 'fold' && block.id === 'email'),
   );
   const words = blocks ? textOf(own ?? []) || textOf(blocks) : source;
   const letters = [...words.replace(/\s+/g, ' ').trim()];

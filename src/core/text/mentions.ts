@@ -1,20 +1,25 @@
-import { descendants, parseHtml } from './html';
-import { withinLimits } from './limits';
+import { isQuotation, spansOf, textOfSpan } from './contents';
+import { parseMarkdown } from './parseMarkdown';
 import { MENTION } from './references';
-import { toHtml } from './toHtml';
 
-const NOT_PROSE = ['a', 'blockquote', 'code', 'pre', 'samp', 'tt'];
+/** Where a mention links to does not matter here. */
+const ANY_PAGE = { webBase: '', repoName: '', pageUrl: 'https://github.com' };
 
-const proseOf = (markdown: string) =>
-  descendants(parseHtml(toHtml(markdown)), NOT_PROSE)
-    .map(node => ('value' in node ? node.value : ''))
-    .join(' ');
+function mentionsIn(markdown: string) {
+  const blocks = parseMarkdown(markdown, ANY_PAGE);
+  // Past the limits a text is shown as written, so all of it is prose.
+  if (!blocks) return markdown.match(MENTION) ?? [];
+  return spansOf(blocks, isQuotation)
+    .filter(span => span.type === 'text' && span.styles.includes('mention'))
+    .map(textOfSpan);
+}
 
 /** Those of the names (logins or `org/team`) that the text mentions outside code, links, HTML comments and quotes. */
 export function findMentions(
   markdown: string,
   names: readonly string[],
 ): string[] {
+  // Most texts stop here, and then a sync never loads the parsers.
   if (!markdown.includes('@')) return [];
   const lowered = markdown.toLowerCase();
   const written = names.filter(name =>
@@ -22,8 +27,6 @@ export function findMentions(
   );
   if (written.length === 0) return [];
 
-  // Past the limits a text is shown as written, so all of it is prose.
-  const prose = withinLimits(() => proseOf(markdown)) ?? markdown;
-  const found = new Set(prose.toLowerCase().match(MENTION));
+  const found = new Set(mentionsIn(markdown).map(text => text.toLowerCase()));
   return written.filter(name => found.has(`@${name.toLowerCase()}`));
 }

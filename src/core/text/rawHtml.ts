@@ -16,7 +16,7 @@ function filterTag(tag: Token, before: Token | undefined, closed: Set<string>) {
     html.toLowerCase() === `<${name}>` &&
     !closed.has(`</${name}`) &&
     before?.type === 'text' &&
-    /\w[ .(]*$/.test(before.content.slice(-3));
+    /(?:^|\w)[ .(:="]*$/.test(before.content.slice(-3));
   return isProse ? html.replace('<', '&lt;') : '';
 }
 

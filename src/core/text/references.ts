@@ -1,10 +1,10 @@
-import type { LinkBase } from './tree';
+import type { LinkBase, SpanStyle } from './tree';
 
 /** A piece of prose, and the page that it refers to, if any. */
 interface ProsePart {
   text: string;
   href?: string;
-  isCommit?: boolean;
+  style?: SpanStyle;
 }
 
 /** A whole `@login` or `@org/team`. One that follows a letter is part of an e-mail address. */
@@ -46,12 +46,12 @@ export function splitReferences(
     parts.push({ text: prose.slice(end, match.index + before.length) });
     if (id) {
       const href = `${repo}/commit/${id}`;
-      parts.push({ text: commitName(id, commitRepo), href, isCommit: true });
+      parts.push({ text: commitName(id, commitRepo), href, style: 'code' });
     } else if (number) {
       parts.push({ text, href: `${repo}/issues/${number}` });
     } else {
       const path = team ? `orgs/${login}/teams/${team}` : login;
-      parts.push({ text, href: `${webBase}/${path}` });
+      parts.push({ text, href: `${webBase}/${path}`, style: 'mention' });
     }
     end = match.index + whole.length;
   }

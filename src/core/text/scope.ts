@@ -11,6 +11,7 @@ export interface ReadScope {
   format: TextFormat;
   /** How many blocks are around it, counting the text itself. */
   depth: number;
+  /** Without one, references stay plain words. */
   base: LinkBase | undefined;
   /** The whole `http(s)` address for what an author wrote, or undefined for any other kind. */
   webUrl(address: string | undefined): URL | undefined;

@@ -19,11 +19,10 @@ export const STYLE_TAGS = new Map(
 );
 
 /** These start a new paragraph, and draw nothing themselves. */
-export const PARAGRAPH_TAGS = new Set(
-  words(
-    'p div h1 h2 h3 h4 h5 h6 li dl dt dd section center figure figcaption caption summary',
-  ),
-);
+export const PARAGRAPH_TAGS = new Set([
+  ...words('p div h1 h2 h3 h4 h5 h6 li dl dt dd caption summary center'),
+  ...words('section article aside header footer nav figure figcaption'),
+]);
 
 /** The allow-list. Of any other tag, only the text inside is kept. */
 export const KNOWN_TAGS = new Set([

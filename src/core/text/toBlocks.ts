@@ -40,9 +40,9 @@ function readNodes(nodes: HtmlNode[], scope: ReadScope) {
 function readText(value: string, { writer, format, base }: ReadScope) {
   if (format.styles.includes('code')) return writer.addText(value, format);
   const prose = withEmoji(value);
-  if (format.href || !base) return writer.addText(prose, format);
-  for (const { text, href, isCommit } of splitReferences(prose, base)) {
-    const styles = isCommit ? format.styles.concat('code') : format.styles;
+  if (!base) return writer.addText(prose, format);
+  for (const { text, href, style } of splitReferences(prose, base)) {
+    const styles = style ? format.styles.concat(style) : format.styles;
     writer.addText(text, href ? { ...format, styles, href } : format);
   }
 }
@@ -76,7 +76,10 @@ function onlyText({ childNodes: [first, second] }: HtmlElement) {
 const readLink: Reader = (element, scope) => {
   const text = onlyText(element);
   const isBare = text && text === attribute(element, 'href');
-  if (!isBare || !scope.base) return readChildren(element, scope);
+  if (!isBare || !scope.base) {
+    // A link's words refer to nothing else, even if the link is inert.
+    return readChildren(element, { ...scope, base: undefined });
+  }
   const name = shortName(text, scope.base) ?? text;
   scope.writer.addText(name, formatInside(element, scope));
 };

@@ -6,7 +6,14 @@ export interface LinkBase {
 }
 
 export type SpanStyle =
-  'bold' | 'italic' | 'strike' | 'underline' | 'code' | 'key' | 'small';
+  | 'bold'
+  | 'italic'
+  | 'strike'
+  | 'underline'
+  | 'code'
+  | 'key'
+  | 'small'
+  | 'mention';
 
 export interface TextSpan {
   type: 'text';

@@ -60,5 +60,6 @@ const useStyles = stylesHook(({ colors }) => ({
     backgroundColor: colors.line,
   },
   small: { fontSize: 11 },
+  mention: fonts.bold,
   link: { color: colors.accent, textDecorationLine: 'underline' },
 }));
