@@ -76,41 +76,34 @@ function brokenWords(root: Element) {
   return broken;
 }
 
-for (const [name, body] of Object.entries({ ...botSamples, review: REVIEW })) {
-  test(`a ${name} comment fits a small phone, with no word broken`, async ({
-    app,
-    github,
-    page,
-  }) => {
-    await page.setViewportSize({ width: 320, height: 1200 });
-    await openPull({ app, github }, body);
-    const detail = detailOf(page);
-    await expect(detail.getByTestId('markdown')).toBeVisible();
-    const closed = detail
-      .getByTestId('markdown')
-      .locator('[aria-expanded=false]');
-    while (await closed.count()) await closed.first().click();
-
-    await app.screenshot(`markdown-${name}`);
-    expect(await detail.evaluate(brokenWords)).toEqual([]);
-    expect(
-      await detail
-        .getByTestId('markdown')
-        .evaluate(text => text.scrollWidth - text.clientWidth),
-    ).toBe(0);
-    await app.expectAccessible();
-  });
-}
-
-test('each value is under its own heading, across spans', async ({
+test('bots’ comments fit a small phone, with no word broken and each value under its heading', async ({
   app,
   github,
   page,
 }) => {
-  await page.setViewportSize({ width: 600, height: 900 });
-  await openPull({ app, github }, REVIEW);
+  await page.setViewportSize({ width: 320, height: 6000 });
+  const comments = Object.values(botSamples);
+  await openPull({ app, github }, REVIEW, comments);
+  const detail = detailOf(page);
+  const texts = detail.getByTestId('markdown');
+  await expect(texts).toHaveCount(1 + comments.length);
+  const closed = texts.locator('[aria-expanded=false]');
+  while (await closed.count()) await closed.first().click();
+
+  await app.screenshot('markdown');
+  await app.expectAccessible();
+  expect(await detail.evaluate(brokenWords)).toEqual([]);
+  expect(
+    await texts.evaluateAll(all =>
+      all
+        .filter(text => text.scrollWidth > text.clientWidth)
+        .map(text => text.textContent),
+    ),
+  ).toEqual([]);
+
   const edges = async (role, name) => {
-    const { x, width } = await page
+    const { x, width } = await texts
+      .first()
       .getByRole(role, { name, exact: true })
       .boundingBox();
     return [x, x + width].map(Math.round);

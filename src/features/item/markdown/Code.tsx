@@ -12,6 +12,7 @@ import {
 import { Text } from '../../../shared/ui';
 import { ScrollsSideways } from './frames';
 import { groupAdjacent } from './groupAdjacent';
+import { LINES_PER_TEXT } from './splitTall';
 
 interface Props {
   lines: readonly DiffLine[];
@@ -22,9 +23,6 @@ interface Props {
 }
 
 const SIGNS = { added: '+', removed: '-', none: ' ', header: ' ' };
-
-/** iOS draws nothing of a very tall text. */
-const LINES_PER_TEXT = 100;
 
 /** Code or a diff, in syntax colours. */
 export const Code = memo(function CodeLines({

@@ -34,7 +34,7 @@ export function InlineImage({ image }: { image: ImageSpan }) {
           label={image.alt ? undefined : t('markdown.image')}
         />
       </View>
-      {image.alt}
+      {image.alt && `\u00a0${image.alt}`}
     </InheritingText>
   );
 }

@@ -1,7 +1,5 @@
-import { uniqBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { imagesOf, parseMarkdown } from '../../../core/text';
 import { useTranslation } from '../../../i18n';
 import { space } from '../../../shared/theme';
 import { Text } from '../../../shared/ui';
@@ -10,6 +8,8 @@ import { CurrentTextContext, type CommentDetails } from './currentText';
 import { LoadImagesButton } from './LoadImagesButton';
 import { useOrigin } from './origin';
 import { Paged } from './Paged';
+import { Paragraph } from './Paragraph';
+import { parseOnce } from './parseOnce';
 
 interface Props extends CommentDetails {
   source: string;
@@ -26,16 +26,9 @@ export function Markdown({
   signImages,
 }: Props) {
   const { t } = useTranslation();
-  const { serverId, webBase, repoName, pageUrl } = useOrigin();
-  const blocks = useMemo(
-    () => parseMarkdown(source, { webBase, repoName, pageUrl }),
-    [source, webBase, repoName, pageUrl],
-  );
-  const images = useMemo(
-    () => uniqBy(imagesOf(blocks ?? []), image => image.src),
-    [blocks],
-  );
-  const key = `${serverId}/${id}`;
+  const origin = useOrigin();
+  const { blocks, images } = parseOnce(source, origin);
+  const key = `${origin.serverId}/${id}`;
   const text = useMemo(
     () => ({ key, images, originalLines, path, signImages }),
     [key, images, originalLines, path, signImages],
@@ -47,7 +40,10 @@ export function Markdown({
         <Text variant="meta" tone="quiet">
           {t('markdown.plain')}
         </Text>
-        <Text selectable>{source}</Text>
+        <Paragraph
+          type="paragraph"
+          spans={[{ type: 'text', text: source, styles: [] }]}
+        />
       </View>
     );
   }

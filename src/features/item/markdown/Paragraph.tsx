@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { View } from 'react-native';
 import type { BlockOf, Span } from '../../../core/text';
 import { stylesHook } from '../../../shared/theme';
 import { Text } from '../../../shared/ui';
@@ -6,6 +7,7 @@ import { groupAdjacent } from './groupAdjacent';
 import { isInline } from './imageLayout';
 import { LargeImage } from './LargeImage';
 import { Spans } from './Spans';
+import { splitTall } from './splitTall';
 import { useImageStates } from './useImages';
 
 export const QuotedContext = createContext(false);
@@ -14,17 +16,20 @@ function Words({ spans, heading, align }: BlockOf<'paragraph'>) {
   const styles = useStyles();
   const quoted = useContext(QuotedContext);
   const headingVariant = heading && heading <= 3 ? 'heading' : 'label';
-  return (
+  const texts = splitTall(spans).map((part, index) => (
     <Text
+      key={index}
       selectable
       role={heading ? 'heading' : undefined}
       variant={heading ? headingVariant : 'body'}
       tone={quoted ? 'quiet' : 'text'}
       style={[{ textAlign: align }, !!heading && heading <= 2 && styles.ruled]}
     >
-      <Spans spans={spans} />
+      <Spans spans={part} />
     </Text>
-  );
+  ));
+  // The view keeps the gap between blocks out of the paragraph.
+  return texts.length > 1 ? <View>{texts}</View> : texts;
 }
 
 /** Badges stay among the words, and each large image has a line to itself. */

@@ -18,7 +18,7 @@ const CELL_PADDING = 2 * space.sm + 2;
 const WRAP_WIDTH = 170;
 const MAX_WORD_WIDTH = 1200;
 const LARGE_IMAGE_WIDTH = 140;
-const ICON_WIDTH = 18;
+const ICON_WIDTH = 22;
 /** For a block that scrolls by itself. */
 const SCROLLER_WIDTH = 240;
 const INDENT = 38;
