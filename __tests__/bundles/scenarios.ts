@@ -1,6 +1,7 @@
 /** Runs the bundles that `npm run check:bundles` built. */
 import assert from 'node:assert/strict';
 import { pressButton, tapNotification } from '../../tools/rig/systemEvents';
+import '../text/firstUse';
 import { HOUR_MS, onEachPlatform, ROW } from './scene';
 
 async function receiveAlert(scene) {
