@@ -5,7 +5,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import { BackHandler, Linking, Platform } from 'react-native';
+import { Appearance, BackHandler, Linking, Platform } from 'react-native';
 import { version } from '../../package.json';
 import { App } from '../../src/app/App';
 import { linkTo } from '../../src/core/model/link';
@@ -113,6 +113,16 @@ test('Settings shows the package’s version, even when the permission cannot be
   await findText(version);
   expect(permission).toHaveBeenCalled();
   permission.mockRestore();
+});
+
+test('the system’s own controls follow the chosen theme', async () => {
+  const setScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await showApp();
+  await findText('Connect');
+  await act(() => mockHarness.tracker.updateSettings({ theme: 'dark' }));
+  expect(setScheme).toHaveBeenLastCalledWith('dark');
+  await act(() => mockHarness.tracker.updateSettings({ theme: 'system' }));
+  expect(setScheme).toHaveBeenLastCalledWith('auto');
 });
 
 describe('the privacy policy', () => {
