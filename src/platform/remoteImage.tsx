@@ -8,15 +8,14 @@ import {
 
 const MAX_SVG_LENGTH = 50_000;
 
-/** A `<use>` can repeat itself without end, and the others can name another host. */
-const UNSAFE_TAGS = ['use', 'image', 'feImage'];
+/** Of the rest, some can name another host, and some (`use`, `pattern`, `mask`) can draw themselves without end. */
+const SAFE_TAG =
+  /^(?:svg|g|defs|path|rect|circle|ellipse|line|polyline|polygon|text|tspan|linearGradient|radialGradient|stop|clipPath)$/;
 
 const withoutUnsafe = (node: XmlAST): XmlAST => ({
   ...node,
   children: node.children
-    .filter(
-      child => typeof child === 'string' || !UNSAFE_TAGS.includes(child.tag),
-    )
+    .filter(child => typeof child === 'string' || SAFE_TAG.test(child.tag))
     .map(child => (typeof child === 'string' ? child : withoutUnsafe(child))),
 });
 
