@@ -11,7 +11,26 @@ const layers = {
   core: [],
 };
 
+/** Each folder of the core may import only those before it. */
+const coreOrder = [
+  'model',
+  'text',
+  'github',
+  'store',
+  'query',
+  'alerts',
+  'sync',
+  'summary',
+  'tracker',
+];
+
 const zones = [
+  ...coreOrder.map((folder, index) => ({
+    target: `src/core/${folder}`,
+    from: 'src/core',
+    except: ['ports.ts', ...coreOrder.slice(0, index + 1)],
+    message: `The core's imports run one way: ${coreOrder.join(' < ')}.`,
+  })),
   ...Object.entries(layers).map(([layer, allowed]) => ({
     target: `src/${layer}`,
     from: 'src',

@@ -29,7 +29,7 @@ describe.each([
         const [key] = keys(mine);
         await h.tracker.items.markShown(
           key,
-          (await h.tracker.items.thread(key)).comments,
+          (await h.tracker.items.conversation(key)).comments,
         );
       },
     ],
@@ -77,7 +77,7 @@ test('reading some comments leaves the rest in the notification, without sound',
   mine.comment('bo', 'Two');
   await h.sync();
   const [key] = keys(mine);
-  const { comments } = await h.tracker.items.thread(key);
+  const { comments } = await h.tracker.items.conversation(key);
   await h.tracker.items.markShown(key, comments.slice(0, 1));
   expect(h.notifier.tray.get(key)).toMatchObject({
     audible: false,

@@ -1,8 +1,9 @@
 import { createHarness, DAY } from '../support/harness';
 
 let h, repo;
-beforeEach(() => {
+beforeEach(async () => {
   h = createHarness();
+  await h.hearEverything();
   repo = h.github.addRepo('acme/app');
 });
 
@@ -183,7 +184,7 @@ test('a long thread is read whole once, and then only from its end', async () =>
   issue.comment('other', 'Last');
   h.github.clearLog();
   await h.sync();
-  const { comments } = await h.tracker.items.thread(h.item(issue).key);
+  const { comments } = await h.tracker.items.conversation(h.item(issue).key);
 
   expect(comments.map(({ body }) => body)).toEqual(
     issue.replies.map(({ body }) => body),

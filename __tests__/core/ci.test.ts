@@ -7,7 +7,7 @@ beforeEach(() => {
 });
 
 const checksOf = async pull =>
-  (await h.tracker.items.thread(h.item(pull).key)).checks?.map(
+  (await h.tracker.items.conversation(h.item(pull).key)).checks?.map(
     ({ context, state }) => [context, state],
   );
 

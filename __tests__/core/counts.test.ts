@@ -1,8 +1,9 @@
 import { createHarness, DAY, HOUR, MINUTE } from '../support/harness';
 
 let h, repo;
-beforeEach(() => {
+beforeEach(async () => {
   h = createHarness();
+  await h.hearEverything();
   repo = h.github.addRepo('acme/app');
 });
 
@@ -79,7 +80,7 @@ test('reading offline lowers the counts with no request', async () => {
   const { key } = h.item(a);
   await h.tracker.items.markShown(
     key,
-    (await h.tracker.items.thread(key)).comments,
+    (await h.tracker.items.conversation(key)).comments,
   );
   badges.push(h.notifier.badge);
   await h.tracker.items.markRead([h.item(b).key]);
@@ -146,7 +147,7 @@ test('inline comments and review text count once the review is submitted', async
   review.submit('COMMENTED');
   pull.review('third', 'APPROVED', { body: '' });
   await h.sync();
-  const { comments } = await h.tracker.items.thread(h.item(pull).key);
+  const { comments } = await h.tracker.items.conversation(h.item(pull).key);
 
   expect(unread(pull)).toBe(2);
   expect(comments.map(({ body }) => body)).toEqual([

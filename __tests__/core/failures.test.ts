@@ -1,8 +1,9 @@
 import { createHarness, HOUR, MINUTE } from '../support/harness';
 
 let h, repo;
-beforeEach(() => {
+beforeEach(async () => {
   h = createHarness();
+  await h.hearEverything();
   repo = h.github.addRepo('acme/app');
 });
 

@@ -2,8 +2,9 @@ import { LIMITS } from '../../src/core/model/limits';
 import { createHarness } from '../support/harness';
 
 let h, repo, neighbour;
-beforeEach(() => {
+beforeEach(async () => {
   h = createHarness();
+  await h.hearEverything();
   repo = h.github.addRepo('acme/app');
   neighbour = repo.openPull();
   h.github.addRepo('acme/fine').openIssue();

@@ -2,8 +2,9 @@
 import { createHarness, DAY, HOUR } from '../support/harness';
 
 let h, repo;
-beforeEach(() => {
+beforeEach(async () => {
   h = createHarness();
+  await h.hearEverything();
   repo = h.github.addRepo('acme/app');
 });
 

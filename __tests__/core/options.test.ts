@@ -6,7 +6,7 @@ beforeEach(() => {
   repo = h.github.addRepo('acme/app');
 });
 
-const threadOf = item => h.tracker.items.thread(h.item(item).key);
+const threadOf = item => h.tracker.items.conversation(h.item(item).key);
 const received = () =>
   h.github.requests
     .filter(({ operation }) => operation)

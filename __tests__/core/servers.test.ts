@@ -4,8 +4,9 @@ import { createHarness, HOUR } from '../support/harness';
 const COMPANY = 'git.acme.test';
 
 let h, issue;
-beforeEach(() => {
+beforeEach(async () => {
   h = createHarness();
+  await h.hearEverything();
   issue = h.github.addRepo('acme/app').openIssue();
 });
 

@@ -32,7 +32,7 @@ test('data of format 1 opens whole', async () => {
   });
   expect(h.repo('acme/noisy').visibility.issue).toBe('hidden');
   expect(pull.labels).toMatchObject([{ name: 'bug' }]);
-  expect(await h.tracker.items.thread(pull.key)).toMatchObject({
+  expect(await h.tracker.items.conversation(pull.key)).toMatchObject({
     body: 'Body',
     comments: [{ body: 'Hello' }, { body: 'Hello' }],
     checks: [{ state: 'failure' }],

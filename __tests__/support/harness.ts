@@ -70,6 +70,10 @@ export function createHarness({
       return server;
     },
 
+    /** Has new items and comments alert even where they do not involve the user. */
+    hearEverything: () =>
+      h.tracker.updateSettings({ alertNewItem: 'all', alertComment: 'all' }),
+
     /** Syncs between two waits, long enough that its alerts are a burst of their own. */
     async sync(request) {
       clock.advance(MINUTE);
@@ -105,7 +109,7 @@ export function createHarness({
         .takeSounds()
         .map(({ kind, item, events }) =>
           item
-            ? `#${item.row.number}: ${events.map(({ event, actor, ci }) => `${event} ${actor ?? ci}`).join(', ')}`
+            ? `#${item.row.number}: ${events.map(({ type, actor, ci }) => `${type} ${actor ?? ci ?? ''}`.trim()).join(', ')}`
             : kind,
         ),
   };

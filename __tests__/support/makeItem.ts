@@ -1,6 +1,10 @@
 import { GITHUB_COM } from '../../src/core/github/hosts';
-import { itemKey } from '../../src/core/model/item';
-import { involvesMe, sectionOf } from '../../src/core/model/rules';
+import { meOn } from '../../src/core/model/me';
+import { isActive } from '../../src/core/model/rules';
+import { withDefaults } from '../../src/core/model/settings';
+import { deriveItem } from '../../src/core/tracker/derive';
+
+const settings = withDefaults({});
 
 let count = 0;
 
@@ -19,6 +23,8 @@ export function makeItem({
     tokenRef: 's1.token',
     login: 'me',
     userId: 'U_me',
+    teams: [],
+    teamsOff: [],
     enabled: true,
     tokenRejected: false,
     ...serverPatch,
@@ -47,23 +53,28 @@ export function makeItem({
     createdAt: Date.UTC(2027, 0, 1),
     updatedAt: Date.UTC(2027, 0, 2),
     commentCount: 0,
-    scope: 15,
+    events: [],
+    scope: 31,
     ...rowPatch,
   };
-  return {
-    key: itemKey(server.id, row.id),
-    server,
-    repo,
+  const { muted, starred, done, snoozedUntil } = rest;
+  const derived = deriveItem(
     row,
-    labels: [],
-    ci: null,
-    ciChanged: false,
-    section: sectionOf(row, Boolean(rest.snoozedUntil)),
-    involved: involvesMe(row),
-    turn: null,
-    unreadCount: 0,
-    muted: false,
-    snoozedUntil: null,
-    ...rest,
-  };
+    { muted, starred, done, snoozedUntil },
+    { after: 0 },
+    {
+      server,
+      me: meOn(server, settings),
+      repo: {
+        ...repo,
+        origin: 'watched',
+        visibility: { pr: 'all', issue: 'all' },
+      },
+      labels: {},
+      settings,
+      now: 0,
+    },
+  );
+  const item = { ...derived, repo, ...rest };
+  return { ...item, badgeCount: isActive(item) ? item.unreadCount : 0 };
 }

@@ -1,4 +1,4 @@
-import type { Phase } from '../core/tracker/snapshot';
+import type { Phase } from '../core/model/snapshot';
 import { useTranslation } from '../i18n';
 import { useTracker } from '../shared/tracker';
 import { Page, Spinner, StateCard } from '../shared/ui';

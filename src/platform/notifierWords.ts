@@ -1,13 +1,6 @@
-import {
-  EVENTS,
-  NAMED_IN_ROLLUP,
-  quotedOf,
-  referenceOf,
-  type Alert,
-  type News,
-} from '../core/alerts';
-import type { AlertEvent, Change } from '../core/model/change';
-import type { ItemKey } from '../core/model/item';
+import { EVENTS, NAMED_IN_ROLLUP, type Alert, type News } from '../core/alerts';
+import { sourceOf, type EventType, type ItemEvent } from '../core/model/event';
+import { referenceOf, type ItemKey } from '../core/model/item';
 import { t } from '../i18n';
 
 /** A notification as plain text. */
@@ -19,7 +12,7 @@ export interface Words {
   opens?: ItemKey;
 }
 
-function people(changes: readonly Change[]) {
+function people(changes: readonly ItemEvent[]) {
   const logins = [...new Set(changes.map(({ actor }) => actor ?? 'ghost'))];
   const [first = '', second = ''] = logins;
   if (logins.length === 1) return first;
@@ -28,7 +21,7 @@ function people(changes: readonly Change[]) {
     : t('alerts.people.many', { first, second, count: logins.length - 2 });
 }
 
-function clause(event: AlertEvent, changes: readonly Change[]) {
+function clause(event: EventType, changes: readonly ItemEvent[]) {
   if (event === 'status') {
     return t(
       `alerts.ci.${changes.at(-1)?.ci === 'success' ? 'passed' : 'failed'}`,
@@ -41,10 +34,10 @@ function clause(event: AlertEvent, changes: readonly Change[]) {
 }
 
 /** Who did what: "2 comments from ana and bo, CI failed". */
-function happenings(events: readonly Change[]) {
-  const of = (event: AlertEvent) =>
-    events.filter(change => change.event === event);
-  const mentions = new Set(of('mention').map(({ id }) => id));
+function happenings(events: readonly ItemEvent[]) {
+  const of = (event: EventType) =>
+    events.filter(change => change.type === event);
+  const mentions = new Set(of('mention').map(sourceOf));
   const allMention = of('comment').every(({ id }) => mentions.has(id));
   return EVENTS.filter(event =>
     event === 'comment' ? !allMention : of(event).length > 0,
@@ -53,8 +46,7 @@ function happenings(events: readonly Change[]) {
     .join(t('alerts.separator'));
 }
 
-function itemWords({ item, events, concealed }: News): Words {
-  const excerpt = concealed ? undefined : quotedOf(events)?.excerpt;
+function itemWords({ item, events, concealed, excerpt }: News): Words {
   return {
     title: concealed ? t(`alerts.untitled.${item.row.kind}`) : item.row.title,
     subtitle: referenceOf(item),

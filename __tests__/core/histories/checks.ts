@@ -14,7 +14,7 @@ export const same = (actual, expected, what) =>
 export async function checkUnread({ h, model }) {
   for (const item of h.github.items) {
     const listed = h.item(item);
-    const thread = listed && (await h.tracker.items.thread(listed.key));
+    const thread = listed && (await h.tracker.items.conversation(listed.key));
     if (!thread) continue;
     const comments = commentsOf(item);
     for (const comment of comments)

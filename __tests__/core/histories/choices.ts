@@ -18,7 +18,7 @@ const onListed = choose => async (scene, item, n) => {
 
 export const CHOICES = {
   read: onListed(async ({ model, alerts, item, key, items, now, mark }) => {
-    const { comments } = await items.thread(key);
+    const { comments } = await items.conversation(key);
     return {
       perform: () => items.markRead([key]),
       took: () => now().unreadCount === 0,

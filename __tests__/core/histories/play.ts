@@ -53,7 +53,7 @@ async function noteArrivals({ h, model }) {
     const awaited = model.awaited(item);
     const listed = awaited.length > 0 && h.item(item);
     if (!listed) continue;
-    const { comments } = await h.tracker.items.thread(listed.key);
+    const { comments } = await h.tracker.items.conversation(listed.key);
     const mark = model.mark(item);
     for (const { id } of awaited) {
       if (!comments.some(comment => comment.id === id)) continue;

@@ -1,5 +1,4 @@
 import type { Item, ItemKey } from '../../core/model/item';
-import { counts } from '../../core/model/rules';
 
 type Order = readonly Item[];
 
@@ -29,7 +28,7 @@ function placeAmong(others: Order, key: ItemKey, atOpening: Order, now: Order) {
 export function neighbours(key: ItemKey, atOpening: Order, now: Order) {
   const others = now.filter(item => item.key !== key);
   const place = placeAmong(others, key, atOpening, now);
-  const isUnread = (item: Item) => item.unreadCount > 0 && counts(item);
+  const isUnread = (item: Item) => item.badgeCount > 0;
   return {
     previous: others[place - 1]?.key,
     next: others[place]?.key,

@@ -1,14 +1,14 @@
-import type { Tracker } from '../tracker';
+import type { TrackerState } from '../store/trackerState';
 
 const BURST_LIMIT = 8;
 
 /** What has sounded in the present sync. Servers report one by one, and share the limit. */
 export class Burst {
   private readonly sounded = new Set<string>();
-  private readonly tracker: Tracker;
+  private readonly tracker: TrackerState;
   private unsubscribe?: () => void;
 
-  constructor(tracker: Tracker) {
+  constructor(tracker: TrackerState) {
     this.tracker = tracker;
   }
 

@@ -1,4 +1,4 @@
-import type { AlertEvent, Change } from '../model/change';
+import type { EventType, ItemEvent } from '../model/event';
 import type { SettingKey } from '../model/settings';
 
 /** Each event's setting, weightiest event first. */
@@ -7,27 +7,33 @@ export const EVENT_SETTINGS = {
   reviewRequest: 'alertReviewRequest',
   assignment: 'alertAssignment',
   changesRequested: 'alertChangesRequested',
+  newCommits: 'alertNewCommits',
+  conflict: 'alertConflict',
+  dequeued: 'alertDequeued',
+  readyToMerge: 'alertReadyToMerge',
   approval: 'alertApproval',
+  ready: 'alertReady',
   newItem: 'alertNewItem',
+  moved: 'alertNewItem',
   comment: 'alertComment',
   status: 'alertStatus',
   merge: 'alertMerge',
   close: 'alertClose',
   reopen: 'alertReopen',
-} as const satisfies Record<AlertEvent, SettingKey>;
+} as const satisfies Record<EventType, SettingKey>;
 
-export const EVENTS = Object.keys(EVENT_SETTINGS) as AlertEvent[];
+export const EVENTS = Object.keys(EVENT_SETTINGS) as EventType[];
 
-export const isUrgent = (event: AlertEvent) =>
+export const isUrgent = (event: EventType) =>
   event === 'mention' || event === 'reviewRequest';
 
-export const leadOf = (changes: readonly Change[]) =>
-  EVENTS.find(event => changes.some(change => change.event === event)) ??
+export const leadOf = (changes: readonly ItemEvent[]) =>
+  EVENTS.find(event => changes.some(change => change.type === event)) ??
   'comment';
 
 interface Ranked {
   item: { involved: boolean };
-  events: readonly Change[];
+  events: readonly ItemEvent[];
 }
 
 /** Mentions and review requests first, then what involves the user, then the newest. */
@@ -35,7 +41,7 @@ export function byWeight<T extends Ranked>(list: readonly T[]): T[] {
   return list
     .map(entry => ({
       entry,
-      urgent: Number(entry.events.some(({ event }) => isUrgent(event))),
+      urgent: Number(entry.events.some(({ type }) => isUrgent(type))),
       involved: Number(entry.item.involved),
       at: entry.events.reduce((latest, { at }) => Math.max(latest, at), 0),
     }))
@@ -45,35 +51,10 @@ export function byWeight<T extends Ranked>(list: readonly T[]): T[] {
     .map(({ entry }) => entry);
 }
 
-/** Of these, a later one makes the earlier one untrue. */
-const TOPICS: Partial<Record<AlertEvent, string>> = {
-  status: 'ci',
-  merge: 'state',
-  close: 'state',
-  reopen: 'state',
-};
-
-/** Joins lists of changes, oldest first, keeping only what a notification can say. */
-export function joinChanges<T extends Change>(
-  ...lists: (readonly T[] | undefined)[]
-): T[] {
-  const all = lists.flatMap(list => list ?? []);
-  // The order of finding decides, because a CI result has the device's time, which can be set back.
-  const latest = new Map(
-    all.map(change => [
-      TOPICS[change.event] ?? `${change.event} ${change.id}`,
-      change,
-    ]),
-  );
-  const kept = [...latest.values()].sort((a, b) => a.at - b.at);
-  const quoted = quotedOf(kept);
-  return kept.map(change =>
-    change === quoted ? change : { ...change, excerpt: undefined },
-  );
-}
-
-/** The change whose text the notification shows: the latest mention, or else the latest with any. */
-export function quotedOf<T extends Change>(changes: readonly T[]) {
-  const texts = changes.filter(({ excerpt }) => excerpt).reverse();
-  return texts.find(({ event }) => event === 'mention') ?? texts[0];
-}
+/** Joins lists of events, oldest first and each once. */
+export const joinEvents = (...lists: (readonly ItemEvent[] | undefined)[]) =>
+  [
+    ...new Map(
+      lists.flatMap(list => list ?? []).map(one => [one.id, one]),
+    ).values(),
+  ].sort((a, b) => a.at - b.at);

@@ -1,6 +1,7 @@
 import { isWithin } from '../model/time';
-import type { Tracker } from '../tracker';
+import type { TrackerState } from '../store/trackerState';
 import { Burst } from './burst';
+import { withExcerpt } from './excerpt';
 import { historySlot } from './history';
 import { TEST_ID, type Notifier } from './notifier';
 import { postingsSlot } from './postings';
@@ -17,7 +18,7 @@ import { triage } from './triage';
 const LISTING_DELAY_MS = 5_000;
 
 /** Keeps the notifications and the icon's badge in step with the saved state. */
-export function followAlerts(tracker: Tracker, notifier: Notifier) {
+export function followAlerts(tracker: TrackerState, notifier: Notifier) {
   const { store } = tracker;
   const burst = new Burst(tracker);
   const postedAt = new Map<string, number>();
@@ -72,7 +73,11 @@ export function followAlerts(tracker: Tracker, notifier: Notifier) {
     stale.forEach(id => postedAt.delete(id));
     if (!permitted) return;
 
-    for (const post of posts) {
+    for (const planned of posts) {
+      const post = {
+        ...planned,
+        alert: await withExcerpt(store, planned.alert),
+      };
       if (post.state !== 'shown') {
         // Triage lets an item be due in quiet hours only if it may sound then.
         const waits =

@@ -1,5 +1,5 @@
-import type { Change } from '../model/change';
-import type { Item, ItemKey } from '../model/item';
+import type { ItemEvent } from '../model/event';
+import { referenceOf, type Item, type ItemKey } from '../model/item';
 import type { Server } from '../model/server';
 import { slot, type Draft, type Reader } from '../store/slot';
 import { cachePrefix } from '../store/slots';
@@ -9,7 +9,7 @@ const HISTORY_LENGTH = 100;
 
 export type Outcome = 'alerted' | 'summary' | 'quietHours' | Rule;
 
-export interface HistoryEntry extends Pick<Change, 'event' | 'actor' | 'ci'> {
+export interface HistoryEntry extends Pick<ItemEvent, 'type' | 'actor' | 'ci'> {
   key: ItemKey;
   /** `owner/name#number` */
   ref: string;
@@ -21,7 +21,7 @@ export interface HistoryEntry extends Pick<Change, 'event' | 'actor' | 'ci'> {
 
 export interface Verdict {
   item: Item;
-  change: Change;
+  change: ItemEvent;
   outcome: Outcome;
 }
 
@@ -31,20 +31,17 @@ const NO_ENTRIES: HistoryEntry[] = [];
 export const historySlot = ({ id }: Server) =>
   slot(`${cachePrefix(id)}alert-history`, NO_ENTRIES);
 
-export const referenceOf = ({ repo, row }: Item) =>
-  `${repo.fullName}#${row.number}`;
-
 export function record(draft: Draft, verdicts: Verdict[], now: number) {
   const latest = [...verdicts]
     .sort((a, b) => a.change.at - b.change.at)
     .slice(-HISTORY_LENGTH);
   for (const { item, change, outcome } of latest) {
-    const { event, actor, ci } = change;
+    const { type, actor, ci } = change;
     const entry: HistoryEntry = {
       key: item.key,
       ref: referenceOf(item),
       title: item.row.title,
-      event,
+      type,
       actor,
       ci,
       at: now,

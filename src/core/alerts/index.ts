@@ -1,6 +1,6 @@
-export { EVENT_SETTINGS, EVENTS, isUrgent, quotedOf } from './events';
+export { EVENT_SETTINGS, EVENTS, isUrgent } from './events';
 export { followAlerts } from './follow';
-export { historySlot, readHistory, referenceOf } from './history';
+export { historySlot, readHistory } from './history';
 export type { HistoryEntry, Outcome } from './history';
 export { sendTest } from './notifier';
 export type { Alert, Delivery, News, Notifier } from './notifier';

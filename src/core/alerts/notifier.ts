@@ -1,4 +1,4 @@
-import type { AlertEvent, Change } from '../model/change';
+import type { EventType, ItemEvent } from '../model/event';
 import type { Item } from '../model/item';
 import type { Server } from '../model/server';
 
@@ -6,7 +6,9 @@ import type { Server } from '../model/server';
 export interface News {
   item: Item;
   /** Oldest first. */
-  events: readonly Change[];
+  events: readonly ItemEvent[];
+  /** The start of the latest mention, or else of the latest text. */
+  excerpt?: string;
   /** Its title and text must not leave the app. */
   concealed: boolean;
 }
@@ -17,7 +19,7 @@ export type Rollup = 'summary' | 'digest';
 export type Alert =
   | ({
       kind: 'item';
-      /** The weightiest of what is new. */ lead: AlertEvent;
+      /** The weightiest of what is new. */ lead: EventType;
     } & News)
   | { kind: Rollup; /** Weightiest first. */ news: readonly News[] }
   | { kind: 'token'; server: Server }
@@ -43,7 +45,7 @@ export interface Notifier {
   permission(): Promise<Permission>;
   requestPermission(): Promise<void>;
   /** Events that are switched off in the system's own settings. */
-  blockedEvents(): Promise<AlertEvent[]>;
+  blockedEvents(): Promise<EventType[]>;
 }
 
 export const TEST_ID = 'test';

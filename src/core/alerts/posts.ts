@@ -1,13 +1,13 @@
-import { itemKey, type Item } from '../model/item';
+import type { EventsByStage } from '../model/alertState';
+import { itemKey, referenceOf, type Item } from '../model/item';
 import type { Settings } from '../model/settings';
 import type { Draft } from '../store/slot';
-import type { Tracker } from '../tracker';
-import type { Snapshot } from '../tracker/snapshot';
-import { byWeight, joinChanges, leadOf } from './events';
-import { referenceOf } from './history';
-import { editNotice, openNotices, type Lists } from './notices';
+import type { TrackerState } from '../store/trackerState';
+import type { Snapshot } from '../model/snapshot';
+import { byWeight, joinEvents, leadOf } from './events';
 import type { Alert, News, Rollup } from './notifier';
 import { postingsSlot, setPosting, type PostingState } from './postings';
+import { allAlertStates, editAlertState } from './states';
 
 /** A notification that the saved state calls for. */
 export interface Post {
@@ -28,7 +28,7 @@ const needingTokens = ({ servers, statuses }: Snapshot) =>
   );
 
 /** Every notification that should show, in the order to post them, and the ids of those to leave as they are. */
-export function plannedPosts(tracker: Tracker) {
+export function plannedPosts(tracker: TrackerState) {
   const { settings } = tracker.snapshot();
   const postings = tracker.store.get(postingsSlot);
   const single = (id: string, alert: Alert): Post => ({
@@ -38,20 +38,20 @@ export function plannedPosts(tracker: Tracker) {
     advance: (draft, state) => setPosting(draft, id, state),
   });
 
-  const listed: { item: Item; lists: Lists }[] = [];
+  const listed: { item: Item; lists: EventsByStage }[] = [];
   const untouched = new Set<string>();
-  for (const { repo, notice } of openNotices(tracker.store)) {
-    const key = itemKey(repo.serverId, notice.id);
+  for (const { repo, state } of allAlertStates(tracker.store)) {
+    const key = itemKey(repo.serverId, state.id);
     const item = tracker.item(key);
-    if (item) listed.push({ item, lists: notice });
+    if (item) listed.push({ item, lists: state });
     // Its row is being fetched again after Clear cache.
     else
-      [key, ...ROLLUPS.filter(id => notice[id])].forEach(id =>
+      [key, ...ROLLUPS.filter(id => state[id])].forEach(id =>
         untouched.add(id),
       );
   }
 
-  const newsIn = (pick: (lists: Lists) => News['events']) =>
+  const newsIn = (pick: (lists: EventsByStage) => News['events']) =>
     byWeight(
       listed
         .map(({ item, lists }) => ({
@@ -67,7 +67,7 @@ export function plannedPosts(tracker: Tracker) {
     .filter(server => server.enabled)
     .map(server => single(TOKEN_PREFIX + server.id, { kind: 'token', server }));
   const items = newsIn(({ shown, posting, due }) =>
-    joinChanges(shown, posting, due),
+    joinEvents(shown, posting, due),
   ).map(({ lists, ...news }) => itemPost(news, lists));
   const rollups = ROLLUPS.flatMap(kind => {
     const news = newsIn(lists => lists[kind] ?? []);
@@ -78,7 +78,7 @@ export function plannedPosts(tracker: Tracker) {
   return { posts: [...tokens, ...items, ...rollups], untouched };
 }
 
-function itemPost(news: News, { due, posting }: Lists): Post {
+function itemPost(news: News, { due, posting }: EventsByStage): Post {
   const { key, repo, row } = news.item;
   const fresh = due ?? posting;
   const unsettled = due ? 'due' : 'posting';
@@ -87,16 +87,16 @@ function itemPost(news: News, { due, posting }: Lists): Post {
     alert: { kind: 'item', lead: leadOf(fresh ?? news.events), ...news },
     state: fresh ? unsettled : 'shown',
     advance: (draft, state) =>
-      editNotice(draft, repo, row, lists =>
+      editAlertState(draft, repo, row, lists =>
         state === 'posting'
-          ? { due: [], posting: joinChanges(lists.posting, lists.due) }
-          : { posting: [], shown: joinChanges(lists.shown, lists.posting) },
+          ? { due: [], posting: joinEvents(lists.posting, lists.due) }
+          : { posting: [], shown: joinEvents(lists.shown, lists.posting) },
       ),
   };
 }
 
 /** Once a server has a working token again, the next one that expires alerts again. */
-export function forgetMendedTokens(draft: Draft, tracker: Tracker) {
+export function forgetMendedTokens(draft: Draft, tracker: TrackerState) {
   const rejected = needingTokens(tracker.snapshot()).map(
     server => TOKEN_PREFIX + server.id,
   );
@@ -112,7 +112,8 @@ export const NAMED_IN_ROLLUP = 5;
 
 /** Changes whenever the notification's words would. */
 export function versionOf(alert: Alert, { language }: Settings) {
-  const gist = ({ item, events, concealed }: News) => [
+  const gist = ({ item, events, concealed, excerpt }: News) => [
+    excerpt,
     referenceOf(item),
     concealed || item.row.title,
     events.length,

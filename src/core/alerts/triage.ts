@@ -1,25 +1,21 @@
-import type { AlertEvent } from '../model/change';
-import { itemKey, type Item } from '../model/item';
-import type { Draft } from '../store/slot';
-import { rows } from '../store/tables';
-import { isRefilling } from '../sync/feed';
-import type { Tracker } from '../tracker';
-import type { Burst } from './burst';
-import { byWeight, isUrgent, joinChanges } from './events';
-import { record, type Outcome, type Verdict } from './history';
 import {
-  editNotice,
-  linkComments,
-  NO_CHANGES,
-  openNotices,
   STAGES,
   type AlertState,
-  type Lists,
-  type TrackedChange,
-} from './notices';
+  type EventsByStage,
+} from '../model/alertState';
+import { sourceOf, type EventType, type ItemEvent } from '../model/event';
+import { itemKey, type Item } from '../model/item';
+import { queue } from '../store/queue';
+import type { Draft } from '../store/slot';
+import { alertStates } from '../store/tables';
+import type { TrackerState } from '../store/trackerState';
+import type { Burst } from './burst';
+import { byWeight, isUrgent, joinEvents } from './events';
+import { record, type Outcome, type Verdict } from './history';
 import type { Rollup } from './notifier';
 import { postingsSlot, setPosting } from './postings';
 import { userRules, type Rule } from './rules';
+import { allAlertStates, editAlertState } from './states';
 
 /** Android drops whatever an app posts beyond 50 notifications, group headers included. */
 const MOST_SHOWN = 24;
@@ -27,7 +23,7 @@ const MOST_SHOWN = 24;
 export interface Conditions {
   quiet: boolean;
   permitted: boolean;
-  blocked: readonly AlertEvent[];
+  blocked: readonly EventType[];
   burst: Burst;
   /** Whether a notification that was posted has not been dismissed since. */
   isShowing(id: string): boolean;
@@ -36,38 +32,40 @@ export interface Conditions {
 /** One item's changes on their way through a pass. */
 interface Case {
   item: Item;
-  lists: Lists;
+  lists: EventsByStage;
   /** Not yet told, and held back by no rule. */
-  events: TrackedChange[];
+  events: ItemEvent[];
   /** Newly found, each with the rule that holds it back. */
-  found: Map<TrackedChange, Rule | null>;
+  found: Map<ItemEvent, Rule | null>;
   outcome: Outcome;
 }
 
 /** Moves every change to its next stage, and records what became of the new ones. It posts nothing. */
-export function triage(draft: Draft, tracker: Tracker, conditions: Conditions) {
+export function triage(
+  draft: Draft,
+  tracker: TrackerState,
+  conditions: Conditions,
+) {
   const { settings } = tracker.snapshot();
-  const rulesFor = userRules(draft, settings);
+  const rulesFor = userRules(settings);
   const cases: Case[] = [];
-  for (const { repo, notice } of openNotices(draft)) {
-    const item = tracker.item(itemKey(repo.serverId, notice.id));
+  for (const { repo, state } of allAlertStates(draft)) {
+    const item = tracker.item(itemKey(repo.serverId, state.id));
     if (item) {
-      cases.push(judge(draft, item, notice, rulesFor(item), conditions));
-    } else if (
-      rows.get(draft, repo, notice) ||
-      !isRefilling(draft, repo, notice.kind)
-    ) {
-      editNotice(draft, repo, notice, () => NO_CHANGES);
+      cases.push(judge(draft, item, state, rulesFor(item), conditions));
+    } else if (!queue.get(draft, repo, state)?.lastKnown?.scope) {
+      // Only an item that is being fetched again after Clear cache keeps its alerts while it is not listed.
+      alertStates.remove(draft, repo, state);
     }
   }
 
   const passesQuiet = ({ events }: Case) =>
-    settings.quietAllowsUrgent && events.some(({ event }) => isUrgent(event));
+    settings.quietAllowsUrgent && events.some(({ type }) => isUrgent(type));
   let room = conditions.burst.room();
   for (const each of byWeight(cases.filter(({ events }) => events.length))) {
     const { item, lists, events } = each;
     if (conditions.quiet && !passesQuiet(each)) {
-      lists.held = joinChanges(lists.held, events);
+      lists.held = joinEvents(lists.held, events);
       each.outcome = 'quietHours';
     } else if (room > 0 && !conditions.burst.has(item.key)) {
       room -= 1;
@@ -85,7 +83,7 @@ export function triage(draft: Draft, tracker: Tracker, conditions: Conditions) {
   makeRoom(draft, cases);
 
   for (const { item, lists } of cases) {
-    editNotice(draft, item.repo, item.row, () => lists);
+    editAlertState(draft, item.repo, item.row, () => lists);
   }
   record(draft, cases.flatMap(verdictsOf), tracker.now());
 }
@@ -94,13 +92,13 @@ export function triage(draft: Draft, tracker: Tracker, conditions: Conditions) {
 function judge(
   draft: Draft,
   item: Item,
-  notice: AlertState,
-  userRule: (change: TrackedChange) => Rule | null,
+  state: AlertState,
+  userRule: (change: ItemEvent) => Rule | null,
   { permitted, blocked, isShowing }: Conditions,
 ): Case {
-  const lists: Lists = { pending: [] };
+  const lists: EventsByStage = { pending: [] };
   for (const stage of STAGES) {
-    lists[stage] = notice[stage]?.filter(change => !userRule(change));
+    lists[stage] = state[stage]?.filter(change => !userRule(change));
   }
   if (!lists.posting?.length && !isShowing(item.key)) lists.shown = [];
   for (const rollup of ['summary', 'digest'] as const) {
@@ -108,18 +106,18 @@ function judge(
     if (posted && !isShowing(rollup)) lists[rollup] = [];
   }
 
-  const systemRule = ({ event }: TrackedChange) => {
+  const systemRule = ({ type }: ItemEvent) => {
     if (!permitted) return 'noPermission';
-    return blocked.includes(event) ? 'blockedBySystem' : null;
+    return blocked.includes(type) ? 'blockedBySystem' : null;
   };
   const found = new Map(
-    linkComments(notice.pending).map(change => [
+    (state.pending ?? []).map(change => [
       change,
       userRule(change) ?? systemRule(change),
     ]),
   );
   const passed = [...found.keys()].filter(change => !found.get(change));
-  const events = joinChanges(lists.due, passed);
+  const events = joinEvents(lists.due, passed);
   return {
     item,
     lists: { ...lists, due: [] },
@@ -129,25 +127,25 @@ function judge(
   };
 }
 
-const hasOwnNotification = ({ due, posting, shown }: Lists) =>
+const hasOwnNotification = ({ due, posting, shown }: EventsByStage) =>
   [due, posting, shown].some(list => list?.length);
 
 /** An item's own notification tells all that waits for it, so that none of it is told again. */
 function gather(
-  lists: Lists,
+  lists: EventsByStage,
   stage: 'due' | 'posting',
-  events: TrackedChange[],
+  events: ItemEvent[],
 ) {
-  lists[stage] = joinChanges(lists[stage], lists.held, events);
+  lists[stage] = joinEvents(lists[stage], lists.held, events);
   // Both roll-ups are later than what is shown, but either may be the later of the two.
   const rolledUp = [...(lists.digest ?? []), ...(lists.summary ?? [])];
   rolledUp.sort((a, b) => a.at - b.at);
-  lists.shown = joinChanges(lists.shown, rolledUp);
+  lists.shown = joinEvents(lists.shown, rolledUp);
   lists.held = lists.summary = lists.digest = [];
 }
 
-function fold(lists: Lists, rollup: Rollup, events: TrackedChange[]) {
-  lists[rollup] = joinChanges(lists[rollup], events).map(change => ({
+function fold(lists: EventsByStage, rollup: Rollup, events: ItemEvent[]) {
+  lists[rollup] = joinEvents(lists[rollup], events).map(change => ({
     ...change,
     excerpt: undefined,
   }));
@@ -184,10 +182,13 @@ function makeRoom(draft: Draft, cases: Case[]) {
 function verdictsOf({ item, found, outcome }: Case): Verdict[] {
   const byId = new Map<string, Verdict>();
   for (const [change, rule] of found) {
-    const id = change.inComment ? change.id : `${change.event} ${change.id}`;
+    const id =
+      change.type === 'mention' && sourceOf(change) !== item.row.id
+        ? sourceOf(change)
+        : change.id;
     const other = byId.get(id);
     const otherRule = other && found.get(other.change);
-    const prevails = !rule === !otherRule ? change.event !== 'comment' : !rule;
+    const prevails = !rule === !otherRule ? change.type !== 'comment' : !rule;
     if (!other || prevails) {
       byId.set(id, { item, change, outcome: rule ?? outcome });
     }

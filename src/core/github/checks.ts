@@ -1,19 +1,27 @@
 import { present } from '../model/collections';
-import type { CiState, CiSummary } from '../model/item';
-import type { Check } from '../model/thread';
+import type { Check } from '../model/conversation';
+import { flag, type CiState, type CiSummary } from '../model/item';
 import type { Client } from './client';
 import { ask, isForbidden, pairNodes, timeOf, type GraphError } from './graph';
 import { checksQuery } from './queries/checks';
-import type { CheckFragment, CiFragment } from './queries/types.generated';
+import type {
+  CheckFragment,
+  CheckListFragment,
+  CiFragment,
+} from './queries/types.generated';
 
 /** A CI result as read. Without `checks`, a red one may rest on a run that has since passed. */
-export interface CiReading extends Pick<
-  CiSummary,
-  'state' | 'commit' | 'counts' | 'denied'
-> {
+export interface CiResult extends Omit<CiSummary, 'pendingSince'> {
   checks?: Check[];
 }
 
+const OUTCOMES: Record<string, Check['outcome']> = {
+  SKIPPED: 'skipped',
+  NEUTRAL: 'skipped',
+  CANCELLED: 'cancelled',
+};
+/** These check a signature, and report at once, often before the tests have been queued. */
+const SIGN_OFF_CHECK = /\b(?:(?:easy)?cla|dco)\b/i;
 const PASSING = new Set(['SUCCESS', 'NEUTRAL', 'SKIPPED', 'COMPLETED']);
 const UNFINISHED = new Set([
   'PENDING',
@@ -34,20 +42,20 @@ const overall = (states: readonly CiState[]) =>
   WORST_FIRST.find(state => states.includes(state)) ?? null;
 
 export const isCiError = ({ path }: GraphError) =>
-  path?.includes('commits') === true;
+  ['commits', 'checks'].some(field => path?.includes(field));
 
 /** Undefined if the answer was incomplete, which says nothing about CI. */
 export function readCi(
-  pull: Partial<CiFragment>,
+  commits: CiFragment['commits'] | undefined,
   errors: GraphError[],
-): CiReading | undefined {
-  const commit = pull.commits?.nodes?.[0]?.commit;
+): CiResult | undefined {
+  const commit = commits?.nodes?.[0]?.commit;
   const failures = errors.filter(isCiError);
   const oid = commit?.abbreviatedOid ?? '';
   if (isForbidden(failures)) {
     return { state: null, commit: oid, counts: 'denied', denied: true };
   }
-  if (failures.length > 0 || !pull.commits) return undefined;
+  if (failures.length > 0 || !commits) return undefined;
   const contexts = commit?.statusCheckRollup?.contexts;
   const tallies = [
     ...(contexts?.checkRunCountsByState ?? []),
@@ -64,6 +72,10 @@ export function readCi(
     state: overall(tallies.map(({ state }) => stateOf(state))),
     commit: oid,
     counts: counts.join(),
+    untested: flag(
+      tallies.length > 0 &&
+        tallies.every(({ state }) => OUTCOMES[state] === 'skipped'),
+    ),
   };
 }
 
@@ -72,7 +84,7 @@ function toRun(node: CheckFragment) {
     const updatedAt = timeOf(node.createdAt);
     const { context, targetUrl } = node;
     const description = node.description ?? '';
-    const check = {
+    const check: Check = {
       context,
       state: stateOf(node.state),
       description,
@@ -93,6 +105,7 @@ function toRun(node: CheckFragment) {
     check: {
       context,
       state: stateOf(node.conclusion ?? node.status),
+      outcome: OUTCOMES[node.conclusion ?? ''],
       description: node.title ?? '',
       targetUrl: node.permalink,
       updatedAt: updated ? timeOf(updated) : 0,
@@ -115,37 +128,71 @@ function newestRuns(nodes: readonly CheckFragment[]): Check[] {
     );
 }
 
-/** The whole check list of each pull request, or undefined where it could not be read. */
+type CheckPage = CheckListFragment['checks'];
+
+const commitIn = (page: CheckPage | undefined) => page?.nodes?.[0]?.commit;
+
+/** An app that has nothing to check leaves its suite queued for ever, so only workflows count. */
+const hasWorkflowToStart = (page: CheckPage | undefined) =>
+  present(commitIn(page)?.checkSuites?.nodes).some(
+    ({ workflowRun, status, conclusion }) =>
+      workflowRun &&
+      (status !== 'COMPLETED' || conclusion === 'ACTION_REQUIRED'),
+  );
+
+function summarize(checks: Check[], moreToStart: boolean) {
+  const state = overall(checks.map(check => check.state));
+  const red = checks.filter(check => check.state === 'failure');
+  const failed = red.find(({ outcome }) => !outcome);
+  const tested = checks.some(
+    ({ outcome, context }) => !outcome && !SIGN_OFF_CHECK.test(context),
+  );
+  return {
+    state,
+    untested: flag(state === 'success' && (moreToStart || !tested)),
+    failing: (failed ?? red[0])?.context,
+    cancelled: flag(red.length > 0 && !failed),
+  };
+}
+
+/** Reads a check list on from one of its pages. Undefined if it could not be read. */
+export async function readCheckList(
+  client: Client,
+  id: string,
+  page: CheckPage | undefined,
+  errors: GraphError[],
+  earlier: CheckFragment[] = [],
+): Promise<CiResult | undefined> {
+  const result = readCi(page, errors);
+  if (!result || result.denied) return result;
+  const contexts = commitIn(page)?.statusCheckRollup?.contexts;
+  const nodes = [...earlier, ...present(contexts?.nodes)];
+  if (contexts?.pageInfo.hasNextPage) {
+    const { endCursor } = contexts.pageInfo;
+    return (await fetchChecks(client, [id], endCursor, nodes))[0];
+  }
+  const checks = newestRuns(nodes);
+  return { ...result, ...summarize(checks, hasWorkflowToStart(page)), checks };
+}
+
+/** The whole check list of each pull request. */
 export async function fetchChecks(
   client: Client,
   ids: string[],
-  after: string | null = null,
-  earlier: CheckFragment[] = [],
-): Promise<(CiReading | undefined)[]> {
-  const answer = await ask(client, checksQuery, { ids, after });
-  const readings = [];
-  for (const { subject, node, errors } of pairNodes(
+  checksAfter?: string | null,
+  earlier?: CheckFragment[],
+) {
+  const answer = await ask(client, checksQuery, { ids, checksAfter });
+  const results = [];
+  for (const { subject: id, node, errors } of pairNodes(
     answer,
     'nodes',
     ids,
-    'commits',
+    'checks',
   )) {
-    const reading = readCi(node ?? {}, errors);
-    const contexts =
-      node?.commits.nodes?.[0]?.commit.statusCheckRollup?.contexts;
-    const nodes = [...earlier, ...present(contexts?.nodes)];
-    if (!reading || reading.denied) {
-      readings.push(reading);
-    } else if (contexts?.pageInfo.hasNextPage) {
-      const { endCursor } = contexts.pageInfo;
-      readings.push(
-        ...(await fetchChecks(client, [subject], endCursor, nodes)),
-      );
-    } else {
-      const checks = newestRuns(nodes);
-      const state = overall(checks.map(check => check.state));
-      readings.push({ ...reading, state, checks });
-    }
+    results.push(
+      await readCheckList(client, id, node?.checks, errors, earlier),
+    );
   }
-  return readings;
+  return results;
 }

@@ -5,16 +5,18 @@ import axios, {
   type AxiosRequestConfig,
   type AxiosResponse,
 } from 'axios';
-import { LIMITS } from '../model/limits';
-import { createLock, type Lock } from '../model/lock';
-import { TrackerError, type ProblemKind } from '../model/problem';
-import type { Bases } from '../model/server';
-import type { Clock } from '../ports';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { parseJson } from '../model/json';
+import { LIMITS } from '../model/limits';
+import { TrackerError, type ProblemKind } from '../model/problem';
+import type { Bases, Bucket } from '../model/server';
+import type { Clock } from '../ports';
 import { sameAddress, sameOrigin } from './hosts';
 import { RateGuard, type RateState } from './rate';
 
 const TIMEOUT_MS = 20_000;
+
+export const IP_ALLOW_LIST = /IP allow list/;
 
 export interface ClientOptions {
   bases: Bases;
@@ -23,7 +25,7 @@ export interface ClientOptions {
   adapter?: AxiosAdapter;
   rate?: RateState;
   /** Shared by all clients of one server, which then send one request at a time. */
-  lock?: Lock;
+  lock?: LimitFunction;
   signal?: AbortSignal;
   deadline?: number;
 }
@@ -39,10 +41,11 @@ type Request = Pick<AxiosRequestConfig, 'method' | 'headers' | 'data'> & {
   url: string;
 };
 
-function problemOf({ status, header }: Reply): ProblemKind {
+function problemOf({ status, header }: Reply, text: string): ProblemKind {
   if (status >= 500) return 'serverError';
   if (status === 404 || status === 410) return 'notFound';
   if (status === 403 && header('x-github-sso')) return 'sso';
+  if (IP_ALLOW_LIST.test(text)) return 'ipAllowList';
   return status < 400 ? 'moved' : 'refused';
 }
 
@@ -59,10 +62,12 @@ export class Client {
   requests = 0;
   /** Whether the server has given any usable answer. */
   answered = false;
+  /** The longest that a reply has taken since this was last set to 0. */
+  slowestMs = 0;
   /** Learnt from the first refusal, so that it is asked for only once. */
   lacksClosedBy = false;
   private readonly http: AxiosInstance;
-  private readonly lock: Lock;
+  private readonly lock: LimitFunction;
   private readonly options: Pick<ClientOptions, 'now' | 'signal' | 'deadline'>;
 
   constructor({
@@ -75,7 +80,7 @@ export class Client {
   }: ClientOptions) {
     this.bases = bases;
     this.options = options;
-    this.lock = lock ?? createLock();
+    this.lock = lock ?? pLimit(1);
     this.rate = new RateGuard(options.now, rate);
     this.http = axios.create({
       adapter,
@@ -102,7 +107,8 @@ export class Client {
     if (!sameOrigin(request.url, this.bases.apiBase)) {
       throw new TrackerError('moved');
     }
-    const response = await this.lock(() => this.exchange(request));
+    const bucket = request.url === this.bases.graphBase ? 'graphql' : 'rest';
+    const response = await this.lock(() => this.exchange(request, bucket));
     const { status, data: text, headers } = response;
     const header = (name: string) => {
       const value: unknown = headers[name];
@@ -110,10 +116,7 @@ export class Client {
     };
     if (text.length > LIMITS.replyBytes) throw new TrackerError('tooLarge');
     const reply = { status, header, body: parseJson(text) };
-    this.rate.read(
-      reply,
-      request.url === this.bases.graphBase ? 'graphql' : 'rest',
-    );
+    this.rate.read(reply, bucket);
 
     const empty = status === 304 || status === 204;
     if (empty || (status < 300 && reply.body !== undefined)) {
@@ -125,7 +128,7 @@ export class Client {
     }
     if (status < 300) throw new TrackerError('badReply');
     if (status === 429 || (status === 403 && this.rate.isLimit(reply, text))) {
-      throw this.rate.limited(reply);
+      throw this.rate.limited(bucket);
     }
     // The platform follows redirects, and may drop the token on the way.
     const { responseURL } = (response.request ?? {}) as {
@@ -141,14 +144,18 @@ export class Client {
       await this.get(userUrl);
       return this.send(request, true);
     }
-    throw new TrackerError(problemOf(reply), `HTTP ${status}`);
+    throw new TrackerError(problemOf(reply, text), `HTTP ${status}`);
   }
 
-  private async exchange(request: Request): Promise<AxiosResponse<string>> {
+  private async exchange(
+    request: Request,
+    bucket: Bucket,
+  ): Promise<AxiosResponse<string>> {
     const { now, signal, deadline = Infinity } = this.options;
-    const timeout = Math.min(TIMEOUT_MS, deadline - now());
+    const startedAt = now();
+    const timeout = Math.min(TIMEOUT_MS, deadline - startedAt);
     if (signal?.aborted || timeout <= 0) throw new TrackerError('stopped');
-    this.rate.assertOpen();
+    if (this.rate.isPaused(bucket)) throw new TrackerError('rateLimited');
     this.requests += 1;
     const download = new AbortController();
     const abort = () => download.abort();
@@ -173,6 +180,7 @@ export class Client {
       }
       throw new TrackerError(timeout < TIMEOUT_MS ? 'stopped' : 'timeout');
     } finally {
+      this.slowestMs = Math.max(this.slowestMs, now() - startedAt);
       signal?.removeEventListener('abort', abort);
     }
   }

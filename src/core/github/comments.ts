@@ -1,41 +1,37 @@
-import { chunks, present } from '../model/collections';
+import { present } from '../model/collections';
+import type { Comment, ReviewState } from '../model/conversation';
 import { LIMITS } from '../model/limits';
 import { TrackerError } from '../model/problem';
-import type { Comment, Verdict } from '../model/thread';
 import type { Client } from './client';
-import { ask, idsOf, pairNodes, timeOf, type Answer } from './graph';
+import { ask, optionalTime, timeOf, type Answer } from './graph';
 import { avatarFilter } from './hosts';
 import { textOf, toAuthor, toReactions } from './mapping';
-import {
-  inlineQuery,
-  olderCommentsQuery,
-  olderReviewsQuery,
-} from './queries/comments';
+import { olderCommentsQuery, olderReviewsQuery } from './queries/comments';
 import type {
   CommentsFragment,
   ReviewsFragment,
 } from './queries/types.generated';
 
 type CommentNode = NonNullable<NonNullable<CommentsFragment['nodes']>[number]>;
-type Written = Omit<CommentNode, 'createdAt' | 'body'> & { body?: string };
+type Written = Omit<CommentNode, 'body'> & { body?: string };
 
 interface BackwardPage<Node> {
   pageInfo: { hasPreviousPage: boolean; startCursor: string | null };
   nodes: (Node | null)[] | null;
 }
 
-const VERDICTS: Record<string, Verdict> = {
+const VERDICTS: Record<string, ReviewState> = {
   APPROVED: 'approved',
   CHANGES_REQUESTED: 'changes_requested',
   DISMISSED: 'dismissed',
 };
 
-function whole<Data>({ data, errors }: Answer<Data>) {
+export function whole<Data>({ data, errors }: Answer<Data>) {
   if (errors.length > 0) throw new TrackerError('badReply');
   return data;
 }
 
-function withinLimit(count: number) {
+export function withinLimit(count: number) {
   if (count > LIMITS.commentsPerItem) throw new TrackerError('tooLarge');
 }
 
@@ -57,28 +53,29 @@ async function toFirstPage<Node>(
   return nodes;
 }
 
-/** Completes the lists of comments that came with an item. */
-export function commentReader(
-  client: Client,
-  options: { comments: boolean; beta: boolean },
-) {
-  const { beta } = options;
-  const safeAvatar = avatarFilter(client.bases);
-
-  const toComment = (
-    node: Written,
-    type: Comment['type'],
-    at: number,
-  ): Comment => ({
+export function commentMapper({ bases }: Client) {
+  const safeAvatar = avatarFilter(bases);
+  return (node: Written, type: Comment['type'], at: number): Comment => ({
     id: textOf(node.id),
     type,
     at,
+    editedAt: optionalTime(node.lastEditedAt),
     ...toAuthor(node.author),
     avatarUrl: safeAvatar(node.author?.avatarUrl),
     body: node.body === undefined ? '' : textOf(node.body),
     webUrl: textOf(node.url),
+    hidden: node.minimizedReason?.toLowerCase(),
     reactions: toReactions(node),
   });
+}
+
+/** Completes the lists of comments that came with an item. */
+export function commentReader(
+  client: Client,
+  options: { comments: boolean; reactions: boolean; timeline: boolean },
+) {
+  const { reactions } = options;
+  const toComment = commentMapper(client);
 
   const toConversation = (nodes: CommentNode[]) =>
     nodes.map(node => toComment(node, 'comment', timeOf(node.createdAt)));
@@ -101,7 +98,7 @@ export function commentReader(
       const answer = await ask(client, olderCommentsQuery, {
         id,
         before,
-        beta,
+        reactions,
       });
       return whole(answer).node?.comments;
     });
@@ -121,48 +118,15 @@ export function commentReader(
     return nodes
       .filter(({ state }) => state !== 'PENDING')
       .map(node => ({
-        ...toComment(node, 'review', timeOf(node.submittedAt)),
+        ...toComment(
+          node,
+          'review',
+          timeOf(node.submittedAt ?? node.publishedAt ?? node.createdAt),
+        ),
         verdict: VERDICTS[node.state] ?? 'commented',
+        commit: node.commit?.oid,
       }));
   }
 
-  /** The inline comments of each review by its id, dated from its submission. A review that could not be read is absent. */
-  async function inline(submitted: readonly Comment[]) {
-    const found = new Map<string, Comment[]>();
-    const read = async (
-      part: Comment[],
-      after: string | null,
-      earlier: Comment[],
-    ) => {
-      const answer = await ask(client, inlineQuery, {
-        ids: idsOf(part),
-        after,
-        beta,
-      });
-      for (const { subject, node, errors } of pairNodes(
-        answer,
-        'nodes',
-        part,
-        'comments',
-      )) {
-        if (!node || errors.length > 0) continue;
-        const { pageInfo, nodes } = node.comments;
-        const comments = [
-          ...earlier,
-          ...present(nodes).map(written => ({
-            ...toComment(written, 'inline', subject.at),
-            path: written.path,
-          })),
-        ];
-        withinLimit(comments.length);
-        if (pageInfo.hasNextPage)
-          await read([subject], pageInfo.endCursor, comments);
-        else found.set(subject.id, comments);
-      }
-    };
-    for (const part of chunks(submitted, 100)) await read(part, null, []);
-    return found;
-  }
-
-  return { conversation, reviews, inline };
+  return { conversation, reviews };
 }

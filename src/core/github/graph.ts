@@ -1,5 +1,5 @@
 import { TrackerError, type ProblemKind } from '../model/problem';
-import type { Client } from './client';
+import { IP_ALLOW_LIST, type Client } from './client';
 
 export interface GraphError {
   type?: string;
@@ -15,6 +15,9 @@ export interface Answer<Data> {
 
 /** A query's text, carrying the types generated for it. */
 export type Query<Data, Variables> = string & { types?: [Data, Variables] };
+
+/** The most ids that one `nodes` field takes, and the most entries in a page. */
+export const IDS_PER_FIELD = 100;
 
 const hasType = (errors: GraphError[], pattern: RegExp) =>
   errors.some(({ type }) => pattern.test(type ?? ''));
@@ -34,14 +37,16 @@ export async function ask<Data, Variables>(
   });
   const body = (reply.body ?? {}) as Partial<Answer<Data | null>>;
   const errors = Array.isArray(body.errors) ? body.errors : [];
-  if (hasType(errors, /RATE_LIMIT/)) throw client.rate.limited(reply);
+  if (hasType(errors, /RATE_LIMIT/)) throw client.rate.limited('graphql');
   if (hasType(errors, /RESOURCE_LIMITS/)) throw new TrackerError('serverError');
   if (body.data) return { data: body.data, errors };
+  // A secondary limit can come as HTTP 200, with an error of no type.
+  if (reply.header('retry-after')) throw client.rate.limited('graphql');
   if (errors.length === 0) throw new TrackerError('badReply');
-  const rejected =
-    isForbidden(errors) || errors.some(({ extensions }) => extensions?.code);
   // Without the server's words, which may quote the request and its token.
-  throw new TrackerError(rejected ? 'refused' : 'serverError');
+  if (isForbidden(errors)) throw new TrackerError(problemIn(errors));
+  const invalid = errors.some(({ extensions }) => extensions?.code);
+  throw new TrackerError(invalid ? 'refused' : 'serverError');
 }
 
 /** Why a node is missing or incomplete. Only 'notFound' suggests that it is gone. */
@@ -53,7 +58,9 @@ export function problemIn(errors: GraphError[]): ProblemKind {
   ) {
     return 'notFound';
   }
-  if (errors.some(({ message }) => /SAML/.test(message ?? ''))) return 'sso';
+  const messages = errors.map(({ message }) => message).join();
+  if (/SAML/.test(messages)) return 'sso';
+  if (IP_ALLOW_LIST.test(messages)) return 'ipAllowList';
   return isForbidden(errors) ? 'refused' : 'badReply';
 }
 
@@ -84,12 +91,14 @@ export function pairNodes<
   return asked.map((subject, index) => {
     const node: unknown = nodes[index];
     const isWanted = typeof node === 'object' && node !== null && field in node;
+    const own = errors.filter(
+      ({ path }) => path?.[0] === alias && path[1] === index,
+    );
     return {
       subject,
       node: isWanted ? (node as Having<NodeOf<Data[Alias]>, Field>) : null,
-      errors: errors.filter(
-        ({ path }) => path?.[0] === alias && path[1] === index,
-      ),
+      errors: own,
+      isGone: !isWanted && problemIn(own) === 'notFound',
     };
   });
 }
@@ -102,3 +111,6 @@ export function timeOf(text: string | null | undefined) {
   if (Number.isNaN(time)) throw new TrackerError('badReply', 'no time');
   return time;
 }
+
+export const optionalTime = (text: string | null | undefined) =>
+  text ? timeOf(text) : undefined;

@@ -1,32 +1,43 @@
-import type { Kind } from '../model/item';
+import type { Comment } from '../model/conversation';
+import type { Identity } from '../model/item';
 import { kindOf, type ProblemKind } from '../model/problem';
 import { covers } from '../model/scope';
 import type { Server } from '../model/server';
-import type { Comment } from '../model/thread';
-import { isCiError, readCi } from './checks';
+import { isCiError, readCheckList, readCi } from './checks';
 import type { Client } from './client';
 import { commentReader } from './comments';
 import { ask, idsOf, pairNodes, problemIn, type GraphError } from './graph';
 import { closedByQuery, itemsQuery } from './queries/items';
-import type { IssueFragment, PullFragment } from './queries/types.generated';
+import type {
+  CheckListFragment,
+  CiFragment,
+  IssueFragment,
+  PullFragment,
+} from './queries/types.generated';
+import { nameTeams } from './teams';
+import { addInlineComments, type ReviewedPull } from './threads';
 import { toItem, toLinks, type Fetched } from './toItem';
 
-export interface Wanted {
-  id: string;
-  kind: Kind;
+interface ItemRequest extends Pick<Identity, 'id' | 'kind'> {
   /** Comments that may stand in for older pages. */
   stored: Comment[];
 }
 
-interface Options {
+interface FetchOptions {
   server: Server;
   scope: number;
-  /** Whether to ask who merged, closed or assigned. */
-  events: boolean;
+  /** Adds what is read only for an item that the user opens: reactions and every check. */
+  opened: boolean;
+  /** By node id. Names that are learnt on the way are added. */
+  teamNames: Record<string, string>;
 }
 
 /** A team or a linked item that the token may not see takes nothing from the item itself. */
-const DISPENSABLE = ['reviewRequests', 'target', 'closingIssuesReferences'];
+const DISPENSABLE = [
+  'reviewRequests',
+  'timelineItems',
+  'closingIssuesReferences',
+];
 
 const spoilsItem = (error: GraphError) =>
   !isCiError(error) && !DISPENSABLE.some(field => error.path?.includes(field));
@@ -44,7 +55,7 @@ async function addClosers(client: Client, issues: Fetched[], serverId: string) {
       issues,
       'closers',
     )) {
-      subject.opening.links = toLinks(node?.closers, 'closedBy', serverId);
+      subject.description.links = toLinks(node?.closers, 'closedBy', serverId);
     }
   } catch (error) {
     if (kindOf(error) !== 'refused') throw error;
@@ -55,41 +66,52 @@ async function addClosers(client: Client, issues: Fetched[], serverId: string) {
 /** Reads items whole. Gives each one's data, or why it could not be read, by id. */
 export async function fetchItems(
   client: Client,
-  wanted: readonly Wanted[],
-  { server, scope, events }: Options,
+  requests: readonly ItemRequest[],
+  { server, scope, opened, teamNames }: FetchOptions,
 ) {
-  const comments = covers(scope, 'comments');
-  const beta = covers(scope, 'reviews');
+  const parts = {
+    comments: covers(scope, 'comments'),
+    timeline: covers(scope, 'timeline'),
+    reactions: opened && covers(scope, 'reviews'),
+  };
+  const statuses = covers(scope, 'statuses');
   const links = covers(scope, 'links');
-  const pulls = wanted.filter(({ kind }) => kind === 'pr');
-  const issues = wanted.filter(({ kind }) => kind === 'issue');
+  const pulls = requests.filter(({ kind }) => kind === 'pr');
+  const issues = requests.filter(({ kind }) => kind === 'issue');
   const answer = await ask(client, itemsQuery, {
+    ...parts,
     pulls: idsOf(pulls),
     issues: idsOf(issues),
-    statuses: covers(scope, 'statuses'),
+    statuses,
+    checks: opened && statuses,
     labels: covers(scope, 'labels'),
-    reviews: comments || beta,
-    comments,
-    beta,
+    reviews: parts.comments || covers(scope, 'reviews'),
     links,
-    events,
   });
 
-  const reader = commentReader(client, { comments, beta });
+  const reader = commentReader(client, parts);
   const results = new Map<string, Fetched | ProblemKind>();
-  const withThreads: Fetched[] = [];
+  const reviewed: ReviewedPull[] = [];
 
   async function read(
-    node: PullFragment | IssueFragment,
-    { id, stored }: Wanted,
+    node:
+      (PullFragment & Partial<CiFragment & CheckListFragment>) | IssueFragment,
+    errors: GraphError[],
+    { id, stored }: ItemRequest,
   ) {
-    const pull = 'isDraft' in node ? node : undefined;
-    const conversation = node.comments
+    const comments = node.comments
       ? await reader.conversation(id, node.comments, stored)
       : [];
-    const reviews = pull?.reviews ? await reader.reviews(id, pull.reviews) : [];
-    const item = toItem(node, [...conversation, ...reviews], server);
-    if (pull?.reviewThreads?.totalCount) withThreads.push(item);
+    const item = toItem(node, comments, server);
+    if (!('isDraft' in node)) return item;
+    if (node.reviews)
+      comments.push(...(await reader.reviews(id, node.reviews)));
+    item.ci = node.checks
+      ? await readCheckList(client, id, node.checks, errors)
+      : readCi(node.commits, errors);
+    await nameTeams(client, item, teamNames, parts.timeline);
+    const threadCount = node.reviewThreads?.totalCount;
+    if (threadCount) reviewed.push({ id, threadCount, comments });
     return item;
   }
 
@@ -97,35 +119,18 @@ export async function fetchItems(
     ...pairNodes(answer, 'pr', pulls, 'number'),
     ...pairNodes(answer, 'issue', issues, 'number'),
   ]) {
-    if (!node || errors.some(spoilsItem)) {
-      results.set(subject.id, problemIn(errors));
-      continue;
-    }
     try {
-      const item = await read(node, subject);
-      if ('isDraft' in node) item.ci = readCi(node, errors);
-      results.set(subject.id, item);
+      const spoilt = !node || errors.some(spoilsItem);
+      results.set(
+        subject.id,
+        spoilt ? problemIn(errors) : await read(node, errors, subject),
+      );
     } catch (error) {
       if (!ITEM_FAULTS.includes(kindOf(error))) throw error;
       results.set(subject.id, kindOf(error));
     }
   }
-
-  const isReview = ({ type }: Comment) => type === 'review';
-  const inline = await reader.inline(
-    withThreads.flatMap(item => item.comments.filter(isReview)),
-  );
-  for (const item of withThreads) {
-    if (
-      item.comments.some(review => isReview(review) && !inline.has(review.id))
-    ) {
-      results.set(item.row.id, 'badReply');
-    }
-    item.comments = item.comments.flatMap(comment => [
-      comment,
-      ...(inline.get(comment.id) ?? []),
-    ]);
-  }
+  await addInlineComments(client, reviewed, parts.reactions);
 
   const fetched = [...results.values()].filter(
     result => typeof result !== 'string',

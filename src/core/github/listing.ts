@@ -1,69 +1,113 @@
 import { present } from '../model/collections';
-import { KINDS, type Kind } from '../model/item';
+import { KINDS, type Identity, type Kind } from '../model/item';
 import type { ProblemKind } from '../model/problem';
+import type { Feed } from '../model/repository';
 import type { Client } from './client';
-import { ask, pairNodes, problemIn } from './graph';
-import { listQuery } from './queries/repos';
+import { ask, pairNodes, problemIn, type GraphError } from './graph';
+import { pollVariables, readPoll, type PollRequest } from './polling';
+import { listQuery, probeQuery } from './queries/discovery';
 import type { ListQueryVariables } from './queries/types.generated';
 
-export interface Listed {
-  id: string;
-  number: number;
+export interface Listed extends Identity {
+  closed: boolean;
   updatedAt: number;
 }
 
-export interface ListPage {
-  items: Listed[];
-  total: number;
+export interface ListPage<Item = Listed> {
+  items: Item[];
   /** Where the next page starts, if there is one. */
-  next: string | null;
+  next?: string;
   /** Some entry could not be read. */
-  partial: boolean;
+  gap: boolean;
 }
 
-const STATES = {
-  open: { prStates: ['OPEN'], issueStates: ['OPEN'] },
-  closed: { prStates: ['CLOSED', 'MERGED'], issueStates: ['CLOSED'] },
-  changed: {},
+/** Null for an entry that is not what the schema promises. */
+export function toListed(
+  node: Omit<Listed, 'kind' | 'updatedAt'> & { updatedAt: string },
+  kind: Kind,
+): Listed | null {
+  const { id, number, closed } = node;
+  const updatedAt = Date.parse(node.updatedAt);
+  return id && number > 0 && updatedAt > 0
+    ? { id, number, kind, closed, updatedAt }
+    : null;
+}
+
+export const ofKind = (feeds: readonly Feed[], wanted: Kind) =>
+  feeds.filter(({ kind }) => kind === wanted);
+
+export const feedVariables = (feeds: readonly Feed[]) => ({
+  prRepos: ofKind(feeds, 'pr').map(({ repo }) => repo.id),
+  issueRepos: ofKind(feeds, 'issue').map(({ repo }) => repo.id),
+});
+
+/** A fine-grained token can be refused one kind of item and given the other. */
+function feedProblem(kind: Kind, errors: GraphError[]): ProblemKind {
+  const problem = problemIn(errors);
+  const ofList = errors.some(({ path }) => path?.at(-1) === 'items');
+  if (problem !== 'refused' || !ofList) return problem;
+  return kind === 'pr' ? 'pullsRefused' : 'issuesRefused';
+}
+
+/** When each feed last changed: 0 if it has no item, and NaN if its latest item is unreadable. */
+export async function probe<Item extends { row: Identity }>(
+  client: Client,
+  feeds: readonly Feed[],
+  poll: PollRequest<Item>,
+) {
+  const answer = await ask(client, probeQuery, {
+    ...feedVariables(feeds),
+    ...pollVariables(poll),
+  });
+  const newest = KINDS.flatMap(kind =>
+    pairNodes(answer, kind, ofKind(feeds, kind), 'items').map(
+      ({ subject: feed, node, errors }) => {
+        const nodes = node?.items?.nodes;
+        if (!nodes) return { feed, found: feedProblem(kind, errors) };
+        const found = nodes.length && Date.parse(nodes[0]?.updatedAt ?? '');
+        return { feed, found };
+      },
+    ),
+  );
+  return { newest, polled: readPoll(answer, poll) };
+}
+
+const LISTS = {
+  all: { order: 'UPDATED_AT' },
+  // By creation, so that no item moves between pages while they are read.
+  open: { order: 'CREATED_AT', prStates: ['OPEN'], issueStates: ['OPEN'] },
 } satisfies Record<string, Partial<ListQueryVariables>>;
 
-/** One page of each list, latest update first. A cursor belongs to one list only. */
-export async function listItems<
-  List extends { repo: { id: string }; kind: Kind },
->(
+export interface PageRequest {
+  of: keyof typeof LISTS;
+  /** It belongs to one list only. */
+  cursor?: string;
+}
+
+/** One page of each feed, newest first. */
+export async function listItems(
   client: Client,
-  lists: readonly List[],
-  which: keyof typeof STATES,
-  after: string | null,
-): Promise<{ list: List; page: ListPage | ProblemKind }[]> {
-  const ofKind = (wanted: Kind) => lists.filter(({ kind }) => kind === wanted);
+  feeds: readonly Feed[],
+  { of, cursor }: PageRequest,
+  first: number,
+): Promise<{ feed: Feed; found: ListPage | ProblemKind }[]> {
   const answer = await ask(client, listQuery, {
-    ...STATES[which],
-    prRepos: ofKind('pr').map(({ repo }) => repo.id),
-    issueRepos: ofKind('issue').map(({ repo }) => repo.id),
-    // A list that stops at a time usually ends within its first few entries.
-    first: which === 'open' || after ? 100 : 20,
-    after,
+    ...LISTS[of],
+    ...feedVariables(feeds),
+    first,
+    after: cursor,
   });
   return KINDS.flatMap(kind =>
-    pairNodes(answer, kind, ofKind(kind), 'items').map(
-      ({ subject: list, node, errors }) => {
-        if (!node?.items?.nodes) return { list, page: problemIn(errors) };
-        const { nodes, pageInfo, totalCount } = node.items;
-        const items = present(nodes)
-          .map(entry => ({ ...entry, updatedAt: Date.parse(entry.updatedAt) }))
-          .filter(
-            ({ id, number, updatedAt }) => id && number > 0 && updatedAt > 0,
-          );
-        const next = pageInfo.hasNextPage ? pageInfo.endCursor : null;
+    pairNodes(answer, kind, ofKind(feeds, kind), 'items').map(
+      ({ subject: feed, node, errors }) => {
+        if (!node?.items?.nodes)
+          return { feed, found: feedProblem(kind, errors) };
+        const { nodes, pageInfo } = node.items;
+        const items = present(nodes.map(one => one && toListed(one, kind)));
+        const next = (pageInfo.hasNextPage && pageInfo.endCursor) || undefined;
         return {
-          list,
-          page: {
-            items,
-            total: totalCount,
-            next,
-            partial: items.length < nodes.length,
-          },
+          feed,
+          found: { items, next, gap: items.length < nodes.length },
         };
       },
     ),

@@ -1,8 +1,13 @@
 import { present, unlessEmpty } from '../model/collections';
+import type { Reaction } from '../model/conversation';
 import { flag, type Label } from '../model/item';
 import { TrackerError } from '../model/problem';
-import type { Reaction } from '../model/thread';
-import type { ReactionsFragment } from './queries/types.generated';
+import type { RepoFacts } from '../model/repository';
+import type {
+  FactsFragment,
+  LabelFieldsFragment,
+  ReactionsFragment,
+} from './queries/types.generated';
 
 /** Refuses what the schema promises to be text and is not, before it can reach storage or a screen. */
 export function textOf(value: string) {
@@ -26,17 +31,18 @@ export const toReactions = ({
       .filter(({ count }) => count > 0),
   );
 
-interface LabelNode {
-  id: string;
-  name: string;
-  color: string;
-  description: string | null;
-}
+export const toFacts = (node: FactsFragment): RepoFacts => ({
+  id: textOf(node.id),
+  databaseId: node.databaseId ?? undefined,
+  fullName: textOf(node.fullName),
+  isFork: node.isFork,
+  isArchived: node.isArchived,
+});
 
 const PLAIN_LABEL = 'ededed';
 
 export const toLabels = (
-  nodes: readonly (LabelNode | null)[] | null | undefined,
+  nodes: readonly (LabelFieldsFragment | null)[] | null | undefined,
 ): Record<string, Label> =>
   Object.fromEntries(
     present(nodes).map(({ id, name, color, description }) => [

@@ -9,7 +9,7 @@ import type { Clock } from '../ports';
 
 export type RateState = Pick<
   ServerStatus,
-  'quota' | 'pausedUntil' | 'backoffMs'
+  'quota' | 'pausedUntil' | 'restPausedUntil' | 'backoffMs'
 >;
 
 interface Headed {
@@ -27,19 +27,29 @@ export class RateGuard {
 
   constructor(now: Clock, earlier?: RateState) {
     this.now = now;
+    const { quota = {}, pausedUntil, restPausedUntil } = earlier ?? {};
     this.state = {
-      quota: earlier?.quota ?? {},
+      quota,
       pausedUntil:
-        earlier && isPaused(earlier, now()) ? earlier.pausedUntil : null,
+        pausedUntil && isPaused(pausedUntil, now()) ? pausedUntil : null,
+      restPausedUntil: isPaused(restPausedUntil, now())
+        ? restPausedUntil
+        : undefined,
       backoffMs: earlier?.backoffMs,
     };
   }
 
-  assertOpen() {
-    if (isPaused(this.state, this.now())) throw new TrackerError('rateLimited');
+  isPaused(bucket: Bucket) {
+    const { pausedUntil, restPausedUntil } = this.state;
+    return (
+      isPaused(pausedUntil, this.now()) ||
+      (bucket === 'rest' && isPaused(restPausedUntil, this.now()))
+    );
   }
 
   read({ header }: Headed, bucket: Bucket) {
+    const retryAfter = Number(header('retry-after'));
+    if (retryAfter > 0) this.pause('pausedUntil', retryAfter * 1000);
     const remaining = Number(header('x-ratelimit-remaining'));
     const resetAt = Number(header('x-ratelimit-reset')) * 1000;
     if (!Number.isFinite(remaining + resetAt)) return;
@@ -49,7 +59,8 @@ export class RateGuard {
       ...this.state.quota,
       [bucket]: { remaining, resetAt },
     };
-    if (remaining < RESERVE) this.pauseFor(resetAt - this.now());
+    const paused = bucket === 'rest' ? 'restPausedUntil' : 'pausedUntil';
+    if (remaining < RESERVE) this.pause(paused, resetAt - this.now());
   }
 
   /** Tells a 403 that is a rate limit from one that is a refusal. */
@@ -61,24 +72,20 @@ export class RateGuard {
     );
   }
 
-  /** Starts the pause that a limited reply asks for, and gives the error to throw. */
-  limited({ header }: Headed) {
-    const retryAfter = Number(header('retry-after'));
-    if (retryAfter > 0) {
-      this.pauseFor(retryAfter * 1000);
-    } else if (!isPaused(this.state, this.now())) {
+  /** Gives the error to throw for a limited reply. If the reply named no time, the wait doubles with each. */
+  limited(bucket: Bucket) {
+    if (!this.isPaused(bucket)) {
       this.state.backoffMs =
         (this.state.backoffMs ?? SHORTEST_PAUSE_MS / 2) * 2;
-      this.pauseFor(this.state.backoffMs);
+      this.pause('pausedUntil', this.state.backoffMs);
     }
     return new TrackerError('rateLimited');
   }
 
   /** A reset time that seems past, or days away, comes from a wrong device clock. */
-  private pauseFor(wait: number) {
+  private pause(field: 'pausedUntil' | 'restPausedUntil', wait: number) {
     const bounded =
       wait > 0 ? Math.min(wait, LONGEST_PAUSE_MS) : SHORTEST_PAUSE_MS;
-    const until = this.now() + bounded;
-    this.state.pausedUntil = Math.max(this.state.pausedUntil ?? 0, until);
+    this.state[field] = Math.max(this.state[field] ?? 0, this.now() + bounded);
   }
 }

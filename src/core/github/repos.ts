@@ -1,139 +1,96 @@
-import { chunks, present } from '../model/collections';
-import { KINDS, type Kind, type Label } from '../model/item';
+import { chunk } from 'es-toolkit/array';
+import { KINDS, type Label } from '../model/item';
 import { TrackerError, type ProblemKind } from '../model/problem';
-import type { RepoFacts } from '../model/repository';
-import { readCi } from './checks';
+import type { Feed, RepoFacts, Repository } from '../model/repository';
 import type { Client } from './client';
-import { ask, idsOf, pairNodes, problemIn, timeOf } from './graph';
-import { textOf, toConflict, toLabels } from './mapping';
-import { existQuery } from './queries/comments';
-import { censusQuery, findRepoQuery, probeQuery } from './queries/repos';
-import type { FactsFragment } from './queries/types.generated';
+import { ask, idsOf, IDS_PER_FIELD, pairNodes, problemIn } from './graph';
+import { feedVariables, ofKind } from './listing';
+import { toFacts, toLabels } from './mapping';
+import { existQuery, findRepoQuery, reposQuery } from './queries/repos';
 
-interface Identified {
-  id: string;
-}
-
-/** The latest update of each kind, or 0 where there is no item. */
-export type Newest = Record<Kind, number>;
-
-/** In one request: when each repository last changed, and each pull request's CI and conflict, which move no time. */
-export async function probe<Repo extends Identified, Pull extends Identified>(
-  client: Client,
-  repos: readonly Repo[],
-  pulls: readonly Pull[],
-  statuses: boolean,
-) {
-  const variables = { repos: idsOf(repos), pulls: idsOf(pulls), statuses };
-  const answer = await ask(client, probeQuery, variables);
-  return {
-    login: textOf(answer.data.viewer?.login),
-    repos: pairNodes(answer, 'repos', repos, 'pr').map(
-      ({ subject, node, errors }) => {
-        if (!node || errors.length > 0)
-          return { repo: subject, found: problemIn(errors) };
-        const [pr = 0, issue = 0] = KINDS.map(kind => {
-          const latest = node[kind]?.nodes?.[0];
-          return latest ? timeOf(latest.updatedAt) : 0;
-        });
-        return { repo: subject, found: { pr, issue } satisfies Newest };
-      },
-    ),
-    pulls: pairNodes(answer, 'pulls', pulls, 'mergeable').flatMap(
-      ({ subject, node, errors }) =>
-        node
-          ? [
-              {
-                pull: subject,
-                conflict: toConflict(node.mergeable),
-                ci: readCi(node, errors),
-              },
-            ]
-          : [],
-    ),
-  };
-}
-
-const toFacts = ({
-  id,
-  fullName,
-  isFork,
-  isArchived,
-}: FactsFragment): RepoFacts => ({
-  id: textOf(id),
-  fullName: textOf(fullName),
-  isFork,
-  isArchived,
-});
-
-export interface Census {
+interface RepoDetails {
   facts: RepoFacts;
-  open: Record<Kind, number>;
   labels: Record<string, Label>;
 }
 
-/** What a repository is now: its name, how many items are open, and all its labels. */
-export async function takeCensus<Repo extends Identified>(
+interface RepoAnswers {
+  details: { repo: Repository; found: RepoDetails | ProblemKind }[];
+  /** The number of open items in each counted feed that could be read. */
+  counts: { feed: Feed; open: number }[];
+}
+
+/** What some repositories are now. */
+export async function readRepos(
   client: Client,
-  repos: readonly Repo[],
-  labels: boolean,
-  after: string | null = null,
-): Promise<{ repo: Repo; found: Census | ProblemKind }[]> {
-  const answer = await ask(client, censusQuery, {
+  repos: readonly Repository[],
+  also: { counted?: Feed[]; labels?: boolean; after?: string | null } = {},
+): Promise<RepoAnswers> {
+  const { counted = [], labels = false, after } = also;
+  const answer = await ask(client, reposQuery, {
     ids: idsOf(repos),
+    ...feedVariables(counted),
     labels,
     after,
   });
-  const results = [];
+  const details: RepoAnswers['details'] = [];
   for (const { subject: repo, node, errors } of pairNodes(
     answer,
     'nodes',
     repos,
-    'pr',
+    'fullName',
   )) {
     if (!node || errors.length > 0) {
-      results.push({ repo, found: problemIn(errors) });
+      details.push({ repo, found: problemIn(errors) });
       continue;
     }
     const page = node.labels?.pageInfo;
-    const [rest] = page?.hasNextPage
-      ? await takeCensus(client, [repo], labels, page.endCursor)
-      : [];
+    const rest = page?.hasNextPage
+      ? await readRepos(client, [repo], { labels, after: page.endCursor })
+      : undefined;
+    const later = rest?.details[0]?.found;
     const found =
-      typeof rest?.found === 'string'
-        ? rest.found
+      typeof later === 'string'
+        ? later
         : {
             facts: toFacts(node),
-            open: { pr: node.pr.totalCount, issue: node.issue.totalCount },
-            labels: { ...toLabels(node.labels?.nodes), ...rest?.found.labels },
+            labels: { ...toLabels(node.labels?.nodes), ...later?.labels },
           };
-    results.push({ repo, found });
+    details.push({ repo, found });
   }
-  return results;
+  const counts = KINDS.flatMap(kind =>
+    pairNodes(answer, kind, ofKind(counted, kind), 'items').flatMap(
+      ({ subject: feed, node }) =>
+        node?.items ? [{ feed, open: node.items.totalCount }] : [],
+    ),
+  );
+  return { details, counts };
 }
 
-export async function findRepo(
-  client: Client,
-  name: { owner: string; name: string },
-) {
-  const { data, errors } = await ask(client, findRepoQuery, name);
+export async function findRepo(client: Client, fullName: string) {
+  const [owner = '', name = ''] = fullName.split('/');
+  const { data, errors } = await ask(client, findRepoQuery, { owner, name });
   if (!data.repository) throw new TrackerError(problemIn(errors));
   return toFacts(data.repository);
 }
 
-export const EXIST_BATCH = 500;
+export const NODES_PER_LOOK = 5 * IDS_PER_FIELD;
 
-/** Those of some nodes that GitHub says are no more. */
-export async function findGone<Node extends Identified>(
+/** Those of some items and comments that have been deleted, moved or hidden. */
+export async function findGone<Node extends { id: string }>(
   client: Client,
   nodes: readonly Node[],
 ) {
-  const parts = chunks(nodes, 100);
+  const parts = chunk(nodes, IDS_PER_FIELD);
   const [a = [], b = [], c = [], d = [], e = []] = parts.map(idsOf);
   const answer = await ask(client, existQuery, { a, b, c, d, e });
   return (['a', 'b', 'c', 'd', 'e'] as const).flatMap((alias, index) =>
-    pairNodes(answer, alias, present(parts[index]), 'id')
-      .filter(({ node, errors }) => !node && problemIn(errors) === 'notFound')
+    pairNodes(answer, alias, parts[index] ?? [], 'id')
+      .filter(({ subject, node, isGone }) =>
+        node
+          ? node.id !== subject.id ||
+            ('isMinimized' in node && node.isMinimized)
+          : isGone,
+      )
       .map(({ subject }) => subject),
   );
 }

@@ -1,47 +1,57 @@
-import type { AlertEvent } from '../model/change';
 import { present, unlessEmpty } from '../model/collections';
+import type { Comment, Description, ItemLink } from '../model/conversation';
+import type { ActionType } from '../model/event';
 import {
   flag,
   itemKey,
   type Authored,
   type ItemState,
   type Label,
+  type PullFacts,
   type Row,
 } from '../model/item';
 import { TrackerError } from '../model/problem';
+import type { RepoIdentity } from '../model/repository';
 import type { Server } from '../model/server';
-import type { Comment, ItemLink } from '../model/thread';
-import type { Opening } from '../store/texts';
-import type { CiReading } from './checks';
-import { timeOf } from './graph';
+import type { CiResult } from './checks';
+import { optionalTime, timeOf } from './graph';
 import { avatarFilter } from './hosts';
 import { textOf, toAuthor, toConflict, toLabels, toReactions } from './mapping';
 import type {
-  EventFragment,
+  ActionFragment,
   IssueFragment,
+  NamedFragment,
   PullFragment,
 } from './queries/types.generated';
 
-export interface TimelineEvent extends Authored {
+/** An entry of an item's timeline. */
+export interface Action extends Authored {
   id: string;
-  event: AlertEvent;
+  type: ActionType;
   at: number;
+  /** The login or team that was assigned or asked. Absent for a team that the token may not see. */
+  target?: string;
 }
 
 /** An item as GitHub has it now. */
 export interface Fetched {
-  repoId: string;
+  repo: RepoIdentity;
   /** Lacks what is worked out from the comments and from earlier syncs. */
-  row: Omit<Row, 'commentCount' | 'scope'>;
+  row: Omit<Row, 'commentCount' | 'events' | 'scope'>;
   labels: Record<string, Label>;
-  opening: Opening;
+  description: Description;
+  editedAt?: number;
   comments: Comment[];
-  /** Known only while comments are not synced. */
-  participant: boolean;
-  /** Changes of state, and assignments and review requests that name the user. */
-  events: TimelineEvent[];
+  /** Asked for only while comments are not synced. */
+  participants: string[];
+  /** Empty unless the timeline was asked for. GitHub can cut it short without saying so. */
+  actions: Action[];
+  /** The teams that are asked to review. Null stands for one that the token may not see. */
+  teamIds: (string | null)[];
+  mergedBy?: Authored;
+  headCommit?: string;
   conflict?: boolean;
-  ci?: CiReading;
+  ci?: CiResult;
 }
 
 const STATES: Record<string, ItemState | undefined> = {
@@ -50,20 +60,36 @@ const STATES: Record<string, ItemState | undefined> = {
   MERGED: 'merged',
 };
 
-const EVENTS = {
+const CLOSE_REASONS: Record<string, Row['closeReason']> = {
+  NOT_PLANNED: 'not_planned',
+  DUPLICATE: 'duplicate',
+};
+
+const ACTIONS = {
   ClosedEvent: 'close',
   MergedEvent: 'merge',
   ReopenedEvent: 'reopen',
+  TransferredEvent: 'moved',
+  ReadyForReviewEvent: 'ready',
+  RemovedFromMergeQueueEvent: 'dequeued',
   AssignedEvent: 'assignment',
   ReviewRequestedEvent: 'reviewRequest',
 } as const;
 
-function toEvents(node: EventFragment, login: string): TimelineEvent[] {
-  if (!('id' in node) || ('target' in node && node.target?.login !== login))
-    return [];
-  const event = EVENTS[node.__typename];
+const loginOf = (named: NamedFragment | null) =>
+  named && 'login' in named ? named.login : undefined;
+
+function toActions(node: ActionFragment): Action[] {
+  if (!('id' in node)) return [];
+  const named = 'target' in node ? node.target : null;
   return [
-    { id: node.id, event, at: timeOf(node.createdAt), ...toAuthor(node.actor) },
+    {
+      id: node.id,
+      type: ACTIONS[node.__typename],
+      at: timeOf(node.createdAt),
+      ...toAuthor(node.actor),
+      target: loginOf(named) ?? named?.id,
+    },
   ];
 }
 
@@ -80,17 +106,20 @@ export const toLinks = (
     webUrl: url,
   }));
 
-const toPullFacts = (node: PullFragment, login: string) => ({
+const reviewersOf = (pull: PullFragment | undefined) =>
+  (pull?.reviewRequests?.nodes ?? []).map(
+    request => request?.requestedReviewer ?? null,
+  );
+
+const toPullFacts = (node: PullFragment): PullFacts => ({
   head: textOf(node.headRefName),
   base: textOf(node.baseRefName),
   additions: node.additions,
   deletions: node.deletions,
   draft: flag(node.isDraft),
-  reviewRequested: flag(
-    node.reviewRequests?.nodes?.some(
-      request => request?.requestedReviewer?.login === login,
-    ),
-  ),
+  autoMerge: flag(node.autoMergeRequest),
+  inMergeQueue: flag(node.isInMergeQueue),
+  requested: unlessEmpty(present(reviewersOf(node).map(loginOf))),
   closes: unlessEmpty(
     present(node.closingIssuesReferences?.nodes).map(({ id }) => id),
   ),
@@ -101,47 +130,57 @@ export function toItem(
   comments: Comment[],
   server: Server,
 ): Fetched {
-  const { login } = server;
   const pull = 'isDraft' in node ? node : undefined;
   const state = STATES[node.state];
   if (!state || !Number.isInteger(node.number))
     throw new TrackerError('badReply');
-  const by = toAuthor(node.author);
   const labels = toLabels(node.labels?.nodes);
-  const assignees = present(node.assignees.nodes).map(user =>
-    textOf(user.login),
-  );
+  const { id, databaseId, fullName } = node.repository;
+  const logins = (list: typeof node.participants) =>
+    present(list?.nodes).map(({ login }) => textOf(login));
   return {
-    repoId: node.repository.id,
+    repo: {
+      id,
+      databaseId: databaseId ?? undefined,
+      fullName: textOf(fullName),
+    },
     row: {
       id: textOf(node.id),
       kind: pull ? 'pr' : 'issue',
       number: node.number,
       title: textOf(node.title),
       state,
-      ...by,
+      closeReason:
+        'stateReason' in node
+          ? CLOSE_REASONS[node.stateReason ?? '']
+          : undefined,
+      ...toAuthor(node.author),
       avatarUrl: avatarFilter(server)(node.author?.avatarUrl),
       createdAt: timeOf(node.createdAt),
       updatedAt: timeOf(node.updatedAt),
-      assignees: unlessEmpty(assignees),
+      closedAt: state === 'open' ? undefined : optionalTime(node.closedAt),
+      assignees: unlessEmpty(logins(node.assignees)),
       labelIds: unlessEmpty(Object.keys(labels)),
       milestone: node.milestone?.title,
-      mine: flag((by.author === login && !by.bot) || assignees.includes(login)),
-      pull: pull && toPullFacts(pull, login),
+      pull: pull && toPullFacts(pull),
     },
     labels,
-    opening: {
+    description: {
       body: textOf(node.body ?? ''),
       reactions: toReactions(node) ?? [],
       links: toLinks(pull?.closingIssuesReferences, 'closes', server.id),
     },
+    editedAt: optionalTime(node.lastEditedAt),
     comments,
-    participant: present(node.participants?.nodes).some(
-      user => user.login === login,
+    participants: logins(node.participants),
+    actions: present<ActionFragment>(node.timelineItems?.nodes).flatMap(
+      toActions,
     ),
-    events: present<EventFragment>(node.timelineItems?.nodes).flatMap(event =>
-      toEvents(event, login),
-    ),
+    teamIds: reviewersOf(pull)
+      .filter(named => !loginOf(named))
+      .map(named => named?.id ?? null),
+    mergedBy: pull?.mergedBy ? toAuthor(pull.mergedBy) : undefined,
+    headCommit: pull?.headRefOid,
     conflict: pull && toConflict(pull.mergeable),
   };
 }

@@ -1,8 +1,3 @@
-export const chunks = <T>(list: readonly T[], size: number) =>
-  Array.from({ length: Math.ceil(list.length / size) }, (_, index) =>
-    list.slice(index * size, (index + 1) * size),
-  );
-
 export const present = <T>(
   list: readonly (T | null | undefined)[] | null | undefined,
 ) => (list ?? []).filter(entry => entry !== null && entry !== undefined);
@@ -17,6 +12,10 @@ export const keepIfSame = <T>(earlier: readonly T[], next: readonly T[]) =>
   earlier.every((entry, index) => entry === next[index])
     ? earlier
     : next;
+
+/** The largest of any number of values, where spreading them into `Math.max` would overflow the stack. */
+export const largest = (values: readonly number[], least = 0) =>
+  values.reduce((a, b) => Math.max(a, b), least);
 
 export const sameJson = (a: unknown, b: unknown) =>
   a === b || JSON.stringify(a) === JSON.stringify(b);

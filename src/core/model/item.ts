@@ -1,5 +1,8 @@
+import type { ItemEvent } from './event';
+import type { SnoozeEnd } from './mark';
 import type { Repository } from './repository';
 import type { Server } from './server';
+import type { Turn, Wait } from './turn';
 
 export const KINDS = ['pr', 'issue'] as const;
 export type Kind = (typeof KINDS)[number];
@@ -19,9 +22,6 @@ export const ITEM_STATES = ['open', 'closed', 'merged'] as const;
 export type ItemState = (typeof ITEM_STATES)[number];
 export type CiState = 'success' | 'pending' | 'failure';
 
-/** Why an open item waits for the user. */
-export type Turn = 'review' | 'mention' | 'ci' | 'conflict' | 'changes';
-
 export interface Label {
   name: string;
   /** Six hex digits, with no `#`. */
@@ -35,13 +35,6 @@ export interface Authored {
   bot?: true;
 }
 
-/** Enough of a comment to count it without reading its text. */
-export interface CommentStub extends Authored {
-  id: string;
-  /** Server time of publication. */
-  at: number;
-}
-
 export interface CiSummary {
   /** Null when there are no checks, or the token may not read them. */
   state: CiState | null;
@@ -50,10 +43,20 @@ export interface CiSummary {
   /** The number of checks in each state. The list is fetched only when this moves. */
   counts: string;
   denied?: true;
+  /** It is green, but nothing has tested the code, or more is yet to start. */
+  untested?: true;
+  /** The name of the first check that is red. */
+  failing?: string;
+  /** Every red check was cancelled. */
+  cancelled?: true;
   /** Device time, kept while pending. */
   pendingSince?: number;
-  /** Device time at which a sync saw it turn red or green. */
-  turnedAt?: number;
+}
+
+/** A reviewer's standing opinion. It is `commented` only if they have given no other. */
+export interface Verdict {
+  login: string;
+  state: 'approved' | 'changes_requested' | 'commented';
 }
 
 export interface PullFacts {
@@ -63,44 +66,54 @@ export interface PullFacts {
   deletions: number;
   draft?: true;
   conflict?: true;
-  /** The user is asked by name to review. */
-  reviewRequested?: true;
-  changesRequested?: true;
+  autoMerge?: true;
+  inMergeQueue?: true;
+  /** Logins, and teams as `org/team`, whose review is awaited. */
+  requested?: string[];
+  /** How many more teams are asked, whose names are not known. */
+  unnamedTeams?: number;
+  /** When the longest-standing of those requests was made. */
+  requestedAt?: number;
+  verdicts?: Verdict[];
+  /** The review that holds the user's verdict. It is `outdated` once the head has moved. */
+  myReview?: { id: string; commit?: string; outdated?: true };
   ci?: CiSummary;
   /** Node ids of the issues that it closes. */
   closes?: string[];
 }
 
-/** What GitHub said about an item, without its text. False flags are left out to keep 20,000 of these small. */
-export interface Row extends Authored {
+export interface Identity {
   id: string;
-  kind: Kind;
   number: number;
+  kind: Kind;
+}
+
+/** What GitHub said about an item, without its text. False flags are left out to keep 20,000 of these small. */
+export interface Row extends Identity, Authored {
   title: string;
   state: ItemState;
+  /** Absent for an issue that was completed. */
+  closeReason?: 'not_planned' | 'duplicate';
   avatarUrl?: string;
   createdAt: number;
   updatedAt: number;
+  closedAt?: number;
   commentCount: number;
+  commenters?: string[];
   assignees?: string[];
   labelIds?: string[];
   milestone?: string;
-  /** The user wrote it or is assigned. */
-  mine?: true;
   participated?: true;
-  mentioned?: true;
-  /** The latest mention of the user follows their own last comment. */
-  awaitsReply?: true;
+  /** The user's latest comment or review. */
+  myReply?: { id: string; at: number };
   pull?: PullFacts;
-  /** Others' comments that were unread when it was fetched. */
-  unread?: CommentStub[];
+  /** Oldest first. Old comments that are read are left out. */
+  events: ItemEvent[];
   /** How many pages its stored comments take. */
   pages?: number;
-  /** The sync options that it was fetched with, as bits. */
+  /** The parts of it that are up to date. */
   scope: number;
 }
-
-export type Identity = Pick<Row, 'id' | 'number' | 'kind'>;
 
 /** The server's id and GitHub's node id. */
 export type ItemKey = string;
@@ -110,24 +123,40 @@ export interface Item {
   key: ItemKey;
   server: Server;
   repo: Repository;
+  /** Without CI or verdicts while those are not synced. */
   row: Row;
   /** Empty while labels are not synced. */
   labels: readonly Label[];
-  /** Null with no checks, or while statuses are not synced. */
   ci: CiState | null;
-  /** CI has turned red or green since the item was last read. */
-  ciChanged: boolean;
   section: Section;
   involved: boolean;
+  mentioned: boolean;
+  /** The user's login, or their team, if it is asked to review. */
+  asked: string | null;
+  /** Null for an item that is muted, snoozed, Done or archived. */
   turn: Turn | null;
+  waiting: Wait | null;
+  /** When its turn or its wait began. */
+  waitingSince: number | null;
+  lastEvent: ItemEvent | null;
+  /** What others did that the user has not seen, oldest first. */
+  unread: readonly ItemEvent[];
   unreadCount: number;
+  /** Its share of every total: none while it is muted or snoozed, or of what another account has counted. */
+  badgeCount: number;
+  unseen: boolean;
+  done: boolean;
+  starred: boolean;
   muted: boolean;
-  /** Null once the snooze has ended. */
-  snoozedUntil: number | null;
+  snoozedUntil: SnoozeEnd | null;
 }
 
 export const itemKey = (serverId: string, nodeId: string): ItemKey =>
   `${serverId}/${nodeId}`;
+
+/** `owner/name#number` */
+export const referenceOf = ({ repo, row }: Item) =>
+  `${repo.fullName}#${row.number}`;
 
 export const webUrlOf = ({ server, repo, row }: Item) =>
   `${server.webBase}/${repo.fullName}/${row.kind === 'pr' ? 'pull' : 'issues'}/${row.number}`;

@@ -8,7 +8,10 @@ export type ProblemKind =
   | 'keychain'
   | 'rateLimited'
   | 'refused'
+  | 'pullsRefused'
+  | 'issuesRefused'
   | 'sso'
+  | 'ipAllowList'
   | 'notFound'
   | 'moved'
   | 'serverError'
@@ -44,9 +47,17 @@ export class TrackerError extends Error {
 export const kindOf = (error: unknown): ProblemKind =>
   error instanceof TrackerError ? error.kind : 'unexpected';
 
+/** For a `catch`: gives undefined for these problems, and throws any other. */
+export const ignoring =
+  (...kinds: ProblemKind[]) =>
+  (error: unknown) => {
+    if (!kinds.includes(kindOf(error))) throw error;
+    return undefined;
+  };
+
 /** Keeps the age of a problem that goes on. */
 export const ongoing = (
-  previous: Problem | null,
+  previous: Problem | null | undefined,
   kind: ProblemKind,
   now: number,
 ): Problem => (previous?.kind === kind ? previous : { kind, since: now });

@@ -1,71 +1,83 @@
-import type { Authored, CiState, Item, Row, Section, Turn } from './item';
-import { isUnread, wasJustRead, type Mark } from './mark';
+import {
+  isComment,
+  isVerdict,
+  isWritten,
+  makesUnseen,
+  sourceOf,
+  type ItemEvent,
+} from './event';
+import type { Item, Row, Section } from './item';
+import { isUnread, wasJustTouched, type Mark, type ReadLine } from './mark';
+import { actorOf, isByMe, namesOf, type Me } from './me';
+import type { Part } from './scope';
 import type { Settings } from './settings';
 import { DAY_MS } from './time';
 
-export const normalLogin = (text: string) =>
-  text
-    .trim()
-    .toLowerCase()
-    .replace(/^@|\[bot\]$/g, '');
-
-/** Gives a test that is true for an author whose comments neither count nor alert. */
-export function authorFilter({
-  ignoredAuthors,
-  ignoreBots,
-}: Pick<Settings, 'ignoredAuthors' | 'ignoreBots'>) {
-  const ignored = new Set(ignoredAuthors.map(normalLogin));
-  return ({ author, bot }: Authored) =>
-    (ignoreBots && bot === true) ||
-    (ignored.size > 0 && ignored.has(author.toLowerCase()));
+/** False for the user's own actions, for what an ignored author wrote, and for a team that is switched off. */
+export function concernsMe(event: ItemEvent, me: Me) {
+  const actor = actorOf(event);
+  return (
+    !isByMe(actor, me) &&
+    !(isWritten(event) && me.ignores(actor)) &&
+    (event.team === undefined || me.teams.includes(event.team))
+  );
 }
 
-export const involvesMe = (row: Row) =>
-  (row.mine ??
-    row.participated ??
-    row.mentioned ??
-    row.pull?.reviewRequested) === true;
+/** The part of an item that must be synced for an event to be found. */
+export function partOf(event: ItemEvent, row: Row): Part {
+  if (event.type === 'status') return 'statuses';
+  if (isVerdict(event) || event.type === 'readyToMerge') return 'reviews';
+  return isWritten(event) && sourceOf(event) !== row.id ? 'comments' : 'basics';
+}
 
-export function sectionOf(row: Row, snoozed: boolean): Section {
+export const isAssigned = (row: Row, { login }: Me) =>
+  row.assignees?.includes(login) === true;
+
+/** The user's login, or else one of their teams, if it is asked to review. */
+export function whoIsAsked({ pull }: Row, me: Me) {
+  const requested = pull?.requested;
+  return requested && namesOf(me).find(name => requested.includes(name));
+}
+
+export const isMentioned = (row: Row, me: Me) =>
+  row.events.some(event => event.type === 'mention' && concernsMe(event, me));
+
+export const involvesMe = (row: Row, me: Me) =>
+  isByMe(row, me) ||
+  isAssigned(row, me) ||
+  row.participated === true ||
+  whoIsAsked(row, me) !== undefined ||
+  isMentioned(row, me);
+
+export function sectionOf(row: Row, me: Me, snoozed: boolean): Section {
   if (row.state !== 'open') return row.state;
   if (snoozed) return 'snoozed';
-  if (row.mine) return 'mine';
+  if (isByMe(row, me) || isAssigned(row, me)) return 'mine';
   if (row.participated) return 'participated';
-  return involvesMe(row) ? 'mentioned' : 'others';
+  return involvesMe(row, me) ? 'mentioned' : 'others';
 }
 
-export function turnOf(
-  row: Row,
-  login: string,
-  ci: CiState | null,
-  withReviews: boolean,
-): Turn | null {
-  const { pull } = row;
-  if (row.state !== 'open') return null;
-  if (pull?.reviewRequested) return 'review';
-  if (row.awaitsReply) return 'mention';
-  if (!pull || !row.mine || row.author !== login) return null;
-  if (ci === 'failure') return 'ci';
-  if (pull.conflict) return 'conflict';
-  return withReviews && pull.changesRequested ? 'changes' : null;
-}
+export const unreadEvents = (row: Row, line: ReadLine, me: Me) =>
+  row.events.filter(event => isUnread(event, line) && concernsMe(event, me));
 
-export const unreadOf = (row: Row, mark: Mark | undefined, floor: number) =>
-  (row.unread ?? []).filter(stub => isUnread(stub, mark?.read, floor));
-
-/** Whether an item's unread comments belong in the badge. */
-export const counts = (item: Item) => !item.muted && item.snoozedUntil === null;
+/** A muted or snoozed item neither counts nor alerts. */
+export const isActive = (item: Pick<Item, 'muted' | 'snoozedUntil'>) =>
+  !item.muted && item.snoozedUntil === null;
 
 export const retentionStart = ({ retentionDays }: Settings, now: number) =>
   now - retentionDays * DAY_MS;
 
 /** Whether a merged or closed item stays past the retention time. */
-export const isHeld = (
+export const outlastsRetention = (
   row: Row,
   mark: Mark | undefined,
-  floor: number,
+  line: ReadLine,
+  me: Me,
   now: number,
 ) =>
-  Boolean(mark?.muted ?? mark?.flagged) ||
-  wasJustRead(mark, now) ||
-  (involvesMe(row) && unreadOf(row, mark, floor).length > 0);
+  Boolean(mark?.muted ?? mark?.starred ?? mark?.flagged) ||
+  wasJustTouched(mark, now) ||
+  (involvesMe(row, me) &&
+    unreadEvents(row, line, me).some(
+      event => isComment(event) || makesUnseen(event),
+    ));

@@ -13,6 +13,10 @@ export interface Server extends Bases {
   login: string;
   /** The account's node id, which outlasts a change of login. */
   userId: string;
+  /** The account's teams as `org/team`, parents included. */
+  teams: string[];
+  /** Those whose review requests and mentions the user does not want. */
+  teamsOff: string[];
   /** A disabled server neither syncs nor counts. */
   enabled: boolean;
   /** Stops syncing until a new token is saved. What was synced stays listed. */
@@ -35,21 +39,21 @@ export interface ServerStatus {
   /** A bucket is absent where the server sets no limit. */
   quota: Partial<Record<Bucket, Quota>>;
   pausedUntil: number | null;
+  /** Only REST calls wait for this, which the items do not need. */
+  restPausedUntil?: number;
   /** The last wait after a limit that named no time. It doubles while the limit lasts. */
   backoffMs?: number;
   watchListGap: WatchListGap | null;
   watchListAt: number | null;
-  /** Where the rotating share of the CI poll goes on. */
-  ciTurn: number;
+  /** Why the last search for the user's items failed. */
+  searchProblem?: Problem;
+  /** Why the user's teams could not be read. */
+  teamsProblem?: Problem;
+  teamsAt?: number;
 }
 
 export const LONGEST_PAUSE_MS = 3_600_000;
 
 /** A pause that ends too far ahead was recorded under a wrong device clock. */
-export const isPaused = (
-  { pausedUntil }: Pick<ServerStatus, 'pausedUntil'>,
-  now: number,
-) =>
-  pausedUntil !== null &&
-  pausedUntil > now &&
-  pausedUntil - now <= LONGEST_PAUSE_MS;
+export const isPaused = (until: number | null | undefined, now: number) =>
+  typeof until === 'number' && until > now && until - now <= LONGEST_PAUSE_MS;

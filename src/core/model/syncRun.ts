@@ -16,7 +16,7 @@ export interface SyncRequest {
   deadline?: number;
   /** Stops the run at once. What it has saved stays, and the next run goes on from there. */
   signal?: AbortSignal;
-  /** Reads the watch list even if it is not due. */
+  /** Reads the watch list, the teams and all that involves the user, even if they are not due. */
   watchList?: boolean;
 }
 

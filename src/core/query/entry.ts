@@ -1,5 +1,4 @@
 import type { Item } from '../model/item';
-import { counts } from '../model/rules';
 import { fold } from './fold';
 
 /** A row of the list. It keeps its identity while its item does. */
@@ -28,7 +27,7 @@ export class Entry implements ItemEntry {
 
   constructor(item: Item) {
     this.item = item;
-    this.unread = item.unreadCount && counts(item) ? item.unreadCount : 0;
+    this.unread = item.badgeCount;
     this.created = toSeconds(item.row.createdAt);
   }
 

@@ -1,7 +1,7 @@
 import { hostOf } from '../github/hosts';
 import { ITEM_STATES, SECTIONS, type Item } from '../model/item';
 import { fold, nameKey } from './fold';
-import { memo } from '../model/memo';
+import { memoize } from 'es-toolkit/function';
 import { readCount, readDate, readRange, type PointReader } from './ranges';
 import type { Key, Qualifier } from './syntax';
 
@@ -85,7 +85,7 @@ const names = (
   examples: [],
   test(values) {
     const wanted = new Set(values.map(nameKey));
-    const isWanted = memo(
+    const isWanted = memoize(
       (name: string) =>
         wanted.has(ANY) ||
         spellings(nameKey(name)).some(spelling => wanted.has(spelling)),
@@ -144,7 +144,7 @@ export const FILTERS: Record<Exclude<Key, 'in'>, Filter> = {
   is: flags({
     unread: item => item.unreadCount > 0,
     'my-turn': item => item.turn !== null,
-    'review-requested': item => !!item.row.pull?.reviewRequested,
+    'review-requested': item => item.asked !== null,
     draft: item => !!item.row.pull?.draft,
     conflict: item => !!item.row.pull?.conflict,
     muted: item => item.muted,

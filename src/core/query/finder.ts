@@ -4,7 +4,7 @@ import { planOf, sectionClauses, type Fault, type Plan } from './clauses';
 import { sumUnread, titleOf, type Entry } from './entry';
 import { holds } from './fold';
 import { mapGroups, type Group } from './groups';
-import { memo } from '../model/memo';
+import { memoize } from 'es-toolkit/function';
 import { Order } from './order';
 import { parse } from './parse';
 import { passing, Selections } from './selections';
@@ -117,8 +117,8 @@ export class Finder {
     return {
       selections: new Selections(order),
       unread: null as readonly Entry[] | null,
-      valuesOf: memo((key: Key) => tally(order.entries, key)),
-      someTitleHas: memo((text: string) =>
+      valuesOf: memoize((key: Key) => tally(order.entries, key)),
+      someTitleHas: memoize((text: string) =>
         order.entries.some(entry => holds(titleOf(entry), text)),
       ),
     };

@@ -1,5 +1,5 @@
 import { SECTIONS, type Item } from '../model/item';
-import { memo } from '../model/memo';
+import { memoize } from 'es-toolkit/function';
 import type { Grouping, Layout } from '../model/settings/views';
 import { sumUnread, type Entry } from './entry';
 import { compareText, nameKey, naturalKey } from './fold';
@@ -14,8 +14,8 @@ export interface Group {
 }
 
 // Both grow only with the names of repositories and labels.
-const keyOf = memo(nameKey);
-const nameOrder = memo(naturalKey);
+const keyOf = memoize(nameKey);
+const nameOrder = memoize(naturalKey);
 
 const groupOf = (name: string, entries: readonly Entry[]): Group => ({
   name,
@@ -61,12 +61,12 @@ export function groupBy(order: Order, layout: Layout): Group[] {
     return entries.length ? [groupOf('', entries)] : [];
   }
   const byId = new Map<string, [name: string, members: Entry[]]>();
-  const membersOf = memo((name: string) => {
+  const membersOf = memoize((name: string) => {
     const [known = name, members = []] = byId.get(keyOf(name)) ?? [];
     byId.set(keyOf(name), [known < name ? known : name, members]);
     return members;
   });
-  const listsUnder = memo((names: Names) =>
+  const listsUnder = memoize((names: Names) =>
     typeof names === 'string'
       ? [membersOf(names)]
       : [...new Set(names.map(({ name }) => membersOf(name)))],

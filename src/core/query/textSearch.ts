@@ -1,4 +1,4 @@
-import { chunks } from '../model/collections';
+import { chunk } from 'es-toolkit/array';
 import type { ItemKey, Row } from '../model/item';
 import type { Plan } from './clauses';
 import { titleOf, type Entry } from './entry';
@@ -42,11 +42,11 @@ export class TextSearch {
         return verdict;
       });
     const reading: Reading = async (read, signal) => {
-      for (const chunk of chunks([...waiting], CHUNK)) {
+      for (const part of chunk([...waiting], CHUNK)) {
         if (signal.aborted) {
           return;
         }
-        await this.judge(chunk, read);
+        await this.judge(part, read);
         await breathe();
       }
     };

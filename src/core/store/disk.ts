@@ -1,4 +1,4 @@
-import { chunks } from '../model/collections';
+import { chunk } from 'es-toolkit/array';
 import { parseJson } from '../model/json';
 import { TrackerError } from '../model/problem';
 import type { Storage } from '../ports';
@@ -117,7 +117,7 @@ export class Disk {
   private async get(keys: readonly string[]) {
     const parts = await asStorageError(() =>
       Promise.all(
-        chunks(keys, KEYS_PER_CALL).map(part => this.storage.getMany(part)),
+        chunk(keys, KEYS_PER_CALL).map(part => this.storage.getMany(part)),
       ),
     );
     return keys.map(
@@ -126,7 +126,7 @@ export class Disk {
   }
 
   private async set(entries: readonly Entry[]) {
-    for (const part of chunks(entries, KEYS_PER_CALL)) {
+    for (const part of chunk(entries, KEYS_PER_CALL)) {
       await asStorageError(() =>
         this.storage.setMany(Object.fromEntries(part)),
       );
@@ -134,7 +134,7 @@ export class Disk {
   }
 
   private async remove(keys: readonly string[]) {
-    for (const part of chunks(keys, KEYS_PER_CALL)) {
+    for (const part of chunk(keys, KEYS_PER_CALL)) {
       await asStorageError(() => this.storage.removeMany(part));
     }
   }

@@ -1,53 +1,137 @@
-import { unlessEmpty } from '../model/collections';
-import { KINDS, type Row } from '../model/item';
-import type { RepoRef } from '../model/repository';
-import { covers } from '../model/scope';
+import type { Identity, Row } from '../model/item';
+import { unfilteredMe } from '../model/me';
+import {
+  feedsOf,
+  type Feed,
+  type RepoRef,
+  type Repository,
+} from '../model/repository';
+import { involvesMe } from '../model/rules';
+import { OVERLAP_MS } from '../model/time';
+import {
+  movePosition,
+  positionOf,
+  raiseSince,
+  repoPositionSlot,
+} from './positions';
+import { PRIORITY, queue } from './queue';
 import { merge, type Draft } from './slot';
 import {
+  baselinesSlot,
   labelsSlot,
-  ledgersSlot,
-  repoCacheSlot,
   repoIdsSlot,
   repoSlot,
+  serverOf,
 } from './slots';
-import { marks, notices, rows } from './tables';
+import { alertStates, marks, rows, TABLES } from './tables';
 import { removeTexts } from './texts';
 
-export function dropRow(draft: Draft, repo: RepoRef, row: Row) {
+function removeRow(draft: Draft, repo: RepoRef, row: Row) {
   rows.remove(draft, repo, row);
   removeTexts(draft, repo.serverId, row);
 }
 
-/** Forgets what GitHub said about a repository, and keeps what brings the same counts back. */
-export function dropRepoCache(draft: Draft, repo: RepoRef) {
-  const stored = rows.all(draft, repo);
-  for (const kind of KINDS) {
-    const ledger = draft.get(ledgersSlot(repo))[kind];
-    if (!ledger) continue;
-    // No listing reaches a closed item that stayed past the retention time.
-    const closed = stored
-      .filter(row => row.kind === kind && row.state !== 'open')
-      .map(({ id }) => [id, false] as const);
-    const owed = unlessEmpty({ ...Object.fromEntries(closed), ...ledger.owed });
-    merge(draft, ledgersSlot(repo), { [kind]: { ...ledger, owed } });
+/** Forgets an item, but not the user's choices about it. */
+export function dropItem(draft: Draft, repo: RepoRef, item: Identity) {
+  const row = rows.get(draft, repo, item);
+  if (row) removeRow(draft, repo, row);
+  queue.remove(draft, repo, item);
+}
+
+/** Forgets an item that may turn up again. */
+export function dropRow(draft: Draft, repo: RepoRef, row: Row) {
+  dropItem(draft, repo, row);
+  raiseSince(draft, { repo, kind: row.kind }, row.updatedAt);
+}
+
+/** Starts the time after which a mark follows its item. */
+export function orphanMark(
+  draft: Draft,
+  repo: RepoRef,
+  item: Identity,
+  now: number,
+) {
+  if (marks.get(draft, repo, item))
+    marks.patch(draft, repo, item, { orphanedAt: now });
+}
+
+/** Drops a row and queues its item, keeping what tells its news from its history. */
+function refetchLater(draft: Draft, repo: RepoRef, row: Row, mine: boolean) {
+  removeRow(draft, repo, row);
+  queue.patch(draft, repo, row, {
+    priority: mine ? PRIORITY.involvesMe : PRIORITY.backlog,
+    since: 0,
+    searchedAt: undefined,
+    lastKnown: {
+      ...row,
+      title: '',
+      milestone: undefined,
+      avatarUrl: undefined,
+      labelIds: undefined,
+      pages: undefined,
+    },
+  });
+}
+
+/** Drops a feed's rows. Those that involve the user are queued, and so are closed ones, which no list may reach. */
+function dropRows(draft: Draft, feed: Feed, alsoQueue: (row: Row) => unknown) {
+  const { repo } = feed;
+  const me = unfilteredMe(serverOf(draft, repo.serverId));
+  for (const row of rows.inFeed(draft, feed)) {
+    const mine = involvesMe(row, me);
+    if (mine || row.state !== 'open' || alsoQueue(row))
+      refetchLater(draft, repo, row, mine);
+    else dropRow(draft, repo, row);
   }
-  for (const { id, number, kind, state, pull, scope } of stored) {
-    if (state !== 'open' || !pull?.ci || !covers(scope, 'statuses')) continue;
-    const notice = notices.get(draft, repo, { id, number });
-    notices.put(draft, repo, { id, number, kind, ...notice, ci: pull.ci });
+}
+
+/** Forgets what GitHub said about a repository. The same rows and counts come back, and only news alerts. */
+export function dropRepoCache(draft: Draft, repo: Repository) {
+  for (const feed of feedsOf(repo)) {
+    const { watermark } = positionOf(draft, feed);
+    dropRows(
+      draft,
+      feed,
+      row =>
+        row.updatedAt > (watermark ?? 0) - OVERLAP_MS ||
+        row.pull?.ci?.state === 'pending' ||
+        (queue.get(draft, repo, row) ?? alertStates.get(draft, repo, row)),
+    );
+    if (watermark !== undefined)
+      movePosition(draft, feed, { backlog: { of: 'all' } });
   }
-  stored.forEach(row => removeTexts(draft, repo.serverId, row));
-  rows.clear(draft, repo);
-  draft.set(repoCacheSlot(repo), {});
   draft.set(labelsSlot(repo), {});
+}
+
+/** Stops listing a feed. If it is followed again, what happened meanwhile is silent. */
+export const unfollow = (draft: Draft, feed: Feed) =>
+  merge(draft, repoPositionSlot(feed.repo), {
+    [feed.kind]: { since: positionOf(draft, feed).since },
+  });
+
+/** Drops what was synced of a hidden feed. If it is shown again, the same rows and counts come back in silence. */
+export function dropFeed(draft: Draft, feed: Feed) {
+  dropRows(draft, feed, () => false);
+  for (const { lastKnown, ...entry } of queue.inFeed(draft, feed)) {
+    const { id, number, kind, priority } = entry;
+    queue.put(draft, feed.repo, {
+      id,
+      number,
+      kind,
+      priority,
+      lastKnown: lastKnown && { ...lastKnown, scope: 0 },
+    });
+  }
 }
 
 /** Removes a repository with the choices made in it. */
 export function dropRepo(draft: Draft, repo: RepoRef) {
-  dropRepoCache(draft, repo);
-  marks.clear(draft, repo);
-  notices.clear(draft, repo);
-  draft.set(ledgersSlot(repo), {});
+  rows.all(draft, repo).forEach(row => removeTexts(draft, repo.serverId, row));
+  // Emptied and not removed, because a kill can come between a write and its removals.
+  TABLES.forEach(table => table.clear(draft, repo));
+  draft.set(repoPositionSlot(repo), {});
+  draft.set(labelsSlot(repo), {});
+  draft.set(baselinesSlot(repo), {});
   draft.remove(repoSlot(repo).key);
   const ids = repoIdsSlot(repo.serverId);
   draft.set(

@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import { sameJson } from '../model/collections';
 import { parseJson } from '../model/json';
-import { createLock } from '../model/lock';
 import { TrackerError } from '../model/problem';
 import type { Storage } from '../ports';
 import { Disk } from './disk';
@@ -18,7 +18,7 @@ const fits = ({ empty, isWhole }: Slot<unknown>, value: unknown) =>
 /** Stored values, mirrored in memory once loaded. A change reaches memory only once it is saved. */
 export class Store implements Reader {
   private readonly values = new Map<string, unknown>();
-  private readonly lock = createLock();
+  private readonly lock = pLimit(1);
   private readonly disk: Disk;
   private readonly onChange: () => void;
   private sealed = false;

@@ -1,27 +1,25 @@
+import type { Check, Comment, Description } from '../model/conversation';
 import type { CiSummary, Row } from '../model/item';
 import { parseJson } from '../model/json';
-import type { Check, Comment, Thread } from '../model/thread';
 import type { Draft } from './slot';
 import { cachePrefix } from './slots';
 import type { Store } from './store';
 
-/** With up to three bytes a character, a page stays under a megabyte. */
-const PAGE_LENGTH = 250_000;
-
-export type Opening = Pick<Thread, 'body' | 'reactions' | 'links'>;
+/** In characters. A new comment rewrites the last page, so pages are short. A longer comment has one to itself. */
+const COMMENT_PAGE_LENGTH = 4000;
 
 /** The checks behind one CI result. */
-export interface CheckList extends Pick<CiSummary, 'commit' | 'counts'> {
+interface CheckList extends Pick<CiSummary, 'commit' | 'counts'> {
   checks: Check[];
 }
 
 const textKey = (serverId: string, itemId: string, part: string | number) =>
   `${cachePrefix(serverId)}text/${itemId}/${part}`;
 
-export const openingKey = (serverId: string, itemId: string) =>
+export const descriptionKey = (serverId: string, itemId: string) =>
   textKey(serverId, itemId, 'body');
 
-export const checksKey = (serverId: string, itemId: string) =>
+const checksKey = (serverId: string, itemId: string) =>
   textKey(serverId, itemId, 'checks');
 
 export const pageKeys = (
@@ -29,15 +27,15 @@ export const pageKeys = (
   { id, pages = 0 }: Pick<Row, 'id' | 'pages'>,
 ) => Array.from({ length: pages }, (_, page) => textKey(serverId, id, page));
 
-/** Packs comments into JSON arrays by size, so that a new one rewrites only the last. */
-export function paginate(comments: readonly Comment[]) {
+/** Packs comments into JSON arrays by size. */
+function paginate(comments: readonly Comment[]) {
   const pages: string[][] = [];
   let room = 0;
   for (const comment of comments) {
     const text = JSON.stringify(comment);
     if (text.length > room) {
       pages.push([]);
-      room = PAGE_LENGTH;
+      room = COMMENT_PAGE_LENGTH;
     }
     pages.at(-1)?.push(text);
     room -= text.length;
@@ -47,7 +45,7 @@ export function paginate(comments: readonly Comment[]) {
 
 export function removeTexts(draft: Draft, serverId: string, row: Row) {
   [
-    openingKey(serverId, row.id),
+    descriptionKey(serverId, row.id),
     checksKey(serverId, row.id),
     ...pageKeys(serverId, row),
   ].forEach(key => draft.remove(key));
@@ -62,20 +60,76 @@ export function decodeComments(pages: readonly (string | null | undefined)[]) {
   return decoded.every(page => Array.isArray(page)) ? decoded.flat() : null;
 }
 
-export function decodeOpening(text: string | null | undefined) {
-  const opening = decode<Opening>(text);
-  return typeof opening?.body === 'string' ? opening : null;
+export function decodeDescription(text: string | null | undefined) {
+  const description = decode<Description>(text);
+  return typeof description?.body === 'string' ? description : null;
 }
 
-/** Null if any of the item's text is missing or unreadable. */
-export async function readTexts(store: Store, serverId: string, row: Row) {
-  const [openingText, checksText, ...pages] = await store.read([
-    openingKey(serverId, row.id),
-    checksKey(serverId, row.id),
+export interface Texts {
+  description: Description;
+  comments: Comment[];
+}
+
+/** Each row's text, or undefined where any of it is missing or unreadable. */
+export async function readTexts(
+  store: Store,
+  serverId: string,
+  wanted: readonly Row[],
+): Promise<(Texts | undefined)[]> {
+  const keys = wanted.map(row => [
+    descriptionKey(serverId, row.id),
     ...pageKeys(serverId, row),
   ]);
-  const opening = decodeOpening(openingText);
-  const comments = decodeComments(pages);
-  const checkList = decode<CheckList>(checksText);
-  return opening && comments ? { opening, comments, checkList } : null;
+  const stored = await store.read(keys.flat());
+  return keys.map(({ length }) => {
+    const [first, ...pages] = stored.splice(0, length);
+    const description = decodeDescription(first);
+    const comments = decodeComments(pages);
+    return description && comments ? { description, comments } : undefined;
+  });
+}
+
+const encode = ({ description, comments }: Texts) => [
+  JSON.stringify(description),
+  ...paginate(comments),
+];
+
+/** Writes what differs from the `stored` text of a row, and gives the new number of pages. */
+export function writeTexts(
+  draft: Draft,
+  serverId: string,
+  { id, pages: storedPages = 0 }: Pick<Row, 'id' | 'pages'>,
+  texts: Texts,
+  stored?: Texts,
+) {
+  const next = encode(texts);
+  const earlier = stored ? encode(stored) : [];
+  // Pages that were cut at another length share nothing with the new ones.
+  const comparable = earlier.length === storedPages + 1;
+  const pages = next.length - 1;
+  const keys = [
+    descriptionKey(serverId, id),
+    ...pageKeys(serverId, { id, pages: Math.max(pages, storedPages) }),
+  ];
+  keys.forEach((key, index) => {
+    const text = next[index];
+    if (text === undefined) draft.remove(key);
+    else if (!comparable || text !== earlier[index]) draft.write(key, text);
+  });
+  return pages;
+}
+
+export async function readCheckList(store: Store, serverId: string, row: Row) {
+  const [text] = await store.read([checksKey(serverId, row.id)]);
+  return decode<CheckList>(text);
+}
+
+export function writeCheckList(
+  draft: Draft,
+  serverId: string,
+  row: Row,
+  { commit, counts, checks }: Partial<CheckList> = {},
+) {
+  const key = checksKey(serverId, row.id);
+  if (checks) draft.write(key, JSON.stringify({ commit, counts, checks }));
 }

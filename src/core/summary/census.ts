@@ -1,5 +1,4 @@
 import { SECTIONS, type Item } from '../model/item';
-import { counts } from '../model/rules';
 import type { ItemChanges } from './itemChanges';
 import { hasNews } from './ranking';
 
@@ -20,7 +19,7 @@ export class Census {
     const section = this.sections.get(item.section)!;
     section.total += sign;
     if (item.row.state === 'open') this.open[item.row.kind] += sign;
-    if (counts(item)) section.unread += sign * item.unreadCount;
+    section.unread += sign * item.badgeCount;
     if (hasNews(item)) this.withNews += sign;
   }
 }

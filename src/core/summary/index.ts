@@ -1,22 +1,14 @@
-import type { Clock } from '../ports';
-import type { Store } from '../store/store';
-import type { Snapshot } from '../tracker/snapshot';
+import type { Snapshot } from '../model/snapshot';
+import type { TrackerState } from '../store/trackerState';
 import { updatePinned } from './pinned';
 import type { Surfaces, Translate } from './ports';
 import { updateSearch } from './search';
 import { entryPicker } from './searchEntries';
 import { summarizer, syncedAt } from './summary';
 
-interface Source {
-  store: Store;
-  now: Clock;
-  snapshot(): Snapshot;
-  follow(follower: () => Promise<void>): void;
-}
-
 /** Keeps the widget, the watch and system search in step with the lists. */
 export function followSummary(
-  tracker: Source,
+  tracker: TrackerState,
   surfaces: Surfaces,
   t: Translate,
 ) {

@@ -1,6 +1,6 @@
 import { difference, type Difference } from '../model/difference';
 import type { Item } from '../model/item';
-import type { Snapshot } from '../tracker/snapshot';
+import type { Snapshot } from '../model/snapshot';
 
 type Items = Snapshot['items'];
 

@@ -26,6 +26,3 @@ export function shorten(title: string) {
     ? `${characters.slice(0, LONGEST_TITLE - 1).join('')}…`
     : title;
 }
-
-export const referenceOf = ({ repo, row }: Item) =>
-  `${repo.fullName}#${row.number}`;

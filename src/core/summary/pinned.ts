@@ -1,5 +1,5 @@
 import { parseLink } from '../model/link';
-import type { Snapshot } from '../tracker/snapshot';
+import type { Snapshot } from '../model/snapshot';
 import { titler } from './naming';
 import type { Surfaces, Translate } from './ports';
 import { toEntry } from './searchEntries';

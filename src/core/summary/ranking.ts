@@ -1,5 +1,5 @@
 import type { Item } from '../model/item';
-import { counts } from '../model/rules';
+import { isActive } from '../model/rules';
 import type { ItemChanges } from './itemChanges';
 
 type Before = (a: Item, b: Item) => boolean;
@@ -11,11 +11,12 @@ export const newest: Before = (a, b) =>
     : a.row.updatedAt > b.row.updatedAt;
 
 export const hasNews = (item: Item) =>
-  counts(item) && (item.unreadCount > 0 || item.ciChanged);
+  isActive(item) &&
+  (item.unreadCount > 0 || item.unread.some(({ type }) => type === 'status'));
 
 /** Each test outweighs all those after it. */
 const relevance = (item: Item) =>
-  (counts(item) ? 8 : 0) +
+  (isActive(item) ? 8 : 0) +
   (item.turn !== null || hasNews(item) ? 4 : 0) +
   (item.involved ? 2 : 0) +
   (item.row.state === 'open' ? 1 : 0);

@@ -1,4 +1,4 @@
-import { chunks } from '../model/collections';
+import { chunk } from 'es-toolkit/array';
 import { linkTo } from '../model/link';
 import type { Clock } from '../ports';
 import type { Store } from '../store/store';
@@ -68,7 +68,7 @@ export async function updateSearch(
   }
   if (held.size === 0) return true;
   const { wrong, missing } = compare(on(held), held);
-  const batches = chunks(wrong.concat(missing), BATCH);
+  const batches = chunk(wrong.concat(missing), BATCH);
   for (const [index, batch] of batches.entries()) {
     if (index * BATCH > wrong.length && now() > deadline) return false;
     await send(store, surfaces, batch);

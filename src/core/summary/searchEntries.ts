@@ -1,9 +1,9 @@
-import { itemKey, type Item } from '../model/item';
+import { referenceOf, itemKey, type Item } from '../model/item';
 import { linkTo } from '../model/link';
-import { memo } from '../model/memo';
-import type { Snapshot } from '../tracker/snapshot';
+import { memoize } from 'es-toolkit/function';
+import type { Snapshot } from '../model/snapshot';
 import { itemChanges } from './itemChanges';
-import { referenceOf, titler, type Titler } from './naming';
+import { titler, type Titler } from './naming';
 import type { SearchEntry, Translate } from './ports';
 import { leaders, mostRelevant } from './ranking';
 import { emptySums, PAGES, type Line } from './searchLedger';
@@ -39,8 +39,8 @@ function hash(text: string, seed = 0x811c9dc5) {
 const pageOf = (keyHash: number) => Math.floor((keyHash / 2 ** 32) * PAGES);
 
 // Each start hashes every item, so what many have in common is hashed once.
-const hashServer = memo((id: string) => hash(itemKey(id, '')));
-const hashName = memo((name: string) => hash(name));
+const hashServer = memoize((id: string) => hash(itemKey(id, '')));
+const hashName = memoize((name: string) => hash(name));
 const hashKey = ({ server, row }: Item) => hash(row.id, hashServer(server.id));
 
 function want(item: Item, title: string, rank: number): Wanted {

@@ -1,11 +1,11 @@
 import { present } from '../model/collections';
-import type { Item } from '../model/item';
+import { referenceOf, type Item } from '../model/item';
 import { linkTo } from '../model/link';
-import { counts } from '../model/rules';
-import type { Snapshot } from '../tracker/snapshot';
+import { isActive } from '../model/rules';
+import type { Snapshot } from '../model/snapshot';
 import { Census } from './census';
 import { itemChanges } from './itemChanges';
-import { referenceOf, shorten, titler, type Titler } from './naming';
+import { shorten, titler, type Titler } from './naming';
 import type { Translate } from './ports';
 import { hasNews, leaders, mostRelevant, newest } from './ranking';
 import { SUMMARY_VERSION, type Summary, type SummaryItem } from './schema';
@@ -50,7 +50,7 @@ type Listed = Pick<Snapshot, 'items' | 'totals' | 'settings'>;
 export function summarizer(t: Translate) {
   const changesIn = itemChanges();
   const census = new Census();
-  const latest = leaders(LATEST_ITEMS, newest, counts);
+  const latest = leaders(LATEST_ITEMS, newest, isActive);
   const attention = leaders(WATCH_ITEMS, mostRelevant, hasNews);
   return ({ items, totals, settings }: Listed): Summary => {
     const changes = changesIn(items);

@@ -1,44 +1,108 @@
+import { IDS_PER_FIELD } from '../github/graph';
 import { kindOf, type ProblemKind } from '../model/problem';
-import type { Session } from './session';
+import { DAY_MS, isWithin } from '../model/time';
+import { batchSizesSlot, type BatchSize } from '../store/positions';
+import { merge } from '../store/slot';
+import type { Connection } from './connection';
+
+const FIRST_SIZE = 20;
+const GROWTH = 2.5;
+/** GitHub cuts a request off at 10 seconds, and charges extra for it. */
+const TARGET_MS = 4500;
+const SLOW_MS = 6000;
+/** A reply to so few that is still slow is the network's doing. */
+const LEAST_SIZE_WHEN_SLOW = 10;
 
 /** Failures that a smaller request may avoid, each weighed by how long it keeps the user waiting. */
-const STRIKES: Partial<Record<ProblemKind, number>> = {
+const FAILURE_WEIGHTS: Partial<Record<ProblemKind, number>> = {
   serverError: 1,
   badReply: 1,
   tooLarge: 1,
+  refused: 1,
   timeout: 2,
 };
 
 /** Enough to halve a hundred down to one. More in a row means that the server itself is failing. */
-const MOST_STRIKES = 9;
+const MOST_FAILURES = 9;
 
-/** Works through a list in batches, halving one that fails. An entry that fails by itself goes to `giveUp`. */
-export async function inBatches<T>(
-  session: Session,
-  list: readonly T[],
-  largest: number,
-  run: (batch: T[]) => Promise<unknown>,
-  giveUp: (entry: T, kind: ProblemKind) => unknown = () => undefined,
+interface BatchPlan<T> {
+  /** The size is remembered under this name. */
+  name: string;
+  /** An entry's share of the size, which is 1 unless given. */
+  weigh?(entry: T): number;
+  mostEntries?: number;
+  request(batch: T[]): Promise<unknown>;
+  /** Follows a batch that succeeded, and is not timed with it. */
+  afterwards?(): Promise<unknown>;
+  /** Takes an entry that fails by itself. */
+  giveUp?(entry: T, kind: ProblemKind): unknown;
+}
+
+function sizeAfter(
+  earlier: BatchSize,
+  weight: number,
+  ms: number,
+  now: number,
 ) {
-  let size = largest;
+  const fits = Math.floor(weight * Math.min(GROWTH, TARGET_MS / ms));
+  if (ms > SLOW_MS) {
+    const size = Math.min(earlier.size, Math.max(fits, LEAST_SIZE_WHEN_SLOW));
+    return { ...earlier, size };
+  }
+  const mayGrow = !isWithin(DAY_MS, earlier.failedAt, now);
+  return mayGrow && fits > earlier.size ? { size: fits } : earlier;
+}
+
+/** Works through a list in batches that are sized by how long the server takes over them. */
+export async function inBatches<T>(
+  { client, store, serverId, now, save }: Connection,
+  list: readonly T[],
+  { name, weigh = () => 1, mostEntries = IDS_PER_FIELD, ...plan }: BatchPlan<T>,
+) {
+  const slot = batchSizesSlot(serverId);
+  let current = store.get(slot)[name] ?? { size: FIRST_SIZE };
+  let beforeFailures: BatchSize | undefined;
+  let failures = 0;
+
   for (let start = 0; start < list.length;) {
-    const batch = list.slice(start, start + size);
+    const batch: T[] = [];
+    let weight = 0;
+    for (const entry of list.slice(start, start + mostEntries)) {
+      if (batch.length > 0 && weight + weigh(entry) > current.size) break;
+      weight += weigh(entry);
+      batch.push(entry);
+    }
+    // A batch can run inside another, which must not be timed with it.
+    const outerMs = client.slowestMs;
+    client.slowestMs = 1;
     try {
-      await run(batch);
-      session.strikes = 0;
-      size = Math.min(largest, Math.ceil(size * 1.25));
+      await plan.request(batch);
+      current = sizeAfter(current, weight, client.slowestMs, now());
+      failures = 0;
+      start += batch.length;
     } catch (error) {
       const kind = kindOf(error);
-      session.strikes += STRIKES[kind] ?? Infinity;
+      failures += FAILURE_WEIGHTS[kind] ?? Infinity;
       // With no usable answer yet, neither a time-out nor the last entry's failure is an entry's fault.
-      const isLast = batch.length === 1 && start === list.length - 1;
-      const down = !session.client.answered && (kind === 'timeout' || isLast);
-      if (down || session.strikes > MOST_STRIKES) throw error;
-      // Each time-out is a long wait, so it must find a slow entry in fewer tries.
-      size = Math.ceil(batch.length / (kind === 'timeout' ? 10 : 2));
-      if (batch.length > 1) continue;
-      for (const entry of batch) await giveUp(entry, kind);
+      const isLast = start === list.length - 1;
+      const down = !client.answered && (kind === 'timeout' || isLast);
+      if (down || failures > MOST_FAILURES) throw error;
+      if (batch.length > 1) {
+        beforeFailures ??= current;
+        // Each time-out is a long wait, so it must find a slow entry in fewer tries.
+        const size = weight / (kind === 'timeout' ? 10 : 2);
+        current = { size, failedAt: now() };
+      } else {
+        // One entry was at fault, and not the size.
+        current = beforeFailures ?? current;
+        for (const entry of batch) await plan.giveUp?.(entry, kind);
+        start += 1;
+      }
+    } finally {
+      client.slowestMs = outerMs;
     }
-    start += batch.length;
+    if (client.answered)
+      await save(draft => merge(draft, slot, { [name]: current }));
+    if (failures === 0) await plan.afterwards?.();
   }
 }

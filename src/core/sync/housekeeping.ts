@@ -1,56 +1,115 @@
-import { KINDS } from '../model/item';
-import { visibilityOf } from '../model/repository';
-import { isHeld, retentionStart } from '../model/rules';
-import { sharedScope } from '../model/scope';
-import { dropRow } from '../store/dropping';
-import { merge, type Draft } from '../store/slot';
-import { ledgersSlot, readFloor, repoCacheSlot, reposOf } from '../store/slots';
-import { marks, notices, rows } from '../store/tables';
-import { ledgerOf, rowsOf } from './feed';
-import type { Session } from './session';
+import { uniq } from 'es-toolkit/array';
+import { findGone, NODES_PER_LOOK, readRepos } from '../github/repos';
+import { present } from '../model/collections';
+import { isComment, sourceOf } from '../model/event';
+import type { Label, Row } from '../model/item';
+import { isUnread } from '../model/mark';
+import { feedsOf, isFollowed, type Repository } from '../model/repository';
+import { DAY_MS, isWithin } from '../model/time';
+import { movePosition, positionOf, repoPositionSlot } from '../store/positions';
+import { enqueue, PRIORITY } from '../store/queue';
+import { merge, type Draft, type Reader } from '../store/slot';
+import { patchRepo, repoSlot, reposOf } from '../store/slots';
+import { readLineOf, rows } from '../store/tables';
+import { inBatches } from './batches';
+import type { Connection } from './connection';
+import { saveLabels } from './save/labels';
+import { noteMissing } from './save/problems';
 
-/** Parts that are no longer synced go stale, so rows stop claiming them and are fetched again if they return. */
-export function narrowScope(draft: Draft, serverId: string, scope: number) {
-  for (const repo of reposOf(draft, serverId)) {
-    for (const row of rows.all(draft, repo)) {
-      const shared = sharedScope(row.scope, scope);
-      if (shared !== row.scope)
-        rows.put(draft, repo, { ...row, scope: shared });
-    }
-  }
+/** The comments whose removal would change a count, a section or a turn. */
+function decisiveComments(reader: Reader, repo: Repository, row: Row) {
+  const line = readLineOf(reader, repo, row);
+  const ids = row.events
+    .filter(
+      event =>
+        event.type === 'mention' || (isComment(event) && isUnread(event, line)),
+    )
+    .map(sourceOf);
+  return uniq(present([...ids, row.myReply?.id])).filter(id => id !== row.id);
 }
 
-/** Drops what was synced of hidden feeds. Marks stay, and showing one again starts with a silent first sync. */
-export function dropHidden(draft: Draft, serverId: string) {
-  for (const repo of reposOf(draft, serverId)) {
-    for (const kind of KINDS) {
-      const feed = { repo, kind };
-      if (visibilityOf(repo, kind) !== 'hidden' || !ledgerOf(draft, feed))
-        continue;
-      rowsOf(draft, feed).forEach(row => dropRow(draft, repo, row));
-      for (const notice of notices.all(draft, repo)) {
-        if (notice.kind === kind)
-          notices.put(draft, repo, {
-            ...notice,
-            heard: undefined,
-            ci: undefined,
-          });
-      }
-      merge(draft, ledgersSlot(repo), { [kind]: undefined });
-      merge(draft, repoCacheSlot(repo), { [kind]: undefined });
-    }
-  }
+/** Open items are asked for by id only where a count of them has not shown that all are there. */
+const nodesToLookFor = (reader: Reader, repo: Repository, whole: Set<Row>) =>
+  rows
+    .all(reader, repo)
+    .flatMap(row =>
+      [
+        ...(whole.has(row) ? [] : [row.id]),
+        ...decisiveComments(reader, repo, row),
+      ].map(id => ({ id, repo, row })),
+    );
+
+function saveUsedLabels(
+  draft: Draft,
+  repo: Repository,
+  labels: Record<string, Label>,
+) {
+  const used = new Set(rows.all(draft, repo).flatMap(row => row.labelIds));
+  saveLabels(draft, repo, known =>
+    Object.keys(known).map(id => [id, (used.has(id) && labels[id]) || null]),
+  );
 }
 
-/** Merged and closed items leave once the retention time has passed. */
-export function dropExpired(draft: Draft, { server, settings, now }: Session) {
-  const start = retentionStart(settings, now());
-  for (const repo of reposOf(draft, server.id)) {
-    for (const row of rows.all(draft, repo)) {
-      if (row.state === 'open' || row.updatedAt >= start) continue;
-      const floor = readFloor(draft, repo, row.kind);
-      if (!isHeld(row, marks.get(draft, repo, row), floor, now()))
-        dropRow(draft, repo, row);
+async function check(connection: Connection, repos: Repository[]) {
+  const { client, store, settings, now } = connection;
+  const { details, counts } = await readRepos(client, repos, {
+    counted: repos.flatMap(feedsOf).filter(isFollowed),
+    labels: settings.syncLabels,
+  });
+  const feeds = counts.map(({ feed, open }) => {
+    const stored = rows.inFeed(store, feed).filter(row => row.state === 'open');
+    return { feed, stored, lacking: open - stored.length };
+  });
+  const whole = new Set(feeds.flatMap(one => (one.lacking ? [] : one.stored)));
+  const nodes = details.flatMap(({ repo, found }) =>
+    typeof found === 'string' ? [] : nodesToLookFor(store, repo, whole),
+  );
+  const gone: typeof nodes = [];
+  await inBatches(connection, nodes, {
+    name: 'exist',
+    weigh: ({ id, row }) => (id === row.id ? 0.5 : 0.04),
+    mostEntries: NODES_PER_LOOK,
+    request: async batch => gone.push(...(await findGone(client, batch))),
+  });
+
+  await connection.save(draft => {
+    const isKnown = ({ repo }: { repo: Repository }) =>
+      draft.get(repoSlot(repo));
+    for (const { repo, found } of details.filter(isKnown)) {
+      merge(draft, repoPositionSlot(repo), { checkedAt: now() });
+      noteMissing(draft, repo, typeof found === 'string' ? found : null);
+      if (typeof found === 'string') continue;
+      patchRepo(draft, repo, { ...found.facts, id: repo.id });
+      if (settings.syncLabels) saveUsedLabels(draft, repo, found.labels);
     }
-  }
+    for (const { feed, lacking } of feeds) {
+      const { backlog = { of: 'open' as const } } = positionOf(draft, feed);
+      if (lacking > 0 && isKnown(feed)) movePosition(draft, feed, { backlog });
+    }
+    for (const { repo, row } of gone.filter(isKnown))
+      enqueue(draft, repo, row, { priority: PRIORITY.housekeeping });
+  });
+}
+
+/** Looks daily for what moves no update time: deleted and moved items, deleted and hidden comments, names and labels. */
+export async function keepHouse(connection: Connection) {
+  const { store, serverId, now } = connection;
+  const synced = reposOf(store, serverId).filter(
+    repo =>
+      !repo.isArchived &&
+      !repo.unconfirmed &&
+      (feedsOf(repo).some(isFollowed) || !rows.isEmpty(store, repo)),
+  );
+  const checkedAt = (repo: Repository) =>
+    store.get(repoPositionSlot(repo)).checkedAt;
+  await connection.save(draft => {
+    for (const repo of synced.filter(one => !checkedAt(one)))
+      merge(draft, repoPositionSlot(repo), { checkedAt: now() });
+  });
+  const due = synced.filter(repo => !isWithin(DAY_MS, checkedAt(repo), now()));
+  await inBatches(connection, due, {
+    name: 'repos',
+    weigh: () => 0.4,
+    request: batch => check(connection, batch),
+  });
 }

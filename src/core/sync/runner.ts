@@ -1,27 +1,36 @@
-import type { ItemKey } from '../model/item';
 import { kindOf, ongoing } from '../model/problem';
 import { isPaused, type Server } from '../model/server';
+import type { Snapshot, SyncProgress } from '../model/snapshot';
 import type { SyncRequest, SyncRun } from '../model/syncRun';
+import type { Clock } from '../ports';
 import { merge } from '../store/slot';
 import { findServer, serversSlot, statusSlot } from '../store/slots';
-import type { Core } from '../tracker/core';
-import type { SyncProgress } from '../tracker/snapshot';
+import type { Store } from '../store/store';
+import type { Connection, Connections } from './connection';
 import { logRun } from './runs';
-import { withSession, type Session } from './session';
-import { syncServer } from './syncServer';
+import { syncServer, type SyncObserver } from './syncServer';
 
-type Outcome = SyncRun['outcome'];
+type RunOutcome = SyncRun['outcome'];
+
+interface RunnerHost extends Omit<SyncObserver, 'report'> {
+  store: Store;
+  now: Clock;
+  connections: Connections;
+  whenReady(): Promise<void>;
+  /** Lets alerts, the badge and the summary catch up. */
+  publish(): Promise<void>;
+  report(activity: Partial<Pick<Snapshot, 'syncing' | 'progress'>>): void;
+}
 
 /** Runs one sync at a time, whoever asks, with the servers side by side. */
 export class Runner {
-  visible: ReadonlySet<ItemKey> = new Set();
-  private readonly core: Core;
+  private readonly host: RunnerHost;
   private readonly progress = new Map<string, SyncProgress>();
   private running: Promise<SyncRun> | undefined;
   private queued: { request: SyncRequest; run: Promise<SyncRun> } | undefined;
 
-  constructor(core: Core) {
-    this.core = core;
+  constructor(host: RunnerHost) {
+    this.host = host;
   }
 
   /** A pull or a change must see what happened after the running sync began, so it waits for a run of its own. */
@@ -46,22 +55,21 @@ export class Runner {
     this.running = this.run(request).finally(() => {
       if (this.queued) return;
       this.running = undefined;
-      this.core.state.report({ syncing: false });
+      this.host.report({ syncing: false });
     });
-    this.core.state.report({ syncing: true });
+    this.host.report({ syncing: true });
     return this.running;
   }
 
   private async run(request: SyncRequest): Promise<SyncRun> {
-    const { state, store, now, whenReady } = this.core;
+    const { store, now, whenReady } = this.host;
     const startedAt = now();
-    const sessions: Session[] = [];
+    const opened: Connection[] = [];
     const outcomes = await whenReady().then(
       () => {
-        state.invalidate();
         const enabled = store.get(serversSlot).filter(server => server.enabled);
         return Promise.all(
-          enabled.map(server => this.runServer(server, request, sessions)),
+          enabled.map(server => this.runServer(server, request, opened)),
         );
       },
       (error: unknown) => [kindOf(error)],
@@ -70,8 +78,8 @@ export class Runner {
       trigger: request.trigger,
       startedAt,
       durationMs: now() - startedAt,
-      requests: sessions.reduce((sum, { client }) => sum + client.requests, 0),
-      changes: sessions.reduce((sum, { changes }) => sum + changes, 0),
+      requests: opened.reduce((sum, { client }) => sum + client.requests, 0),
+      changes: opened.reduce((sum, { changed }) => sum + changed.size, 0),
       outcome: outcomes.find(outcome => outcome !== 'done') ?? 'done',
     };
     // A full disk is already in the outcome.
@@ -82,19 +90,18 @@ export class Runner {
   private async runServer(
     { id }: Server,
     request: SyncRequest,
-    sessions: Session[],
+    opened: Connection[],
   ) {
-    const { state, store, now } = this.core;
-    let outcome: Outcome = 'done';
+    const { store, now, connections, publish } = this.host;
+    let outcome: RunOutcome = 'done';
     try {
-      if (isPaused(store.get(statusSlot(id)), now())) outcome = 'rateLimited';
+      if (isPaused(store.get(statusSlot(id)).pausedUntil, now()))
+        outcome = 'rateLimited';
       else {
-        await withSession(this.core, id, request, session => {
-          sessions.push(session);
-          return syncServer(session, {
-            forceWatchList: request.watchList === true,
-            visible: this.visible,
-            publish: () => state.publish(),
+        await connections.open(id, request, connection => {
+          opened.push(connection);
+          return syncServer(connection, request, {
+            ...this.host,
             report: progress => this.report(id, progress),
           });
         });
@@ -104,16 +111,16 @@ export class Runner {
     }
     await this.saveOutcome(id, outcome);
     this.report(id, null);
-    await state.publish();
+    await publish();
     return outcome;
   }
 
-  private async saveOutcome(serverId: string, outcome: Outcome) {
-    const { store, now } = this.core;
+  private async saveOutcome(serverId: string, outcome: RunOutcome) {
+    const { store, now } = this.host;
     // Neither is a fault: the pause is shown by itself, and a stopped run goes on next time.
     if (outcome === 'stopped' || outcome === 'rateLimited') return;
     const status = statusSlot(serverId);
-    const failure = (kind: Exclude<Outcome, 'done'>) => ({
+    const failure = (kind: Exclude<RunOutcome, 'done'>) => ({
       lastError: ongoing(store.get(status).lastError, kind, now()),
     });
     try {
@@ -138,7 +145,7 @@ export class Runner {
     const parts = [...this.progress.values()];
     const sum = (field: keyof SyncProgress) =>
       parts.reduce((total, part) => total + part[field], 0);
-    this.core.state.report({
+    this.host.report({
       progress:
         parts.length > 0 ? { done: sum('done'), total: sum('total') } : null,
     });

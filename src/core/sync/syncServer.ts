@@ -1,170 +1,115 @@
-import type { ItemKey } from '../model/item';
-import { ongoing } from '../model/problem';
-import type { Repository } from '../model/repository';
-import { involvesMe } from '../model/rules';
-import { merge, type Draft } from '../store/slot';
-import { repoCacheSlot, reposOf } from '../store/slots';
-import { rows } from '../store/tables';
-import type { SyncProgress } from '../tracker/snapshot';
-import { feedsOf, ledgerOf, progressOf, rowsOf, type Feed } from './feed';
-import { fetchAll, type Target } from './fetchStep';
-import { dropExpired, dropHidden, narrowScope } from './housekeeping';
-import { startPass } from './passes';
-import { choosePolled } from './polling';
-import { isCaughtUp, probeRepos, saveEtag, type Probed } from './probing';
-import { needsReconciling, reconcile } from './reconcile';
-import type { Session } from './session';
-import { walk } from './walk';
-import { isWatchListDue, refreshWatchList } from './watchList';
+import { uniq } from 'es-toolkit/array';
+import type { Item, ItemKey } from '../model/item';
+import { ignoring } from '../model/problem';
+import type { SyncProgress } from '../model/snapshot';
+import type { SyncRequest } from '../model/syncRun';
+import { DAY_MS, isWithin } from '../model/time';
+import { restartSearches, rotationSlot } from '../store/positions';
+import { PRIORITY, type Priority } from '../store/queue';
+import { merge } from '../store/slot';
+import { statusSlot } from '../store/slots';
+import { applyChoices } from './choices';
+import type { Connection } from './connection';
+import { listBacklog, listChanges } from './discover/list';
+import { choosePolled } from './discover/poll';
+import { planProbes, runProbes } from './discover/probe';
+import { searchMine } from './discover/search';
+import { refreshTeams } from './discover/teams';
+import { isWatchListDue, refreshWatchList } from './discover/watchList';
+import { queueFetcher } from './fetch/queue';
+import { keepHouse } from './housekeeping';
+import { dropExpired } from './retention';
+import { queueStaleRows } from './staleRows';
 
-interface Surroundings {
-  forceWatchList: boolean;
-  visible: ReadonlySet<ItemKey>;
-  /** Lets alerts go out before the slower work begins. */
-  publish(): Promise<void>;
+/** The rest of the app, as a sync sees it. */
+export interface SyncObserver {
+  visible(): ReadonlySet<ItemKey>;
+  item(key: ItemKey): Item | undefined;
+  /** Posts the alerts that have been saved, if there are any. */
+  postAlerts(): Promise<void>;
   report(progress: SyncProgress): void;
 }
 
-/** The repositories to sync, those with items that involve the user first. */
-function activeRepos(session: Session) {
-  const { store, server } = session;
-  const active = reposOf(store, server.id).filter(
-    repo =>
-      !repo.unconfirmed &&
-      feedsOf(repo).length > 0 &&
-      !(repo.isArchived && isCaughtUp(session, repo)),
-  );
-  const urgent = new Set(
-    active.filter(repo => rows.all(store, repo).some(involvesMe)),
-  );
-  return [...urgent, ...active.filter(repo => !urgent.has(repo))];
-}
+/** More of them would delay the search that they travel with. The rest go with the first probe. */
+const OWN_PULLS_WITH_SEARCH = 5;
 
-/** Items to fetch though no listing shows a change. */
-function leftOver(
-  session: Session,
-  repos: readonly Repository[],
-  stale: boolean,
-) {
-  const { store, scope } = session;
-  return repos.flatMap(feedsOf).flatMap((feed): Target[] => {
-    const ids = new Set(
-      Object.keys({
-        ...ledgerOf(store, feed)?.owed,
-        ...progressOf(store, feed).revisit,
-      }),
-    );
-    if (ids.size === 0 && !stale) return [];
-    const stored = rowsOf(store, feed).filter(
-      row => ids.delete(row.id) || (stale && row.scope !== scope),
-    );
-    return [
-      ...stored.map(({ id, number }) => ({ feed, id, number })),
-      ...[...ids].map(id => ({ feed, id })),
-    ];
-  });
-}
+const labelsOnScreen = ({ visible, item }: SyncObserver, serverId: string) =>
+  uniq(
+    [...visible()]
+      .map(item)
+      .flatMap(one => (one?.server.id === serverId && one.row.labelIds) || []),
+  );
 
-async function catchUp(
-  session: Session,
-  probed: readonly Probed[],
-  around: Surroundings,
+/** Brings one server up to date, what involves the user first. It can stop at any point, and the next sync gets further. */
+export async function syncServer(
+  connection: Connection,
+  { trigger, deadline, watchList: forced }: SyncRequest,
+  app: SyncObserver,
 ) {
-  const { store } = session;
-  const repos = probed.map(({ repo }) => repo);
-  const feeds = repos.flatMap(feedsOf);
-  const phaseOf = (feed: Feed) => progressOf(store, feed).pass?.phase;
-  const isFull = (feed: Feed) =>
-    phaseOf(feed) === 'open' || phaseOf(feed) === 'closed';
-  const resumed = new Set(feeds.filter(phaseOf).map(({ repo }) => repo.id));
-  const start = (list: readonly Probed[]) =>
-    session.save(draft => {
-      for (const { repo, newest } of list) {
-        feedsOf(repo).forEach(feed =>
-          startPass(draft, session, feed, newest[feed.kind]),
-        );
-      }
+  const { store, client, serverId, settings, save, now } = connection;
+  const fetchQueued = queueFetcher(connection, app.visible, app.postAlerts);
+  const fetchMine = () => fetchQueued(PRIORITY.involvesMe);
+  const teamsAt = store.get(statusSlot(serverId)).teamsAt;
+
+  async function catchUp(upTo: Priority) {
+    await listChanges(connection);
+    await fetchQueued(upTo);
+  }
+
+  /** Items need no REST call, so a pause of those skips only this step. */
+  async function withRest(step: (connection: Connection) => Promise<void>) {
+    await step(connection).catch(error => {
+      if (client.rate.isPaused('graphql')) throw error;
+      ignoring('rateLimited')(error);
     });
-
-  await start(probed);
-  const filling = repos.filter(repo => feedsOf(repo).some(isFull));
-  const settled = repos.filter(repo => !filling.includes(repo));
-  const changed = feeds.filter(feed => phaseOf(feed) === 'changed');
-  await walk(session, changed);
-  await fetchAll(session, leftOver(session, settled, false));
-  if (filling.length > 0) {
-    const report = () => {
-      const done = filling.filter(repo => !feedsOf(repo).some(isFull)).length;
-      around.report({ done, total: filling.length });
-    };
-    await around.publish();
-    report();
-    await walk(session, feeds.filter(isFull), report);
   }
-  // A pass that was resumed covers only what had changed when it began.
-  const behind = probed.filter(({ repo }) => resumed.has(repo.id));
-  await start(behind);
-  await walk(
-    session,
-    behind
-      .flatMap(({ repo }) => feedsOf(repo))
-      .filter(feed => phaseOf(feed) === 'changed'),
-  );
-  await fetchAll(session, leftOver(session, repos, true));
 
-  await session.save(draft =>
-    probed.forEach(one => saveEtag(draft, session, one)),
-  );
-}
-
-function saveProblems(draft: Draft, session: Session) {
-  for (const repo of reposOf(draft, session.server.id)) {
-    const kind = session.problems.get(repo.id);
-    const earlier = draft.get(repoCacheSlot(repo)).problem;
-    if (!kind && !earlier) continue;
-    const problem = kind && ongoing(earlier ?? null, kind, session.now());
-    merge(draft, repoCacheSlot(repo), { problem });
-  }
-}
-
-/** Brings one server up to date, the urgent first. It can stop at any point, and the next sync goes on from there. */
-export async function syncServer(session: Session, around: Surroundings) {
-  const { server, scope } = session;
-  await session.save(draft => {
-    dropHidden(draft, server.id);
-    narrowScope(draft, server.id, scope);
+  await save(draft => {
+    applyChoices(draft, serverId, settings);
+    if (forced) restartSearches(draft, serverId);
   });
+  const { own, urgent, inTurn } = choosePolled(
+    connection,
+    trigger === 'background' ? trigger : app.visible(),
+  );
 
-  const repos = activeRepos(session);
-  const { polled, takeTurn } = choosePolled(session, repos, around.visible);
-  const probed = await probeRepos(session, repos, polled, repos.length);
-  await session.save(takeTurn);
-  await catchUp(session, probed, around);
-
-  if (around.forceWatchList || isWatchListDue(session)) {
-    await around.publish();
-    await refreshWatchList(session);
-    const known = new Set(repos.map(({ id }) => id));
-    const all = activeRepos(session);
-    const added = all.filter(({ id }) => !known.has(id));
-    await catchUp(
-      session,
-      await probeRepos(session, added, [], all.length),
-      around,
+  if (!teamsAt || forced) await withRest(refreshTeams);
+  if (settings.syncInvolved)
+    await searchMine(
+      connection,
+      own.splice(0, OWN_PULLS_WITH_SEARCH),
+      fetchMine,
     );
-  }
+  await fetchMine();
+  await catchUp(PRIORITY.change);
 
-  const due = activeRepos(session).filter(
-    repo => !repo.missing && needsReconciling(session, repo),
+  const probes = await planProbes(
+    connection,
+    { urgent: [...own, ...urgent], inTurn },
+    trigger === 'pull' && settings.syncLabels
+      ? labelsOnScreen(app, serverId)
+      : [],
   );
-  if (due.length > 0) {
-    await around.publish();
-    await reconcile(session, due);
-    const answered = due.filter(repo => !needsReconciling(session, repo));
-    await fetchAll(session, leftOver(session, answered, false));
-  }
-  await session.save(draft => {
-    dropExpired(draft, session);
-    saveProblems(draft, session);
-  });
+  // Runs that are too short for all probes take up where the last one ended, or the steps below would never come.
+  const resumeAt = deadline ? store.get(rotationSlot(serverId)).probed : 0;
+  await runProbes(connection, probes.slice(resumeAt));
+  await catchUp(PRIORITY.backlog);
+
+  if (forced || isWatchListDue(connection)) await withRest(refreshWatchList);
+  if (!forced && teamsAt && !isWithin(DAY_MS, teamsAt, now()))
+    await withRest(refreshTeams);
+  await listBacklog(
+    connection,
+    () => fetchQueued(PRIORITY.backlog),
+    app.report,
+  );
+  await keepHouse(connection);
+  await save(draft => queueStaleRows(draft, serverId, settings));
+  await fetchQueued(PRIORITY.housekeeping);
+  await save(draft => dropExpired(draft, serverId, settings, now()));
+
+  if (resumeAt === 0) return;
+  await runProbes(connection, probes.slice(0, resumeAt));
+  await catchUp(PRIORITY.backlog);
+  await save(draft => merge(draft, rotationSlot(serverId), { probed: 0 }));
 }

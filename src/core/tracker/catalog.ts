@@ -1,151 +1,146 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { keepIfSame } from '../model/collections';
-import {
-  KINDS,
-  type Item,
-  type ItemKey,
-  type Kind,
-  type Label,
-  type Row,
-} from '../model/item';
+import { KINDS, type Item, type ItemKey, type Row } from '../model/item';
 import type { Mark } from '../model/mark';
-import type { Repository } from '../model/repository';
-import { counts } from '../model/rules';
+import { meOn } from '../model/me';
 import type { Server } from '../model/server';
 import type { Settings } from '../model/settings';
+import type { Snapshot } from '../model/snapshot';
 import type { Reader } from '../store/slot';
-import { labelsSlot, readFloor } from '../store/slots';
-import { marks, rows } from '../store/tables';
-import { deriveItems, sameItem, type Context } from './derive';
-import { Sharing } from './sharing';
-import type { Snapshot, Totals } from './snapshot';
+import { baselinesSlot, labelsSlot, reposOf } from '../store/slots';
+import { marks, readLineOf, rows } from '../store/tables';
+import { deriveItem, type RepoContext } from './derive';
+import { accountsBeside, withoutCopies } from './sharedItems';
 
-interface Shard {
+interface DerivedShard {
   inputs: readonly unknown[];
   /** When a snooze in it ends. */
   staleAt: number;
-  items: Record<Kind, Item[]>;
-  /** Unread comments that count: on each kind, and on items that involve the user. */
-  unread: Record<Kind | 'involved', number>;
+  items: Item[];
 }
+
+/** The settings that deriving an item reads. */
+const RULES = [
+  'syncInvolved',
+  'syncComments',
+  'syncStatuses',
+  'syncLabels',
+  'syncReviews',
+  'ignoredAuthors',
+  'ignoreBots',
+] as const;
 
 /** The listed items. A shard is derived again only when something that it rests on has changed. */
 export class Catalog {
   items: Snapshot['items'] = { pr: [], issue: [] };
-  private shards = new Map<string, Shard>();
-  private readonly byKey = new Map<ItemKey, Item>();
+  private shards = new Map<string, DerivedShard>();
+  private readonly derived = new Map<ItemKey, Item>();
+  private listed: ReadonlyMap<ItemKey, Item> = this.derived;
 
   get(key: ItemKey) {
-    return this.byKey.get(key);
+    return this.listed.get(key);
+  }
+
+  /** Also finds an item that is listed under another account only. */
+  getCopy(key: ItemKey) {
+    return this.derived.get(key);
   }
 
   refresh(
     reader: Reader,
-    sources: readonly { server: Server; repo: Repository }[],
+    servers: readonly Server[],
     settings: Settings,
     now: number,
   ) {
-    const { syncComments, syncStatuses, syncLabels, syncReviews } = settings;
-    const rules = JSON.stringify([
-      [syncComments, syncStatuses, syncLabels, syncReviews],
-      [settings.ignoredAuthors, settings.ignoreBots],
-    ]);
-    const sharing = new Sharing();
-    const next = new Map<string, Shard>();
-    const replaced: Shard[] = [];
-    for (const { server, repo } of sources) {
-      const labels: Record<string, Label> = reader.get(labelsSlot(repo));
-      const floors = {
-        pr: readFloor(reader, repo, 'pr'),
-        issue: readFloor(reader, repo, 'issue'),
-      };
-      const shared = [rules, server, repo, labels, floors.pr, floors.issue];
-      for (const range of reader.get(rows.index(repo))) {
-        const slot = rows.shard(repo, range);
-        const stored = reader.get(slot);
-        const marked = reader.get(marks.shard(repo, range));
-        const inputs = [stored, marked, ...shared];
-        let shard = this.shards.get(slot.key);
-        if (
-          !shard ||
-          shard.staleAt <= now ||
-          keepIfSame(shard.inputs, inputs) === inputs
-        ) {
-          const context = {
+    const rules = JSON.stringify(RULES.map(key => settings[key]));
+    const next = new Map<string, DerivedShard>();
+    const built: DerivedShard[] = [];
+    for (const server of servers) {
+      const me = meOn(server, settings);
+      for (const repo of reposOf(reader, server.id)) {
+        const labels = reader.get(labelsSlot(repo));
+        const baselines = reader.get(baselinesSlot(repo));
+        const context = { server, me, repo, labels, settings, now };
+        for (const range of reader.get(rows.index(repo))) {
+          const slot = rows.shard(repo, range);
+          const stored = reader.get(slot);
+          const marked = reader.get(marks.shard(repo, range));
+          const inputs = [
+            stored,
+            marked,
+            rules,
             server,
             repo,
             labels,
-            floors,
-            settings,
-            now,
-            sharing,
-          };
-          shard = { inputs, ...this.build(stored, marked, context) };
-          replaced.push(shard);
+            baselines,
+          ];
+          let shard = this.shards.get(slot.key);
+          if (
+            !shard ||
+            shard.staleAt <= now ||
+            keepIfSame(shard.inputs, inputs) === inputs
+          ) {
+            shard = { inputs, ...this.build(reader, stored, marked, context) };
+            built.push(shard);
+          }
+          next.set(slot.key, shard);
         }
-        next.set(slot.key, shard);
       }
     }
-    if (replaced.length > 0 || next.size !== this.shards.size) {
-      this.adopt(next, replaced);
+    if (built.length > 0 || next.size !== this.shards.size) {
+      this.replaceShards(next, built);
+      this.list(servers);
     }
   }
 
-  totals({ badgeSource }: Settings): Totals {
-    const sum = { pr: 0, issue: 0, involved: 0 };
-    for (const { unread } of this.shards.values()) {
-      sum.pr += unread.pr;
-      sum.issue += unread.issue;
-      sum.involved += unread.involved;
-    }
-    const badges = { all: sum.pr + sum.issue, involved: sum.involved, off: 0 };
-    return {
-      unread: { pr: sum.pr, issue: sum.issue },
-      badge: badges[badgeSource],
-    };
-  }
-
-  private build(stored: Row[], marked: Mark[], context: Context) {
-    const items: Shard['items'] = { pr: [], issue: [] };
-    const unread = { pr: 0, issue: 0, involved: 0 };
+  private build(
+    reader: Reader,
+    stored: Row[],
+    marked: Mark[],
+    context: RepoContext,
+  ) {
+    const items: Item[] = [];
     let staleAt = Infinity;
-    for (const fresh of deriveItems(stored, marked, context)) {
-      const earlier = this.byKey.get(fresh.key);
-      const item = earlier && sameItem(earlier, fresh) ? earlier : fresh;
-      items[item.row.kind].push(item);
-      if (item.snoozedUntil !== null) {
+    for (const row of stored) {
+      const mark = marked.find(({ number }) => number === row.number);
+      const line = readLineOf(reader, context.repo, row);
+      const item = deriveItem(row, mark, line, context);
+      if (!item) continue;
+      const earlier = this.derived.get(item.key);
+      items.push(earlier && isEqual(earlier, item) ? earlier : item);
+      if (typeof item.snoozedUntil === 'number')
         staleAt = Math.min(staleAt, item.snoozedUntil);
-      }
-      if (item.unreadCount > 0 && counts(item)) {
-        unread[item.row.kind] += item.unreadCount;
-        if (item.involved) unread.involved += item.unreadCount;
-      }
     }
-    // The copies have no spare room.
-    return {
-      items: { pr: items.pr.slice(), issue: items.issue.slice() },
-      unread,
-      staleAt,
-    };
+    return { items, staleAt };
   }
 
-  private adopt(next: Map<string, Shard>, replaced: Shard[]) {
-    const earlier = [...this.shards].filter(
-      ([key, shard]) => next.get(key) !== shard,
-    );
+  private replaceShards(
+    next: Map<string, DerivedShard>,
+    built: DerivedShard[],
+  ) {
+    for (const [key, shard] of this.shards) {
+      if (next.get(key) !== shard)
+        shard.items.forEach(item => this.derived.delete(item.key));
+    }
+    for (const { items } of built)
+      items.forEach(item => this.derived.set(item.key, item));
     this.shards = next;
-    const lists = { ...this.items };
-    for (const kind of KINDS) {
-      for (const [, { items }] of earlier) {
-        items[kind].forEach(({ key }) => this.byKey.delete(key));
-      }
-      for (const { items } of replaced) {
-        items[kind].forEach(item => this.byKey.set(item.key, item));
-      }
-      const parts = [...next.values()].map(({ items }) => items[kind]);
-      lists[kind] = keepIfSame(lists[kind], ([] as Item[]).concat(...parts));
+  }
+
+  private list(servers: readonly Server[]) {
+    let all = [...this.shards.values()].flatMap(({ items }) => items);
+    this.listed = this.derived;
+    if (servers.some(server => accountsBeside(server, servers).length > 0)) {
+      all = withoutCopies(all);
+      this.listed = new Map(all.map(item => [item.key, item]));
     }
-    if (KINDS.some(kind => lists[kind] !== this.items[kind])) {
-      this.items = lists;
-    }
+    const [pr = [], issue = []] = KINDS.map(kind =>
+      keepIfSame(
+        this.items[kind],
+        all.filter(({ row }) => row.kind === kind),
+      ),
+    );
+    if (pr !== this.items.pr || issue !== this.items.issue)
+      this.items = { pr, issue };
   }
 }

@@ -1,7 +1,8 @@
 import type { AxiosAdapter } from 'axios';
+import type { LimitFunction } from 'p-limit';
 import type { Clock, Secrets } from '../ports';
 import type { Store } from '../store/store';
-import type { Lanes } from '../sync/lanes';
+import type { Connections } from '../sync/connection';
 import type { State } from './state';
 
 /** What the tracker's parts share. */
@@ -11,7 +12,9 @@ export interface Core {
   secrets: Secrets;
   now: Clock;
   adapter?: AxiosAdapter;
-  lanes: Lanes;
+  connections: Connections;
+  /** Adding, editing and deleting servers take turns. */
+  serverLock: LimitFunction;
   /** Resolves once the stored data is loaded, and rejects if it cannot be. */
   whenReady(): Promise<void>;
   /** Runs a user's action once the data is loaded, then lets alerts, badge and summary follow. */

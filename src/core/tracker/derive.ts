@@ -1,91 +1,122 @@
-import { sameJson } from '../model/collections';
-import {
-  itemKey,
-  type Item,
-  type Kind,
-  type Label,
-  type Row,
-} from '../model/item';
-import type { Mark } from '../model/mark';
+import { present } from '../model/collections';
+import { isComment, isPolled, makesUnseen } from '../model/event';
+import { itemKey, type Item, type Label, type Row } from '../model/item';
+import { activeSnooze, type Mark, type ReadLine } from '../model/mark';
+import { actorOf, isByMe, type Me } from '../model/me';
 import { visibilityOf, type Repository } from '../model/repository';
 import {
-  authorFilter,
+  concernsMe,
   involvesMe,
+  isActive,
+  isMentioned,
+  partOf,
   sectionOf,
-  turnOf,
-  unreadOf,
+  unreadEvents,
+  whoIsAsked,
 } from '../model/rules';
+import { covers, scopeOf } from '../model/scope';
 import type { Server } from '../model/server';
 import type { Settings } from '../model/settings';
-import { NO_LABELS, type Sharing } from './sharing';
+import { reasonsOf, waitOf } from '../model/turn';
 
-export interface Context {
+export interface RepoContext {
   server: Server;
+  me: Me;
   repo: Repository;
   labels: Record<string, Label>;
-  floors: Record<Kind, number>;
   settings: Settings;
   now: number;
-  sharing: Sharing;
 }
 
-/** Joins rows with the user's choices, and leaves out those that are not listed. */
-export function deriveItems(stored: Row[], marked: Mark[], context: Context) {
-  const { server, repo, settings, now } = context;
-  const share = context.sharing.within(context.labels);
-  const keyStart = itemKey(server.id, '');
-  const isIgnored = authorFilter(settings);
-  const marksById = new Map(marked.map(mark => [mark.id, mark]));
-  const items: Item[] = [];
-  for (const row of stored) {
-    const labels = share(row);
-    const visibility = visibilityOf(repo, row.kind);
-    const involved = involvesMe(row);
-    if (visibility === 'hidden' || (visibility === 'mine' && !involved))
-      continue;
+/** Shared by the many items that have none, to save memory. */
+const NONE: readonly never[] = [];
+const orNone = <T>(list: readonly T[] = NONE) =>
+  list.length > 0 ? list : NONE;
 
-    const found = marksById.get(row.id);
-    const mark = found?.number === row.number ? found : undefined;
-    const until = mark?.snoozedUntil;
-    const snoozedUntil = until !== undefined && until > now ? until : null;
-    const checks = settings.syncStatuses ? row.pull?.ci : undefined;
-    const ci = checks?.state ?? null;
-    const unread =
-      settings.syncComments && row.unread
-        ? unreadOf(row, mark, context.floors[row.kind]).filter(
-            stub => !isIgnored(stub),
-          ).length
-        : 0;
-    items.push({
-      key: keyStart + row.id,
-      server,
-      repo,
-      row,
-      labels: settings.syncLabels ? labels : NO_LABELS,
-      ci,
-      ciChanged:
-        checks?.turnedAt !== undefined && checks.turnedAt !== mark?.ciSeen,
-      section: sectionOf(row, snoozedUntil !== null),
-      involved,
-      turn: involved
-        ? turnOf(row, server.login, ci, settings.syncReviews)
-        : null,
-      unreadCount: unread === 0 && mark?.flagged ? 1 : unread,
-      muted: mark?.muted === true,
-      snoozedUntil,
-    });
+/** A row can hold more than the sync options now allow. */
+function withSyncedParts(row: Row, settings: Settings): Row {
+  const { syncComments, syncStatuses, syncReviews } = settings;
+  if (syncComments && syncStatuses && syncReviews) return row;
+  return {
+    ...row,
+    // A mention keeps its item in the user's sections.
+    events: row.events.filter(
+      event =>
+        event.type === 'mention' ||
+        covers(scopeOf(settings), partOf(event, row)),
+    ),
+    pull: row.pull && {
+      ...row.pull,
+      ...(!syncStatuses && { ci: undefined }),
+      ...(!syncReviews && { verdicts: undefined, myReview: undefined }),
+    },
+  };
+}
+
+function turnOf(row: Row, me: Me, done: boolean) {
+  const [reason] = reasonsOf(row, me);
+  if (reason && !done) {
+    const since = reason.events[0]?.at ?? row.updatedAt;
+    return { turn: reason.turn, waiting: null, waitingSince: since };
   }
-  return items;
+  // Done on someone else's item does not make it wait for them.
+  const waiting = reason && !isByMe(row, me) ? null : waitOf(row, me);
+  return { turn: null, waiting, waitingSince: waiting?.since ?? null };
 }
 
-export const sameItem = (a: Item, b: Item) =>
-  a.row === b.row &&
-  a.unreadCount === b.unreadCount &&
-  a.muted === b.muted &&
-  a.snoozedUntil === b.snoozedUntil &&
-  a.ci === b.ci &&
-  a.ciChanged === b.ciChanged &&
-  a.turn === b.turn &&
-  a.repo === b.repo &&
-  a.server === b.server &&
-  sameJson(a.labels, b.labels);
+const NO_TURN = { turn: null, waiting: null, waitingSince: null };
+
+/** Joins a row with the user's choices. Null if it is not listed. */
+export function deriveItem(
+  stored: Row,
+  mark: Mark | undefined,
+  line: ReadLine,
+  { server, me, repo, labels, settings, now }: RepoContext,
+): Item | null {
+  const involved = involvesMe(stored, me);
+  const visibility = visibilityOf({ repo, kind: stored.kind }, settings);
+  if (visibility === 'hidden' || (visibility === 'mine' && !involved))
+    return null;
+
+  const row = withSyncedParts(stored, settings);
+  const muted = mark?.muted === true;
+  const done = mark?.done === true;
+  const snoozedUntil = activeSnooze(mark, now);
+  const active = isActive({ muted, snoozedUntil });
+  const unread = orNone(unreadEvents(row, line, me));
+  const unreadCount =
+    unread.filter(isComment).length || (mark?.flagged ? 1 : 0);
+  const { turn, waiting, waitingSince } =
+    involved && active && !repo.isArchived ? turnOf(row, me, done) : NO_TURN;
+  const lastEvent = row.events.findLast(
+    event =>
+      (involved || !isPolled(event)) &&
+      (concernsMe(event, me) || isByMe(actorOf(event), me)),
+  );
+  return {
+    key: itemKey(server.id, row.id),
+    server,
+    repo,
+    row,
+    labels: settings.syncLabels
+      ? orNone(present(row.labelIds?.map(id => labels[id])))
+      : NONE,
+    ci: row.pull?.ci?.state ?? null,
+    section: sectionOf(row, me, snoozedUntil !== null),
+    involved,
+    mentioned: involved && isMentioned(row, me),
+    asked: whoIsAsked(row, me) ?? null,
+    turn,
+    waiting,
+    waitingSince,
+    lastEvent: lastEvent ?? null,
+    unread,
+    unreadCount,
+    badgeCount: active ? unreadCount : 0,
+    unseen: involved && unread.some(makesUnseen),
+    done,
+    starred: mark?.starred === true,
+    muted,
+    snoozedUntil,
+  };
+}

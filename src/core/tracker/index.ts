@@ -1,25 +1,28 @@
 import type { AxiosAdapter } from 'axios';
-import { chunks, present } from '../model/collections';
+import { chunk } from 'es-toolkit/array';
+import pLimit from 'p-limit';
+import { allAlertStates } from '../alerts/states';
+import { present } from '../model/collections';
 import type { ItemKey } from '../model/item';
 import { TrackerError } from '../model/problem';
-import { scopeOf, sharedScope } from '../model/scope';
+import { coversAll, scopeOf } from '../model/scope';
 import { isAllowed, type SettingKey, type Settings } from '../model/settings';
 import type { SyncRequest } from '../model/syncRun';
 import type { Clock, Secrets, Storage } from '../ports';
 import { dropRepoCache } from '../store/dropping';
 import { merge } from '../store/slot';
 import { allRepos, serversSlot, settingsSlot } from '../store/slots';
-import { Lanes } from '../sync/lanes';
-import { refreshItem } from '../sync/refreshItem';
+import { createConnections } from '../sync/connection';
+import { fetchOpened } from '../sync/fetch/queue';
 import { Runner } from '../sync/runner';
 import { readRuns } from '../sync/runs';
+import { conversationReaders } from './conversations';
 import type { Core } from './core';
 import { markActions } from './markActions';
 import { openStore, rememberFirstRows, sweep } from './opening';
 import { repoActions } from './repoActions';
 import { serverActions } from './serverActions';
 import { State } from './state';
-import { threadReaders } from './threads';
 
 interface Ports {
   storage: Storage;
@@ -35,13 +38,16 @@ const REPOS_PER_WRITE = 50;
 
 const needsMoreData = (before: Settings, after: Settings) =>
   after.retentionDays > before.retentionDays ||
-  sharedScope(scopeOf(before), scopeOf(after)) !== scopeOf(after);
+  (after.syncInvolved && !before.syncInvolved) ||
+  !coversAll(scopeOf(before), scopeOf(after));
 
 /** The whole app without its screens. There is one, shared by the screens and the background task. */
 export function createTracker({ storage, secrets, now, adapter }: Ports) {
   const state = new State(storage, now);
   const { store } = state;
-  const lanes = new Lanes();
+  const connections = createConnections(store, secrets, now, adapter);
+  const serverLock = pLimit(1);
+  let visible: ReadonlySet<ItemKey> = new Set();
   let opening: Promise<void> | undefined;
 
   const load = () =>
@@ -70,11 +76,22 @@ export function createTracker({ storage, secrets, now, adapter }: Ports) {
     secrets,
     now,
     adapter,
-    lanes,
+    connections,
+    serverLock,
     whenReady,
     act,
   };
-  const runner = new Runner(core);
+  const runner = new Runner({
+    ...core,
+    visible: () => visible,
+    item: key => state.item(key),
+    report: activity => state.report(activity),
+    publish: () => state.publish(),
+    async postAlerts() {
+      const all = allAlertStates(store);
+      if (all.some(each => each.state.pending)) await state.publish();
+    },
+  });
 
   return {
     store,
@@ -83,14 +100,13 @@ export function createTracker({ storage, secrets, now, adapter }: Ports) {
     subscribe: (listener: () => void) => state.subscribe(listener),
     item: (key: ItemKey) => state.item(key),
 
-    /** Followers run one at a time after opening, each action, each server's sync and each tick. */
     follow: (follower: () => Promise<void>) => state.follow(follower),
 
     /** Never rejects: the snapshot's phase tells how it went. */
     async open() {
       await load();
       if (state.snapshot().phase !== 'ready') return;
-      await lanes.serverChanges(() => sweep(store, secrets));
+      await serverLock(() => sweep(store, secrets));
       await state.publish();
     },
 
@@ -101,12 +117,16 @@ export function createTracker({ storage, secrets, now, adapter }: Ports) {
     },
 
     /** Never rejects: the run's outcome tells how it went. */
-    sync: (request: SyncRequest) => runner.sync(request),
+    sync(request: SyncRequest) {
+      // Snoozes may have ended since anything was derived.
+      state.invalidate();
+      return runner.sync(request);
+    },
     recentRuns: () => readRuns(store),
 
-    /** CI is polled first for the rows on screen. */
+    /** The rows on screen are fetched and polled before the others. */
     setVisible(keys: readonly ItemKey[]) {
-      runner.visible = new Set(keys);
+      visible = new Set(keys);
     },
 
     async rememberFirstRows(keys: readonly ItemKey[]) {
@@ -132,9 +152,11 @@ export function createTracker({ storage, secrets, now, adapter }: Ports) {
 
     clearCache: () =>
       act(async () => {
-        for (const repos of chunks(allRepos(store), REPOS_PER_WRITE)) {
+        for (const repos of chunk(allRepos(store), REPOS_PER_WRITE)) {
           await store.update(draft => {
-            draft.get(serversSlot).forEach(({ id }) => lanes.interrupt(id));
+            draft
+              .get(serversSlot)
+              .forEach(({ id }) => connections.interrupt(id));
             repos.forEach(repo => dropRepoCache(draft, repo));
           });
         }
@@ -143,8 +165,15 @@ export function createTracker({ storage, secrets, now, adapter }: Ports) {
 
     items: {
       ...markActions(core),
-      ...threadReaders(core),
-      refresh: (key: ItemKey) => refreshItem(core, key),
+      ...conversationReaders(core),
+      refresh: (key: ItemKey) =>
+        act(async () => {
+          const item = state.item(key);
+          if (!item) return 'gone';
+          return connections.open(item.server.id, {}, connection =>
+            fetchOpened(connection, item),
+          );
+        }),
     },
     servers: serverActions(core),
     repos: repoActions(core),

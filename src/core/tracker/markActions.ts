@@ -1,81 +1,68 @@
-import { noteRead } from '../alerts/notices';
+import { partition } from 'es-toolkit/array';
+import { restoreHeld, withdrawHeld } from '../alerts/held';
 import { sameJson } from '../model/collections';
-import { flag, type CommentStub, type ItemKey } from '../model/item';
-import { isUnread, readThrough, type Mark } from '../model/mark';
+import { isWritten, sourceOf } from '../model/event';
+import { flag, type ItemKey } from '../model/item';
+import { moveLine, type Mark, type SnoozeEnd } from '../model/mark';
 import { TrackerError } from '../model/problem';
 import type { Draft } from '../store/slot';
-import { readFloor, repoSlot } from '../store/slots';
-import { markFor, marks } from '../store/tables';
+import { repoSlot } from '../store/slots';
+import { marks, readLineOf } from '../store/tables';
 import type { Core } from './core';
-import { restoreHeld, withdrawHeld } from './heldAlerts';
-import { findTargets, type Target } from './targets';
+import { findSubjects, type Subject } from './subjects';
 
-type Patch = Partial<Mark>;
-type Edit = (target: Target, mark: Mark, draft: Draft) => Patch;
+type MarkPatch = Partial<Mark>;
+type Edit = (subject: Subject, draft: Draft) => MarkPatch;
 
-/** The mark with a patch taken back, but for the fields that something else has changed since. */
-function reverted(mark: Mark, patch: Patch, before: Mark): Mark {
+/** The patch that takes another back, but for the fields that something else has changed since. */
+function reversal(patch: MarkPatch, before: MarkPatch, current: MarkPatch) {
   const fields = (Object.keys(patch) as (keyof Mark)[]).filter(field =>
-    sameJson(mark[field], patch[field]),
+    sameJson(current[field], patch[field]),
   );
-  return {
-    ...mark,
-    ...Object.fromEntries(fields.map(field => [field, before[field]])),
-  };
+  return Object.fromEntries(fields.map(field => [field, before[field]]));
 }
 
-/** The read line after `shown`, or else after all that was known of the item. */
-function lineAfter(
-  { row, notice, heardThrough = 0 }: Target,
-  { read }: Mark,
-  floor: number,
-  shown?: readonly CommentStub[],
-) {
-  const after = read?.after ?? floor;
-  if (after === Infinity) return read;
-  if (!row && !shown) {
-    const heard = Object.entries(notice?.heard ?? {});
-    return readThrough(
-      heard.map(([id, at]) => ({ id, at })),
-      { seen: {}, ...read, after: Math.max(after, heardThrough) },
-      floor,
+/** Reads all that is known of an item, but for the unread comments that are not among those `shown`. */
+const reading =
+  (shown?: ReadonlySet<string>): Edit =>
+  ({ repo, row, item }, draft) => {
+    const [unread, read] = partition(
+      row.events,
+      event =>
+        shown !== undefined &&
+        isWritten(event) &&
+        sourceOf(event) !== row.id &&
+        !shown.has(sourceOf(event)) &&
+        item?.unread.some(({ id }) => id === event.id) === true,
     );
-  }
-  const unread = (shown ?? row?.unread ?? []).filter(stub =>
-    isUnread(stub, read, floor),
-  );
-  // With a line of its own, what the floor covered stays read through another first sync.
-  return unread.length > 0 || row?.commentCount
-    ? readThrough(unread, read, floor)
-    : read;
-}
+    const line = readLineOf(draft, repo, row);
+    return { read: moveLine(line, read, unread), flagged: undefined };
+  };
 
-/** Reading, muting and snoozing. Each resolves to a function that undoes it, once. */
+/** The user's choices about items. Each resolves to a function that undoes it, once. */
 export function markActions({ state, store, now, act }: Core) {
   /** Edits one item's mark, and gives the step that takes it back. */
-  function change(draft: Draft, target: Target, edit: Edit) {
-    const { key, repo, which } = target;
-    const before = markFor(draft, repo, which);
-    const patch = edit(target, before, draft);
-    marks.put(draft, repo, { ...before, ...patch });
-    const item = state.item(key);
-    const held = item && withdrawHeld(draft, item, state.settings(), now());
+  function change(draft: Draft, subject: Subject, edit: Edit) {
+    const { repo, row, item } = subject;
+    const before = marks.get(draft, repo, row) ?? {};
+    const patch = edit(subject, draft);
+    marks.patch(draft, repo, row, { ...patch, touchedAt: now() });
+    const held = item && withdrawHeld(draft, item, now());
     return (later: Draft) => {
       if (!later.get(repoSlot(repo))) return;
-      const mark = markFor(later, repo, which);
-      marks.put(later, repo, reverted(mark, patch, before));
-      const readSince = mark.readOn !== (patch.readOn ?? before.readOn);
-      if (held) restoreHeld(later, held, readSince, state.item(key));
+      const current = marks.get(later, repo, row) ?? {};
+      marks.patch(later, repo, row, reversal(patch, before, current));
+      if (held) restoreHeld(later, repo, row, held);
     };
   }
 
   const apply = (keys: readonly ItemKey[], edit: Edit) =>
     act(async () => {
-      const targets = findTargets(state, keys);
+      const subjects = findSubjects(state, keys);
       const steps = await store.update(draft =>
-        targets
+        subjects
           .filter(({ repo }) => draft.get(repoSlot(repo)))
-          .map(target => change(draft, target, edit)),
+          .map(subject => change(draft, subject, edit)),
       );
       return () =>
         act(() =>
@@ -83,40 +70,32 @@ export function markActions({ state, store, now, act }: Core) {
         );
     });
 
-  const reading =
-    (shown?: readonly CommentStub[]): Edit =>
-    (target, mark, draft) => {
-      const { repo, which, row, notice } = target;
-      if (notice) noteRead(draft, repo, notice);
-      const floor = readFloor(draft, repo, which.kind);
-      return {
-        read: lineAfter(target, mark, floor, shown),
-        readOn: now(),
-        flagged: undefined,
-        ciSeen: (row?.pull ?? notice)?.ci?.turnedAt,
-      };
-    };
-
   return {
     markRead: (keys: readonly ItemKey[]) => apply(keys, reading()),
 
-    /** Marks exactly the comments that the user was shown, so that later arrivals stay unread. */
-    markShown: (key: ItemKey, comments: readonly CommentStub[]) =>
-      apply([key], reading(comments)),
+    /** Of the comments, marks exactly those that the user was shown, so that later arrivals stay unread. */
+    markShown: (key: ItemKey, comments: readonly { id: string }[]) =>
+      apply([key], reading(new Set(comments.map(({ id }) => id)))),
 
     /** An item marked unread counts as one. */
     markUnread: (keys: readonly ItemKey[]) =>
       apply(keys, () => ({ flagged: true })),
 
-    setMuted: (keys: readonly ItemKey[], muted: boolean) =>
-      apply(keys, () => ({
-        muted: flag(muted),
-        // The mute may be all that kept a closed item, which Undo needs.
-        ...(!muted && { readOn: now() }),
+    /** Done reads an item, and takes it off My turn until a new reason arises. */
+    setDone: (keys: readonly ItemKey[], done: boolean) =>
+      apply(keys, (subject, draft) => ({
+        ...(done && reading()(subject, draft)),
+        done: flag(done),
       })),
 
-    snooze: async (keys: readonly ItemKey[], until: number | null) => {
-      if (until !== null && !(until > now()))
+    setStarred: (keys: readonly ItemKey[], starred: boolean) =>
+      apply(keys, () => ({ starred: flag(starred) })),
+
+    setMuted: (keys: readonly ItemKey[], muted: boolean) =>
+      apply(keys, () => ({ muted: flag(muted) })),
+
+    snooze: async (keys: readonly ItemKey[], until: SnoozeEnd | null) => {
+      if (typeof until === 'number' && !(until > now()))
         throw new TrackerError('badValue');
       return apply(keys, () => ({ snoozedUntil: until ?? undefined }));
     },

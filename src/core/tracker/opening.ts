@@ -2,6 +2,7 @@ import type { Item } from '../model/item';
 import { TrackerError } from '../model/problem';
 import type { Secrets } from '../ports';
 import { loadFirstRows, loadRepos } from '../store/loading';
+import { serverSyncSlots } from '../store/positions';
 import {
   firstReposSlot,
   FORMAT_VERSION,
@@ -14,7 +15,7 @@ import {
   statusSlot,
 } from '../store/slots';
 import type { Store } from '../store/store';
-import { rangeOf } from '../store/tables';
+import { rangeOf } from '../store/table';
 import type { State } from './state';
 
 /** Removes the data and tokens of servers that are no more. iOS keeps tokens even past an uninstall. */
@@ -69,7 +70,11 @@ export async function openStore(state: State) {
 
   const servers = store.get(serversSlot);
   await store.load(
-    servers.flatMap(({ id }) => [statusSlot(id), repoIdsSlot(id)]),
+    servers.flatMap(({ id }) => [
+      statusSlot(id),
+      repoIdsSlot(id),
+      ...serverSyncSlots(id),
+    ]),
   );
   const repos = servers.flatMap(({ id: serverId }) =>
     store.get(repoIdsSlot(serverId)).map(id => ({ serverId, id })),

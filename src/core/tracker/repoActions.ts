@@ -2,24 +2,49 @@ import { parseRepoName } from '../github/hosts';
 import { findRepo } from '../github/repos';
 import { KINDS, type Kind } from '../model/item';
 import { TrackerError } from '../model/problem';
-import type { RepoRef, Visibility } from '../model/repository';
+import {
+  isFollowed,
+  visibilityOf,
+  type RepoRef,
+  type Repository,
+  type Visibility,
+} from '../model/repository';
 import { dropRepo } from '../store/dropping';
+import { restartSearches } from '../store/positions';
+import { repoAdopter } from '../store/repos';
 import { merge, type Draft } from '../store/slot';
 import { findServer, patchRepo, repoSlot, statusSlot } from '../store/slots';
-import { withSession } from '../sync/session';
-import { adoptRepo } from '../sync/watchList';
 import type { Core } from './core';
 
-/** True if the repository was hidden and now needs a sync. */
-function show(draft: Draft, ref: RepoRef, kind: Kind, visibility: Visibility) {
-  const before = draft.get(repoSlot(ref))?.visibility;
-  if (before)
-    patchRepo(draft, ref, { visibility: { ...before, [kind]: visibility } });
-  return before?.[kind] === 'hidden' && visibility !== 'hidden';
+/** A choice about a repository that has left the watch list replaces those kept for its return. */
+function asShown(repo: Repository): Repository {
+  if (repo.origin !== 'unwatched') return repo;
+  const shown = (kind: Kind) =>
+    visibilityOf({ repo, kind }, { syncInvolved: true });
+  const visibility = { pr: shown('pr'), issue: shown('issue') };
+  return { ...repo, origin: 'found', visibility };
 }
 
-export function repoActions(core: Core) {
-  const { state, store, act } = core;
+/** True if more of the repository must now be synced. */
+function show(draft: Draft, ref: RepoRef, kind: Kind, chosen: Visibility) {
+  const stored = draft.get(repoSlot(ref));
+  if (!stored) return false;
+  const { origin, visibility } = asShown(stored);
+  const repo = {
+    ...stored,
+    origin,
+    visibility: { ...visibility, [kind]: chosen },
+  };
+  draft.set(repoSlot(ref), repo);
+  const unhidden = visibility[kind] === 'hidden' && chosen !== 'hidden';
+  if (unhidden) restartSearches(draft, ref.serverId);
+  return (
+    unhidden ||
+    (isFollowed({ repo, kind }) && !isFollowed({ repo: stored, kind }))
+  );
+}
+
+export function repoActions({ state, store, act, connections, now }: Core) {
   const forEach = <T>(
     refs: readonly RepoRef[],
     change: (draft: Draft, ref: RepoRef) => T,
@@ -43,30 +68,33 @@ export function repoActions(core: Core) {
         const server = findServer(store, serverId);
         const name = server && parseRepoName(text, server);
         if (!name) throw new TrackerError('badRepositoryName');
-        const repo = await withSession(core, serverId, {}, async session => {
-          const facts = await findRepo(session.client, name);
-          return session.save(draft => {
-            const watched =
-              draft.get(repoSlot({ serverId, id: facts.id }))?.origin ===
-              'watched';
-            const added = adoptRepo(
-              draft,
-              session,
-              facts,
-              watched ? 'watched' : 'added',
-            );
-            if (KINDS.every(kind => added.visibility[kind] === 'hidden')) {
-              KINDS.forEach(kind => show(draft, added, kind, 'all'));
-            }
-            const status = statusSlot(serverId);
-            if (draft.get(status).watchListGap === 'empty')
-              merge(draft, status, { watchListGap: null });
-            return draft.get(repoSlot(added)) ?? added;
-          });
-        });
+        const repo = await connections.open(
+          serverId,
+          {},
+          async ({ client, save, settings }) => {
+            const facts = await findRepo(client, `${name.owner}/${name.name}`);
+            return save(draft => {
+              const adopt = repoAdopter(draft, serverId, settings, now());
+              const known = adopt(facts, 'found');
+              const added =
+                known.origin === 'watched' ? known : adopt(facts, 'added');
+              if (KINDS.every(kind => added.visibility[kind] === 'hidden')) {
+                KINDS.forEach(kind => show(draft, added, kind, 'all'));
+              }
+              const status = statusSlot(serverId);
+              if (draft.get(status).watchListGap === 'empty')
+                merge(draft, status, { watchListGap: null });
+              return draft.get(repoSlot(added)) ?? added;
+            });
+          },
+        );
         state.wantSync();
         return repo;
       }),
+
+    async setAlerts(refs: readonly RepoRef[], alerts: Repository['alerts']) {
+      await forEach(refs, (draft, ref) => patchRepo(draft, ref, { alerts }));
+    },
 
     async remove(refs: readonly RepoRef[]) {
       await forEach(refs, dropRepo);

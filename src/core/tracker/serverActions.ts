@@ -4,19 +4,21 @@ import { hostOf } from '../github/hosts';
 import { readAccount } from '../github/rest';
 import { TrackerError } from '../model/problem';
 import type { Bases, Server } from '../model/server';
-import { dropRepoCache } from '../store/dropping';
+import { restartSearches, serverSyncSlots } from '../store/positions';
+import { detachFromHost } from '../store/repos';
 import { merge, type Draft, type Reader } from '../store/slot';
 import {
-  findServer,
   leftoversSlot,
-  patchRepo,
   patchServer,
   reposOf,
+  serverOf,
   serversSlot,
+  settingsSlot,
   statusSlot,
 } from '../store/slots';
-import { readToken, withKeychain } from '../sync/session';
-import { watchPagesSlot } from '../sync/watchList';
+import { readToken, withKeychain } from '../store/tokens';
+import { teamPagesSlot } from '../sync/discover/teams';
+import { watchPagesSlot } from '../sync/discover/watchList';
 import type { Core } from './core';
 import { sweep } from './opening';
 
@@ -42,22 +44,29 @@ const pickBases = ({ apiBase, graphBase, webBase }: Bases) => ({
   webBase,
 });
 
-/** Drops what was learnt with the old token, and the cache too if the host or account is another. */
-function startAfresh(draft: Draft, before: Server, after: Server) {
-  const moved = before.apiBase !== after.apiBase;
-  draft.set(watchPagesSlot(after.id), []);
-  const status = statusSlot(after.id);
-  draft.set(status, {
-    ...status.empty,
-    lastSyncAt: draft.get(status).lastSyncAt,
-  });
-  if (!moved && before.userId === after.userId) return;
-  merge(draft, status, { lastSyncAt: null });
+/** Drops what was learnt with the old token, and the cache too if the host is another. */
+function forgetToken(draft: Draft, before: Server, after: Server) {
+  const { id } = after;
+  const status = statusSlot(id);
+  const { lastSyncAt } = draft.get(status);
+  draft.set(watchPagesSlot(id), []);
+  draft.set(teamPagesSlot(id), []);
+  draft.set(status, status.empty);
+  restartSearches(draft, id);
+  if (before.apiBase === after.apiBase)
+    return merge(draft, status, { lastSyncAt });
   draft.set(historySlot(after), []);
-  for (const repo of reposOf(draft, after.id)) {
-    dropRepoCache(draft, repo);
-    patchRepo(draft, repo, { unconfirmed: true, missing: null });
-  }
+  serverSyncSlots(id).forEach(slot => draft.set<unknown>(slot, slot.empty));
+  reposOf(draft, id).forEach(repo => detachFromHost(draft, repo));
+}
+
+/** Its data is removed afterwards, or at the next start if that fails. */
+function dropServer(draft: Draft, id: string, replacements: Server[] = []) {
+  draft.set(
+    serversSlot,
+    draft.get(serversSlot).flatMap(one => (one.id === id ? replacements : one)),
+  );
+  draft.set(leftoversSlot, [...draft.get(leftoversSlot), id]);
 }
 
 export function serverActions({
@@ -66,18 +75,13 @@ export function serverActions({
   secrets,
   now,
   adapter,
-  lanes,
+  connections,
+  serverLock,
   act,
   whenReady,
 }: Core) {
   const newId = () =>
     now().toString(36) + Math.random().toString(36).slice(2, 6);
-
-  function existing(serverId: string | undefined) {
-    const server = findServer(store, serverId ?? '');
-    if (!server) throw new TrackerError('notFound');
-    return server;
-  }
 
   /** Without a token, the stored one of the given server is sent. */
   async function verify(input: {
@@ -87,7 +91,8 @@ export function serverActions({
   }) {
     await whenReady();
     const token =
-      input.token ?? (await readToken(secrets, existing(input.serverId)));
+      input.token ??
+      (await readToken(secrets, serverOf(store, input.serverId ?? '')));
     return readAccount(new Client({ bases: input.bases, token, now, adapter }));
   }
 
@@ -107,9 +112,7 @@ export function serverActions({
 
   /** Changes to servers take turns, and each ends by removing the tokens and data that it left behind. */
   const change = <T>(work: () => Promise<T>) =>
-    act(() =>
-      lanes.serverChanges(() => work().finally(() => sweep(store, secrets))),
-    );
+    act(() => serverLock(() => work().finally(() => sweep(store, secrets))));
 
   const add = ({
     bases,
@@ -124,6 +127,8 @@ export function serverActions({
         label: label.trim() || hostOf(bases),
         ...pickBases(bases),
         ...(await verify({ bases, token })),
+        teams: [],
+        teamsOff: [],
         tokenRef: `${id}.${newId()}`,
         enabled,
         tokenRejected: false,
@@ -135,6 +140,15 @@ export function serverActions({
       return server;
     });
 
+  /** Choices belong to an account, so another starts as a new server. Only Hide titles goes along, to fail closed. */
+  function replaceAccount(draft: Draft, server: Server) {
+    const id = newId();
+    dropServer(draft, server.id, [{ ...server, id, teams: [], teamsOff: [] }]);
+    const { privateServers } = state.settings();
+    if (privateServers.includes(server.id))
+      merge(draft, settingsSlot, { privateServers: [...privateServers, id] });
+  }
+
   /** Saves nothing, and gives the login, if the token is another account's and that was not allowed. */
   const update = (
     id: string,
@@ -142,12 +156,12 @@ export function serverActions({
     { allowOtherAccount = false } = {},
   ) =>
     change(async () => {
-      const before = existing(id);
+      const before = serverOf(store, id);
       const moved = bases.apiBase !== before.apiBase;
       const named = label.trim() && !(moved && label.trim() === hostOf(before));
       const plain = { label: named ? label.trim() : hostOf(bases), enabled };
       if (typed === undefined && !moved) {
-        if (!enabled) lanes.interrupt(id);
+        if (!enabled) connections.interrupt(id);
         await store.update(draft => patchServer(draft, id, plain));
         if (enabled && !before.enabled) state.wantSync();
         return null;
@@ -169,9 +183,10 @@ export function serverActions({
       refuseDuplicate(store, after);
       if (other && !allowOtherAccount) return { otherLogin: account.login };
       await saveWithToken(after, token, draft => {
-        lanes.interrupt(id);
+        connections.interrupt(id);
+        if (other) return replaceAccount(draft, after);
         patchServer(draft, id, after);
-        startAfresh(draft, before, after);
+        forgetToken(draft, before, after);
       });
       state.wantSync();
       return null;
@@ -179,15 +194,19 @@ export function serverActions({
 
   const remove = (id: string) =>
     change(() => {
-      lanes.interrupt(id);
-      return store.update(draft => {
-        draft.set(
-          serversSlot,
-          draft.get(serversSlot).filter(server => server.id !== id),
-        );
-        draft.set(leftoversSlot, [...draft.get(leftoversSlot), id]);
-      });
+      connections.interrupt(id);
+      return store.update(draft => dropServer(draft, id));
     });
 
-  return { verify, add, update, remove };
+  /** A team that is off brings no review requests or mentions. */
+  const setTeamOn = (id: string, team: string, on: boolean) =>
+    act(async () => {
+      await store.update(draft => {
+        const others = serverOf(draft, id).teamsOff.filter(one => one !== team);
+        patchServer(draft, id, { teamsOff: on ? others : [...others, team] });
+      });
+      if (on) state.wantSync();
+    });
+
+  return { verify, add, update, remove, setTeamOn };
 }

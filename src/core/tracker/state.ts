@@ -1,10 +1,11 @@
-import { keepIfSame, present, sameJson } from '../model/collections';
+import pLimit from 'p-limit';
+import { keepIfSame, sameJson } from '../model/collections';
 import type { ItemKey } from '../model/item';
-import { createLock } from '../model/lock';
 import { withDefaults } from '../model/settings';
+import type { Snapshot } from '../model/snapshot';
 import type { Clock, Storage } from '../ports';
 import {
-  repoCacheSlot,
+  allRepos,
   reposOf,
   serversSlot,
   settingsSlot,
@@ -12,7 +13,8 @@ import {
 } from '../store/slots';
 import { Store } from '../store/store';
 import { Catalog } from './catalog';
-import type { Snapshot } from './snapshot';
+import { isShown, problemsIn } from './repositories';
+import { totalsOf } from './totals';
 
 type Activity = Pick<Snapshot, 'phase' | 'syncing' | 'progress' | 'syncWanted'>;
 type Follower = () => Promise<void>;
@@ -27,7 +29,7 @@ export class State {
   private readonly catalog = new Catalog();
   private readonly listeners = new Set<() => void>();
   private readonly followers: Follower[] = [];
-  private readonly following = createLock();
+  private readonly following = pLimit(1);
   private activity: Activity = {
     phase: 'opening',
     syncing: false,
@@ -60,6 +62,12 @@ export class State {
   item(key: ItemKey) {
     this.snapshot();
     return this.catalog.get(key);
+  }
+
+  /** Also finds an item that is listed under another account only. */
+  copy(key: ItemKey) {
+    this.snapshot();
+    return this.catalog.getCopy(key);
   }
 
   subscribe(listener: () => void) {
@@ -103,16 +111,8 @@ export class State {
     const { store, catalog, latest } = this;
     const settings = this.settings();
     const servers = store.get(serversSlot);
-    const sources = servers.flatMap(server =>
-      reposOf(store, server.id)
-        .filter(repo => repo.origin !== 'unwatched')
-        .map(repo => ({ server, repo })),
-    );
-    const enabled = sources.filter(({ server }) => server.enabled);
-    const repoProblems = enabled.map(({ repo }) => {
-      const { problem } = store.get(repoCacheSlot(repo));
-      return problem && { repo, problem };
-    });
+    const enabled = servers.filter(server => server.enabled);
+    const synced = enabled.flatMap(({ id }) => reposOf(store, id));
     const statuses = servers.map(
       ({ id }) => [id, store.get(statusSlot(id))] as const,
     );
@@ -124,11 +124,14 @@ export class State {
       statuses: keepIfEqual(latest?.statuses, Object.fromEntries(statuses)),
       repositories: keepIfSame(
         latest?.repositories ?? [],
-        sources.map(({ repo }) => repo),
+        allRepos(store).filter(repo => isShown(store, repo)),
       ),
-      repoProblems: keepIfEqual(latest?.repoProblems, present(repoProblems)),
+      repoProblems: keepIfEqual(
+        latest?.repoProblems,
+        problemsIn(store, synced),
+      ),
       items: catalog.items,
-      totals: keepIfEqual(latest?.totals, catalog.totals(settings)),
+      totals: keepIfEqual(latest?.totals, totalsOf(catalog.items, settings)),
     };
   }
 }

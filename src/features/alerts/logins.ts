@@ -1,4 +1,4 @@
-import { normalLogin } from '../../core/model/rules';
+import { normalLogin } from '../../core/model/me';
 
 const PROFILE_ADDRESS = /^(https?:\/\/)?[^/]+\.[^/]+\/(apps\/)?|\/$/gi;
 const LOGIN = /^[a-z\d][\w-]{0,99}$/;

@@ -1,4 +1,4 @@
-import type { Comment } from '../../core/model/thread';
+import type { Comment } from '../../core/model/conversation';
 
 export const verdictLooks = {
   approved: { icon: 'check-circle', tone: 'success' },

@@ -1,5 +1,5 @@
 import { KINDS, type Item } from '../../core/model/item';
-import type { Snapshot } from '../../core/tracker/snapshot';
+import type { Snapshot } from '../../core/model/snapshot';
 
 type Items = Snapshot['items'];
 

@@ -51,6 +51,7 @@ export const lists = {
     exclude: 'Leaving out items labelled “{{name}}”',
   },
   snooze: {
+    ends: { reply: 'Until someone replies', ci: 'Until CI finishes' },
     title: 'Snooze',
     help: 'No alerts until then, unless someone mentions you.',
     hour: '1 hour',
@@ -72,6 +73,9 @@ export const lists = {
     draft: 'Draft',
     review: 'Review requested',
     mention: 'Awaits your reply',
+    commits: 'New commits',
+    assigned: 'Assigned to you',
+    merge: 'Ready to merge',
     ci: 'Fix CI',
     conflict: 'Conflict',
     changes: 'Changes requested',

@@ -8,6 +8,12 @@ export const problems = {
     'The keychain is locked or unavailable. Unlock the device and try again.',
   rateLimited: 'Paused by the server’s rate limit',
   refused: 'The token may not read this',
+  pullsRefused:
+    'The token may not read pull requests here. Give it the Pull requests permission.',
+  issuesRefused:
+    'The token may not read issues here. Give it the Issues permission.',
+  ipAllowList:
+    'The organisation’s IP allow list refuses this network. Try its VPN.',
   sso: 'Single sign-on: authorise the token for this organisation',
   notFound: 'Not found, or not visible to this token',
   moved: 'The server redirects to another address. Check its host.',

@@ -51,6 +51,7 @@ export const lists: Translated<typeof english> = {
     exclude: '已排除带有“{{name}}”标签的条目',
   },
   snooze: {
+    ends: { reply: '直到有人回复', ci: '直到 CI 结束' },
     title: '推迟',
     help: '在此之前不再提醒，除非有人提及你。',
     hour: '1 小时',
@@ -72,6 +73,9 @@ export const lists: Translated<typeof english> = {
     draft: '草稿',
     review: '请你审查',
     mention: '等你回复',
+    commits: '有新提交',
+    assigned: '已指派给你',
+    merge: '可以合并',
     ci: '修复 CI',
     conflict: '有冲突',
     changes: '要求修改',

@@ -1,6 +1,5 @@
 import { View, type ViewProps } from 'react-native';
 import type { Item, ItemKey } from '../../core/model/item';
-import { counts } from '../../core/model/rules';
 import { useTranslation } from '../../i18n';
 import { fonts, space, stylesHook } from '../theme';
 import { Avatar, CountBadge, Text, Touchable } from '../ui';
@@ -43,7 +42,7 @@ export function ItemRow({
   const show = useRowSettings();
   const { key, repo, row, muted, unreadCount } = item;
   const compact = show.compactRows;
-  const calls = unreadCount > 0 && counts(item);
+  const calls = item.badgeCount > 0;
   const labels = show.showLabels
     ? arrangeLabels(item.labels, show.pinnedLabels, show.hiddenLabels)
     : [];

@@ -1,4 +1,5 @@
-import type { Row, Turn } from '../../core/model/item';
+import type { Row } from '../../core/model/item';
+import type { Turn } from '../../core/model/turn';
 import { useTranslation } from '../../i18n';
 import { Chip, Icon } from '../ui';
 import { markLooks, stateOf, type Mark } from './marks';

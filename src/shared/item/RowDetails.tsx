@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import type { Item } from '../../core/model/item';
+import type { SnoozeEnd } from '../../core/model/mark';
 import { useTranslation } from '../../i18n';
 import { space } from '../theme';
 import { Icon, Text, type IconName } from '../ui';
-import { dateTime } from './time';
+import { snoozeText } from './snoozeText';
 import { useNow } from './useNow';
 import type { RowSettings } from './useRowSettings';
 
@@ -20,7 +21,7 @@ export function RowDetails({
   const { t } = useTranslation();
   const { pull, milestone, assignees, commentCount } = row;
   const details = [
-    snoozedUntil !== null && <SnoozeEnd key="snooze" until={snoozedUntil} />,
+    snoozedUntil !== null && <Snoozed key="snooze" until={snoozedUntil} />,
     show.showCommentCount && commentCount > 0 && (
       <Detail
         key="comments"
@@ -73,10 +74,8 @@ export function RowDetails({
   return details.length > 0 && <View style={styles.details}>{details}</View>;
 }
 
-function SnoozeEnd({ until }: { until: number }) {
-  const { t } = useTranslation();
-  const time = dateTime(until, useNow());
-  return <Detail icon="snooze" text={t('lists.snooze.until', { time })} />;
+function Snoozed({ until }: { until: SnoozeEnd }) {
+  return <Detail icon="snooze" text={snoozeText(until, useNow())} />;
 }
 
 function Detail({

@@ -8,3 +8,4 @@ export { SnoozeSheet } from './SnoozeSheet';
 export { dateTime, relativeTime } from './time';
 export { useItemActions } from './useItemActions';
 export { useNow, useTimeText } from './useNow';
+export { snoozeText } from './snoozeText';

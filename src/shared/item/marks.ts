@@ -1,4 +1,5 @@
-import type { Item, Row, Turn } from '../../core/model/item';
+import type { Item, Row } from '../../core/model/item';
+import type { Turn } from '../../core/model/turn';
 import type { Tone } from '../theme';
 import type { IconName } from '../ui';
 import type { RowSettings } from './useRowSettings';
@@ -14,6 +15,9 @@ export const markLooks = {
   ci: { icon: 'build', tone: 'danger' },
   conflict: { icon: 'warning', tone: 'warning' },
   changes: { icon: 'edit-note', tone: 'warning' },
+  commits: { icon: 'rate-review', tone: 'accent' },
+  assigned: { icon: 'person', tone: 'accent' },
+  merge: { icon: 'merge', tone: 'success' },
   muted: { icon: 'notifications-off', tone: 'quiet' },
   archived: { icon: 'archive', tone: 'quiet' },
 } as const satisfies Record<string, { icon: IconName; tone: Tone }>;
@@ -24,13 +28,13 @@ export const stateOf = ({ state, pull }: Row) =>
   state === 'open' && pull?.draft ? 'draft' : state;
 
 export function marksOf(
-  { row, repo, turn, muted }: Item,
+  { row, repo, turn, asked, muted }: Item,
   show: RowSettings,
 ): Mark[] {
   const open = row.state === 'open';
   const isTurn = (reason: Turn) => turn === reason && show.showTurn;
   const applies: [Mark, boolean | undefined][] = [
-    ['review', show.showReviewRequest && open && row.pull?.reviewRequested],
+    ['review', show.showReviewRequest && open && asked !== null],
     ['mention', isTurn('mention')],
     // With no words, it would only repeat the red dot.
     ['ci', isTurn('ci') && !(show.compactRows && show.showStatus)],

@@ -1,6 +1,6 @@
 import type { Settings } from '../../core/model/settings';
 import { rowSettings } from '../../core/model/settings/display';
-import type { Snapshot } from '../../core/tracker/snapshot';
+import type { Snapshot } from '../../core/model/snapshot';
 import { useSnapshot } from '../tracker';
 
 export type RowSettings = Pick<Settings, keyof typeof rowSettings>;

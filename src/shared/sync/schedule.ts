@@ -2,7 +2,7 @@ import { isQuiet } from '../../core/alerts';
 import { KINDS } from '../../core/model/item';
 import { isPaused } from '../../core/model/server';
 import { isWithin } from '../../core/model/time';
-import type { Snapshot } from '../../core/tracker/snapshot';
+import type { Snapshot } from '../../core/model/snapshot';
 
 const activeStatuses = ({ servers, statuses }: Snapshot) =>
   servers
@@ -12,10 +12,11 @@ const activeStatuses = ({ servers, statuses }: Snapshot) =>
 /** Whether any server may be asked. */
 export const canSync = (snapshot: Snapshot, now: number) =>
   snapshot.phase === 'ready' &&
-  activeStatuses(snapshot).some(status => !isPaused(status, now));
+  activeStatuses(snapshot).some(status => !isPaused(status.pausedUntil, now));
 
 export const pausedCount = (snapshot: Snapshot, now: number) =>
-  activeStatuses(snapshot).filter(status => isPaused(status, now)).length;
+  activeStatuses(snapshot).filter(status => isPaused(status.pausedUntil, now))
+    .length;
 
 export const intervalHasPassed = (
   { settings }: Snapshot,
@@ -38,6 +39,7 @@ export const somethingEnded = (
   (isQuiet(settings, before) && !isQuiet(settings, now)) ||
   KINDS.some(kind =>
     items[kind].some(
-      ({ snoozedUntil }) => snoozedUntil !== null && snoozedUntil <= now,
+      ({ snoozedUntil }) =>
+        typeof snoozedUntil === 'number' && snoozedUntil <= now,
     ),
   );

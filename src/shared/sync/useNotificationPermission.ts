@@ -5,7 +5,7 @@ import {
   askPermissionOnce,
   readPermission,
 } from '../../core/alerts';
-import type { Snapshot } from '../../core/tracker/snapshot';
+import type { Snapshot } from '../../core/model/snapshot';
 import { notifier } from '../../platform/notifier';
 import { useAttempt, useSnapshot, useTracker } from '../tracker';
 import { queryClient } from './queryClient';

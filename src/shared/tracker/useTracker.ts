@@ -1,7 +1,7 @@
 import { createContext, useContext, useSyncExternalStore } from 'react';
 import type { ItemKey } from '../../core/model/item';
 import type { Tracker } from '../../core/tracker';
-import type { Snapshot } from '../../core/tracker/snapshot';
+import type { Snapshot } from '../../core/model/snapshot';
 
 export const TrackerContext = createContext<Tracker | null>(null);
 

@@ -1,7 +1,7 @@
 import type { Query } from '../graph';
 import type { ChecksQuery, ChecksQueryVariables } from './types.generated';
 
-const countsFragment = /* GraphQL */ `
+export const countsFragment = /* GraphQL */ `
   fragment Counts on StatusCheckRollupContextConnection {
     checkRunCountsByState {
       state
@@ -36,65 +36,78 @@ export const ciFragment = /* GraphQL */ `
       }
     }
   }
-  ${countsFragment}
 `;
 
-export const checksQuery: Query<ChecksQuery, ChecksQueryVariables> =
-  /* GraphQL */ `
-    query Checks($ids: [ID!]!, $after: String) {
-      nodes(ids: $ids) {
-        ... on PullRequest {
-          commits(last: 1) {
+export const checkListFragment = /* GraphQL */ `
+  fragment CheckList on PullRequest {
+    checks: commits(last: 1) {
+      nodes {
+        commit {
+          abbreviatedOid
+          checkSuites(last: 50) {
             nodes {
-              commit {
-                abbreviatedOid
-                statusCheckRollup {
-                  contexts(first: 100, after: $after) {
-                    ...Counts
-                    pageInfo {
-                      hasNextPage
-                      endCursor
-                    }
-                    nodes {
-                      ...Check
-                    }
-                  }
-                }
+              status
+              conclusion
+              workflowRun {
+                event
+              }
+            }
+          }
+          statusCheckRollup {
+            contexts(first: 100, after: $checksAfter) {
+              ...Counts
+              pageInfo {
+                hasNextPage
+                endCursor
+              }
+              nodes {
+                ...Check
               }
             }
           }
         }
       }
     }
-    fragment Check on StatusCheckRollupContext {
-      __typename
-      ... on StatusContext {
-        context
-        state
-        description
-        targetUrl
-        createdAt
-      }
-      ... on CheckRun {
-        name
-        status
-        conclusion
-        title
-        permalink
-        startedAt
-        completedAt
-        checkSuite {
-          app {
-            id
-          }
-          workflowRun {
-            event
-            workflow {
-              name
-            }
+  }
+  fragment Check on StatusCheckRollupContext {
+    __typename
+    ... on StatusContext {
+      context
+      state
+      description
+      targetUrl
+      createdAt
+    }
+    ... on CheckRun {
+      name
+      status
+      conclusion
+      title
+      permalink
+      startedAt
+      completedAt
+      checkSuite {
+        app {
+          id
+        }
+        workflowRun {
+          event
+          workflow {
+            name
           }
         }
       }
     }
+  }
+`;
+
+export const checksQuery: Query<ChecksQuery, ChecksQueryVariables> =
+  /* GraphQL */ `
+    query Checks($ids: [ID!]!, $checksAfter: String) {
+      nodes(ids: $ids) {
+        ...CheckList
+      }
+    }
+    ${checkListFragment}
     ${countsFragment}
   `;

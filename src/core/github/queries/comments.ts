@@ -1,23 +1,32 @@
 import type { Query } from '../graph';
 import type {
-  ExistQuery,
-  ExistQueryVariables,
-  InlineQuery,
-  InlineQueryVariables,
   OlderCommentsQuery,
   OlderCommentsQueryVariables,
   OlderReviewsQuery,
   OlderReviewsQueryVariables,
 } from './types.generated';
 
-export const personFragments = /* GraphQL */ `
+/** What every kind of comment has. */
+export const writtenFragment = /* GraphQL */ `
+  fragment Written on Comment {
+    id
+    createdAt
+    lastEditedAt
+    author {
+      ...Person
+    }
+    ... on Minimizable {
+      minimizedReason
+    }
+    ...Reactions
+  }
   fragment Person on Actor {
     __typename
     login
     avatarUrl(size: 96)
   }
   fragment Reactions on Reactable {
-    reactionGroups @include(if: $beta) {
+    reactionGroups @include(if: $reactions) {
       content
       reactors {
         totalCount
@@ -34,14 +43,9 @@ export const commentsFragment = /* GraphQL */ `
       startCursor
     }
     nodes {
-      id
+      ...Written
       url
       body
-      createdAt
-      author {
-        ...Person
-      }
-      ...Reactions
     }
   }
 `;
@@ -54,15 +58,15 @@ export const reviewsFragment = /* GraphQL */ `
       startCursor
     }
     nodes {
-      id
+      ...Written
       url
       state
       submittedAt
+      publishedAt
       body @include(if: $comments)
-      author {
-        ...Person
+      commit @include(if: $timeline) {
+        oid
       }
-      ...Reactions
     }
   }
 `;
@@ -71,7 +75,7 @@ export const olderCommentsQuery: Query<
   OlderCommentsQuery,
   OlderCommentsQueryVariables
 > = /* GraphQL */ `
-  query OlderComments($id: ID!, $before: String, $beta: Boolean!) {
+  query OlderComments($id: ID!, $before: String, $reactions: Boolean!) {
     node(id: $id) {
       ... on Issue {
         comments(last: 100, before: $before) {
@@ -86,7 +90,7 @@ export const olderCommentsQuery: Query<
     }
   }
   ${commentsFragment}
-  ${personFragments}
+  ${writtenFragment}
 `;
 
 export const olderReviewsQuery: Query<
@@ -97,7 +101,8 @@ export const olderReviewsQuery: Query<
     $id: ID!
     $before: String
     $comments: Boolean!
-    $beta: Boolean!
+    $reactions: Boolean!
+    $timeline: Boolean!
   ) {
     node(id: $id) {
       ... on PullRequest {
@@ -108,54 +113,5 @@ export const olderReviewsQuery: Query<
     }
   }
   ${reviewsFragment}
-  ${personFragments}
+  ${writtenFragment}
 `;
-
-export const inlineQuery: Query<InlineQuery, InlineQueryVariables> =
-  /* GraphQL */ `
-    query Inline($ids: [ID!]!, $after: String, $beta: Boolean!) {
-      nodes(ids: $ids) {
-        ... on PullRequestReview {
-          comments(first: 100, after: $after) {
-            pageInfo {
-              hasNextPage
-              endCursor
-            }
-            nodes {
-              id
-              url
-              body
-              path
-              author {
-                ...Person
-              }
-              ...Reactions
-            }
-          }
-        }
-      }
-    }
-    ${personFragments}
-  `;
-
-/** A field takes 100 ids, so five of them make one request do the work of five. */
-export const existQuery: Query<ExistQuery, ExistQueryVariables> =
-  /* GraphQL */ `
-    query Exist($a: [ID!]!, $b: [ID!]!, $c: [ID!]!, $d: [ID!]!, $e: [ID!]!) {
-      a: nodes(ids: $a) {
-        id
-      }
-      b: nodes(ids: $b) {
-        id
-      }
-      c: nodes(ids: $c) {
-        id
-      }
-      d: nodes(ids: $d) {
-        id
-      }
-      e: nodes(ids: $e) {
-        id
-      }
-    }
-  `;

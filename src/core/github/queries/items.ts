@@ -1,6 +1,8 @@
 import type { Query } from '../graph';
-import { ciFragment } from './checks';
-import { commentsFragment, personFragments, reviewsFragment } from './comments';
+import { checkListFragment, ciFragment, countsFragment } from './checks';
+import { commentsFragment, reviewsFragment, writtenFragment } from './comments';
+import { labelFragment } from './repos';
+import { actionFragment, namedFragment } from './timeline';
 import type {
   ClosedByQuery,
   ClosedByQueryVariables,
@@ -16,11 +18,13 @@ export const itemsQuery: Query<ItemsQuery, ItemsQueryVariables> =
       $issues: [ID!]!
       $comments: Boolean!
       $statuses: Boolean!
+      $checks: Boolean!
+      $checksAfter: String
       $labels: Boolean!
-      $beta: Boolean!
+      $reactions: Boolean!
       $reviews: Boolean!
       $links: Boolean!
-      $events: Boolean!
+      $timeline: Boolean!
     ) {
       pr: nodes(ids: $pulls) {
         ...Pull
@@ -34,10 +38,11 @@ export const itemsQuery: Query<ItemsQuery, ItemsQueryVariables> =
       number
       title
       state
+      stateReason
       milestone {
         title
       }
-      comments(last: 30) @include(if: $comments) {
+      comments(last: 50) @include(if: $comments) {
         ...Comments
       }
       participants(first: 100) @skip(if: $comments) {
@@ -47,10 +52,15 @@ export const itemsQuery: Query<ItemsQuery, ItemsQueryVariables> =
       }
       timelineItems(
         last: 30
-        itemTypes: [ASSIGNED_EVENT, CLOSED_EVENT, REOPENED_EVENT]
-      ) @include(if: $events) {
+        itemTypes: [
+          ASSIGNED_EVENT
+          CLOSED_EVENT
+          REOPENED_EVENT
+          TRANSFERRED_EVENT
+        ]
+      ) @include(if: $timeline) {
         nodes {
-          ...Event
+          ...Action
         }
       }
     }
@@ -61,14 +71,22 @@ export const itemsQuery: Query<ItemsQuery, ItemsQueryVariables> =
       state
       isDraft
       headRefName
+      headRefOid
       baseRefName
       additions
       deletions
       mergeable
+      isInMergeQueue
+      autoMergeRequest {
+        enabledAt
+      }
+      mergedBy {
+        ...Login
+      }
       milestone {
         title
       }
-      comments(last: 30) @include(if: $comments) {
+      comments(last: 50) @include(if: $comments) {
         ...Comments
       }
       participants(first: 100) @skip(if: $comments) {
@@ -76,7 +94,7 @@ export const itemsQuery: Query<ItemsQuery, ItemsQueryVariables> =
           login
         }
       }
-      reviews(last: 30) @include(if: $reviews) {
+      reviews(last: 100) @include(if: $reviews) {
         ...Reviews
       }
       reviewThreads(first: 1) @include(if: $comments) {
@@ -85,9 +103,7 @@ export const itemsQuery: Query<ItemsQuery, ItemsQueryVariables> =
       reviewRequests(first: 100) {
         nodes {
           requestedReviewer {
-            ... on User {
-              login
-            }
+            ...Named
           }
         }
       }
@@ -107,15 +123,18 @@ export const itemsQuery: Query<ItemsQuery, ItemsQueryVariables> =
           ASSIGNED_EVENT
           CLOSED_EVENT
           MERGED_EVENT
+          READY_FOR_REVIEW_EVENT
+          REMOVED_FROM_MERGE_QUEUE_EVENT
           REOPENED_EVENT
           REVIEW_REQUESTED_EVENT
         ]
-      ) @include(if: $events) {
+      ) @include(if: $timeline) {
         nodes {
-          ...Event
+          ...Action
         }
       }
       ...Ci @include(if: $statuses)
+      ...CheckList @include(if: $checks)
     }
     fragment Common on IssueOrPullRequest {
       ... on Comment {
@@ -123,13 +142,19 @@ export const itemsQuery: Query<ItemsQuery, ItemsQueryVariables> =
         body
         createdAt
         updatedAt
+        lastEditedAt
         author {
           ...Person
         }
       }
+      ... on Closable {
+        closedAt
+      }
       ... on RepositoryNode {
         repository {
           id
+          databaseId
+          fullName: nameWithOwner
         }
       }
       ... on Assignable {
@@ -142,71 +167,21 @@ export const itemsQuery: Query<ItemsQuery, ItemsQueryVariables> =
       ... on Labelable {
         labels(first: 100) @include(if: $labels) {
           nodes {
-            id
-            name
-            color
-            description
+            ...LabelFields
           }
         }
       }
       ...Reactions
     }
-    fragment Event on PullRequestTimelineItems {
-      __typename
-      ... on ClosedEvent {
-        id
-        createdAt
-        actor {
-          ...Doer
-        }
-      }
-      ... on MergedEvent {
-        id
-        createdAt
-        actor {
-          ...Doer
-        }
-      }
-      ... on ReopenedEvent {
-        id
-        createdAt
-        actor {
-          ...Doer
-        }
-      }
-      ... on AssignedEvent {
-        id
-        createdAt
-        actor {
-          ...Doer
-        }
-        target: assignee {
-          ... on User {
-            login
-          }
-        }
-      }
-      ... on ReviewRequestedEvent {
-        id
-        createdAt
-        actor {
-          ...Doer
-        }
-        target: requestedReviewer {
-          ... on User {
-            login
-          }
-        }
-      }
-    }
-    fragment Doer on Actor {
-      __typename
-      login
-    }
+    ${actionFragment}
+    ${namedFragment}
+    ${labelFragment}
     ${commentsFragment}
     ${reviewsFragment}
-    ${personFragments}
+    ${writtenFragment}
     ${ciFragment}
+    ${checkListFragment}
+    ${countsFragment}
   `;
 
 /** Apart from the rest, because Enterprise Server before 3.16 rejects any query that names this field. */

@@ -1,143 +1,72 @@
 import type { Query } from '../graph';
-import { ciFragment } from './checks';
 import type {
-  CensusQuery,
-  CensusQueryVariables,
+  ExistQuery,
+  ExistQueryVariables,
   FindRepoQuery,
   FindRepoQueryVariables,
-  ListQuery,
-  ListQueryVariables,
-  ProbeQuery,
-  ProbeQueryVariables,
+  ReposQuery,
+  ReposQueryVariables,
 } from './types.generated';
 
-export const probeQuery: Query<ProbeQuery, ProbeQueryVariables> =
-  /* GraphQL */ `
-    query Probe($repos: [ID!]!, $pulls: [ID!]!, $statuses: Boolean!) {
-      viewer {
-        login
-      }
-      repos: nodes(ids: $repos) {
-        ... on Repository {
-          pr: pullRequests(
-            first: 1
-            orderBy: { field: UPDATED_AT, direction: DESC }
-          ) {
-            nodes {
-              updatedAt
-            }
-          }
-          issue: issues(
-            first: 1
-            orderBy: { field: UPDATED_AT, direction: DESC }
-          ) {
-            nodes {
-              updatedAt
-            }
-          }
-        }
-      }
-      pulls: nodes(ids: $pulls) {
-        ... on PullRequest {
-          mergeable
-          ...Ci @include(if: $statuses)
-        }
-      }
-    }
-    ${ciFragment}
-  `;
-
-export const listQuery: Query<ListQuery, ListQueryVariables> = /* GraphQL */ `
-  query List(
-    $prRepos: [ID!]!
-    $issueRepos: [ID!]!
-    $prStates: [PullRequestState!]
-    $issueStates: [IssueState!]
-    $first: Int!
-    $after: String
-  ) {
-    pr: nodes(ids: $prRepos) {
-      ... on Repository {
-        items: pullRequests(
-          states: $prStates
-          first: $first
-          after: $after
-          orderBy: { field: UPDATED_AT, direction: DESC }
-        ) {
-          totalCount
-          pageInfo {
-            hasNextPage
-            endCursor
-          }
-          nodes {
-            id
-            number
-            updatedAt
-          }
-        }
-      }
-    }
-    issue: nodes(ids: $issueRepos) {
-      ... on Repository {
-        items: issues(
-          states: $issueStates
-          first: $first
-          after: $after
-          orderBy: { field: UPDATED_AT, direction: DESC }
-        ) {
-          totalCount
-          pageInfo {
-            hasNextPage
-            endCursor
-          }
-          nodes {
-            id
-            number
-            updatedAt
-          }
-        }
-      }
-    }
-  }
-`;
-
-const factsFragment = /* GraphQL */ `
+export const factsFragment = /* GraphQL */ `
   fragment Facts on Repository {
     id
+    databaseId
     fullName: nameWithOwner
     isFork
     isArchived
   }
 `;
 
-export const censusQuery: Query<CensusQuery, CensusQueryVariables> =
+export const labelFragment = /* GraphQL */ `
+  fragment LabelFields on Label {
+    id
+    name
+    color
+    description
+  }
+`;
+
+export const reposQuery: Query<ReposQuery, ReposQueryVariables> =
   /* GraphQL */ `
-    query Census($ids: [ID!]!, $labels: Boolean!, $after: String) {
+    query Repos(
+      $ids: [ID!]!
+      $prRepos: [ID!]!
+      $issueRepos: [ID!]!
+      $labels: Boolean!
+      $after: String
+    ) {
       nodes(ids: $ids) {
         ... on Repository {
           ...Facts
-          pr: pullRequests(states: OPEN, first: 1) {
-            totalCount
-          }
-          issue: issues(states: OPEN, first: 1) {
-            totalCount
-          }
           labels(first: 100, after: $after) @include(if: $labels) {
             pageInfo {
               hasNextPage
               endCursor
             }
             nodes {
-              id
-              name
-              color
-              description
+              ...LabelFields
             }
+          }
+        }
+      }
+      pr: nodes(ids: $prRepos) {
+        ... on Repository {
+          items: pullRequests(states: OPEN, first: 1) {
+            totalCount
+          }
+        }
+      }
+      issue: nodes(ids: $issueRepos) {
+        ... on Repository {
+          items: issues(states: OPEN, first: 1) {
+            totalCount
           }
         }
       }
     }
     ${factsFragment}
+    ${labelFragment}
   `;
 
 export const findRepoQuery: Query<FindRepoQuery, FindRepoQueryVariables> =
@@ -148,4 +77,32 @@ export const findRepoQuery: Query<FindRepoQuery, FindRepoQueryVariables> =
       }
     }
     ${factsFragment}
+  `;
+
+/** A field takes 100 ids, so five of them make one request do the work of five. */
+export const existQuery: Query<ExistQuery, ExistQueryVariables> =
+  /* GraphQL */ `
+    query Exist($a: [ID!]!, $b: [ID!]!, $c: [ID!]!, $d: [ID!]!, $e: [ID!]!) {
+      a: nodes(ids: $a) {
+        ...Existence
+      }
+      b: nodes(ids: $b) {
+        ...Existence
+      }
+      c: nodes(ids: $c) {
+        ...Existence
+      }
+      d: nodes(ids: $d) {
+        ...Existence
+      }
+      e: nodes(ids: $e) {
+        ...Existence
+      }
+    }
+    fragment Existence on Node {
+      id
+      ... on Minimizable {
+        isMinimized
+      }
+    }
   `;

@@ -69,12 +69,32 @@ export type CheckStatusState =
   /** The check suite or run is in waiting state. */
   | 'WAITING';
 
+/** Properties by which issue connections can be ordered. */
+export type IssueOrderField =
+  /** Order issues by comment count */
+  | 'COMMENTS'
+  /** Order issues by creation time */
+  | 'CREATED_AT'
+  /** Order issues by update time */
+  | 'UPDATED_AT';
+
 /** The possible states of an issue. */
 export type IssueState =
   /** An issue that has been closed */
   | 'CLOSED'
   /** An issue that is still open */
   | 'OPEN';
+
+/** The possible state reasons of an issue. */
+export type IssueStateReason =
+  /** An issue that has been closed as completed */
+  | 'COMPLETED'
+  /** An issue that has been closed as a duplicate. */
+  | 'DUPLICATE'
+  /** An issue that has been closed as not planned */
+  | 'NOT_PLANNED'
+  /** An issue that has been reopened */
+  | 'REOPENED';
 
 /** Whether or not a PullRequest can be merged. */
 export type MergeableState =
@@ -143,22 +163,16 @@ export type CountsFragment = { checkRunCountsByState: Array<{ state: CheckRunSta
 
 export type CiFragment = { commits: { nodes: Array<{ commit: { abbreviatedOid: string, statusCheckRollup: { contexts: { nodes: Array<{ __typename: 'CheckRun' | 'StatusContext' } | null> | null, checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null } } | null } } | null> | null } };
 
-export type ChecksQueryVariables = Exact<{
-  ids: Array<string> | string;
-  after?: string | null | undefined;
-}>;
-
-
-export type ChecksQuery = { nodes: Array<{ commits: { nodes: Array<{ commit: { abbreviatedOid: string, statusCheckRollup: { contexts: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
-                | (
-                  { name: string, status: CheckStatusState, conclusion: CheckConclusionState | null, title: string | null, permalink: string, startedAt: string | null, completedAt: string | null, checkSuite: { app: { id: string } | null, workflowRun: { event: string, workflow: { name: string } } | null } }
-                  & { __typename: 'CheckRun' }
-                )
-                | (
-                  { context: string, state: StatusState, description: string | null, targetUrl: string | null, createdAt: string }
-                  & { __typename: 'StatusContext' }
-                )
-               | null> | null, checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null } } | null } } | null> | null } } | null> };
+export type CheckListFragment = { checks: { nodes: Array<{ commit: { abbreviatedOid: string, checkSuites: { nodes: Array<{ status: CheckStatusState, conclusion: CheckConclusionState | null, workflowRun: { event: string } | null } | null> | null } | null, statusCheckRollup: { contexts: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
+              | (
+                { name: string, status: CheckStatusState, conclusion: CheckConclusionState | null, title: string | null, permalink: string, startedAt: string | null, completedAt: string | null, checkSuite: { app: { id: string } | null, workflowRun: { event: string, workflow: { name: string } } | null } }
+                & { __typename: 'CheckRun' }
+              )
+              | (
+                { context: string, state: StatusState, description: string | null, targetUrl: string | null, createdAt: string }
+                & { __typename: 'StatusContext' }
+              )
+             | null> | null, checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null } } | null } } | null> | null } };
 
 type Check_CheckRun_Fragment = (
   { name: string, status: CheckStatusState, conclusion: CheckConclusionState | null, title: string | null, permalink: string, startedAt: string | null, completedAt: string | null, checkSuite: { app: { id: string } | null, workflowRun: { event: string, workflow: { name: string } } | null } }
@@ -175,6 +189,44 @@ export type CheckFragment =
   | Check_StatusContext_Fragment
 ;
 
+export type ChecksQueryVariables = Exact<{
+  ids: Array<string> | string;
+  checksAfter?: string | null | undefined;
+}>;
+
+
+export type ChecksQuery = { nodes: Array<{ checks: { nodes: Array<{ commit: { abbreviatedOid: string, checkSuites: { nodes: Array<{ status: CheckStatusState, conclusion: CheckConclusionState | null, workflowRun: { event: string } | null } | null> | null } | null, statusCheckRollup: { contexts: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
+                | (
+                  { name: string, status: CheckStatusState, conclusion: CheckConclusionState | null, title: string | null, permalink: string, startedAt: string | null, completedAt: string | null, checkSuite: { app: { id: string } | null, workflowRun: { event: string, workflow: { name: string } } | null } }
+                  & { __typename: 'CheckRun' }
+                )
+                | (
+                  { context: string, state: StatusState, description: string | null, targetUrl: string | null, createdAt: string }
+                  & { __typename: 'StatusContext' }
+                )
+               | null> | null, checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null } } | null } } | null> | null } } | null> };
+
+type Written_Cj6i4a9PiAs7YgPp6b8yEwky8YprBiViVbQpSFd4_Fragment = { minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, author: (
+    { login: string, avatarUrl: string }
+    & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+  ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null };
+
+type Written_Discussion_Issue_PullRequest_Fragment = { id: string, createdAt: string, lastEditedAt: string | null, author: (
+    { login: string, avatarUrl: string }
+    & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+  ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null };
+
+type Written_GistComment_Fragment = { minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, author: (
+    { login: string, avatarUrl: string }
+    & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+  ) | null };
+
+export type WrittenFragment =
+  | Written_Cj6i4a9PiAs7YgPp6b8yEwky8YprBiViVbQpSFd4_Fragment
+  | Written_Discussion_Issue_PullRequest_Fragment
+  | Written_GistComment_Fragment
+;
+
 export type PersonFragment = (
   { login: string, avatarUrl: string }
   & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
@@ -182,12 +234,12 @@ export type PersonFragment = (
 
 export type ReactionsFragment = { reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null };
 
-export type CommentsFragment = { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ id: string, url: string, body: string, createdAt: string, author: (
+export type CommentsFragment = { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ url: string, body: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, author: (
       { login: string, avatarUrl: string }
       & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
     ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null };
 
-export type ReviewsFragment = { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ id: string, url: string, state: PullRequestReviewState, submittedAt: string | null, body?: string, author: (
+export type ReviewsFragment = { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ url: string, state: PullRequestReviewState, submittedAt: string | null, publishedAt: string | null, body?: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, commit?: { oid: string } | null, author: (
       { login: string, avatarUrl: string }
       & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
     ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null };
@@ -195,11 +247,11 @@ export type ReviewsFragment = { totalCount: number, pageInfo: { hasPreviousPage:
 export type OlderCommentsQueryVariables = Exact<{
   id: string;
   before?: string | null | undefined;
-  beta: boolean;
+  reactions: boolean;
 }>;
 
 
-export type OlderCommentsQuery = { node: { comments: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ id: string, url: string, body: string, createdAt: string, author: (
+export type OlderCommentsQuery = { node: { comments: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ url: string, body: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, author: (
           { login: string, avatarUrl: string }
           & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
         ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null } } | null };
@@ -208,26 +260,277 @@ export type OlderReviewsQueryVariables = Exact<{
   id: string;
   before?: string | null | undefined;
   comments: boolean;
-  beta: boolean;
+  reactions: boolean;
+  timeline: boolean;
 }>;
 
 
-export type OlderReviewsQuery = { node: { reviews: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ id: string, url: string, state: PullRequestReviewState, submittedAt: string | null, body?: string, author: (
+export type OlderReviewsQuery = { node: { reviews: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ url: string, state: PullRequestReviewState, submittedAt: string | null, publishedAt: string | null, body?: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, commit?: { oid: string } | null, author: (
           { login: string, avatarUrl: string }
           & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
         ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null } | null } | null };
 
-export type InlineQueryVariables = Exact<{
-  ids: Array<string> | string;
-  after?: string | null | undefined;
-  beta: boolean;
+export type PollFragment = { viewer: { login: string }, polled: Array<
+    | { updatedAt: string }
+    | { updatedAt: string, mergeable: MergeableState, isInMergeQueue: boolean, commits?: { nodes: Array<{ commit: { abbreviatedOid: string, statusCheckRollup: { contexts: { nodes: Array<{ __typename: 'CheckRun' | 'StatusContext' } | null> | null, checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null } } | null } } | null> | null } }
+   | null>, labels: Array<{ id: string, name: string, color: string, description: string | null } | null> };
+
+export type ProbeQueryVariables = Exact<{
+  prRepos: Array<string> | string;
+  issueRepos: Array<string> | string;
+  polled: Array<string> | string;
+  labels: Array<string> | string;
+  statuses: boolean;
 }>;
 
 
-export type InlineQuery = { nodes: Array<{ comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, url: string, body: string, path: string, author: (
+export type ProbeQuery = { pr: Array<{ items: { nodes: Array<{ updatedAt: string } | null> | null } } | null>, issue: Array<{ items: { nodes: Array<{ updatedAt: string } | null> | null } } | null>, viewer: { login: string }, polled: Array<
+    | { updatedAt: string }
+    | { updatedAt: string, mergeable: MergeableState, isInMergeQueue: boolean, commits?: { nodes: Array<{ commit: { abbreviatedOid: string, statusCheckRollup: { contexts: { nodes: Array<{ __typename: 'CheckRun' | 'StatusContext' } | null> | null, checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null } } | null } } | null> | null } }
+   | null>, labels: Array<{ id: string, name: string, color: string, description: string | null } | null> };
+
+export type ListQueryVariables = Exact<{
+  prRepos: Array<string> | string;
+  issueRepos: Array<string> | string;
+  prStates?: Array<PullRequestState> | PullRequestState | null | undefined;
+  issueStates?: Array<IssueState> | IssueState | null | undefined;
+  order: IssueOrderField;
+  first: number;
+  after?: string | null | undefined;
+}>;
+
+
+export type ListQuery = { pr: Array<{ items: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, number: number, closed: boolean, updatedAt: string } | null> | null } } | null>, issue: Array<{ items: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, number: number, closed: boolean, updatedAt: string } | null> | null } } | null> };
+
+export type SearchQueryVariables = Exact<{
+  polled: Array<string> | string;
+  labels: Array<string> | string;
+  statuses: boolean;
+  first: number;
+  query0: string;
+  after0?: string | null | undefined;
+}>;
+
+
+export type SearchQuery = { hits0: { issueCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
+      | { __typename: 'App' | 'Discussion' | 'MarketplaceListing' | 'Organization' | 'Repository' | 'User' }
+      | (
+        { id: string, number: number, closed: boolean, updatedAt: string, repository: { id: string, databaseId: number | null, isFork: boolean, isArchived: boolean, fullName: string } }
+        & { __typename: 'Issue' | 'PullRequest' }
+      )
+     | null> | null }, viewer: { login: string }, polled: Array<
+    | { updatedAt: string }
+    | { updatedAt: string, mergeable: MergeableState, isInMergeQueue: boolean, commits?: { nodes: Array<{ commit: { abbreviatedOid: string, statusCheckRollup: { contexts: { nodes: Array<{ __typename: 'CheckRun' | 'StatusContext' } | null> | null, checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null } } | null } } | null> | null } }
+   | null>, labels: Array<{ id: string, name: string, color: string, description: string | null } | null> };
+
+export type HitsFragment = { issueCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
+    | { __typename: 'App' | 'Discussion' | 'MarketplaceListing' | 'Organization' | 'Repository' | 'User' }
+    | (
+      { id: string, number: number, closed: boolean, updatedAt: string, repository: { id: string, databaseId: number | null, isFork: boolean, isArchived: boolean, fullName: string } }
+      & { __typename: 'Issue' | 'PullRequest' }
+    )
+   | null> | null };
+
+export type ItemsQueryVariables = Exact<{
+  pulls: Array<string> | string;
+  issues: Array<string> | string;
+  comments: boolean;
+  statuses: boolean;
+  checks: boolean;
+  checksAfter?: string | null | undefined;
+  labels: boolean;
+  reactions: boolean;
+  reviews: boolean;
+  links: boolean;
+  timeline: boolean;
+}>;
+
+
+export type ItemsQuery = { pr: Array<{ number: number, title: string, state: PullRequestState, isDraft: boolean, headRefName: string, headRefOid: string, baseRefName: string, additions: number, deletions: number, mergeable: MergeableState, isInMergeQueue: boolean, id: string, body: string, createdAt: string, updatedAt: string, lastEditedAt: string | null, closedAt: string | null, autoMergeRequest: { enabledAt: string | null } | null, mergedBy: (
+      { login: string }
+      & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+    ) | null, milestone: { title: string } | null, comments?: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ url: string, body: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, author: (
           { login: string, avatarUrl: string }
           & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-        ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null } } | null> };
+        ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null }, participants?: { nodes: Array<{ login: string } | null> | null }, reviews?: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ url: string, state: PullRequestReviewState, submittedAt: string | null, publishedAt: string | null, body?: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, commit?: { oid: string } | null, author: (
+          { login: string, avatarUrl: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null } | null, reviewThreads?: { totalCount: number }, reviewRequests: { nodes: Array<{ requestedReviewer:
+          | { login: string, id: string }
+          | { id: string }
+         | null } | null> | null } | null, closingIssuesReferences?: { nodes: Array<{ id: string, number: number, url: string, repository: { nameWithOwner: string } } | null> | null } | null, timelineItems?: { nodes: Array<
+        | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertToDraftEvent' }
+        | { __typename: 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' | 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' }
+        | { __typename: 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReferencedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RemovedFromStackEvent' | 'RenamedTitleEvent' }
+        | { __typename: 'ReviewDismissedEvent' | 'ReviewRequestRemovedEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
+        | (
+          { id: string, createdAt: string, actor: (
+            { login: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null, target: { login: string, id: string } | null }
+          & { __typename: 'AssignedEvent' }
+        )
+        | (
+          { id: string, createdAt: string, actor: (
+            { login: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null }
+          & { __typename: 'ClosedEvent' | 'MergedEvent' | 'ReadyForReviewEvent' | 'RemovedFromMergeQueueEvent' | 'ReopenedEvent' | 'TransferredEvent' }
+        )
+        | (
+          { id: string, createdAt: string, actor: (
+            { login: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null, target:
+            | { login: string, id: string }
+            | { id: string }
+           | null }
+          & { __typename: 'ReviewRequestedEvent' }
+        )
+       | null> | null }, author: (
+      { login: string, avatarUrl: string }
+      & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+    ) | null, repository: { id: string, databaseId: number | null, fullName: string }, assignees: { nodes: Array<{ login: string } | null> | null }, labels?: { nodes: Array<{ id: string, name: string, color: string, description: string | null } | null> | null } | null, commits?: { nodes: Array<{ commit: { abbreviatedOid: string, statusCheckRollup: { contexts: { nodes: Array<{ __typename: 'CheckRun' | 'StatusContext' } | null> | null, checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null } } | null } } | null> | null }, checks?: { nodes: Array<{ commit: { abbreviatedOid: string, checkSuites: { nodes: Array<{ status: CheckStatusState, conclusion: CheckConclusionState | null, workflowRun: { event: string } | null } | null> | null } | null, statusCheckRollup: { contexts: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<
+                | (
+                  { name: string, status: CheckStatusState, conclusion: CheckConclusionState | null, title: string | null, permalink: string, startedAt: string | null, completedAt: string | null, checkSuite: { app: { id: string } | null, workflowRun: { event: string, workflow: { name: string } } | null } }
+                  & { __typename: 'CheckRun' }
+                )
+                | (
+                  { context: string, state: StatusState, description: string | null, targetUrl: string | null, createdAt: string }
+                  & { __typename: 'StatusContext' }
+                )
+               | null> | null, checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null } } | null } } | null> | null }, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null>, issue: Array<{ number: number, title: string, state: IssueState, stateReason: IssueStateReason | null, id: string, body: string, createdAt: string, updatedAt: string, lastEditedAt: string | null, closedAt: string | null, milestone: { title: string } | null, comments?: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ url: string, body: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, author: (
+          { login: string, avatarUrl: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null }, participants?: { nodes: Array<{ login: string } | null> | null }, timelineItems?: { nodes: Array<
+        | { __typename: 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DisconnectedEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' }
+        | { __typename: 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'ReferencedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RenamedTitleEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' }
+        | { __typename: 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
+        | (
+          { id: string, createdAt: string, actor: (
+            { login: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null, target: { login: string, id: string } | null }
+          & { __typename: 'AssignedEvent' }
+        )
+        | (
+          { id: string, createdAt: string, actor: (
+            { login: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null }
+          & { __typename: 'ClosedEvent' | 'ReopenedEvent' | 'TransferredEvent' }
+        )
+       | null> | null }, author: (
+      { login: string, avatarUrl: string }
+      & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+    ) | null, repository: { id: string, databaseId: number | null, fullName: string }, assignees: { nodes: Array<{ login: string } | null> | null }, labels?: { nodes: Array<{ id: string, name: string, color: string, description: string | null } | null> | null } | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> };
+
+export type IssueFragment = { number: number, title: string, state: IssueState, stateReason: IssueStateReason | null, id: string, body: string, createdAt: string, updatedAt: string, lastEditedAt: string | null, closedAt: string | null, milestone: { title: string } | null, comments?: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ url: string, body: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, author: (
+        { login: string, avatarUrl: string }
+        & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+      ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null }, participants?: { nodes: Array<{ login: string } | null> | null }, timelineItems?: { nodes: Array<
+      | { __typename: 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DisconnectedEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' }
+      | { __typename: 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'ReferencedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RenamedTitleEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' }
+      | { __typename: 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
+      | (
+        { id: string, createdAt: string, actor: (
+          { login: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null, target: { login: string, id: string } | null }
+        & { __typename: 'AssignedEvent' }
+      )
+      | (
+        { id: string, createdAt: string, actor: (
+          { login: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null }
+        & { __typename: 'ClosedEvent' | 'ReopenedEvent' | 'TransferredEvent' }
+      )
+     | null> | null }, author: (
+    { login: string, avatarUrl: string }
+    & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+  ) | null, repository: { id: string, databaseId: number | null, fullName: string }, assignees: { nodes: Array<{ login: string } | null> | null }, labels?: { nodes: Array<{ id: string, name: string, color: string, description: string | null } | null> | null } | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null };
+
+export type PullFragment = { number: number, title: string, state: PullRequestState, isDraft: boolean, headRefName: string, headRefOid: string, baseRefName: string, additions: number, deletions: number, mergeable: MergeableState, isInMergeQueue: boolean, id: string, body: string, createdAt: string, updatedAt: string, lastEditedAt: string | null, closedAt: string | null, autoMergeRequest: { enabledAt: string | null } | null, mergedBy: (
+    { login: string }
+    & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+  ) | null, milestone: { title: string } | null, comments?: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ url: string, body: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, author: (
+        { login: string, avatarUrl: string }
+        & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+      ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null }, participants?: { nodes: Array<{ login: string } | null> | null }, reviews?: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ url: string, state: PullRequestReviewState, submittedAt: string | null, publishedAt: string | null, body?: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, commit?: { oid: string } | null, author: (
+        { login: string, avatarUrl: string }
+        & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+      ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null } | null, reviewThreads?: { totalCount: number }, reviewRequests: { nodes: Array<{ requestedReviewer:
+        | { login: string, id: string }
+        | { id: string }
+       | null } | null> | null } | null, closingIssuesReferences?: { nodes: Array<{ id: string, number: number, url: string, repository: { nameWithOwner: string } } | null> | null } | null, timelineItems?: { nodes: Array<
+      | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertToDraftEvent' }
+      | { __typename: 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' | 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' }
+      | { __typename: 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReferencedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RemovedFromStackEvent' | 'RenamedTitleEvent' }
+      | { __typename: 'ReviewDismissedEvent' | 'ReviewRequestRemovedEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
+      | (
+        { id: string, createdAt: string, actor: (
+          { login: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null, target: { login: string, id: string } | null }
+        & { __typename: 'AssignedEvent' }
+      )
+      | (
+        { id: string, createdAt: string, actor: (
+          { login: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null }
+        & { __typename: 'ClosedEvent' | 'MergedEvent' | 'ReadyForReviewEvent' | 'RemovedFromMergeQueueEvent' | 'ReopenedEvent' | 'TransferredEvent' }
+      )
+      | (
+        { id: string, createdAt: string, actor: (
+          { login: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null, target:
+          | { login: string, id: string }
+          | { id: string }
+         | null }
+        & { __typename: 'ReviewRequestedEvent' }
+      )
+     | null> | null }, author: (
+    { login: string, avatarUrl: string }
+    & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+  ) | null, repository: { id: string, databaseId: number | null, fullName: string }, assignees: { nodes: Array<{ login: string } | null> | null }, labels?: { nodes: Array<{ id: string, name: string, color: string, description: string | null } | null> | null } | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null };
+
+export type CommonFragment = { id: string, body: string, createdAt: string, updatedAt: string, lastEditedAt: string | null, closedAt: string | null, author: (
+    { login: string, avatarUrl: string }
+    & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+  ) | null, repository: { id: string, databaseId: number | null, fullName: string }, assignees: { nodes: Array<{ login: string } | null> | null }, labels?: { nodes: Array<{ id: string, name: string, color: string, description: string | null } | null> | null } | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null };
+
+export type ClosedByQueryVariables = Exact<{
+  ids: Array<string> | string;
+}>;
+
+
+export type ClosedByQuery = { nodes: Array<{ closers: { nodes: Array<{ id: string, number: number, url: string, repository: { nameWithOwner: string } } | null> | null } | null } | null> };
+
+export type FactsFragment = { id: string, databaseId: number | null, isFork: boolean, isArchived: boolean, fullName: string };
+
+export type LabelFieldsFragment = { id: string, name: string, color: string, description: string | null };
+
+export type ReposQueryVariables = Exact<{
+  ids: Array<string> | string;
+  prRepos: Array<string> | string;
+  issueRepos: Array<string> | string;
+  labels: boolean;
+  after?: string | null | undefined;
+}>;
+
+
+export type ReposQuery = { nodes: Array<{ id: string, databaseId: number | null, isFork: boolean, isArchived: boolean, fullName: string, labels?: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, name: string, color: string, description: string | null } | null> | null } | null } | null>, pr: Array<{ items: { totalCount: number } } | null>, issue: Array<{ items: { totalCount: number } } | null> };
+
+export type FindRepoQueryVariables = Exact<{
+  owner: string;
+  name: string;
+}>;
+
+
+export type FindRepoQuery = { repository: { id: string, databaseId: number | null, isFork: boolean, isArchived: boolean, fullName: string } | null };
 
 export type ExistQueryVariables = Exact<{
   a: Array<string> | string;
@@ -238,217 +541,206 @@ export type ExistQueryVariables = Exact<{
 }>;
 
 
-export type ExistQuery = { a: Array<{ id: string } | null>, b: Array<{ id: string } | null>, c: Array<{ id: string } | null>, d: Array<{ id: string } | null>, e: Array<{ id: string } | null> };
+export type ExistQuery = { a: Array<
+    | { id: string }
+    | { isMinimized: boolean, id: string }
+   | null>, b: Array<
+    | { id: string }
+    | { isMinimized: boolean, id: string }
+   | null>, c: Array<
+    | { id: string }
+    | { isMinimized: boolean, id: string }
+   | null>, d: Array<
+    | { id: string }
+    | { isMinimized: boolean, id: string }
+   | null>, e: Array<
+    | { id: string }
+    | { isMinimized: boolean, id: string }
+   | null> };
 
-export type ItemsQueryVariables = Exact<{
-  pulls: Array<string> | string;
-  issues: Array<string> | string;
-  comments: boolean;
-  statuses: boolean;
-  labels: boolean;
-  beta: boolean;
-  reviews: boolean;
-  links: boolean;
-  events: boolean;
+type Existence_08wVtsjOdC7HkhzaYlud101foOiA8Z8CxGPvsWIncc_Fragment = { id: string };
+
+type Existence_PcF2g5UdcHsAdSiN3hr6FjFdid2m09sZlZe3rlGmEo_Fragment = { id: string };
+
+type Existence_NJuxgCg6urgrsXtVVeoBuCOeEsGn573s9cpOkIes0Dy_Fragment = { id: string };
+
+type Existence_TguBfMAdrRtlrI6cfo5hY4jWwjrxq94ztxX5VPu8_Fragment = { id: string };
+
+type Existence_8n7263ApPsFj7TGvI7nmxIusKzM9kF1JaC2KTbzpto_Fragment = { id: string };
+
+type Existence_DTj4tW2T36dabUgEtSu5VFgJxUiuXuusmBcLvnupo_Fragment = { id: string };
+
+type Existence_Hc4TvjKjzfNgc5PyAkgQaZRbj9qQqmuCa1SdtINbA2Y_Fragment = { id: string };
+
+type Existence_Gac76NnntiuTqT9h6KLebGBmvIaMKj6Oh2djoHg10_Fragment = { id: string };
+
+type Existence_S0KxbtygaYyWiXrj3HeGuPnVjpo2oLGus3FopXlc58_Fragment = { id: string };
+
+type Existence_I5z26uDgl4qcTvzRZrgtzhV9o5HByxQ4fVIqSmBwsZa_Fragment = { id: string };
+
+type Existence_LFkfHaFmLx8hk9Vq2OroF9fH3kkvlqrut6EjvvSc3A_Fragment = { id: string };
+
+type Existence_WL5EQv3PdZxeZez7TaCul3YvKzirJed7N0P3x9BVag_Fragment = { id: string };
+
+type Existence_F1gJ82vibsZ2H6TnOvafluchp3BfGqyW2uN1T4a17Q_Fragment = { id: string };
+
+type Existence_Wt51KctWgIy7gIm8i3dH8ywFdqIuFxGltsW9JEhUw_Fragment = { id: string };
+
+type Existence_MAoOpnETwEvMebLgksUbGe7zKCuKrqHbeO0iAsv47tA_Fragment = { id: string };
+
+type Existence_Wji2L6ZQu8ZzBwn5ypoRbCq40Ymy8z30pOvbm4H4o_Fragment = { isMinimized: boolean, id: string };
+
+export type ExistenceFragment =
+  | Existence_08wVtsjOdC7HkhzaYlud101foOiA8Z8CxGPvsWIncc_Fragment
+  | Existence_PcF2g5UdcHsAdSiN3hr6FjFdid2m09sZlZe3rlGmEo_Fragment
+  | Existence_NJuxgCg6urgrsXtVVeoBuCOeEsGn573s9cpOkIes0Dy_Fragment
+  | Existence_TguBfMAdrRtlrI6cfo5hY4jWwjrxq94ztxX5VPu8_Fragment
+  | Existence_8n7263ApPsFj7TGvI7nmxIusKzM9kF1JaC2KTbzpto_Fragment
+  | Existence_DTj4tW2T36dabUgEtSu5VFgJxUiuXuusmBcLvnupo_Fragment
+  | Existence_Hc4TvjKjzfNgc5PyAkgQaZRbj9qQqmuCa1SdtINbA2Y_Fragment
+  | Existence_Gac76NnntiuTqT9h6KLebGBmvIaMKj6Oh2djoHg10_Fragment
+  | Existence_S0KxbtygaYyWiXrj3HeGuPnVjpo2oLGus3FopXlc58_Fragment
+  | Existence_I5z26uDgl4qcTvzRZrgtzhV9o5HByxQ4fVIqSmBwsZa_Fragment
+  | Existence_LFkfHaFmLx8hk9Vq2OroF9fH3kkvlqrut6EjvvSc3A_Fragment
+  | Existence_WL5EQv3PdZxeZez7TaCul3YvKzirJed7N0P3x9BVag_Fragment
+  | Existence_F1gJ82vibsZ2H6TnOvafluchp3BfGqyW2uN1T4a17Q_Fragment
+  | Existence_Wt51KctWgIy7gIm8i3dH8ywFdqIuFxGltsW9JEhUw_Fragment
+  | Existence_MAoOpnETwEvMebLgksUbGe7zKCuKrqHbeO0iAsv47tA_Fragment
+  | Existence_Wji2L6ZQu8ZzBwn5ypoRbCq40Ymy8z30pOvbm4H4o_Fragment
+;
+
+export type InlineFragment = { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ url: string, body: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, pullRequestReview: { id: string } | null, author: (
+      { login: string, avatarUrl: string }
+      & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+    ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null };
+
+export type ThreadsQueryVariables = Exact<{
+  ids: Array<string> | string;
+  first: number;
+  after?: string | null | undefined;
+  reactions: boolean;
 }>;
 
 
-export type ItemsQuery = { pr: Array<{ number: number, title: string, state: PullRequestState, isDraft: boolean, headRefName: string, baseRefName: string, additions: number, deletions: number, mergeable: MergeableState, id: string, body: string, createdAt: string, updatedAt: string, milestone: { title: string } | null, comments?: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ id: string, url: string, body: string, createdAt: string, author: (
-          { login: string, avatarUrl: string }
-          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-        ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null }, participants?: { nodes: Array<{ login: string } | null> | null }, reviews?: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ id: string, url: string, state: PullRequestReviewState, submittedAt: string | null, body?: string, author: (
-          { login: string, avatarUrl: string }
-          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-        ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null } | null, reviewThreads?: { totalCount: number }, reviewRequests: { nodes: Array<{ requestedReviewer: { login: string } | null } | null> | null } | null, closingIssuesReferences?: { nodes: Array<{ id: string, number: number, url: string, repository: { nameWithOwner: string } } | null> | null } | null, timelineItems?: { nodes: Array<
-        | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertToDraftEvent' }
-        | { __typename: 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' | 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' }
-        | { __typename: 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReadyForReviewEvent' | 'ReferencedEvent' | 'RemovedFromMergeQueueEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' }
-        | { __typename: 'RemovedFromStackEvent' | 'RenamedTitleEvent' | 'ReviewDismissedEvent' | 'ReviewRequestRemovedEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'TransferredEvent' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
-        | (
-          { id: string, createdAt: string, actor: (
-            { login: string }
-            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-          ) | null, target: { login: string } | null }
-          & { __typename: 'AssignedEvent' | 'ReviewRequestedEvent' }
-        )
-        | (
-          { id: string, createdAt: string, actor: (
-            { login: string }
-            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-          ) | null }
-          & { __typename: 'ClosedEvent' | 'MergedEvent' | 'ReopenedEvent' }
-        )
-       | null> | null }, author: (
-      { login: string, avatarUrl: string }
-      & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-    ) | null, repository: { id: string }, assignees: { nodes: Array<{ login: string } | null> | null }, labels?: { nodes: Array<{ id: string, name: string, color: string, description: string | null } | null> | null } | null, commits?: { nodes: Array<{ commit: { abbreviatedOid: string, statusCheckRollup: { contexts: { nodes: Array<{ __typename: 'CheckRun' | 'StatusContext' } | null> | null, checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null } } | null } } | null> | null }, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null>, issue: Array<{ number: number, title: string, state: IssueState, id: string, body: string, createdAt: string, updatedAt: string, milestone: { title: string } | null, comments?: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ id: string, url: string, body: string, createdAt: string, author: (
-          { login: string, avatarUrl: string }
-          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-        ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null }, participants?: { nodes: Array<{ login: string } | null> | null }, timelineItems?: { nodes: Array<
-        | { __typename: 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DisconnectedEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' }
-        | { __typename: 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'ReferencedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RenamedTitleEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' }
-        | { __typename: 'TransferredEvent' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
-        | (
-          { id: string, createdAt: string, actor: (
-            { login: string }
-            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-          ) | null, target: { login: string } | null }
-          & { __typename: 'AssignedEvent' }
-        )
-        | (
-          { id: string, createdAt: string, actor: (
-            { login: string }
-            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-          ) | null }
-          & { __typename: 'ClosedEvent' | 'ReopenedEvent' }
-        )
-       | null> | null }, author: (
-      { login: string, avatarUrl: string }
-      & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-    ) | null, repository: { id: string }, assignees: { nodes: Array<{ login: string } | null> | null }, labels?: { nodes: Array<{ id: string, name: string, color: string, description: string | null } | null> | null } | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> };
+export type ThreadsQuery = { nodes: Array<{ reviewThreads: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, path: string, line: number | null, originalLine: number | null, isResolved: boolean, isOutdated: boolean, start: { nodes: Array<{ diffHunk: string } | null> | null }, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ url: string, body: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, pullRequestReview: { id: string } | null, author: (
+              { login: string, avatarUrl: string }
+              & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+            ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null } } | null> | null } } | null> };
 
-export type IssueFragment = { number: number, title: string, state: IssueState, id: string, body: string, createdAt: string, updatedAt: string, milestone: { title: string } | null, comments?: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ id: string, url: string, body: string, createdAt: string, author: (
+export type ThreadFragment = { id: string, path: string, line: number | null, originalLine: number | null, isResolved: boolean, isOutdated: boolean, start: { nodes: Array<{ diffHunk: string } | null> | null }, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ url: string, body: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, pullRequestReview: { id: string } | null, author: (
         { login: string, avatarUrl: string }
         & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-      ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null }, participants?: { nodes: Array<{ login: string } | null> | null }, timelineItems?: { nodes: Array<
-      | { __typename: 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DisconnectedEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' }
-      | { __typename: 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'ReferencedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RenamedTitleEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' }
-      | { __typename: 'TransferredEvent' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
-      | (
-        { id: string, createdAt: string, actor: (
-          { login: string }
+      ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null } };
+
+export type RepliesQueryVariables = Exact<{
+  id: string;
+  after?: string | null | undefined;
+  reactions: boolean;
+}>;
+
+
+export type RepliesQuery = { node: { comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ url: string, body: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, pullRequestReview: { id: string } | null, author: (
+          { login: string, avatarUrl: string }
           & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-        ) | null, target: { login: string } | null }
-        & { __typename: 'AssignedEvent' }
-      )
-      | (
-        { id: string, createdAt: string, actor: (
-          { login: string }
-          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-        ) | null }
-        & { __typename: 'ClosedEvent' | 'ReopenedEvent' }
-      )
-     | null> | null }, author: (
-    { login: string, avatarUrl: string }
-    & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-  ) | null, repository: { id: string }, assignees: { nodes: Array<{ login: string } | null> | null }, labels?: { nodes: Array<{ id: string, name: string, color: string, description: string | null } | null> | null } | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null };
+        ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null } } | null };
 
-export type PullFragment = { number: number, title: string, state: PullRequestState, isDraft: boolean, headRefName: string, baseRefName: string, additions: number, deletions: number, mergeable: MergeableState, id: string, body: string, createdAt: string, updatedAt: string, milestone: { title: string } | null, comments?: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ id: string, url: string, body: string, createdAt: string, author: (
-        { login: string, avatarUrl: string }
-        & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-      ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null }, participants?: { nodes: Array<{ login: string } | null> | null }, reviews?: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ id: string, url: string, state: PullRequestReviewState, submittedAt: string | null, body?: string, author: (
-        { login: string, avatarUrl: string }
-        & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-      ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null } | null, reviewThreads?: { totalCount: number }, reviewRequests: { nodes: Array<{ requestedReviewer: { login: string } | null } | null> | null } | null, closingIssuesReferences?: { nodes: Array<{ id: string, number: number, url: string, repository: { nameWithOwner: string } } | null> | null } | null, timelineItems?: { nodes: Array<
-      | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertToDraftEvent' }
-      | { __typename: 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' | 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' }
-      | { __typename: 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReadyForReviewEvent' | 'ReferencedEvent' | 'RemovedFromMergeQueueEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' }
-      | { __typename: 'RemovedFromStackEvent' | 'RenamedTitleEvent' | 'ReviewDismissedEvent' | 'ReviewRequestRemovedEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'TransferredEvent' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
-      | (
-        { id: string, createdAt: string, actor: (
-          { login: string }
-          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-        ) | null, target: { login: string } | null }
-        & { __typename: 'AssignedEvent' | 'ReviewRequestedEvent' }
-      )
-      | (
-        { id: string, createdAt: string, actor: (
-          { login: string }
-          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-        ) | null }
-        & { __typename: 'ClosedEvent' | 'MergedEvent' | 'ReopenedEvent' }
-      )
-     | null> | null }, author: (
-    { login: string, avatarUrl: string }
-    & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-  ) | null, repository: { id: string }, assignees: { nodes: Array<{ login: string } | null> | null }, labels?: { nodes: Array<{ id: string, name: string, color: string, description: string | null } | null> | null } | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null };
+type Action_GMyxbCGaRsnZrMw3K4dKknFoPeJmmgfuCahIoRgTcV4_Fragment = { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertToDraftEvent' };
 
-export type CommonFragment = { id: string, body: string, createdAt: string, updatedAt: string, author: (
-    { login: string, avatarUrl: string }
-    & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-  ) | null, repository: { id: string }, assignees: { nodes: Array<{ login: string } | null> | null }, labels?: { nodes: Array<{ id: string, name: string, color: string, description: string | null } | null> | null } | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null };
+type Action_NNgxJXjBbCt1RqENrzBax2i5helmU3oZ5u9BqLrbA_Fragment = { __typename: 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' | 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' };
 
-type Event_GMyxbCGaRsnZrMw3K4dKknFoPeJmmgfuCahIoRgTcV4_Fragment = { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertToDraftEvent' };
+type Action_7qmLcY89uQGfUcUeG3Ggvdb9Ae812ALwHiVna7EuXw_Fragment = { __typename: 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReferencedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RemovedFromStackEvent' | 'RenamedTitleEvent' };
 
-type Event_NNgxJXjBbCt1RqENrzBax2i5helmU3oZ5u9BqLrbA_Fragment = { __typename: 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' | 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' };
+type Action_Ny7j4quyBfs6bDeSylze4i3xryUmiefYg1YukkBi_Fragment = { __typename: 'ReviewDismissedEvent' | 'ReviewRequestRemovedEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' };
 
-type Event_Nj7i85LBuPgKpg1Es3dRs6KwVyPn0gTsDidayyhvwIk_Fragment = { __typename: 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReadyForReviewEvent' | 'ReferencedEvent' | 'RemovedFromMergeQueueEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' };
-
-type Event_EDuQa5fuwxecGac73rV7iEzzgZfuR2Fv2i4Wmxw0_Fragment = { __typename: 'RemovedFromStackEvent' | 'RenamedTitleEvent' | 'ReviewDismissedEvent' | 'ReviewRequestRemovedEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'TransferredEvent' | 'UnassignedEvent' | 'UnlabeledEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' };
-
-type Event_AssignedEvent_ReviewRequestedEvent_Fragment = (
+type Action_AssignedEvent_Fragment = (
   { id: string, createdAt: string, actor: (
     { login: string }
     & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-  ) | null, target: { login: string } | null }
-  & { __typename: 'AssignedEvent' | 'ReviewRequestedEvent' }
+  ) | null, target: { login: string, id: string } | null }
+  & { __typename: 'AssignedEvent' }
 );
 
-type Event_ClosedEvent_MergedEvent_ReopenedEvent_Fragment = (
+type Action_1pBjOsRvp3wYshQ7fKk5o6rzkW0jqXbyhMk9pTxYuo_Fragment = (
   { id: string, createdAt: string, actor: (
     { login: string }
     & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
   ) | null }
-  & { __typename: 'ClosedEvent' | 'MergedEvent' | 'ReopenedEvent' }
+  & { __typename: 'ClosedEvent' | 'MergedEvent' | 'ReadyForReviewEvent' | 'RemovedFromMergeQueueEvent' | 'ReopenedEvent' | 'TransferredEvent' }
 );
 
-export type EventFragment =
-  | Event_GMyxbCGaRsnZrMw3K4dKknFoPeJmmgfuCahIoRgTcV4_Fragment
-  | Event_NNgxJXjBbCt1RqENrzBax2i5helmU3oZ5u9BqLrbA_Fragment
-  | Event_Nj7i85LBuPgKpg1Es3dRs6KwVyPn0gTsDidayyhvwIk_Fragment
-  | Event_EDuQa5fuwxecGac73rV7iEzzgZfuR2Fv2i4Wmxw0_Fragment
-  | Event_AssignedEvent_ReviewRequestedEvent_Fragment
-  | Event_ClosedEvent_MergedEvent_ReopenedEvent_Fragment
+type Action_ReviewRequestedEvent_Fragment = (
+  { id: string, createdAt: string, actor: (
+    { login: string }
+    & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+  ) | null, target:
+    | { login: string, id: string }
+    | { id: string }
+   | null }
+  & { __typename: 'ReviewRequestedEvent' }
+);
+
+export type ActionFragment =
+  | Action_GMyxbCGaRsnZrMw3K4dKknFoPeJmmgfuCahIoRgTcV4_Fragment
+  | Action_NNgxJXjBbCt1RqENrzBax2i5helmU3oZ5u9BqLrbA_Fragment
+  | Action_7qmLcY89uQGfUcUeG3Ggvdb9Ae812ALwHiVna7EuXw_Fragment
+  | Action_Ny7j4quyBfs6bDeSylze4i3xryUmiefYg1YukkBi_Fragment
+  | Action_AssignedEvent_Fragment
+  | Action_1pBjOsRvp3wYshQ7fKk5o6rzkW0jqXbyhMk9pTxYuo_Fragment
+  | Action_ReviewRequestedEvent_Fragment
 ;
 
-export type DoerFragment = (
+export type LoginFragment = (
   { login: string }
   & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
 );
 
-export type ClosedByQueryVariables = Exact<{
-  ids: Array<string> | string;
-}>;
+type Named_08wVtsjOdC7HkhzaYlud101foOiA8Z8CxGPvsWIncc_Fragment = { id: string };
 
+type Named_ITe6bspfUSvi5cCPwKvovOb9JBpLypcPx8qXPxfBzTw_Fragment = { id: string };
 
-export type ClosedByQuery = { nodes: Array<{ closers: { nodes: Array<{ id: string, number: number, url: string, repository: { nameWithOwner: string } } | null> | null } | null } | null> };
+type Named_CmDaec86R1Nmn9RDeb0OHxyi7bHskL2uStS1bKuhzJs_Fragment = { id: string };
 
-export type ProbeQueryVariables = Exact<{
-  repos: Array<string> | string;
-  pulls: Array<string> | string;
-  statuses: boolean;
-}>;
+type Named_Ot7Muhj0jwRj3vgYlCpb1b5chxYqhSrALok0rBe60_Fragment = { id: string };
 
+type Named_RoJv2FbVhqLf5C4bydevAySs0wscXQwB4lkxQqqgLuc_Fragment = { id: string };
 
-export type ProbeQuery = { viewer: { login: string }, repos: Array<{ pr: { nodes: Array<{ updatedAt: string } | null> | null }, issue: { nodes: Array<{ updatedAt: string } | null> | null } } | null>, pulls: Array<{ mergeable: MergeableState, commits?: { nodes: Array<{ commit: { abbreviatedOid: string, statusCheckRollup: { contexts: { nodes: Array<{ __typename: 'CheckRun' | 'StatusContext' } | null> | null, checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null } } | null } } | null> | null } } | null> };
+type Named_Aa4eIjPfoTCfAlFzOfGwyjaug21N1zeLydKaepp6MaU_Fragment = { id: string };
 
-export type ListQueryVariables = Exact<{
-  prRepos: Array<string> | string;
-  issueRepos: Array<string> | string;
-  prStates?: Array<PullRequestState> | PullRequestState | null | undefined;
-  issueStates?: Array<IssueState> | IssueState | null | undefined;
-  first: number;
-  after?: string | null | undefined;
-}>;
+type Named_T0clbhqFPdPkjlh6btrEb9uLzcdkJHupr8dMbNjpRly_Fragment = { id: string };
 
+type Named_5Fu67BdnUyaGx7nIxY2FkOgzCFpGzZuYafT2P8Rni_Fragment = { id: string };
 
-export type ListQuery = { pr: Array<{ items: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, number: number, updatedAt: string } | null> | null } } | null>, issue: Array<{ items: { totalCount: number, pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, number: number, updatedAt: string } | null> | null } } | null> };
+type Named_S0KxbtygaYyWiXrj3HeGuPnVjpo2oLGus3FopXlc58_Fragment = { id: string };
 
-export type FactsFragment = { id: string, isFork: boolean, isArchived: boolean, fullName: string };
+type Named_35zKuhbLtjJ9EpVui2qZ3EDbmYl141H5BpzLuSdMp4_Fragment = { id: string };
 
-export type CensusQueryVariables = Exact<{
-  ids: Array<string> | string;
-  labels: boolean;
-  after?: string | null | undefined;
-}>;
+type Named_Gz5Wnr80YZmEaa6zK57j7rjLdZlUf0InuIiw0sBs_Fragment = { id: string };
 
+type Named_NRi8t0e9DRu3EBmOc6ifUd2Xj8cFOhnWsjNyh1Uz1yw_Fragment = { id: string };
 
-export type CensusQuery = { nodes: Array<{ id: string, isFork: boolean, isArchived: boolean, fullName: string, pr: { totalCount: number }, issue: { totalCount: number }, labels?: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, name: string, color: string, description: string | null } | null> | null } | null } | null> };
+type Named_YnnVfJshzoPiMmf8lVv9apbuPUaBq3EbNqyOknPv8r4_Fragment = { id: string };
 
-export type FindRepoQueryVariables = Exact<{
-  owner: string;
-  name: string;
-}>;
+type Named_Dcodpk0pVmlf50Fwof9nDto8Qz9kTBwtWvq6p3AvjDw_Fragment = { id: string };
 
+type Named_IqSt3cnsLe9cGvjljh6gXs3Z4MFsTd5rqtAOi6CCsrQ_Fragment = { id: string };
 
-export type FindRepoQuery = { repository: { id: string, isFork: boolean, isArchived: boolean, fullName: string } | null };
+type Named_ZXpYunKv3FCn0n6bvGyjlmZk2e8PctrVwnoP35sZ2K0_Fragment = { login: string, id: string };
+
+export type NamedFragment =
+  | Named_08wVtsjOdC7HkhzaYlud101foOiA8Z8CxGPvsWIncc_Fragment
+  | Named_ITe6bspfUSvi5cCPwKvovOb9JBpLypcPx8qXPxfBzTw_Fragment
+  | Named_CmDaec86R1Nmn9RDeb0OHxyi7bHskL2uStS1bKuhzJs_Fragment
+  | Named_Ot7Muhj0jwRj3vgYlCpb1b5chxYqhSrALok0rBe60_Fragment
+  | Named_RoJv2FbVhqLf5C4bydevAySs0wscXQwB4lkxQqqgLuc_Fragment
+  | Named_Aa4eIjPfoTCfAlFzOfGwyjaug21N1zeLydKaepp6MaU_Fragment
+  | Named_T0clbhqFPdPkjlh6btrEb9uLzcdkJHupr8dMbNjpRly_Fragment
+  | Named_5Fu67BdnUyaGx7nIxY2FkOgzCFpGzZuYafT2P8Rni_Fragment
+  | Named_S0KxbtygaYyWiXrj3HeGuPnVjpo2oLGus3FopXlc58_Fragment
+  | Named_35zKuhbLtjJ9EpVui2qZ3EDbmYl141H5BpzLuSdMp4_Fragment
+  | Named_Gz5Wnr80YZmEaa6zK57j7rjLdZlUf0InuIiw0sBs_Fragment
+  | Named_NRi8t0e9DRu3EBmOc6ifUd2Xj8cFOhnWsjNyh1Uz1yw_Fragment
+  | Named_YnnVfJshzoPiMmf8lVv9apbuPUaBq3EbNqyOknPv8r4_Fragment
+  | Named_Dcodpk0pVmlf50Fwof9nDto8Qz9kTBwtWvq6p3AvjDw_Fragment
+  | Named_IqSt3cnsLe9cGvjljh6gXs3Z4MFsTd5rqtAOi6CCsrQ_Fragment
+  | Named_ZXpYunKv3FCn0n6bvGyjlmZk2e8PctrVwnoP35sZ2K0_Fragment
+;

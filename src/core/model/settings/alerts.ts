@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { names, oneOf, setting, toggle } from './setting';
 
-const reach = (initial: 'involved' | 'all') =>
-  oneOf(['off', 'involved', 'all'], initial);
+const reach = () => oneOf(['off', 'involved', 'all'], 'involved');
 
 const minuteOfDay = z
   .int()
@@ -19,14 +18,19 @@ export const alertSettings = {
   alertMention: toggle(true),
   alertReviewRequest: toggle(true),
   alertAssignment: toggle(true),
-  alertNewItem: reach('all'),
-  alertComment: reach('all'),
-  alertMerge: reach('involved'),
-  alertClose: reach('involved'),
-  alertReopen: reach('involved'),
-  alertStatus: reach('involved'),
-  alertApproval: reach('involved'),
-  alertChangesRequested: reach('involved'),
+  alertNewCommits: toggle(true),
+  alertConflict: toggle(true),
+  alertDequeued: toggle(true),
+  alertReadyToMerge: toggle(true),
+  alertReady: reach(),
+  alertNewItem: reach(),
+  alertComment: reach(),
+  alertMerge: reach(),
+  alertClose: reach(),
+  alertReopen: reach(),
+  alertStatus: reach(),
+  alertApproval: reach(),
+  alertChangesRequested: reach(),
 
   quietHours: toggle(false),
   /** The span that begins on each weekday, Sunday first. */
@@ -37,7 +41,9 @@ export const alertSettings = {
   /** Lets mentions and review requests through. */
   quietAllowsUrgent: toggle(false),
 
-  badgeSource: oneOf(['all', 'involved', 'off'], 'all'),
+  badgeSource: oneOf(['all', 'involved', 'myTurn', 'off'], 'all'),
+  /** The user's own comment or review, made anywhere, marks what came before it read. */
+  replyMarksRead: toggle(true),
   ignoredAuthors: names(),
   ignoreBots: toggle(false),
   /** Keys of the repositories that count but never alert. */

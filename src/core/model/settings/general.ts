@@ -10,9 +10,10 @@ export const generalSettings = {
   backgroundWifiOnly: toggle(false),
   autoAddRepos: toggle(true),
   retentionDays: between(1, 90, 7),
+  syncInvolved: toggle(true),
   syncComments: toggle(true),
   syncStatuses: toggle(true),
   syncLabels: toggle(true),
-  syncReviews: toggle(false),
+  syncReviews: toggle(true),
   syncLinks: toggle(false),
 };

@@ -25,7 +25,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
   const { t } = useTranslation();
   const { row } = useStyles();
   const openItem = useOpenItem();
-  const { key, ref, title, event, actor, ci, at, outcome } = entry;
+  const { key, ref, title, type: event, actor, ci, at, outcome } = entry;
   const time = useTimeText(at);
   return (
     <Touchable testID="history-entry" style={row} onPress={() => openItem(key)}>

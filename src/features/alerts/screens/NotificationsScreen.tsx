@@ -25,6 +25,7 @@ export function NotificationsScreen({
           labels={{
             all: t('alerts.badge.all'),
             involved: t('alerts.badge.involved'),
+            myTurn: t('alerts.badge.myTurn'),
             off: t('common.off'),
           }}
         />

@@ -29,7 +29,7 @@ function quotaLines(
           time: dateTime(quota.resetAt, now),
         });
   });
-  if (isPaused(status, now)) {
+  if (isPaused(status.pausedUntil, now)) {
     lines.unshift(
       t('health.quota.paused', {
         time: dateTime(status.pausedUntil ?? now, now),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { CiState, Item } from '../../../core/model/item';
-import type { Check } from '../../../core/model/thread';
+import type { Check } from '../../../core/model/conversation';
 import { useTranslation } from '../../../i18n';
 import { useOpenOnWeb } from '../../../shared/navigation';
 import { CiDot } from '../../../shared/item';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
-import type { Comment } from '../../../core/model/thread';
+import type { Comment } from '../../../core/model/conversation';
 import { useTranslation } from '../../../i18n';
 import { useOpenOnWeb } from '../../../shared/navigation';
 import { useTimeText } from '../../../shared/item';

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Item, Kind } from '../../../core/model/item';
-import type { Comment } from '../../../core/model/thread';
+import type { Comment } from '../../../core/model/conversation';
 import { useTranslation } from '../../../i18n';
 import type { Visit } from '../../../shared/navigation';
 import { size, space } from '../../../shared/theme';

@@ -1,5 +1,5 @@
 import type { Item } from '../../../core/model/item';
-import type { ItemLink } from '../../../core/model/thread';
+import type { ItemLink } from '../../../core/model/conversation';
 import { useTranslation } from '../../../i18n';
 import { withEmoji } from '../../../shared/item';
 import { useOpenItem, useOpenOnWeb } from '../../../shared/navigation';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { Item, Kind } from '../../../core/model/item';
 import { kindOf } from '../../../core/model/problem';
-import type { Thread } from '../../../core/model/thread';
+import type { Conversation } from '../../../core/model/conversation';
 import { useTranslation } from '../../../i18n';
 import { space, stylesHook } from '../../../shared/theme';
 import { problemText, useSnapshot } from '../../../shared/tracker';
@@ -71,7 +71,7 @@ export function Overview({ item, state, onFilter }: Props) {
   );
 }
 
-function Description({ id, thread }: { id: string; thread: Thread }) {
+function Description({ id, thread }: { id: string; thread: Conversation }) {
   const { t } = useTranslation();
   return (
     <Block title={t('item.description')}>

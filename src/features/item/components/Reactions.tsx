@@ -1,4 +1,4 @@
-import type { Reaction } from '../../../core/model/thread';
+import type { Reaction } from '../../../core/model/conversation';
 import { Chip } from '../../../shared/ui';
 import { Wrap } from './Block';
 

@@ -1,4 +1,4 @@
-import type { Comment } from '../../../core/model/thread';
+import type { Comment } from '../../../core/model/conversation';
 import { useTranslation } from '../../../i18n';
 import { Icon } from '../../../shared/ui';
 import { standingVerdicts, verdictLooks } from '../verdicts';

@@ -3,7 +3,7 @@ import { webUrlOf, type Item } from '../../../core/model/item';
 import { useTranslation } from '../../../i18n';
 import { useOpenOnWeb } from '../../../shared/navigation';
 import {
-  dateTime,
+  snoozeText,
   StateChip,
   TurnChip,
   useNow,
@@ -38,12 +38,7 @@ export function Summary({ item }: { item: Item }) {
         {turn && <TurnChip turn={turn} />}
         {muted && <Chip icon="notifications-off" label={t('item.muted')} />}
         {snoozedUntil !== null && (
-          <Chip
-            icon="snooze"
-            label={t('lists.snooze.until', {
-              time: dateTime(snoozedUntil, now),
-            })}
-          />
+          <Chip icon="snooze" label={snoozeText(snoozedUntil, now)} />
         )}
         <Byline who={row} note={t('item.opened', { time: opened })} />
       </Wrap>

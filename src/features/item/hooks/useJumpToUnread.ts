@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { Comment } from '../../../core/model/thread';
+import type { Comment } from '../../../core/model/conversation';
 import { space } from '../../../shared/theme';
 
 /** A comment with this much of it on screen needs no jump. */

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type RefObject } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent } from 'react-native';
-import type { Comment } from '../../../core/model/thread';
+import type { Comment } from '../../../core/model/conversation';
 
 /** Long enough for the comments to be measured at the new width. */
 const SETTLE_MS = 150;

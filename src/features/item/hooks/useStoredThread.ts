@@ -20,7 +20,7 @@ export function useStoredThread(visit: Visit, item: Item) {
     ...PER_VISIT,
     queryKey: ['item', visit.id, 'thread'],
     queryFn: async () => {
-      const thread = await tracker.items.thread(visit.key);
+      const thread = await tracker.items.conversation(visit.key);
       const unread = [...(thread?.unreadIds ?? [])];
       setMarked(ids =>
         unread.every(id => ids.has(id)) ? ids : new Set([...ids, ...unread]),

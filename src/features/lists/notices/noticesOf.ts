@@ -4,7 +4,7 @@ import {
   type Server,
   type WatchListGap,
 } from '../../../core/model/server';
-import type { Snapshot } from '../../../core/tracker/snapshot';
+import type { Snapshot } from '../../../core/model/snapshot';
 import { t } from '../../../i18n';
 import { dateTime, relativeTime } from '../../../shared/item';
 import { problemText } from '../../../shared/tracker';
@@ -76,7 +76,7 @@ function stoppage(
       fix: 'token',
     };
   }
-  if (status?.pausedUntil && isPaused(status, now)) {
+  if (status?.pausedUntil && isPaused(status.pausedUntil, now)) {
     const title = t('lists.trouble.paused', {
       time: dateTime(status.pausedUntil, now),
     });

@@ -18,7 +18,8 @@ export function ServerCard({ server, onPress }: Props) {
   const styles = useStyles();
   const now = useNow();
   const status = useSnapshot(({ statuses }) => statuses[server.id]);
-  const pausedUntil = status && isPaused(status, now) && status.pausedUntil;
+  const pausedUntil =
+    status && isPaused(status.pausedUntil, now) && status.pausedUntil;
   const error = tokenProblem(server, status) ?? status?.lastError?.kind;
   const host = hostOf(server);
 

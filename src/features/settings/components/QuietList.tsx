@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import type { Item, ItemKey } from '../../../core/model/item';
-import type { Snapshot } from '../../../core/tracker/snapshot';
+import type { Snapshot } from '../../../core/model/snapshot';
 import { useTranslation } from '../../../i18n';
 import { ItemRow } from '../../../shared/item';
 import { useOpenItem, useRootNavigation } from '../../../shared/navigation';

@@ -1,0 +1,21 @@
+import { sourceOf } from '../model/event';
+import type { Store } from '../store/store';
+import { readTexts } from '../store/texts';
+import { excerptOf } from '../text';
+import type { Alert } from './notifier';
+
+/** Quotes the stored text as it is now, so that words which were edited out leave the notification too. */
+export async function withExcerpt(store: Store, alert: Alert): Promise<Alert> {
+  if (alert.kind !== 'item' || alert.concealed) return alert;
+  const { server, row } = alert.item;
+  const [texts] = await readTexts(store, server.id, [row]);
+  const bodies = new Map(texts?.comments.map(({ id, body }) => [id, body]));
+  bodies.set(row.id, texts?.description.body ?? '');
+  const written = alert.events.filter(event => bodies.get(sourceOf(event)));
+  const quoted =
+    written.findLast(({ type }) => type === 'mention') ?? written.at(-1);
+  return {
+    ...alert,
+    excerpt: quoted && excerptOf(bodies.get(sourceOf(quoted)) ?? ''),
+  };
+}

@@ -1,0 +1,110 @@
+import { present } from '../model/collections';
+import type { Identity } from '../model/item';
+import { TrackerError } from '../model/problem';
+import type { RepoFacts } from '../model/repository';
+import type { Server } from '../model/server';
+import type { Client } from './client';
+import { ask } from './graph';
+import {
+  toListed,
+  type Listed,
+  type ListPage,
+  type PageRequest,
+} from './listing';
+import { toFacts } from './mapping';
+import { pollVariables, readPoll, type PollRequest } from './polling';
+import { searchQuery } from './queries/discovery';
+import type { HitsFragment } from './queries/types.generated';
+
+export type Hit = Listed & { repo: RepoFacts };
+
+export interface Search extends PageRequest {
+  terms: string;
+  /** Leaves out what was last updated before this server time. */
+  from?: number;
+}
+
+/** The terms of the searches that together find all that involves the user. Each names a kind, which some tokens must. */
+export function searchTermsFor({ teams, teamsOff }: Server) {
+  const wanted = teams.filter(team => !teamsOff.includes(team));
+  const requests =
+    wanted.length === teams.length
+      ? ['review-requested:@me']
+      : [
+          'user-review-requested:@me',
+          ...wanted.map(team => `team-review-requested:${team}`),
+        ];
+  return [
+    'is:pr involves:@me',
+    'is:issue involves:@me',
+    ...['reviewed-by:@me', ...requests].map(terms => `is:pr ${terms}`),
+    ...wanted.flatMap(team => [`is:pr team:${team}`, `is:issue team:${team}`]),
+  ];
+}
+
+/** GitHub gives 1,000 results at most, so a longer list goes on as a new search that ends at `until`. */
+interface SearchCursor {
+  after?: string | null;
+  until?: number;
+  read: number;
+}
+
+const decodeCursor = ({ cursor }: Search): SearchCursor =>
+  cursor ? (JSON.parse(cursor) as SearchCursor) : { read: 0 };
+
+const dateTime = (time: number) =>
+  new Date(time).toISOString().replace(/\.\d+/, '');
+
+function queryText(request: Search) {
+  const { terms, of, from = 0 } = request;
+  const { until } = decodeCursor(request);
+  const start = dateTime(Math.max(from, 0));
+  const range = until ? `${start}..${dateTime(until)}` : `>=${start}`;
+  const state = of === 'open' ? ' is:open' : '';
+  return `${terms}${state} archived:false sort:updated updated:${range}`;
+}
+
+function toPage(request: Search, hits?: HitsFragment): ListPage<Hit> {
+  if (!hits?.nodes) throw new TrackerError('badReply');
+  const { issueCount, nodes, pageInfo } = hits;
+  const items = present(nodes).flatMap(node => {
+    if (!('number' in node) || !node.repository?.id) return [];
+    const item = toListed(node, node.__typename === 'Issue' ? 'issue' : 'pr');
+    return item ? [{ ...item, repo: toFacts(node.repository) }] : [];
+  });
+  const cursor = decodeCursor(request);
+  const read = cursor.read + nodes.length;
+  const oldest = items.at(-1)?.updatedAt ?? Infinity;
+  let next: SearchCursor | undefined;
+  if (pageInfo.hasNextPage)
+    next = { ...cursor, after: pageInfo.endCursor, read };
+  else if (read < issueCount && oldest < (cursor.until ?? Infinity))
+    next = { until: oldest, read: 0 };
+  // A hit behind single sign-on stays unreadable however often it is asked for, so it is no gap.
+  return { items, next: next && JSON.stringify(next), gap: false };
+}
+
+/** One page of each search, latest update first. */
+export async function search<Item extends { row: Identity }>(
+  client: Client,
+  requests: readonly Search[],
+  first: number,
+  poll: PollRequest<Item>,
+) {
+  const numbered = requests.flatMap((request, index) => [
+    [`query${index}`, queryText(request)] as const,
+    [`after${index}`, decodeCursor(request).after] as const,
+  ]);
+  const answer = await ask(client, searchQuery(requests.length), {
+    ...Object.fromEntries(numbered),
+    ...pollVariables(poll),
+    first,
+  });
+  return {
+    pages: requests.map((request, index) => ({
+      request,
+      page: toPage(request, answer.data[`hits${index}`]),
+    })),
+    polled: readPoll(answer, poll),
+  };
+}

@@ -1,0 +1,103 @@
+import { alertsForAll } from '../../alerts/reach';
+import type { PollRequest, PollResult } from '../../github/polling';
+import { flag, itemKey, type ItemKey, type Row } from '../../model/item';
+import { isByMe, meOn } from '../../model/me';
+import {
+  isFollowed,
+  visibilityOf,
+  type Repository,
+} from '../../model/repository';
+import { involvesMe } from '../../model/rules';
+import { DAY_MS, isWithin } from '../../model/time';
+import { enqueue } from '../../store/queue';
+import { patchServer, reposOf, serverOf } from '../../store/slots';
+import { rows } from '../../store/tables';
+import { addCheckLists } from '../fetch/checkLists';
+import type { Connection } from '../connection';
+import { saveLabels } from '../save/labels';
+import { saveRow } from '../save/row';
+import { priorityOf, queueForNewMe } from '../staleRows';
+
+export interface Polled {
+  repo: Repository;
+  row: Row;
+}
+
+/** The open items whose CI, conflicts or changes no list would show, by how soon they are wanted. */
+export function choosePolled(
+  { store, serverId, settings, now }: Connection,
+  visible: ReadonlySet<ItemKey> | 'background',
+) {
+  const me = meOn(serverOf(store, serverId), settings);
+  const own: Polled[] = [];
+  const urgent: Polled[] = [];
+  const inTurn: Polled[] = [];
+
+  function placeOf(repo: Repository, row: Row) {
+    const feed = { repo, kind: row.kind };
+    const hasCi = row.pull && settings.syncStatuses;
+    if (row.pull && isByMe(row, me)) return own;
+    if (involvesMe(row, me)) return (hasCi || !isFollowed(feed)) && urgent;
+    if (!hasCi || visibilityOf(feed, settings) !== 'all') return false;
+    if (visible === 'background') {
+      if (!alertsForAll('status', repo, settings, me.login)) return false;
+    } else if (visible.has(itemKey(serverId, row.id))) return urgent;
+    return isWithin(DAY_MS, row.pull?.ci?.pendingSince, now())
+      ? urgent
+      : inTurn;
+  }
+
+  for (const repo of reposOf(store, serverId)) {
+    if (repo.missing || repo.isArchived) continue;
+    for (const row of rows.all(store, repo)) {
+      const place = row.state === 'open' && placeOf(repo, row);
+      if (place) place.push({ repo, row });
+    }
+  }
+  own.sort((a, b) => b.row.updatedAt - a.row.updatedAt);
+  return { own, urgent, inTurn };
+}
+
+export const pollRequest = (
+  { settings }: Connection,
+  items: Polled[],
+  labelIds: string[] = [],
+): PollRequest<Polled> => ({
+  items,
+  labelIds,
+  statuses: settings.syncStatuses,
+});
+
+/** Saves what a poll showed. An item that has changed in any other way is queued. */
+export async function savePolled(
+  connection: Connection,
+  { login, items, labels }: PollResult<Polled>,
+) {
+  const { store, serverId, settings } = connection;
+  const server = serverOf(store, serverId);
+  const results = items.flatMap(({ item: { repo, row: asked }, ...found }) => {
+    const row = rows.get(store, repo, asked);
+    if (!row) return [];
+    const changed =
+      found.updatedAt > row.updatedAt ||
+      flag(found.inMergeQueue) !== row.pull?.inMergeQueue;
+    return [{ ...found, repo, row, previous: row, since: 0, changed }];
+  });
+  const pulls = results.filter(({ row, changed }) => row.pull && !changed);
+  await addCheckLists(connection, pulls);
+  await connection.save(draft => {
+    pulls.forEach(result => saveRow(draft, connection, result));
+    for (const { repo, row, updatedAt, changed } of results) {
+      const priority = priorityOf(row, meOn(server, settings), 'change');
+      if (changed) enqueue(draft, repo, row, { priority, updatedAt });
+    }
+    for (const repo of labels.size > 0 ? reposOf(draft, serverId) : [])
+      saveLabels(draft, repo, known =>
+        [...labels].filter(([id]) => id in known),
+      );
+    if (login !== server.login) {
+      patchServer(draft, serverId, { login });
+      queueForNewMe(draft, serverId);
+    }
+  });
+}

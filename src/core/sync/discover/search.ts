@@ -1,0 +1,198 @@
+import { chunk, partition } from 'es-toolkit/array';
+import type { ListPage } from '../../github/listing';
+import {
+  search,
+  searchTermsFor,
+  type Hit,
+  type Search,
+} from '../../github/search';
+import { largest } from '../../model/collections';
+import { kindOf, ongoing, type ProblemKind } from '../../model/problem';
+import { visibilityOf } from '../../model/repository';
+import { retentionStart } from '../../model/rules';
+import { covers } from '../../model/scope';
+import { DAY_MS, HOUR_MS, isWithin } from '../../model/time';
+import {
+  positionOf,
+  raiseSince,
+  searchProgressSlot,
+  type ListPosition,
+} from '../../store/positions';
+import { enqueue, PRIORITY } from '../../store/queue';
+import { repoAdopter } from '../../store/repos';
+import { merge, type Draft } from '../../store/slot';
+import { serverOf, statusSlot } from '../../store/slots';
+import { rows } from '../../store/tables';
+import type { Connection } from '../connection';
+import { pollRequest, savePolled, type Polled } from './poll';
+import { afterBacklog, afterChanges, needsFetching, newestOn } from './walk';
+
+/** How far the index may lag. What lags more is found when the searches start over, which they do daily. */
+const LAG_MS = HOUR_MS;
+const SEARCHES_PER_REQUEST = 8;
+/** First pages are short, so that what is newest is fetched and announced at once. */
+const FIRST_PAGE = { ofChanges: 10, ofBacklog: 20 };
+const HITS_PER_REQUEST = 100;
+
+/** Failures that say nothing of the server's other services. */
+const SEARCH_FAULTS: ProblemKind[] = [
+  'refused',
+  'sso',
+  'ipAllowList',
+  'serverError',
+  'badReply',
+];
+
+const changesPage = (terms: string, { watermark }: ListPosition): Search => ({
+  terms,
+  of: 'all',
+  from: watermark === undefined ? undefined : watermark - LAG_MS,
+});
+
+function laterPage(terms: string, position: ListPosition): Search[] {
+  const { changes, backlog } = position;
+  if (changes) return [{ ...changesPage(terms, position), ...changes }];
+  return backlog ? [{ terms, ...backlog }] : [];
+}
+
+function queueHits(draft: Draft, connection: Connection, hits: Hit[]) {
+  const { serverId, settings, now } = connection;
+  const adopt = repoAdopter(draft, serverId, settings, now());
+  const progress = draft.get(searchProgressSlot(serverId));
+  for (const hit of hits) {
+    const { kind, updatedAt } = hit;
+    const repo = adopt(hit.repo, 'found');
+    if (visibilityOf({ repo, kind }, settings) === 'hidden') {
+      raiseSince(draft, { repo, kind }, updatedAt);
+      continue;
+    }
+    const { watermark, since = 0 } = positionOf(draft, { repo, kind });
+    const history =
+      watermark === undefined
+        ? {
+            since: Math.max(since, progress.since ?? 0),
+            searchedAt: progress.searchedAt,
+          }
+        : { since };
+    const row = rows.get(draft, repo, hit);
+    const after = Math.min(history.since, retentionStart(settings, now()));
+    if (
+      needsFetching(hit, row, after) ||
+      (row && !covers(row.scope, 'timeline'))
+    ) {
+      const priority = PRIORITY.involvesMe;
+      enqueue(draft, repo, hit, { priority, updatedAt, ...history });
+    }
+  }
+}
+
+function savePages(
+  draft: Draft,
+  connection: Connection,
+  pages: { request: Search; page: ListPage<Hit> }[],
+) {
+  const slot = searchProgressSlot(connection.serverId);
+  const kept = retentionStart(connection.settings, connection.now());
+  const positions = { ...draft.get(slot).positions };
+  for (const { request, page } of pages) {
+    const { terms, from, cursor } = request;
+    const position = positions[terms] ?? {};
+    // A first page of changes is read in every sync, also while an earlier walk is unfinished.
+    if (from !== undefined && cursor !== position.changes?.cursor) continue;
+    positions[terms] = {
+      ...position,
+      ...(from === undefined
+        ? afterBacklog(position, page, kept)
+        : afterChanges(position, page, from)),
+    };
+  }
+  const { since = kept, searchedAt } = draft.get(slot);
+  const newest = searchedAt ? [] : pages.map(({ page }) => newestOn(page));
+  merge(draft, slot, { positions, since: largest(newest, since) });
+  const hits = pages.flatMap(({ page }) => page.items);
+  queueHits(draft, connection, hits);
+}
+
+/** Forgets the searches that are no longer made, and starts the others over once a day. */
+function prepare(draft: Draft, { serverId, now }: Connection, all: string[]) {
+  const slot = searchProgressSlot(serverId);
+  const { positions = {}, restartedAt } = draft.get(slot);
+  const due = !isWithin(DAY_MS, restartedAt, now());
+  const restart: ListPosition = due ? { backlog: { of: 'all' } } : {};
+  const kept = Object.entries(positions)
+    .filter(([terms]) => all.includes(terms))
+    .map(([terms, one]) => [terms, one.backlog ? one : { ...one, ...restart }]);
+  merge(draft, slot, {
+    positions: Object.fromEntries(kept),
+    restartedAt: due ? now() : restartedAt,
+  });
+}
+
+/** Queues what involves the user, wherever it is. `afterRequest` fetches it before more is looked for. */
+export async function searchMine(
+  connection: Connection,
+  ownPulls: Polled[],
+  afterRequest: () => Promise<void>,
+) {
+  const { client, store, serverId, save, now } = connection;
+  const slot = searchProgressSlot(serverId);
+  const status = store.get(statusSlot(serverId));
+  const allTerms = searchTermsFor(serverOf(store, serverId));
+  const positionFor = (terms: string) =>
+    store.get(slot).positions?.[terms] ?? {};
+  const unpolled = [...ownPulls];
+  const failed = new Map<string, ProblemKind>();
+
+  async function read(requests: Search[], first: number) {
+    try {
+      await connection.exclusive(async () => {
+        const poll = pollRequest(connection, unpolled.splice(0));
+        const { pages, polled } = await search(client, requests, first, poll);
+        await save(draft => savePages(draft, connection, pages));
+        await savePolled(connection, polled);
+      });
+    } catch (error) {
+      const kind = kindOf(error);
+      // One time-out ends the sync, to spare the user a second wait. Repeated ones may be the search's alone.
+      const lastKind = (status.lastError ?? status.searchProblem)?.kind;
+      const timesOutAgain = kind === 'timeout' && lastKind === kind;
+      if (!SEARCH_FAULTS.includes(kind) && !timesOutAgain) throw error;
+      // A token may be refused one kind of item, which fails every search beside it.
+      const kinds = partition(requests, ({ terms }) => /^is:pr/.test(terms));
+      if (kind === 'refused' && kinds.every(({ length }) => length > 0))
+        for (const part of kinds) await read(part, first);
+      else requests.forEach(({ terms }) => failed.set(terms, kind));
+    }
+  }
+
+  async function readAll(requests: Search[], first?: number) {
+    for (const group of chunk(requests, SEARCHES_PER_REQUEST)) {
+      await read(group, first ?? Math.floor(HITS_PER_REQUEST / group.length));
+      await save(draft => {
+        const [kind] = failed.values();
+        const searchProblem =
+          kind && ongoing(status.searchProblem, kind, now());
+        merge(draft, statusSlot(serverId), { searchProblem });
+        const caughtUp =
+          !kind &&
+          group.at(-1) === requests.at(-1) &&
+          allTerms.every(terms => !positionFor(terms).changes);
+        if (caughtUp) merge(draft, slot, { searchedAt: connection.openedAt });
+      });
+      await afterRequest();
+    }
+  }
+
+  await save(draft => prepare(draft, connection, allTerms));
+  await readAll(
+    allTerms.map(terms => changesPage(terms, positionFor(terms))),
+    store.get(slot).since ? FIRST_PAGE.ofChanges : FIRST_PAGE.ofBacklog,
+  );
+  for (;;) {
+    const requests = allTerms
+      .filter(terms => !failed.has(terms))
+      .flatMap(terms => laterPage(terms, positionFor(terms)));
+    if (requests.length === 0) return;
+    await readAll(requests);
+  }
+}
