@@ -7,7 +7,7 @@ import type { Server, ServerStatus } from '../model/server';
 import type { Settings } from '../model/settings';
 import { slot, type Draft, type Reader } from './slot';
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const serverPrefix = (serverId: string) => `s/${serverId}/`;
 /** What GitHub said, which can be dropped and fetched again. */

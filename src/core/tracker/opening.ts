@@ -1,3 +1,4 @@
+import { migrate } from '../migrations';
 import type { Item } from '../model/item';
 import { TrackerError } from '../model/problem';
 import type { Secrets } from '../ports';
@@ -59,6 +60,7 @@ export async function openStore(state: State) {
     store.seal();
     return state.report({ phase: 'newerFormat' });
   }
+  if (store.get(formatSlot) < FORMAT_VERSION) await migrate(store);
   const damaged = await store.load([
     settingsSlot,
     serversSlot,
@@ -66,7 +68,6 @@ export async function openStore(state: State) {
     leftoversSlot,
   ]);
   if (damaged.has(serversSlot.key)) throw new TrackerError('storage');
-  await store.update(draft => draft.set(formatSlot, FORMAT_VERSION));
 
   const servers = store.get(serversSlot);
   await store.load(
