@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 const hermesBuilds: Partial<Record<NodeJS.Platform, string>> = {
@@ -47,4 +47,21 @@ export function compileBundle(bundle: string) {
     stdio: 'inherit',
   });
   return bytecode;
+}
+
+interface SourceMap {
+  sections: { map: { sources: string[]; sourcesContent: string[] } }[];
+}
+
+/** The files that a bundle was made from. */
+export function sourcesOf(bundle: string) {
+  const { sections }: SourceMap = JSON.parse(
+    readFileSync(`${bundle}.map`, 'utf8'),
+  );
+  return sections.flatMap(({ map }) =>
+    map.sources.map((path, index) => ({
+      path,
+      code: map.sourcesContent[index]!,
+    })),
+  );
 }

@@ -1,8 +1,8 @@
 /** Builds the release bundle for each phone and compiles it with Hermes, as the native builds do. */
-import { readFileSync, statSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { relative, sep } from 'node:path';
 import { parseArgs } from 'node:util';
-import { buildBundle, compileBundle } from './bundle';
+import { buildBundle, compileBundle, sourcesOf } from './bundle';
 
 const LIMIT_BYTES = 6_000_000;
 const NOT_FOR_PHONES =
@@ -14,13 +14,11 @@ const { values } = parseArgs({
 
 function build(platform: string): { bytes: number; sources: string[] } {
   const bundle = buildBundle(platform, values);
-  const { sections }: { sections: { map: { sources: string[] } }[] } =
-    JSON.parse(readFileSync(`${bundle}.map`, 'utf8'));
   return {
     bytes: statSync(compileBundle(bundle)).size,
-    sources: sections
-      .flatMap(({ map }) => map.sources)
-      .map(source => relative('.', source).replaceAll(sep, '/')),
+    sources: sourcesOf(bundle).map(({ path }) =>
+      relative('.', path).replaceAll(sep, '/'),
+    ),
   };
 }
 
