@@ -1,9 +1,17 @@
+const reactCompiler = require('./tools/reactCompiler');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: [
-    // zod uses `export * as`, which the preset leaves alone.
-    '@babel/plugin-transform-export-namespace-from',
-    // Must stay last.
-    'react-native-worklets/plugin',
+  overrides: [
+    // Must stay first.
+    reactCompiler,
+    {
+      plugins: [
+        // zod uses `export * as`, which the preset leaves alone.
+        '@babel/plugin-transform-export-namespace-from',
+        // Must stay last.
+        'react-native-worklets/plugin',
+      ],
+    },
   ],
 };

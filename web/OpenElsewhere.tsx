@@ -1,12 +1,11 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useTranslation } from '../src/i18n';
-import { systemLanguage } from '../src/platform/locale';
 import { Themed } from '../src/shared/theme';
 import { Page, StateCard } from '../src/shared/ui';
 
 /** What a second tab shows. It reads no stored data, so it takes the system's theme and language. */
 export function OpenElsewhere() {
-  const { t } = useTranslation('translation', { lng: systemLanguage() });
+  const { t } = useTranslation();
   return (
     <SafeAreaProvider>
       <Themed mode="system" accent="blue">

@@ -1,5 +1,7 @@
 import { App } from '../src/app/App';
 import { startServices } from '../src/app/services';
+import { setLanguage } from '../src/i18n';
+import { systemLanguage } from '../src/platform/locale';
 import { mount } from './mount';
 import { OpenElsewhere } from './OpenElsewhere';
 import { takeTabLock } from './tabLock';
@@ -9,5 +11,6 @@ if (await takeTabLock().catch(() => true)) {
   startServices();
   mount(App);
 } else {
+  setLanguage(systemLanguage());
   mount(OpenElsewhere);
 }

@@ -5,6 +5,7 @@ import { defineConfig, type Plugin } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 
 const require = createRequire(import.meta.url);
+const { test, plugins } = require('../tools/reactCompiler');
 
 /** Animations learn what they depend on from the worklets plugin, in a browser as on a phone. */
 function worklets(): Plugin {
@@ -41,7 +42,10 @@ function worklets(): Plugin {
 export default defineConfig({
   root: import.meta.dirname,
   base: './',
-  plugins: [rnw(), worklets()],
+  plugins: [
+    rnw({ babel: file => (test(resolve(file)) ? { plugins } : {}) }),
+    worklets(),
+  ],
   optimizeDeps: { rolldownOptions: { plugins: [worklets()] } },
   resolve: {
     // Locales register with this copy of moment, not with the ES module that Vite prefers.

@@ -105,3 +105,21 @@ onEachPlatform('with permission refused, counts still update', async scene => {
   await app.press(/^Notifications/);
   assert.match(app.screen.text(), /Notifications off/);
 });
+
+onEachPlatform(
+  "a row's age follows the clock and the language",
+  async scene => {
+    await scene.restoreConnected();
+    const app = await scene.start();
+    const rowText = () => app.screen.text(app.screen.get(ROW));
+    assert.match(rowText(), /\b1 ?h\b/);
+    scene.phone.wait(HOUR_MS);
+    await app.settle();
+    assert.match(rowText(), /\b2 ?h\b/);
+    await app.press('Settings');
+    await app.press(/^Language/);
+    await app.press('简体中文');
+    await app.press('返回');
+    assert.match(rowText(), /2 ?小时/);
+  },
+);

@@ -6,7 +6,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentProps, type ComponentType } from 'react';
 import { QuickStartScreen } from '../../features/onboarding/screens/QuickStartScreen';
 import { PrivacyScreen } from '../../features/settings/screens/PrivacyScreen';
-import { t } from '../../i18n';
+import { t, useTranslation } from '../../i18n';
 import { OpenItemContext, type Routes } from '../../shared/navigation';
 import { useSyncTriggers } from '../../shared/sync';
 import { useSnapshot } from '../../shared/tracker';
@@ -46,16 +46,19 @@ export function ScreenStack() {
       >
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
-          screenLayout={guarded}
+          screenLayout={framed}
         >
           {hasServer ? (
             pages
           ) : (
-            <Stack.Screen name="QuickStart" component={QuickStartScreen} />
+            <Stack.Screen
+              name="QuickStart"
+              getComponent={() => QuickStartScreen}
+            />
           )}
           <Stack.Screen
             name="Privacy"
-            component={PrivacyScreen}
+            getComponent={() => PrivacyScreen}
             // Closes it along with the screens beneath, or it would be left with no way back.
             navigationKey={String(hasServer)}
           />
@@ -65,13 +68,17 @@ export function ScreenStack() {
   );
 }
 
-const guarded: ComponentProps<typeof Stack.Navigator>['screenLayout'] = ({
+const framed: ComponentProps<typeof Stack.Navigator>['screenLayout'] = ({
   navigation,
   children,
 }) => (
-  <CrashBoundary
-    onBack={navigation.canGoBack() ? navigation.goBack : undefined}
-  >
+  <ScreenFrame onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
     {children}
-  </CrashBoundary>
+  </ScreenFrame>
 );
+
+/** A change of language starts each screen afresh, since the compiler keeps the words and dates that it has worked out. */
+function ScreenFrame(props: ComponentProps<typeof CrashBoundary>) {
+  const { language } = useTranslation();
+  return <CrashBoundary key={language} {...props} />;
+}

@@ -15,14 +15,10 @@ export const tracker = createTracker({
   now: () => Date.now(),
 });
 
-let spoken: string | undefined;
-
 // First, because the followers after it write words even when no screen is mounted.
 tracker.follow(async () => {
   const { language } = tracker.snapshot().settings;
-  const wanted = language === 'system' ? systemLanguage() : language;
-  if (wanted !== spoken) setLanguage(wanted);
-  spoken = wanted;
+  setLanguage(language === 'system' ? systemLanguage() : language);
 });
 followAlerts(tracker, notifier);
 followSummary(tracker, surfaces, t);

@@ -34,6 +34,8 @@ function subscribe(listener: () => void) {
 
 /** The time, drawn afresh each minute by one timer that all callers share. */
 export function useNow(): number {
+  // The compiler would read the clock only once.
+  'use no memo';
   const tracker = useTracker();
   useSyncExternalStore(subscribe, () => Math.floor(tracker.now() / MINUTE_MS));
   return tracker.now();
