@@ -123,3 +123,12 @@ onEachPlatform(
     assert.match(rowText(), /2 ?小时/);
   },
 );
+
+onEachPlatform('a search of stored comments finds its match', async scene => {
+  await receiveAlert(scene);
+  const app = await scene.start();
+  await app.fill('Filter', 'sink in:comments');
+  assert(!app.screen.has(ROW));
+  await app.fill('Filter', 'ship in:comments');
+  assert(app.screen.has(ROW));
+});
