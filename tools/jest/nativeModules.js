@@ -11,6 +11,9 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock'),
 );
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+);
 
 // The app's own native module has no stand-in, and its browser twin does nothing.
 jest.mock('../../src/platform/surfaces', () =>

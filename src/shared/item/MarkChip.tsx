@@ -1,8 +1,6 @@
-import type { Row } from '../../core/model/item';
-import type { Turn } from '../../core/model/turn';
 import { useTranslation } from '../../i18n';
 import { Chip, Icon } from '../ui';
-import { markLooks, stateOf, type Mark } from './marks';
+import { markLooks, type Mark } from './marks';
 
 interface Props {
   mark: Mark;
@@ -22,9 +20,3 @@ export function MarkChip({ mark, greyed, brief }: Props) {
     <Chip icon={icon} tone={tone} label={label} />
   );
 }
-
-export const StateChip = ({ row }: { row: Row }) => (
-  <MarkChip mark={stateOf(row)} />
-);
-
-export const TurnChip = ({ turn }: { turn: Turn }) => <MarkChip mark={turn} />;

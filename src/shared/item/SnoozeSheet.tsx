@@ -1,5 +1,6 @@
-import moment from 'moment';
 import { useState } from 'react';
+import type { Item } from '../../core/model/item';
+import type { SnoozeEnd } from '../../core/model/mark';
 import { useTranslation } from '../../i18n';
 import { useTracker } from '../tracker';
 import {
@@ -8,40 +9,42 @@ import {
   DateTimeField,
   type SheetAction,
 } from '../ui';
+import { SNOOZE_SPANS, snoozeTime } from './snoozeTimes';
 import { dateTime } from './time';
 import { useNow } from './useNow';
 
-const SPANS = [
-  { name: 'hour', span: { hours: 1 } },
-  { name: 'fourHours', span: { hours: 4 } },
-  { name: 'day', span: { days: 1 } },
-  { name: 'week', span: { weeks: 1 } },
-] as const;
-
 interface Props {
   visible: boolean;
+  items: readonly Item[];
   onClose: () => void;
-  onSnooze: (until: number) => void;
-  /** Given for an item that is snoozed already. */
-  onWake?: () => void;
+  /** Null ends the snooze. */
+  onSnooze: (until: SnoozeEnd | null) => void;
 }
 
-export function SnoozeSheet({ visible, onClose, onSnooze, onWake }: Props) {
+/** Costs nothing until it is first opened. */
+export function SnoozeSheet(props: Props) {
+  const [wasOpened, setWasOpened] = useState(false);
+  if (props.visible && !wasOpened) setWasOpened(true);
+  return wasOpened && <SnoozeChoices {...props} />;
+}
+
+function SnoozeChoices({ visible, items, onClose, onSnooze }: Props) {
   const { t } = useTranslation();
   const tracker = useTracker();
   const now = useNow();
   const [picking, setPicking] = useState(false);
   const [date, setDate] = useState<Date>();
   const [fault, setFault] = useState<'incomplete' | 'past'>();
-  const after = (span: moment.DurationInputObject) =>
-    moment(tracker.now()).add(span).valueOf();
 
   const changeDate = (picked: Date | undefined) => {
     setDate(picked);
     setFault(undefined);
   };
   const startPicking = () => {
-    changeDate(moment(now).add(1, 'day').startOf('day').hour(9).toDate());
+    const end = items[0]?.snoozedUntil;
+    changeDate(
+      new Date(typeof end === 'number' ? end : snoozeTime('tomorrow', now)),
+    );
     setPicking(true);
   };
   const confirmDate = () => {
@@ -53,26 +56,35 @@ export function SnoozeSheet({ visible, onClose, onSnooze, onWake }: Props) {
     }
   };
 
-  const actions: SheetAction[] = [
-    ...SPANS.map(({ name, span }) => ({
-      label: t(`lists.snooze.${name}`),
-      help: dateTime(after(span), now),
-      icon: 'snooze' as const,
-      onPress: () => onSnooze(after(span)),
+  const actions: (SheetAction | false)[] = [
+    items.some(item => item.snoozedUntil !== null) && {
+      label: t('lists.snooze.end'),
+      icon: 'notifications-active',
+      onPress: () => onSnooze(null),
+    },
+    ...SNOOZE_SPANS.map(span => ({
+      label: t(`lists.snooze.${span}`),
+      help: dateTime(snoozeTime(span, now), now),
+      half: true,
+      onPress: () => onSnooze(snoozeTime(span, tracker.now())),
     })),
+    {
+      label: t('lists.snooze.reply'),
+      icon: 'reply',
+      onPress: () => onSnooze('reply'),
+    },
+    // With nothing running, such a snooze might never end.
+    items.every(item => item.ci === 'pending') && {
+      label: t('lists.snooze.ci'),
+      icon: 'schedule',
+      onPress: () => onSnooze('ci'),
+    },
     {
       label: t('lists.snooze.custom'),
       icon: 'calendar-month',
       onPress: startPicking,
     },
   ];
-  if (onWake) {
-    actions.unshift({
-      label: t('lists.snooze.end'),
-      icon: 'notifications-active',
-      onPress: onWake,
-    });
-  }
 
   return (
     <>
@@ -81,7 +93,7 @@ export function SnoozeSheet({ visible, onClose, onSnooze, onWake }: Props) {
         onClose={onClose}
         title={t('lists.snooze.title')}
         message={t('lists.snooze.help')}
-        actions={actions}
+        actions={actions.filter(action => action !== false)}
       />
       <ConfirmPrompt
         visible={picking}

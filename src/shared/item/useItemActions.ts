@@ -1,14 +1,17 @@
 import { useMemo } from 'react';
 import type { ItemKey, Kind } from '../../core/model/item';
+import type { SnoozeEnd } from '../../core/model/mark';
 import { labelFilterPatch, listKey } from '../../core/query';
+import { withEmoji } from '../../core/text';
 import { t } from '../../i18n';
 import { useAttempt, useTracker } from '../tracker';
 import { useToast } from '../ui';
-import { withEmoji } from '../../core/text';
+import { withoutOwner } from './facts';
 import type { LabelFilter } from './LabelChip';
-import { dateTime } from './time';
+import { snoozeText } from './snoozeText';
 
 type Undo = () => Promise<unknown>;
+type Keys = readonly ItemKey[];
 
 /** What the user can do to items. Each action saves, then offers Undo. */
 export function useItemActions() {
@@ -27,25 +30,48 @@ export function useItemActions() {
           }),
         ),
       );
+
+    /** "Muted: app #12", or "Muted: 3 items". */
+    function naming(keys: Keys, result: string) {
+      const only = keys.length === 1 && tracker.item(keys[0] ?? '');
+      const subject = only
+        ? `${withoutOwner(only.repo.fullName)} #${only.row.number}`
+        : t('lists.items', { count: keys.length });
+      return t('lists.results.named', { result, subject });
+    }
+
     return {
-      markRead: (keys: ItemKey[]) =>
+      markRead: (keys: Keys) =>
+        offerUndo(items.markRead(keys), naming(keys, t('lists.results.read'))),
+      markUnread: (keys: Keys) =>
         offerUndo(
-          items.markRead(keys),
-          t('lists.done.read', { count: keys.length }),
+          items.markUnread(keys),
+          naming(keys, t('lists.results.unread')),
         ),
-      markUnread: (keys: ItemKey[]) =>
-        offerUndo(items.markUnread(keys), t('lists.done.unread')),
-      setMuted: (keys: ItemKey[], muted: boolean) =>
+      setDone: (keys: Keys, done: boolean) =>
+        offerUndo(
+          items.setDone(keys, done),
+          naming(keys, t(`lists.results.${done ? 'done' : 'notDone'}`)),
+        ),
+      setStarred: (keys: Keys, starred: boolean) =>
+        offerUndo(
+          items.setStarred(keys, starred),
+          naming(keys, t(`lists.results.${starred ? 'starred' : 'unstarred'}`)),
+        ),
+      setMuted: (keys: Keys, muted: boolean) =>
         offerUndo(
           items.setMuted(keys, muted),
-          t(muted ? 'lists.done.muted' : 'lists.done.unmuted'),
+          naming(keys, t(`lists.results.${muted ? 'muted' : 'unmuted'}`)),
         ),
-      snooze: (keys: ItemKey[], until: number | null) =>
+      snooze: (keys: Keys, until: SnoozeEnd | null) =>
         offerUndo(
           items.snooze(keys, until),
-          until === null
-            ? t('lists.done.woken')
-            : t('lists.snooze.until', { time: dateTime(until, tracker.now()) }),
+          naming(
+            keys,
+            until === null
+              ? t('lists.results.woken')
+              : snoozeText(until, tracker.now()),
+          ),
         ),
       filterByLabel(kind: Kind, ...[name, mode]: Parameters<LabelFilter>) {
         const list = listKey(kind);
@@ -56,7 +82,7 @@ export function useItemActions() {
           tracker
             .updateSettings(now => labelFilterPatch(now, kind, name, mode))
             .then(() => undo),
-          t(`lists.done.${mode}`, { name: withEmoji(name) }),
+          t(`lists.results.${mode}`, { name: withEmoji(name) }),
         );
       },
     };

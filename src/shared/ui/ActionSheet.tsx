@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme';
 import type { RowText } from './RowContent';
 import { Sheet, type SheetProps } from './Sheet';
 import { SheetOption } from './SheetOption';
@@ -6,6 +8,8 @@ export interface SheetAction extends RowText {
   onPress: () => void;
   selected?: boolean;
   disabled?: boolean;
+  /** Shares its line with another, where there is room. */
+  half?: boolean;
 }
 
 interface Props extends Omit<SheetProps, 'children'> {
@@ -16,19 +20,28 @@ interface Props extends Omit<SheetProps, 'children'> {
 export function ActionSheet({ actions, ...sheet }: Props) {
   return (
     <Sheet {...sheet}>
-      {actions.map(({ onPress, ...option }, position) => (
-        <SheetOption
-          key={position}
-          {...option}
-          onPress={() => {
-            // A second tap can land while the sheet slides away.
-            if (sheet.visible) {
-              sheet.onClose();
-              onPress();
-            }
-          }}
-        />
-      ))}
+      <View style={styles.options}>
+        {actions.map(({ onPress, half, ...option }, position) => (
+          <SheetOption
+            key={position}
+            {...option}
+            style={half ? styles.half : styles.whole}
+            onPress={() => {
+              // A second tap can land while the sheet slides away.
+              if (sheet.visible) {
+                sheet.onClose();
+                onPress();
+              }
+            }}
+          />
+        ))}
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  whole: { width: '100%' },
+  half: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+});

@@ -73,11 +73,24 @@ export function useToast(): (toast: Toast) => void {
   return setToast;
 }
 
+/** Returns a function that presses the toast's action, such as Undo, if one is showing. */
+export function useToastAction() {
+  const action = useContext(ToastContext)?.action;
+  const setToast = useContext(SetToastContext);
+  return () => {
+    if (action) {
+      setToast?.(undefined);
+      action.onPress();
+    }
+  };
+}
+
 export function CurrentToast() {
   const { t } = useTranslation();
   const styles = useStyles();
   const toast = useContext(ToastContext);
   const setToast = useContext(SetToastContext);
+  const pressAction = useToastAction();
   if (!toast) {
     return null;
   }
@@ -92,13 +105,7 @@ export function CurrentToast() {
         {message}
       </Text>
       {action && (
-        <Touchable
-          feedback="shrink"
-          onPress={() => {
-            setToast?.(undefined);
-            action.onPress();
-          }}
-        >
+        <Touchable feedback="shrink" onPress={pressAction}>
           <Text variant="label" tone="onStrong" style={styles.action}>
             {action.label}
           </Text>

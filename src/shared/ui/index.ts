@@ -28,4 +28,4 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { TopBar } from './TopBar';
 export { Touchable } from './Touchable';
-export { ToastProvider, useToast } from './Toast';
+export { ToastProvider, useToast, useToastAction } from './Toast';

@@ -38,9 +38,9 @@ export function Actions({ item, onMarkAllRead }: Props) {
       />
       <SnoozeSheet
         visible={snoozing}
+        items={[item]}
         onClose={() => setSnoozing(false)}
         onSnooze={until => snooze(keys, until)}
-        onWake={snoozed ? () => snooze(keys, null) : undefined}
       />
     </View>
   );

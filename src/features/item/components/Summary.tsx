@@ -5,7 +5,7 @@ import { useOpenOnWeb } from '../../../shared/navigation';
 import {
   snoozeText,
   StateChip,
-  TurnChip,
+  TurnText,
   useNow,
   useTimeText,
   withEmoji,
@@ -17,7 +17,7 @@ import { Byline } from './Byline';
 
 export function Summary({ item }: { item: Item }) {
   const { t } = useTranslation();
-  const { row, turn, muted, snoozedUntil } = item;
+  const { row, muted, snoozedUntil } = item;
   const { pull, assignees, milestone } = row;
   const now = useNow();
   const opened = useTimeText(row.createdAt);
@@ -35,7 +35,7 @@ export function Summary({ item }: { item: Item }) {
       </Touchable>
       <Wrap>
         <StateChip row={row} />
-        {turn && <TurnChip turn={turn} />}
+        <TurnText item={item} />
         {muted && <Chip icon="notifications-off" label={t('item.muted')} />}
         {snoozedUntil !== null && (
           <Chip icon="snooze" label={snoozeText(snoozedUntil, now)} />

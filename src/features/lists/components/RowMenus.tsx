@@ -111,11 +111,7 @@ export function RowMenus({
             visible={sheet === 'snooze'}
             onClose={close}
             onSnooze={until => snooze([item.key], until)}
-            onWake={
-              item.snoozedUntil === null
-                ? undefined
-                : () => snooze([item.key], null)
-            }
+            items={[item]}
           />
         </>
       )}

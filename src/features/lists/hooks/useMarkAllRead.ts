@@ -15,7 +15,7 @@ export function useMarkAllRead() {
       if (keys.length > 0) {
         markRead(keys);
       } else {
-        toast({ message: t('lists.done.nothingUnread') });
+        toast({ message: t('lists.results.nothingUnread') });
       }
     },
     [markRead, toast],

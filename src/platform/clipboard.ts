@@ -1,0 +1,7 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+
+/** Says whether it could. */
+export async function copyText(text: string): Promise<boolean> {
+  Clipboard.setString(text);
+  return true;
+}
