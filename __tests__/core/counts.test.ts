@@ -150,9 +150,10 @@ test('inline comments and review text count once the review is submitted', async
   const { comments } = await h.tracker.items.conversation(h.item(pull).key);
 
   expect(unread(pull)).toBe(2);
-  expect(comments.map(({ body }) => body)).toEqual([
+  expect(comments.map(({ body, verdict }) => body || verdict)).toEqual([
     'Meanwhile',
     'Overall',
+    'approved',
     'Here',
   ]);
 });
@@ -283,7 +284,6 @@ test('closed items leave after the retention time, unless muted, or mine and unr
 });
 
 test('my turn names its reason, and passes when I act', async () => {
-  await h.tracker.updateSettings({ syncReviews: true });
   const pulls = [
     repo.openPull({ reviewers: ['me'] }),
     repo.openPull(),
@@ -305,5 +305,5 @@ test('my turn names its reason, and passes when I act', async () => {
   pulls[3].close('me');
   pulls[4].review('other', 'APPROVED');
   await h.sync();
-  expect(turns()).toEqual([null, null, null, null, null]);
+  expect(turns()).toEqual([null, null, null, null, 'merge']);
 });

@@ -238,17 +238,13 @@ test('items that always time out do not stop the others', async () => {
   expect(h.items()).toHaveLength(58);
 });
 
-test('a probe that lags behind the conditional request hides no comment', async () => {
+test('a probe that lags hides no comment', async () => {
   const issue = repo.openIssue();
   await h.connect();
-  await h.sync();
-  h.github.clearLog();
-  await h.tracker.clearCache();
   await h.sync();
   const stale = h.github.requests.find(
     ({ operation }) => operation === 'Probe',
   );
-  await h.sync();
   issue.comment('other', 'Hi');
   h.github.fail(
     { reply: { status: 200, headers: {}, body: stale.responseBody } },

@@ -24,10 +24,12 @@ const problems = () =>
 const operations = () => h.github.requests.map(({ operation }) => operation);
 
 test('a repository past the limit of items is refused at once, and the others go on', async () => {
+  for (let count = 1; count <= 30; count++)
+    repo.openPull({ number: LIMITS.itemsPerServer + count });
   const handle = h.github.handle.bind(h.github);
   h.github.handle = async request => {
     const reply = await handle(request);
-    if (!request.body?.includes('query List')) return reply;
+    if (!request.body?.includes('query Repos')) return reply;
     const body = JSON.parse(reply.body);
     const index = JSON.parse(request.body).variables.prRepos.indexOf(repo.id);
     if (index >= 0)

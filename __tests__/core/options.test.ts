@@ -6,7 +6,7 @@ beforeEach(() => {
   repo = h.github.addRepo('acme/app');
 });
 
-const threadOf = item => h.tracker.items.conversation(h.item(item).key);
+const conversationOf = item => h.tracker.items.conversation(h.item(item).key);
 const received = () =>
   h.github.requests
     .filter(({ operation }) => operation)
@@ -48,7 +48,11 @@ test('options that are off are not requested, and fill in silently when switched
     ci: 'failure',
     unreadCount: 1,
   });
-  expect(await threadOf(pull)).toMatchObject({
+  expect(received()).not.toMatch('HEART');
+  await h.tracker.items.refresh(h.item(pull).key);
+  pull.label('later');
+  await h.sync();
+  expect(await conversationOf(pull)).toMatchObject({
     reactions: [{ content: 'HEART', count: 1 }],
     links: [{ relation: 'closes', key: h.item(issue).key, number: 1 }],
     comments: [{ body: 'secret reply' }, { verdict: 'approved' }],
@@ -57,7 +61,7 @@ test('options that are off are not requested, and fill in silently when switched
 
   await h.tracker.updateSettings(options(false));
   expect(h.item(pull)).toMatchObject({ labels: [], ci: null, unreadCount: 0 });
-  expect(await threadOf(pull)).toMatchObject({
+  expect(await conversationOf(pull)).toMatchObject({
     reactions: [],
     links: [],
     comments: [],
@@ -86,8 +90,8 @@ test('with comments off, a known mention is kept', async () => {
   issue.retitle('Renamed');
   await h.sync();
 
-  expect(h.item(issue).row).toMatchObject({
-    title: 'Renamed',
+  expect(h.item(issue)).toMatchObject({
+    row: { title: 'Renamed' },
     mentioned: true,
   });
 });
@@ -101,7 +105,7 @@ test.each([false, true])(
     const pull = h.github.addRepo('acme/lib').openPull().closes(issue);
     await h.connect();
 
-    expect((await threadOf(issue)).links).toMatchObject([
+    expect((await conversationOf(issue)).links).toMatchObject([
       { relation: 'closedBy', key: h.item(pull).key, repoName: 'acme/lib' },
     ]);
     expect(h.status().lastError).toBeNull();

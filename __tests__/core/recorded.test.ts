@@ -5,11 +5,7 @@ import issues from '@octokit/fixtures/scenarios/api.github.com/paginate-issues/n
 import rename from '@octokit/fixtures/scenarios/api.github.com/rename-repository/normalized-fixture.json';
 import { Client } from '../../src/core/github/client';
 import { GITHUB_COM } from '../../src/core/github/hosts';
-import {
-  peekRepo,
-  readAccount,
-  readWatchList,
-} from '../../src/core/github/rest';
+import { readAccount, readWatchList } from '../../src/core/github/rest';
 
 /** A client that is answered by GitHub's own recorded replies, in order. */
 function replaying(recorded) {
@@ -29,12 +25,12 @@ function replaying(recorded) {
   };
 }
 
-test('a recorded issue list gives an ETag and the quota', async () => {
-  const { client } = replaying([issues[0], issues[0]]);
-  const { etag, unchanged } = await peekRepo(client, 'a/b');
+test('a recorded list gives an ETag and the quota', async () => {
+  const last = issues.at(-1);
+  const { client } = replaying([last]);
+  const { pages } = await readWatchList(client, []);
 
-  expect([etag, unchanged]).toEqual([issues[0].headers.etag, false]);
-  expect((await peekRepo(client, 'a/b', etag)).unchanged).toBe(true);
+  expect(pages[0].etag).toBe(last.headers.etag);
   expect(client.rate.state.quota.rest.remaining).toBe(4999);
 });
 
@@ -48,7 +44,7 @@ test('recorded paging links are followed as given, and a recorded repository is 
   expect(urls.slice(1)).toEqual(
     issues.slice(1).map(({ path }) => GITHUB_COM.apiBase + path),
   );
-  expect(pages[0].repos).toMatchObject([
+  expect(pages[0].entries).toMatchObject([
     { fullName: 'octokit-fixture-org/hello-world', isFork: false },
   ]);
   expect(lacksScope).toBe(false);
@@ -59,7 +55,7 @@ test.each([
   ['notFound', protection[0]],
 ])('a recorded failure is %s', async (kind, reply) => {
   await expect(
-    peekRepo(replaying([reply]).client, 'a/b'),
+    readWatchList(replaying([reply]).client, []),
   ).rejects.toMatchObject({ kind });
 });
 

@@ -6,6 +6,7 @@ import axios, {
   type AxiosResponse,
 } from 'axios';
 import pLimit, { type LimitFunction } from 'p-limit';
+import { largest } from '../model/collections';
 import { parseJson } from '../model/json';
 import { LIMITS } from '../model/limits';
 import { TrackerError, type ProblemKind } from '../model/problem';
@@ -15,6 +16,8 @@ import { sameAddress, sameOrigin } from './hosts';
 import { RateGuard, type RateState } from './rate';
 
 const TIMEOUT_MS = 20_000;
+/** Batches are sized to stay under this. */
+export const USUAL_LONGEST_MS = 6000;
 
 export const IP_ALLOW_LIST = /IP allow list/;
 
@@ -62,8 +65,8 @@ export class Client {
   requests = 0;
   /** Whether the server has given any usable answer. */
   answered = false;
-  /** The longest that a reply has taken since this was last set to 0. */
-  slowestMs = 0;
+  /** How long each request took. */
+  readonly durations: number[] = [];
   /** Learnt from the first refusal, so that it is asked for only once. */
   lacksClosedBy = false;
   private readonly http: AxiosInstance;
@@ -154,7 +157,9 @@ export class Client {
     const { now, signal, deadline = Infinity } = this.options;
     const startedAt = now();
     const timeout = Math.min(TIMEOUT_MS, deadline - startedAt);
-    if (signal?.aborted || timeout <= 0) throw new TrackerError('stopped');
+    // A request that the deadline cuts off is charged for, and gives nothing.
+    const needed = Math.min(largest(this.durations) * 1.25, USUAL_LONGEST_MS);
+    if (signal?.aborted || timeout <= needed) throw new TrackerError('stopped');
     if (this.rate.isPaused(bucket)) throw new TrackerError('rateLimited');
     this.requests += 1;
     const download = new AbortController();
@@ -180,7 +185,7 @@ export class Client {
       }
       throw new TrackerError(timeout < TIMEOUT_MS ? 'stopped' : 'timeout');
     } finally {
-      this.slowestMs = Math.max(this.slowestMs, now() - startedAt);
+      this.durations.push(now() - startedAt);
       signal?.removeEventListener('abort', abort);
     }
   }

@@ -15,6 +15,8 @@ export interface Listed extends Identity {
 
 export interface ListPage<Item = Listed> {
   items: Item[];
+  /** The first entry's update, or 0 if there is none. Absent if that entry could not be read. */
+  newest?: number;
   /** Where the next page starts, if there is one. */
   next?: string;
   /** Some entry could not be read. */
@@ -103,11 +105,17 @@ export async function listItems(
         if (!node?.items?.nodes)
           return { feed, found: feedProblem(kind, errors) };
         const { nodes, pageInfo } = node.items;
-        const items = present(nodes.map(one => one && toListed(one, kind)));
+        const entries = nodes.map(one => one && toListed(one, kind));
+        const newest = entries.length && entries[0]?.updatedAt;
         const next = (pageInfo.hasNextPage && pageInfo.endCursor) || undefined;
         return {
           feed,
-          found: { items, next, gap: items.length < nodes.length },
+          found: {
+            items: present(entries),
+            newest,
+            next,
+            gap: entries.includes(null),
+          },
         };
       },
     ),

@@ -1,4 +1,4 @@
-import { present } from '../model/collections';
+import { largest, present } from '../model/collections';
 import type { Identity } from '../model/item';
 import { TrackerError } from '../model/problem';
 import type { RepoFacts } from '../model/repository';
@@ -80,8 +80,9 @@ function toPage(request: Search, hits?: HitsFragment): ListPage<Hit> {
     next = { ...cursor, after: pageInfo.endCursor, read };
   else if (read < issueCount && oldest < (cursor.until ?? Infinity))
     next = { until: oldest, read: 0 };
+  const newest = largest(items.map(({ updatedAt }) => updatedAt));
   // A hit behind single sign-on stays unreadable however often it is asked for, so it is no gap.
-  return { items, next: next && JSON.stringify(next), gap: false };
+  return { items, newest, next: next && JSON.stringify(next), gap: false };
 }
 
 /** One page of each search, latest update first. */

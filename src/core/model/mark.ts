@@ -69,6 +69,10 @@ export function activeSnooze(mark: Mark | undefined, now: number) {
   return typeof end === 'number' && end <= now ? null : end;
 }
 
+/** These choices keep a merged or closed item past the retention time. */
+export const keepsItem = (mark: Mark | undefined) =>
+  Boolean(mark?.muted ?? mark?.starred ?? mark?.flagged);
+
 /** While this holds, the item may be open or an action on it undone, so nothing of it is pruned. */
 export const wasJustTouched = (mark: Mark | undefined, now: number) =>
   isWithin(HOUR_MS, mark?.touchedAt, now);

@@ -7,7 +7,13 @@ import {
   type ItemEvent,
 } from './event';
 import type { Item, Row, Section } from './item';
-import { isUnread, wasJustTouched, type Mark, type ReadLine } from './mark';
+import {
+  isUnread,
+  keepsItem,
+  wasJustTouched,
+  type Mark,
+  type ReadLine,
+} from './mark';
 import { actorOf, isByMe, namesOf, type Me } from './me';
 import type { Part } from './scope';
 import type { Settings } from './settings';
@@ -75,7 +81,7 @@ export const outlastsRetention = (
   me: Me,
   now: number,
 ) =>
-  Boolean(mark?.muted ?? mark?.starred ?? mark?.flagged) ||
+  keepsItem(mark) ||
   wasJustTouched(mark, now) ||
   (involvesMe(row, me) &&
     unreadEvents(row, line, me).some(

@@ -1,4 +1,5 @@
 import type { Identity, Row } from '../model/item';
+import { keepsItem } from '../model/mark';
 import { unfilteredMe } from '../model/me';
 import {
   feedsOf,
@@ -73,13 +74,19 @@ function refetchLater(draft: Draft, repo: RepoRef, row: Row, mine: boolean) {
   });
 }
 
-/** Drops a feed's rows. Those that involve the user are queued, and so are closed ones, which no list may reach. */
-function dropRows(draft: Draft, feed: Feed, alsoQueue: (row: Row) => unknown) {
-  const { repo } = feed;
+/** No list may reach a closed item, or one that closes meanwhile, so those that could outlast retention are queued. */
+function dropRows(
+  draft: Draft,
+  repo: Repository,
+  dropped: Row[],
+  alsoQueue?: (row: Row) => unknown,
+) {
   const me = unfilteredMe(serverOf(draft, repo.serverId));
-  for (const row of rows.inFeed(draft, feed)) {
+  for (const row of dropped) {
     const mine = involvesMe(row, me);
-    if (mine || row.state !== 'open' || alsoQueue(row))
+    const couldStay =
+      row.state !== 'open' || keepsItem(marks.get(draft, repo, row));
+    if (mine || couldStay || alsoQueue?.(row))
       refetchLater(draft, repo, row, mine);
     else dropRow(draft, repo, row);
   }
@@ -91,7 +98,8 @@ export function dropRepoCache(draft: Draft, repo: Repository) {
     const { watermark } = positionOf(draft, feed);
     dropRows(
       draft,
-      feed,
+      repo,
+      rows.inFeed(draft, feed),
       row =>
         row.updatedAt > (watermark ?? 0) - OVERLAP_MS ||
         row.pull?.ci?.state === 'pending' ||
@@ -103,25 +111,32 @@ export function dropRepoCache(draft: Draft, repo: Repository) {
   draft.set(labelsSlot(repo), {});
 }
 
-/** Stops listing a feed. If it is followed again, what happened meanwhile is silent. */
-export const unfollow = (draft: Draft, feed: Feed) =>
-  merge(draft, repoPositionSlot(feed.repo), {
-    [feed.kind]: { since: positionOf(draft, feed).since },
-  });
-
-/** Drops what was synced of a hidden feed. If it is shown again, the same rows and counts come back in silence. */
-export function dropFeed(draft: Draft, feed: Feed) {
-  dropRows(draft, feed, () => false);
-  for (const { lastKnown, ...entry } of queue.inFeed(draft, feed)) {
-    const { id, number, kind, priority } = entry;
-    queue.put(draft, feed.repo, {
+/** Stops listing a feed and drops its rows, or all but the user's. If it is followed again, the same rows and counts come back in silence. */
+export function dropFeed(draft: Draft, feed: Feed, keepMine: boolean) {
+  const { repo } = feed;
+  const me = unfilteredMe(serverOf(draft, repo.serverId));
+  const stored = rows.inFeed(draft, feed);
+  dropRows(
+    draft,
+    repo,
+    stored.filter(row => !(keepMine && involvesMe(row, me))),
+  );
+  for (const { id, number, kind, priority, lastKnown } of queue.inFeed(
+    draft,
+    feed,
+  )) {
+    const mine = priority === PRIORITY.involvesMe;
+    if (keepMine && mine) continue;
+    queue.put(draft, repo, {
       id,
       number,
       kind,
-      priority,
+      priority: mine ? priority : PRIORITY.backlog,
       lastKnown: lastKnown && { ...lastKnown, scope: 0 },
     });
   }
+  const { since } = positionOf(draft, feed);
+  merge(draft, repoPositionSlot(repo), { [feed.kind]: { since } });
 }
 
 /** Removes a repository with the choices made in it. */

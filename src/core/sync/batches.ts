@@ -1,4 +1,6 @@
+import { USUAL_LONGEST_MS } from '../github/client';
 import { IDS_PER_FIELD } from '../github/graph';
+import { largest } from '../model/collections';
 import { kindOf, type ProblemKind } from '../model/problem';
 import { DAY_MS, isWithin } from '../model/time';
 import { batchSizesSlot, type BatchSize } from '../store/positions';
@@ -9,7 +11,6 @@ const FIRST_SIZE = 20;
 const GROWTH = 2.5;
 /** GitHub cuts a request off at 10 seconds, and charges extra for it. */
 const TARGET_MS = 4500;
-const SLOW_MS = 6000;
 /** A reply to so few that is still slow is the network's doing. */
 const LEAST_SIZE_WHEN_SLOW = 10;
 
@@ -45,7 +46,7 @@ function sizeAfter(
   now: number,
 ) {
   const fits = Math.floor(weight * Math.min(GROWTH, TARGET_MS / ms));
-  if (ms > SLOW_MS) {
+  if (ms > USUAL_LONGEST_MS) {
     const size = Math.min(earlier.size, Math.max(fits, LEAST_SIZE_WHEN_SLOW));
     return { ...earlier, size };
   }
@@ -72,12 +73,11 @@ export async function inBatches<T>(
       weight += weigh(entry);
       batch.push(entry);
     }
-    // A batch can run inside another, which must not be timed with it.
-    const outerMs = client.slowestMs;
-    client.slowestMs = 1;
+    const sent = client.durations.length;
     try {
       await plan.request(batch);
-      current = sizeAfter(current, weight, client.slowestMs, now());
+      const slowest = largest(client.durations.slice(sent), 1);
+      current = sizeAfter(current, weight, slowest, now());
       failures = 0;
       start += batch.length;
     } catch (error) {
@@ -98,8 +98,6 @@ export async function inBatches<T>(
         for (const entry of batch) await plan.giveUp?.(entry, kind);
         start += 1;
       }
-    } finally {
-      client.slowestMs = outerMs;
     }
     if (client.answered)
       await save(draft => merge(draft, slot, { [name]: current }));

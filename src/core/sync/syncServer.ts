@@ -49,7 +49,7 @@ export async function syncServer(
   const { store, client, serverId, settings, save, now } = connection;
   const fetchQueued = queueFetcher(connection, app.visible, app.postAlerts);
   const fetchMine = () => fetchQueued(PRIORITY.involvesMe);
-  const teamsAt = store.get(statusSlot(serverId)).teamsAt;
+  const teamsAt = () => store.get(statusSlot(serverId)).teamsAt;
 
   async function catchUp(upTo: Priority) {
     await listChanges(connection);
@@ -64,16 +64,17 @@ export async function syncServer(
     });
   }
 
-  await save(draft => {
-    applyChoices(draft, serverId, settings);
-    if (forced) restartSearches(draft, serverId);
-  });
+  if (forced || !teamsAt()) await withRest(refreshTeams);
+  if (forced) {
+    await withRest(refreshWatchList);
+    await save(draft => restartSearches(draft, serverId));
+  }
+  await save(draft => applyChoices(draft, serverId, settings));
   const { own, urgent, inTurn } = choosePolled(
     connection,
     trigger === 'background' ? trigger : app.visible(),
   );
 
-  if (!teamsAt || forced) await withRest(refreshTeams);
   if (settings.syncInvolved)
     await searchMine(
       connection,
@@ -95,9 +96,8 @@ export async function syncServer(
   await runProbes(connection, probes.slice(resumeAt));
   await catchUp(PRIORITY.backlog);
 
-  if (forced || isWatchListDue(connection)) await withRest(refreshWatchList);
-  if (!forced && teamsAt && !isWithin(DAY_MS, teamsAt, now()))
-    await withRest(refreshTeams);
+  if (isWatchListDue(connection)) await withRest(refreshWatchList);
+  if (!isWithin(DAY_MS, teamsAt(), now())) await withRest(refreshTeams);
   await listBacklog(
     connection,
     () => fetchQueued(PRIORITY.backlog),

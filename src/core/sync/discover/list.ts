@@ -27,7 +27,7 @@ import type { Connection } from '../connection';
 import { rereadPlanner } from '../freshness';
 import { noteFeedProblem } from '../save/problems';
 import { priorityOf } from '../staleRows';
-import { afterBacklog, afterChanges, needsFetching, newestOn } from './walk';
+import { afterBacklog, afterChanges, isFirstPage, needsFetching } from './walk';
 
 type Purpose = 'change' | 'backlog';
 
@@ -42,7 +42,7 @@ function nextPage(
   purpose: Purpose,
 ): PageRequest | undefined {
   if (purpose === 'change') return changes && { ...changes, of: 'all' };
-  return watermark === undefined ? { of: 'all' } : backlog;
+  return backlog ?? (watermark === undefined ? { of: 'all' } : undefined);
 }
 
 /** The very first page of a feed sets its baseline. All that any first page shows is history. */
@@ -60,20 +60,23 @@ function pageSaver(connection: Connection, purpose: Purpose) {
 
   return (draft: Draft, feed: Feed, page: ListPage) => {
     const before = positionOf(draft, feed);
-    if (before.watermark === undefined) startFeed(draft, feed, newestOn(page));
-    const { since = 0, watermark = 0, listedAt } = positionOf(draft, feed);
+    const { watermark, listedAt } = before;
+    const after =
+      purpose === 'change'
+        ? afterChanges(before, page, (watermark ?? 0) - OVERLAP_MS)
+        : afterBacklog(before, page, kept);
+    const movedTo = after.watermark === watermark ? undefined : after.watermark;
+    if (watermark === undefined && movedTo !== undefined)
+      startFeed(draft, feed, movedTo);
+    const hasStarted = (watermark ?? movedTo) !== undefined;
+    const since = hasStarted ? (positionOf(draft, feed).since ?? 0) : undefined;
     for (const item of page.items) {
       const row = rows.get(draft, feed.repo, item);
-      if (!needsFetching(item, row, Math.min(since, kept))) continue;
+      if (!needsFetching(item, row, Math.min(since ?? kept, kept))) continue;
       const { updatedAt } = item;
       const priority = priorityOf(row, me, purpose);
       enqueue(draft, feed.repo, item, { priority, updatedAt, since });
     }
-    const after =
-      purpose === 'change'
-        ? afterChanges(before, page, watermark - OVERLAP_MS)
-        : afterBacklog(before, page, kept);
-    const movedTo = after.watermark === watermark ? undefined : after.watermark;
     const readNewest = movedTo !== undefined || purpose === 'change';
     movePosition(draft, feed, {
       ...after,
@@ -107,7 +110,6 @@ async function readPages(
 ) {
   const { client, store, serverId, save, now } = connection;
   const size = request.cursor ? LATER_PAGE : FIRST_PAGE[purpose];
-  const isStart = ({ of, cursor }: PageRequest) => of === 'all' && !cursor;
   const unfinished: Feed[] = [];
 
   async function refuseTooLarge(
@@ -133,7 +135,7 @@ async function readPages(
     weigh: ({ kind }) => size * ENTRY_WEIGHTS[kind],
     async request(batch) {
       const pages = await listItems(client, batch, request, size);
-      if (purpose === 'backlog' && isStart(request))
+      if (purpose === 'backlog' && isFirstPage(request))
         await refuseTooLarge(pages);
       const savePage = pageSaver(connection, purpose);
       await save(draft => {
@@ -145,7 +147,7 @@ async function readPages(
           }
           savePage(draft, feed, found);
           const next = nextPage(positionOf(draft, feed), purpose);
-          if (next && !isStart(next)) unfinished.push(feed);
+          if (next && !isFirstPage(next)) unfinished.push(feed);
         }
       });
     },

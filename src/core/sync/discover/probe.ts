@@ -20,8 +20,8 @@ interface Probe {
   next: number;
 }
 
-/** The others' CI takes the room that the requests have left, within these bounds. */
-const POLLED_IN_TURN = { least: 20, most: IDS_PER_FIELD };
+/** The others' CI takes the room that the requests have left, or if that is less than this, one request more. */
+const LEAST_POLLED_IN_TURN = 20;
 
 export async function planProbes(
   { store, serverId, save }: Connection,
@@ -44,7 +44,7 @@ export async function planProbes(
   const start = store.get(rotationSlot(serverId)).polled % (inTurn.length || 1);
   const share = [...inTurn.slice(start), ...inTurn.slice(0, start)].slice(
     0,
-    Math.min(Math.max(room, POLLED_IN_TURN.least), POLLED_IN_TURN.most),
+    room < LEAST_POLLED_IN_TURN ? IDS_PER_FIELD : Math.min(room, IDS_PER_FIELD),
   );
   if (share.length < inTurn.length) {
     await save(draft =>

@@ -25,7 +25,7 @@ import { serverOf, statusSlot } from '../../store/slots';
 import { rows } from '../../store/tables';
 import type { Connection } from '../connection';
 import { pollRequest, savePolled, type Polled } from './poll';
-import { afterBacklog, afterChanges, needsFetching, newestOn } from './walk';
+import { afterBacklog, afterChanges, needsFetching } from './walk';
 
 /** How far the index may lag. What lags more is found when the searches start over, which they do daily. */
 const LAG_MS = HOUR_MS;
@@ -107,7 +107,7 @@ function savePages(
     };
   }
   const { since = kept, searchedAt } = draft.get(slot);
-  const newest = searchedAt ? [] : pages.map(({ page }) => newestOn(page));
+  const newest = searchedAt ? [] : pages.map(({ page }) => page.newest ?? 0);
   merge(draft, slot, { positions, since: largest(newest, since) });
   const hits = pages.flatMap(({ page }) => page.items);
   queueHits(draft, connection, hits);

@@ -1,10 +1,9 @@
-import type { Listed, ListPage } from '../../github/listing';
-import { largest } from '../../model/collections';
+import type { Listed, ListPage, PageRequest } from '../../github/listing';
 import { flag, type Row } from '../../model/item';
 import type { ListPosition } from '../../store/positions';
 
-export const newestOn = ({ items }: ListPage) =>
-  largest(items.map(({ updatedAt }) => updatedAt));
+export const isFirstPage = ({ of, cursor }: PageRequest) =>
+  of === 'all' && !cursor;
 
 /** A walk ends with its list, or at the first update before `from`. */
 const nextCursor = (
@@ -21,7 +20,7 @@ export function afterChanges(
   page: ListPage,
   from: number,
 ): ListPosition {
-  const newest = changes.newest ?? newestOn(page);
+  const newest = changes.newest ?? page.newest ?? 0;
   const gap = flag(changes.gap ?? page.gap);
   const cursor = nextCursor(page, changes.cursor, from);
   if (cursor) return { changes: { cursor, newest, gap } };
@@ -43,7 +42,8 @@ export function afterBacklog(
   if (cursor) next = { of, cursor, gap };
   else if (of === 'all' && page.next) next = { of: 'open', gap };
   else if (gap) next = { of: 'all' };
-  return { watermark: watermark ?? newestOn(page), backlog: next };
+  const newest = isFirstPage(backlog) ? page.newest : undefined;
+  return { watermark: watermark ?? newest, backlog: next };
 }
 
 /** Whether a listed item differs from its row or, if it has none, is open or later than `after`. */

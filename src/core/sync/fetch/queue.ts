@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit/array';
 import { itemKey, type Item, type ItemKey } from '../../model/item';
 import { TrackerError } from '../../model/problem';
-import { visibilityOf } from '../../model/repository';
+import { isFollowed, visibilityOf } from '../../model/repository';
 import {
   PRIORITY,
   queue,
@@ -10,6 +10,7 @@ import {
   type QueueEntry,
 } from '../../store/queue';
 import { reposOf } from '../../store/slots';
+import { rows } from '../../store/tables';
 import { inBatches } from '../batches';
 import type { Connection } from '../connection';
 import { postpone, saveBatch } from '../save/batch';
@@ -56,19 +57,22 @@ export function queueFetcher(
   const noteTried = ({ repo, entry }: Queued) =>
     tried.add(queue.get(store, repo, entry) ?? entry);
 
-  const waiting = (upTo: Priority) =>
-    reposOf(store, serverId).flatMap(repo =>
-      queue
-        .all(store, repo)
-        .filter(
-          entry =>
-            entry.priority <= upTo &&
-            !tried.has(entry) &&
-            !repo.missing &&
-            visibilityOf({ repo, kind: entry.kind }, settings) !== 'hidden',
-        )
-        .map(entry => ({ repo, entry })),
+  /** An entry waits while its repository is hidden, and if it is not the user's, while that is not followed. */
+  function isWanted({ repo, entry }: Queued) {
+    const feed = { repo, kind: entry.kind };
+    if (repo.missing || visibilityOf(feed, settings) === 'hidden') return false;
+    return (
+      isFollowed(feed) ||
+      entry.priority !== PRIORITY.backlog ||
+      rows.get(store, repo, entry) !== undefined
     );
+  }
+
+  const waiting = (upTo: Priority) =>
+    reposOf(store, serverId)
+      .flatMap(repo => queue.all(store, repo).map(entry => ({ repo, entry })))
+      .filter(({ entry }) => entry.priority <= upTo && !tried.has(entry))
+      .filter(isWanted);
 
   const fetchAll = (list: Queued[], mostEntries?: number) =>
     inBatches(connection, list, {
