@@ -1,6 +1,7 @@
 import { alerts } from './alerts';
 import { common } from './common';
 import { display } from './display';
+import { events } from './events';
 import { filter } from './filter';
 import { summary } from './summary';
 import { health } from './health';
@@ -22,6 +23,7 @@ export const zh = {
   display,
   item,
   markdown,
+  events,
   alerts,
   health,
   onboarding,
