@@ -9,6 +9,10 @@ export interface TrackerState {
   now: Clock;
   snapshot(): Snapshot;
   item(key: ItemKey): Item | undefined;
+  /** Whether the user is looking at the item's detail. */
+  isOnScreen(key: ItemKey): boolean;
+  /** Device time. Undefined while no sync runs. */
+  syncStartedAt(): number | undefined;
   /** Catches up with the clock, and runs the followers. */
   tick(): Promise<void>;
   subscribe(listener: () => void): () => void;

@@ -48,6 +48,7 @@ export function createTracker({ storage, secrets, now, adapter }: Ports) {
   const connections = createConnections(store, secrets, now, adapter);
   const serverLock = pLimit(1);
   let visible: ReadonlySet<ItemKey> = new Set();
+  const onScreen = new Set<{ key: ItemKey }>();
   let opening: Promise<void> | undefined;
 
   const load = () =>
@@ -122,12 +123,23 @@ export function createTracker({ storage, secrets, now, adapter }: Ports) {
       state.invalidate();
       return runner.sync(request);
     },
+    syncStartedAt: () => state.syncStartedAt,
     recentRuns: () => readRuns(store),
 
     /** The rows on screen are fetched and polled before the others. */
     setVisible(keys: readonly ItemKey[]) {
       visible = new Set(keys);
     },
+
+    /** An item's news is silent while its detail shows. Returns the function to call when it no longer does. */
+    putOnScreen(key: ItemKey) {
+      const detail = { key };
+      onScreen.add(detail);
+      return () => {
+        onScreen.delete(detail);
+      };
+    },
+    isOnScreen: (key: ItemKey) => [...onScreen].some(one => one.key === key),
 
     async rememberFirstRows(keys: readonly ItemKey[]) {
       await whenReady();

@@ -25,6 +25,7 @@ const keepIfEqual = <T>(earlier: T | undefined, next: T) =>
 /** The store, what is derived from it, and those who watch it. */
 export class State {
   readonly store: Store;
+  syncStartedAt: number | undefined;
   private readonly now: Clock;
   private readonly catalog = new Catalog();
   private readonly listeners = new Set<() => void>();
@@ -79,6 +80,8 @@ export class State {
 
   report(activity: Partial<Activity>) {
     this.activity = { ...this.activity, ...activity };
+    if (activity.syncing !== undefined)
+      this.syncStartedAt = activity.syncing ? this.now() : undefined;
     if (activity.phase) return this.invalidate();
     this.latest &&= { ...this.latest, ...activity };
     this.listeners.forEach(listener => listener());
