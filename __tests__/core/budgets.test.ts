@@ -34,11 +34,9 @@ test('workload S stays within its budgets of requests and points', async () => {
   expect(h.badge()).toBe(badge + 10);
 
   await h.sync();
+  h.github.clearLog();
   h.clock.advance(DAY);
   await h.sync();
-  expectWithin(
-    h.github.clearLog(),
-    2 + first.requests / 10,
-    6 + first.points / 10,
-  );
+  // The daily work may add a tenth of a first sync's budget.
+  expectWithin(h.github.clearLog(), 2 + 5, 6 + 15);
 }, 120_000);

@@ -24,7 +24,7 @@ import type { RowUpdate } from '../save/row';
 import { addCheckLists } from './checkLists';
 
 /** GitHub has been seen to cut timelines short when it is asked for many at once. */
-const MOST_TIMELINES = 10;
+export const MOST_TIMELINES = 10;
 
 /** Tells an item that is gone from one that a lagging replica does not have yet, or has an old copy of. */
 function accept(

@@ -14,10 +14,10 @@ import { rows } from '../../store/tables';
 import { inBatches } from '../batches';
 import type { Connection } from '../connection';
 import { postpone, saveBatch } from '../save/batch';
-import { fetchBatch } from './batch';
+import { fetchBatch, MOST_TIMELINES } from './batch';
 
-/** Few enough that the first of them are saved, and announced, within about a second. */
-const MINE_PER_BATCH = 8;
+/** The user's newest items go ahead by themselves, to be shown and announced within a second. */
+const NEWEST_OF_MINE = 4;
 const WEIGHTS = { pr: 1, issue: 0.25 };
 
 const fetchAndSave = (
@@ -100,7 +100,8 @@ export function queueFetcher(
       );
       if (mine.length > 0) {
         const newestFirst = sortBy(mine, [one => -(one.entry.updatedAt ?? 0)]);
-        await fetchAll(newestFirst, MINE_PER_BATCH);
+        await fetchAll(newestFirst.splice(0, NEWEST_OF_MINE));
+        await fetchAll(newestFirst, MOST_TIMELINES);
       } else {
         // Otherwise they stay in order of repository and number, so that a shard is written once.
         const rank = ({ entry }: Queued) =>
