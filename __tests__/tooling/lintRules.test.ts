@@ -16,6 +16,10 @@ test.each([
   ['core', "import '../i18n';"],
   ['core', "import 'react';"],
   ['core', "import 'react-native';"],
+  ['core/sync', "import '../tracker';"],
+  ['core/alerts', "import '../sync/runner';"],
+  ['core/github', "import '../store/store';"],
+  ['core/model', "import '../text';"],
   ['platform', "import '../shared/theme';"],
   ['shared', "import '../app/App';"],
   ['features/item', "import '../../app/App';"],
@@ -30,6 +34,7 @@ test.each([
 
 test.each([
   ['features/item', "import '../../shared/ui'; import '../../platform/links';"],
+  ['core/sync', "import '../alerts'; import '../ports';"],
   ['shared', "import '../core/ports'; import '../i18n';"],
   [
     'core',

@@ -142,12 +142,9 @@ export function dropFeed(draft: Draft, feed: Feed, keepMine: boolean) {
 /** Removes a repository with the choices made in it. */
 export function dropRepo(draft: Draft, repo: RepoRef) {
   rows.all(draft, repo).forEach(row => removeTexts(draft, repo.serverId, row));
-  // Emptied and not removed, because a kill can come between a write and its removals.
   TABLES.forEach(table => table.clear(draft, repo));
-  draft.set(repoPositionSlot(repo), {});
-  draft.set(labelsSlot(repo), {});
-  draft.set(baselinesSlot(repo), {});
-  draft.remove(repoSlot(repo).key);
+  for (const slotOf of [repoPositionSlot, labelsSlot, baselinesSlot, repoSlot])
+    draft.clear(slotOf(repo));
   const ids = repoIdsSlot(repo.serverId);
   draft.set(
     ids,

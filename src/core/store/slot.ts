@@ -17,6 +17,8 @@ export interface Draft extends Reader {
   /** Stores text that is read on demand and never held in memory. */
   write(key: string, text: string): void;
   remove(key: string): void;
+  /** Empties a slot with the write, then removes it: a kill can come between a write and its removals. */
+  clear(slot: Slot<unknown>): void;
 }
 
 export const merge = <T extends object>(

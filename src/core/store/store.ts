@@ -87,6 +87,11 @@ export class Store implements Reader {
           removed.delete(key);
           texts.set(key, text);
         },
+        clear: ({ key, empty }) => {
+          values.delete(key);
+          texts.set(key, JSON.stringify(empty));
+          removed.add(key);
+        },
         remove: key => {
           values.delete(key);
           texts.delete(key);

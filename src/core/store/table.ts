@@ -90,7 +90,7 @@ export class Table<T extends Identity> {
 
   clear(draft: Draft, repo: RepoRef) {
     this.shards(draft, repo).forEach(({ key }) => draft.remove(key));
-    draft.set(this.index(repo), []);
+    draft.clear(this.index(repo));
   }
 
   private replace(draft: Draft, repo: RepoRef, old: Numbered, added: T[]) {

@@ -34,12 +34,14 @@ export const health = {
   },
   quota: {
     title: 'Quota left',
-    help: 'Sync pauses below 100 and resumes at the reset.',
+    help: 'Below 100, the calls that use a quota wait for its reset.',
     graphql: 'GraphQL points',
     rest: 'REST requests',
     left: '{{name}}: {{amount}} left, resets {{time}}',
     renewed: '{{name}}: reset since the last request',
     paused: 'Paused until {{time}}',
+    restPaused:
+      'The watch list and teams wait until {{time}}. Items still sync.',
     unlimited: 'This server sets no limit',
     unknown: 'Known after the first sync',
     disabled: 'Disabled',
@@ -47,6 +49,9 @@ export const health = {
   runs: {
     title: 'Recent syncs',
     help: 'The last 20, newest first.',
+    endingEarly: 'Background syncs keep running out of time',
+    endingEarlyHelp:
+      'What involves you is read first, and each sync goes on from the last, so other alerts can be late. Hide repositories that you do not need, or leave the app open to catch up.',
     none: 'No sync has finished yet',
     unreadable: 'Could not read the recent syncs',
     seconds: '{{amount}} s',

@@ -34,12 +34,13 @@ export const health: Translated<typeof english> = {
   },
   quota: {
     title: '剩余配额',
-    help: '低于 100 时暂停同步，重置后继续。',
+    help: '配额低于 100 时，使用该配额的请求会等到重置后再发出。',
     graphql: 'GraphQL 点数',
     rest: 'REST 请求',
     left: '{{name}}：剩余 {{amount}}，{{time}} 重置',
     renewed: '{{name}}：上次请求后已重置',
     paused: '已暂停，{{time}} 恢复',
+    restPaused: '关注列表和团队要等到 {{time}} 才会更新，条目照常同步。',
     unlimited: '此服务器不设限额',
     unknown: '首次同步后显示',
     disabled: '已停用',
@@ -47,6 +48,9 @@ export const health: Translated<typeof english> = {
   runs: {
     title: '最近的同步',
     help: '最近 20 次，最新的在前。',
+    endingEarly: '后台同步总是来不及完成',
+    endingEarlyHelp:
+      '与你相关的内容会最先读取，每次同步都接着上一次继续，因此其他提醒可能延迟。请隐藏不需要的仓库，或保持应用打开以完成同步。',
     none: '还没有完成的同步',
     unreadable: '无法读取最近的同步',
     seconds: '{{amount}} 秒',

@@ -36,6 +36,10 @@ function quotaLines(
       }),
     );
   }
+  if (status.restPausedUntil && isPaused(status.restPausedUntil, now)) {
+    const time = dateTime(status.restPausedUntil, now);
+    lines.push(t('health.quota.restPaused', { time }));
+  }
   if (lines.length > 0) return lines;
   return [
     t(

@@ -6,7 +6,8 @@ import { dateTime, useNow } from '../../../shared/item';
 import { useDeviceQuery } from '../../../shared/sync';
 import { space, stylesHook } from '../../../shared/theme';
 import { problemText, useSnapshot, useTracker } from '../../../shared/tracker';
-import { Icon, LinkRow, SectionCard, Text } from '../../../shared/ui';
+import { Banner, Icon, LinkRow, SectionCard, Text } from '../../../shared/ui';
+import { keepEndingEarly } from '../endingEarly';
 
 export function RunsCard() {
   const { t } = useTranslation();
@@ -22,24 +23,33 @@ export function RunsCard() {
   }, [syncing, refetch]);
 
   return (
-    <SectionCard
-      icon="history"
-      title={t('health.runs.title')}
-      help={t('health.runs.help')}
-    >
-      {runs?.map((run, index) => (
-        <RunRow key={index} run={run} />
-      ))}
-      {runs?.length === 0 && <LinkRow label={t('health.runs.none')} />}
-      {isError && (
-        <LinkRow
-          label={t('health.runs.unreadable')}
-          help={t('common.retry')}
-          cue="refresh"
-          onPress={() => refetch()}
+    <>
+      {runs && keepEndingEarly(runs) && (
+        <Banner
+          tone="warning"
+          title={t('health.runs.endingEarly')}
+          message={t('health.runs.endingEarlyHelp')}
         />
       )}
-    </SectionCard>
+      <SectionCard
+        icon="history"
+        title={t('health.runs.title')}
+        help={t('health.runs.help')}
+      >
+        {runs?.map((run, index) => (
+          <RunRow key={index} run={run} />
+        ))}
+        {runs?.length === 0 && <LinkRow label={t('health.runs.none')} />}
+        {isError && (
+          <LinkRow
+            label={t('health.runs.unreadable')}
+            help={t('common.retry')}
+            cue="refresh"
+            onPress={() => refetch()}
+          />
+        )}
+      </SectionCard>
+    </>
   );
 }
 
