@@ -14,4 +14,5 @@ generates:
         ID: string
         DateTime: string
         URI: string
+        HTML: string
         GitObjectID: string

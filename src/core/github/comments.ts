@@ -6,7 +6,11 @@ import type { Client } from './client';
 import { ask, optionalTime, timeOf, type Answer } from './graph';
 import { avatarFilter } from './hosts';
 import { textOf, toAuthor, toReactions } from './mapping';
-import { olderCommentsQuery, olderReviewsQuery } from './queries/comments';
+import {
+  bodyHtmlQuery,
+  olderCommentsQuery,
+  olderReviewsQuery,
+} from './queries/comments';
 import type {
   CommentsFragment,
   ReviewsFragment,
@@ -129,4 +133,10 @@ export function commentReader(
   }
 
   return { conversation, reviews };
+}
+
+/** An item's or a comment's text as GitHub draws it, where a private repository's uploads have signed addresses. */
+export async function readBodyHtml(client: Client, id: string) {
+  const { node } = whole(await ask(client, bodyHtmlQuery, { id }));
+  return textOf(node?.bodyHTML ?? '');
 }

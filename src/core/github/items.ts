@@ -6,12 +6,15 @@ import type { Server } from '../model/server';
 import { isCiError, readCheckList, readCi } from './checks';
 import type { Client } from './client';
 import { commentReader } from './comments';
+import { toExtras } from './extras';
 import { ask, idsOf, pairNodes, problemIn, type GraphError } from './graph';
 import { closedByQuery, itemsQuery } from './queries/items';
 import type {
   CheckListFragment,
   CiFragment,
+  IssueExtrasFragment,
   IssueFragment,
+  PullExtrasFragment,
   PullFragment,
 } from './queries/types.generated';
 import { nameTeams } from './teams';
@@ -26,17 +29,19 @@ interface ItemRequest extends Pick<Identity, 'id' | 'kind'> {
 interface FetchOptions {
   server: Server;
   scope: number;
-  /** Adds what is read only for an item that the user opens: reactions and every check. */
+  /** Adds what is read only for an item that the user opens: reactions, every check and its extras. */
   opened: boolean;
   /** By node id. Names that are learnt on the way are added. */
   teamNames: Record<string, string>;
 }
 
-/** A team or a linked item that the token may not see takes nothing from the item itself. */
+/** A team, a linked item or a file that the token may not see takes nothing from the item itself. */
 const DISPENSABLE = [
   'reviewRequests',
   'timelineItems',
   'closingIssuesReferences',
+  'entries',
+  'files',
 ];
 
 const spoilsItem = (error: GraphError) =>
@@ -87,6 +92,7 @@ export async function fetchItems(
     labels: covers(scope, 'labels'),
     reviews: parts.comments || covers(scope, 'reviews'),
     links,
+    opened,
   });
 
   const reader = commentReader(client, parts);
@@ -95,7 +101,9 @@ export async function fetchItems(
 
   async function read(
     node:
-      (PullFragment & Partial<CiFragment & CheckListFragment>) | IssueFragment,
+      | (PullFragment &
+          Partial<CiFragment & CheckListFragment & PullExtrasFragment>)
+      | (IssueFragment & Partial<IssueExtrasFragment>),
     errors: GraphError[],
     { id, stored }: ItemRequest,
   ) {
@@ -103,7 +111,8 @@ export async function fetchItems(
       ? await reader.conversation(id, node.comments, stored)
       : [];
     const item = toItem(node, comments, server);
-    if (!('isDraft' in node)) return item;
+    if (!('isDraft' in node))
+      return { ...item, extras: toExtras(node, item, teamNames) };
     if (node.reviews)
       comments.push(...(await reader.reviews(id, node.reviews)));
     item.ci = node.checks
@@ -112,7 +121,7 @@ export async function fetchItems(
     await nameTeams(client, item, teamNames, parts.timeline);
     const threadCount = node.reviewThreads?.totalCount;
     if (threadCount) reviewed.push({ id, threadCount, comments });
-    return item;
+    return { ...item, extras: toExtras(node, item, teamNames) };
   }
 
   for (const { subject, node, errors } of [

@@ -1,6 +1,7 @@
 import { largest, present } from '../model/collections';
 import type { Comment, ReviewThread } from '../model/conversation';
 import { flag } from '../model/item';
+import { hunkTail } from '../text/diff';
 import type { Client } from './client';
 import { commentMapper, whole, withinLimit } from './comments';
 import {
@@ -32,9 +33,12 @@ export interface ReviewedPull {
 
 const toThread = (node: ThreadFragment): ReviewThread => ({
   line: node.line ?? node.originalLine ?? undefined,
-  diffHunk: (node.start.nodes?.[0]?.diffHunk ?? '')
+  lineCount:
+    node.originalLine && node.originalStartLine
+      ? node.originalLine - node.originalStartLine + 1
+      : undefined,
+  diffHunk: hunkTail(node.start.nodes?.[0]?.diffHunk ?? '', DIFF_LINES)
     .split('\n')
-    .slice(-DIFF_LINES)
     .map(line => line.slice(0, LONGEST_DIFF_LINE))
     .join('\n'),
   resolved: flag(node.isResolved),

@@ -13,12 +13,14 @@ import {
 import { TrackerError } from '../model/problem';
 import type { RepoIdentity } from '../model/repository';
 import type { Server } from '../model/server';
+import type { Extras } from '../model/timeline';
 import type { CiResult } from './checks';
-import { optionalTime, timeOf } from './graph';
+import { optionalTime, timeOf, type Having } from './graph';
 import { avatarFilter } from './hosts';
 import { textOf, toAuthor, toConflict, toLabels, toReactions } from './mapping';
 import type {
   ActionFragment,
+  ClosedByQuery,
   IssueFragment,
   NamedFragment,
   PullFragment,
@@ -52,6 +54,7 @@ export interface Fetched {
   headCommit?: string;
   conflict?: boolean;
   ci?: CiResult;
+  extras?: Extras;
 }
 
 const STATES: Record<string, ItemState | undefined> = {
@@ -65,7 +68,7 @@ const CLOSE_REASONS: Record<string, Row['closeReason']> = {
   DUPLICATE: 'duplicate',
 };
 
-const ACTIONS = {
+export const ACTIONS = {
   ClosedEvent: 'close',
   MergedEvent: 'merge',
   ReopenedEvent: 'reopen',
@@ -76,7 +79,7 @@ const ACTIONS = {
   ReviewRequestedEvent: 'reviewRequest',
 } as const;
 
-const loginOf = (named: NamedFragment | null) =>
+export const loginOf = (named: NamedFragment | null) =>
   named && 'login' in named ? named.login : undefined;
 
 function toActions(node: ActionFragment): Action[] {
@@ -93,17 +96,27 @@ function toActions(node: ActionFragment): Action[] {
   ];
 }
 
+type LinkList =
+  | PullFragment['closingIssuesReferences']
+  | Having<ClosedByQuery['nodes'][number], 'closers'>['closers'];
+type LinkNode = NonNullable<NonNullable<LinkList>['nodes']>[number];
+
 export const toLinks = (
-  connection: PullFragment['closingIssuesReferences'],
+  connection: LinkList,
   relation: ItemLink['relation'],
   serverId: string,
 ): ItemLink[] =>
-  present(connection?.nodes).map(({ id, number, url, repository }) => ({
+  present<LinkNode>(connection?.nodes).map(node => ({
     relation,
-    key: itemKey(serverId, id),
-    repoName: repository.nameWithOwner,
-    number,
-    webUrl: url,
+    key: itemKey(serverId, node.id),
+    repoName: node.repository.nameWithOwner,
+    number: node.number,
+    webUrl: node.url,
+    target: {
+      title: textOf(node.title),
+      state: STATES[node.state] ?? 'open',
+      updatedAt: timeOf(node.updatedAt),
+    },
   }));
 
 const reviewersOf = (pull: PullFragment | undefined) =>

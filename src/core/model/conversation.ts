@@ -1,4 +1,5 @@
-import type { Authored, CiState, ItemKey } from './item';
+import type { Authored, CiState, ItemKey, ItemState } from './item';
+import type { Extras } from './timeline';
 
 export interface Reaction {
   /** GitHub's name for it, such as `THUMBS_UP`. */
@@ -12,6 +13,8 @@ export type ReviewState =
 /** Where in the diff some inline comments are. */
 export interface ReviewThread {
   line?: number;
+  /** How many lines, ending at `line`, it is about. Absent for one. */
+  lineCount?: number;
   /** The last lines of the diff, ending at the commented one. */
   diffHunk: string;
   resolved?: true;
@@ -62,6 +65,8 @@ export interface ItemLink {
   repoName: string;
   number: number;
   webUrl: string;
+  /** Absent in text that release 1 stored. */
+  target?: { title: string; state: ItemState; updatedAt: number };
 }
 
 /** What stands above an item's comments. */
@@ -77,5 +82,7 @@ export interface Conversation extends Description {
   comments: Comment[];
   /** The newest run of each check; null until the list for the current result is fetched. */
   checks: Check[] | null;
+  /** Null until the item has been opened with a connection. */
+  extras: Extras | null;
   unreadIds: ReadonlySet<string>;
 }

@@ -1,6 +1,7 @@
 import type { Check, Comment, Description } from '../model/conversation';
 import type { CiSummary, Row } from '../model/item';
 import { parseJson } from '../model/json';
+import type { Extras } from '../model/timeline';
 import type { Draft } from './slot';
 import { cachePrefix } from './slots';
 import type { Store } from './store';
@@ -21,6 +22,9 @@ export const descriptionKey = (serverId: string, itemId: string) =>
 
 const checksKey = (serverId: string, itemId: string) =>
   textKey(serverId, itemId, 'checks');
+
+const extrasKey = (serverId: string, itemId: string) =>
+  textKey(serverId, itemId, 'extras');
 
 export const pageKeys = (
   serverId: string,
@@ -47,6 +51,7 @@ export function removeTexts(draft: Draft, serverId: string, row: Row) {
   [
     descriptionKey(serverId, row.id),
     checksKey(serverId, row.id),
+    extrasKey(serverId, row.id),
     ...pageKeys(serverId, row),
   ].forEach(key => draft.remove(key));
 }
@@ -132,4 +137,20 @@ export function writeCheckList(
 ) {
   const key = checksKey(serverId, row.id);
   if (checks) draft.write(key, JSON.stringify({ commit, counts, checks }));
+}
+
+export async function readExtras(store: Store, serverId: string, row: Row) {
+  const [text] = await store.read([extrasKey(serverId, row.id)]);
+  const extras = decode<Extras>(text);
+  return Array.isArray(extras?.timeline) ? extras : null;
+}
+
+/** They have a key of their own, so a sync that fetches the item without them leaves them alone. */
+export function writeExtras(
+  draft: Draft,
+  serverId: string,
+  row: Row,
+  extras: Extras,
+) {
+  draft.write(extrasKey(serverId, row.id), JSON.stringify(extras));
 }

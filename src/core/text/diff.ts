@@ -11,6 +11,8 @@ const CHANGES: Record<string, DiffLine['change']> = {
   '@': 'header',
 };
 
+const HUNK_HEADER = /^@@ -(\d+)(?:,\d+)? \+(\d+)/;
+
 const changeOf = (line: string) => CHANGES[line.charAt(0)] ?? 'none';
 
 /** The lines of a `diff` code block. They keep their signs, since people align other text with them. */
@@ -23,7 +25,7 @@ export function hunkLines(hunk: string): DiffLine[] {
   let oldNumber = 1;
   let newNumber = 1;
   for (const line of hunk.split(/\r?\n/)) {
-    const header = /^@@ -(\d+)(?:,\d+)? \+(\d+)/.exec(line);
+    const header = HUNK_HEADER.exec(line);
     if (header) {
       oldNumber = Number(header[1]);
       newNumber = Number(header[2]);
@@ -36,6 +38,20 @@ export function hunkLines(hunk: string): DiffLine[] {
     }
   }
   return lines;
+}
+
+/** The last lines of a hunk, under a header that keeps their numbers. */
+export function hunkTail(hunk: string, count: number) {
+  const [header = '', ...lines] = hunk.split(/\r?\n/);
+  const [, oldStart = 1, newStart = 1] = HUNK_HEADER.exec(header) ?? [];
+  const cut = lines.splice(0, lines.length - count);
+  if (cut.length === 0) return hunk;
+  const startOf = (start: string | number, side: RegExp) =>
+    Number(start) + cut.filter(line => side.test(line)).length;
+  return [
+    `@@ -${startOf(oldStart, /^[ -]/)} +${startOf(newStart, /^[ +]/)} @@`,
+    ...lines,
+  ].join('\n');
 }
 
 /** The lines that a review comment is about, which end its hunk. Undefined if the hunk holds fewer. */

@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit/array';
 import type { Comment, Conversation, ItemLink } from '../model/conversation';
 import { isComment } from '../model/event';
 import { itemKey, webUrlOf, type Item, type ItemKey } from '../model/item';
@@ -8,6 +9,7 @@ import {
   descriptionKey,
   pageKeys,
   readCheckList,
+  readExtras,
   readTexts,
 } from '../store/texts';
 import type { Core } from './core';
@@ -16,12 +18,12 @@ import type { Core } from './core';
 function allowedComments(comments: Comment[], settings: Settings) {
   const { syncComments, syncReviews } = settings;
   return comments
-    .map(comment => ({
-      ...comment,
-      body: syncComments ? comment.body : '',
-      verdict: syncReviews ? comment.verdict : undefined,
-      reactions: syncReviews ? comment.reactions : undefined,
-    }))
+    .map(comment => (syncComments ? comment : { ...comment, body: '' }))
+    .map(comment =>
+      syncReviews
+        ? comment
+        : { ...comment, verdict: undefined, reactions: undefined },
+    )
     .filter(({ type, body, verdict }) =>
       type === 'review'
         ? body !== '' || (verdict !== undefined && verdict !== 'commented')
@@ -44,6 +46,14 @@ const closersOf = ({ server, row }: Item, pulls: readonly Item[]) =>
       webUrl: webUrlOf(pull),
     }));
 
+/** A linked item changes without touching this one, so its own row is used where that is newer. */
+function withLatestTarget(link: ItemLink, synced: Item | undefined): ItemLink {
+  if (!synced || synced.row.updatedAt < (link.target?.updatedAt ?? 0))
+    return link;
+  const { title, state, updatedAt } = synced.row;
+  return { ...link, target: { title, state, updatedAt } };
+}
+
 /** Reads stored text. Nothing here makes a request. */
 export function conversationReaders({ state, store, whenReady }: Core) {
   async function conversation(key: ItemKey): Promise<Conversation | null> {
@@ -51,9 +61,10 @@ export function conversationReaders({ state, store, whenReady }: Core) {
     const item = state.item(key);
     if (!item) return null;
     const { server, row } = item;
-    const [[stored], checkList] = await Promise.all([
+    const [[stored], checkList, extras] = await Promise.all([
       readTexts(store, server.id, [row]),
       readCheckList(store, server.id, row),
+      readExtras(store, server.id, row),
     ]);
     // A sync saved the item meanwhile, so the text may not match the row.
     if (state.item(key) !== item) return conversation(key);
@@ -70,10 +81,13 @@ export function conversationReaders({ state, store, whenReady }: Core) {
     return {
       body: description.body,
       reactions: settings.syncReviews ? description.reactions : [],
-      links: [...new Map(links.map(link => [link.key, link])).values()],
+      links: uniqBy(links, link => link.key).map(link =>
+        withLatestTarget(link, state.item(link.key)),
+      ),
       comments: allowedComments(comments, settings),
       checks:
         item.ci === null ? [] : current && checkList ? checkList.checks : null,
+      extras,
       unreadIds: new Set(item.unread.filter(isComment).map(({ id }) => id)),
     };
   }

@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 import { chunk } from 'es-toolkit/array';
 import pLimit from 'p-limit';
 import { allAlertStates } from '../alerts/states';
+import { readBodyHtml } from '../github/comments';
 import { present } from '../model/collections';
 import type { ItemKey } from '../model/item';
 import { TrackerError } from '../model/problem';
@@ -186,6 +187,13 @@ export function createTracker({ storage, secrets, now, adapter }: Ports) {
             fetchOpened(connection, item),
           );
         }),
+      /** Its addresses of private images expire within minutes, so it is never stored. */
+      bodyHtml: (serverId: string, nodeId: string) =>
+        act(() =>
+          connections.open(serverId, {}, ({ client }) =>
+            readBodyHtml(client, nodeId),
+          ),
+        ),
     },
     servers: serverActions(core),
     repos: repoActions(core),

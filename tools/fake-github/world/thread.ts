@@ -6,6 +6,8 @@ import type { Login } from './world';
 export interface ThreadOptions {
   path?: string;
   line?: number;
+  /** The first line, where it is about several. */
+  startLine?: number;
   diffHunk?: string;
 }
 
@@ -20,6 +22,7 @@ export class Thread {
   readonly id: string;
   readonly path: string;
   readonly line: number;
+  readonly startLine: number | null;
   readonly diffHunk: string;
   comments: InlineComment[] = [];
   resolvedBy: Login = null;
@@ -31,6 +34,7 @@ export class Thread {
     this.id = nodeId('PRRT', serial);
     this.path = options.path ?? 'src/index.ts';
     this.line = options.line ?? 2;
+    this.startLine = options.startLine ?? null;
     this.diffHunk = options.diffHunk ?? DIFF_HUNK;
     item.threads.push(this);
     item.world.nodes.set(this.id, this);

@@ -1,5 +1,7 @@
 import type { Query } from '../graph';
 import type {
+  BodyHtmlQuery,
+  BodyHtmlQueryVariables,
   OlderCommentsQuery,
   OlderCommentsQueryVariables,
   OlderReviewsQuery,
@@ -115,3 +117,14 @@ export const olderReviewsQuery: Query<
   ${reviewsFragment}
   ${writtenFragment}
 `;
+
+export const bodyHtmlQuery: Query<BodyHtmlQuery, BodyHtmlQueryVariables> =
+  /* GraphQL */ `
+    query BodyHtml($id: ID!) {
+      node(id: $id) {
+        ... on Comment {
+          bodyHTML
+        }
+      }
+    }
+  `;

@@ -1,6 +1,7 @@
 import type { Query } from '../graph';
 import { checkListFragment, ciFragment, countsFragment } from './checks';
 import { commentsFragment, reviewsFragment, writtenFragment } from './comments';
+import { extrasFragments } from './extras';
 import { labelFragment } from './repos';
 import { actionFragment, namedFragment } from './timeline';
 import type {
@@ -25,6 +26,7 @@ export const itemsQuery: Query<ItemsQuery, ItemsQueryVariables> =
       $reviews: Boolean!
       $links: Boolean!
       $timeline: Boolean!
+      $opened: Boolean!
     ) {
       pr: nodes(ids: $pulls) {
         ...Pull
@@ -35,6 +37,7 @@ export const itemsQuery: Query<ItemsQuery, ItemsQueryVariables> =
     }
     fragment Issue on Issue {
       ...Common
+      ...IssueExtras @include(if: $opened)
       number
       title
       state
@@ -111,6 +114,9 @@ export const itemsQuery: Query<ItemsQuery, ItemsQueryVariables> =
         nodes {
           id
           number
+          title
+          state
+          updatedAt
           url
           repository {
             nameWithOwner
@@ -135,6 +141,7 @@ export const itemsQuery: Query<ItemsQuery, ItemsQueryVariables> =
       }
       ...Ci @include(if: $statuses)
       ...CheckList @include(if: $checks)
+      ...PullExtras @include(if: $opened)
     }
     fragment Common on IssueOrPullRequest {
       ... on Comment {
@@ -174,6 +181,7 @@ export const itemsQuery: Query<ItemsQuery, ItemsQueryVariables> =
       ...Reactions
     }
     ${actionFragment}
+    ${extrasFragments}
     ${namedFragment}
     ${labelFragment}
     ${commentsFragment}
@@ -197,6 +205,9 @@ export const closedByQuery: Query<ClosedByQuery, ClosedByQueryVariables> =
             nodes {
               id
               number
+              title
+              state
+              updatedAt
               url
               repository {
                 nameWithOwner

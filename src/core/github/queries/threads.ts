@@ -53,6 +53,7 @@ export const threadsQuery: Query<ThreadsQuery, ThreadsQueryVariables> =
       path
       line
       originalLine
+      originalStartLine
       isResolved
       isOutdated
       start: comments(first: 1) {

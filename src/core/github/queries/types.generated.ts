@@ -270,6 +270,13 @@ export type OlderReviewsQuery = { node: { reviews: { totalCount: number, pageInf
           & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
         ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null } | null } | null };
 
+export type BodyHtmlQueryVariables = Exact<{
+  id: string;
+}>;
+
+
+export type BodyHtmlQuery = { node: { bodyHTML: string } | null };
+
 export type PollFragment = { viewer: { login: string }, polled: Array<
     | { updatedAt: string }
     | { updatedAt: string, mergeable: MergeableState, isInMergeQueue: boolean, commits?: { nodes: Array<{ commit: { abbreviatedOid: string, statusCheckRollup: { contexts: { nodes: Array<{ __typename: 'CheckRun' | 'StatusContext' } | null> | null, checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null } } | null } } | null> | null } }
@@ -331,6 +338,215 @@ export type HitsFragment = { issueCount: number, pageInfo: { hasNextPage: boolea
     )
    | null> | null };
 
+export type IssueExtrasFragment = { entries: { pageInfo: { hasPreviousPage: boolean }, nodes: Array<
+      | { __typename: 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DisconnectedEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' }
+      | { __typename: 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'ReferencedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' }
+      | { __typename: 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
+      | (
+        { id: string, createdAt: string, actor: (
+          { login: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null, target: { login: string, id: string } | null }
+        & { __typename: 'AssignedEvent' | 'UnassignedEvent' }
+      )
+      | (
+        { stateReason: IssueStateReason | null, id: string, createdAt: string, actor: (
+          { login: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null }
+        & { __typename: 'ClosedEvent' }
+      )
+      | (
+        { id: string, createdAt: string, actor: (
+          { login: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null, label: { name: string } }
+        & { __typename: 'LabeledEvent' | 'UnlabeledEvent' }
+      )
+      | (
+        { id: string, createdAt: string, currentTitle: string, actor: (
+          { login: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null }
+        & { __typename: 'RenamedTitleEvent' }
+      )
+      | (
+        { id: string, createdAt: string, actor: (
+          { login: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null }
+        & { __typename: 'ReopenedEvent' | 'TransferredEvent' }
+      )
+     | null> | null } };
+
+export type PullExtrasFragment = { changedFiles: number, files: { nodes: Array<{ path: string, additions: number, deletions: number } | null> | null } | null, entries: { pageInfo: { hasPreviousPage: boolean }, nodes: Array<
+      | (
+        { id: string, createdAt: string, actor: (
+          { login: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null }
+        & { __typename: 'AddedToMergeQueueEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'ConvertToDraftEvent' | 'HeadRefForcePushedEvent' | 'MergedEvent' | 'ReadyForReviewEvent' | 'ReopenedEvent' | 'TransferredEvent' }
+      )
+      | { __typename: 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' }
+      | { __typename: 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefRestoredEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' }
+      | { __typename: 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReferencedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RemovedFromStackEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
+      | (
+        { id: string, createdAt: string, actor: (
+          { login: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null, target: { login: string, id: string } | null }
+        & { __typename: 'AssignedEvent' | 'UnassignedEvent' }
+      )
+      | (
+        { stateReason: IssueStateReason | null, id: string, createdAt: string, actor: (
+          { login: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null }
+        & { __typename: 'ClosedEvent' }
+      )
+      | (
+        { id: string, createdAt: string, actor: (
+          { login: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null, label: { name: string } }
+        & { __typename: 'LabeledEvent' | 'UnlabeledEvent' }
+      )
+      | (
+        { commit: { oid: string, messageHeadline: string, committedDate: string, author: { name: string | null, user: { login: string } | null } | null } }
+        & { __typename: 'PullRequestCommit' }
+      )
+      | (
+        { reason: string | null, id: string, createdAt: string, actor: (
+          { login: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null }
+        & { __typename: 'RemovedFromMergeQueueEvent' }
+      )
+      | (
+        { id: string, createdAt: string, currentTitle: string, actor: (
+          { login: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null }
+        & { __typename: 'RenamedTitleEvent' }
+      )
+      | (
+        { id: string, createdAt: string, actor: (
+          { login: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null, review: { author: (
+            { login: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null } | null }
+        & { __typename: 'ReviewDismissedEvent' }
+      )
+      | (
+        { id: string, createdAt: string, actor: (
+          { login: string }
+          & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+        ) | null, target:
+          | { login: string, id: string }
+          | { id: string }
+         | null }
+        & { __typename: 'ReviewRequestRemovedEvent' | 'ReviewRequestedEvent' }
+      )
+     | null> | null } };
+
+type Entry_DPbDLnfvLzOzk0A9MzlG3FpVssDhmIai34us2Sg0_Fragment = (
+  { id: string, createdAt: string, actor: (
+    { login: string }
+    & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+  ) | null }
+  & { __typename: 'AddedToMergeQueueEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'ConvertToDraftEvent' | 'HeadRefForcePushedEvent' | 'MergedEvent' | 'ReadyForReviewEvent' | 'ReopenedEvent' | 'TransferredEvent' }
+);
+
+type Entry_JMzyazfg0hKpL3labBu9vZr3BhBbvnb9bBkz6loaFi_Fragment = { __typename: 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' };
+
+type Entry_QDjVz4weUvDaXwdZtTvhN5Caj38ZWvp4qL8LJbec_Fragment = { __typename: 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefRestoredEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' };
+
+type Entry_EBu0sy7LouQmZa0EjlvwamHyWRbQcvIeAfrVrmrtOq_Fragment = { __typename: 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReferencedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RemovedFromStackEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' };
+
+type Entry_AssignedEvent_UnassignedEvent_Fragment = (
+  { id: string, createdAt: string, actor: (
+    { login: string }
+    & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+  ) | null, target: { login: string, id: string } | null }
+  & { __typename: 'AssignedEvent' | 'UnassignedEvent' }
+);
+
+type Entry_ClosedEvent_Fragment = (
+  { stateReason: IssueStateReason | null, id: string, createdAt: string, actor: (
+    { login: string }
+    & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+  ) | null }
+  & { __typename: 'ClosedEvent' }
+);
+
+type Entry_LabeledEvent_UnlabeledEvent_Fragment = (
+  { id: string, createdAt: string, actor: (
+    { login: string }
+    & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+  ) | null, label: { name: string } }
+  & { __typename: 'LabeledEvent' | 'UnlabeledEvent' }
+);
+
+type Entry_PullRequestCommit_Fragment = (
+  { commit: { oid: string, messageHeadline: string, committedDate: string, author: { name: string | null, user: { login: string } | null } | null } }
+  & { __typename: 'PullRequestCommit' }
+);
+
+type Entry_RemovedFromMergeQueueEvent_Fragment = (
+  { reason: string | null, id: string, createdAt: string, actor: (
+    { login: string }
+    & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+  ) | null }
+  & { __typename: 'RemovedFromMergeQueueEvent' }
+);
+
+type Entry_RenamedTitleEvent_Fragment = (
+  { id: string, createdAt: string, currentTitle: string, actor: (
+    { login: string }
+    & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+  ) | null }
+  & { __typename: 'RenamedTitleEvent' }
+);
+
+type Entry_ReviewDismissedEvent_Fragment = (
+  { id: string, createdAt: string, actor: (
+    { login: string }
+    & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+  ) | null, review: { author: (
+      { login: string }
+      & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+    ) | null } | null }
+  & { __typename: 'ReviewDismissedEvent' }
+);
+
+type Entry_ReviewRequestRemovedEvent_ReviewRequestedEvent_Fragment = (
+  { id: string, createdAt: string, actor: (
+    { login: string }
+    & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+  ) | null, target:
+    | { login: string, id: string }
+    | { id: string }
+   | null }
+  & { __typename: 'ReviewRequestRemovedEvent' | 'ReviewRequestedEvent' }
+);
+
+export type EntryFragment =
+  | Entry_DPbDLnfvLzOzk0A9MzlG3FpVssDhmIai34us2Sg0_Fragment
+  | Entry_JMzyazfg0hKpL3labBu9vZr3BhBbvnb9bBkz6loaFi_Fragment
+  | Entry_QDjVz4weUvDaXwdZtTvhN5Caj38ZWvp4qL8LJbec_Fragment
+  | Entry_EBu0sy7LouQmZa0EjlvwamHyWRbQcvIeAfrVrmrtOq_Fragment
+  | Entry_AssignedEvent_UnassignedEvent_Fragment
+  | Entry_ClosedEvent_Fragment
+  | Entry_LabeledEvent_UnlabeledEvent_Fragment
+  | Entry_PullRequestCommit_Fragment
+  | Entry_RemovedFromMergeQueueEvent_Fragment
+  | Entry_RenamedTitleEvent_Fragment
+  | Entry_ReviewDismissedEvent_Fragment
+  | Entry_ReviewRequestRemovedEvent_ReviewRequestedEvent_Fragment
+;
+
 export type ItemsQueryVariables = Exact<{
   pulls: Array<string> | string;
   issues: Array<string> | string;
@@ -343,10 +559,11 @@ export type ItemsQueryVariables = Exact<{
   reviews: boolean;
   links: boolean;
   timeline: boolean;
+  opened: boolean;
 }>;
 
 
-export type ItemsQuery = { pr: Array<{ number: number, title: string, state: PullRequestState, isDraft: boolean, headRefName: string, headRefOid: string, baseRefName: string, additions: number, deletions: number, mergeable: MergeableState, isInMergeQueue: boolean, id: string, body: string, createdAt: string, updatedAt: string, lastEditedAt: string | null, closedAt: string | null, autoMergeRequest: { enabledAt: string | null } | null, mergedBy: (
+export type ItemsQuery = { pr: Array<{ number: number, title: string, state: PullRequestState, isDraft: boolean, headRefName: string, headRefOid: string, baseRefName: string, additions: number, deletions: number, mergeable: MergeableState, isInMergeQueue: boolean, id: string, body: string, createdAt: string, updatedAt: string, lastEditedAt: string | null, closedAt: string | null, changedFiles?: number, autoMergeRequest: { enabledAt: string | null } | null, mergedBy: (
       { login: string }
       & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
     ) | null, milestone: { title: string } | null, comments?: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ url: string, body: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, author: (
@@ -358,7 +575,7 @@ export type ItemsQuery = { pr: Array<{ number: number, title: string, state: Pul
         ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null } | null, reviewThreads?: { totalCount: number }, reviewRequests: { nodes: Array<{ requestedReviewer:
           | { login: string, id: string }
           | { id: string }
-         | null } | null> | null } | null, closingIssuesReferences?: { nodes: Array<{ id: string, number: number, url: string, repository: { nameWithOwner: string } } | null> | null } | null, timelineItems?: { nodes: Array<
+         | null } | null> | null } | null, closingIssuesReferences?: { nodes: Array<{ id: string, number: number, title: string, state: IssueState, updatedAt: string, url: string, repository: { nameWithOwner: string } } | null> | null } | null, timelineItems?: { nodes: Array<
         | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertToDraftEvent' }
         | { __typename: 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' | 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' }
         | { __typename: 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReferencedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RemovedFromStackEvent' | 'RenamedTitleEvent' }
@@ -399,7 +616,77 @@ export type ItemsQuery = { pr: Array<{ number: number, title: string, state: Pul
                   { context: string, state: StatusState, description: string | null, targetUrl: string | null, createdAt: string }
                   & { __typename: 'StatusContext' }
                 )
-               | null> | null, checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null } } | null } } | null> | null }, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null>, issue: Array<{ number: number, title: string, state: IssueState, stateReason: IssueStateReason | null, id: string, body: string, createdAt: string, updatedAt: string, lastEditedAt: string | null, closedAt: string | null, milestone: { title: string } | null, comments?: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ url: string, body: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, author: (
+               | null> | null, checkRunCountsByState: Array<{ state: CheckRunState, count: number }> | null, statusContextCountsByState: Array<{ state: StatusState, count: number }> | null } } | null } } | null> | null }, files?: { nodes: Array<{ path: string, additions: number, deletions: number } | null> | null } | null, entries?: { pageInfo: { hasPreviousPage: boolean }, nodes: Array<
+        | (
+          { id: string, createdAt: string, actor: (
+            { login: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null }
+          & { __typename: 'AddedToMergeQueueEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'ConvertToDraftEvent' | 'HeadRefForcePushedEvent' | 'MergedEvent' | 'ReadyForReviewEvent' | 'ReopenedEvent' | 'TransferredEvent' }
+        )
+        | { __typename: 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' }
+        | { __typename: 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefRestoredEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' }
+        | { __typename: 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReferencedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RemovedFromStackEvent' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' | 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
+        | (
+          { id: string, createdAt: string, actor: (
+            { login: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null, target: { login: string, id: string } | null }
+          & { __typename: 'AssignedEvent' | 'UnassignedEvent' }
+        )
+        | (
+          { stateReason: IssueStateReason | null, id: string, createdAt: string, actor: (
+            { login: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null }
+          & { __typename: 'ClosedEvent' }
+        )
+        | (
+          { id: string, createdAt: string, actor: (
+            { login: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null, label: { name: string } }
+          & { __typename: 'LabeledEvent' | 'UnlabeledEvent' }
+        )
+        | (
+          { commit: { oid: string, messageHeadline: string, committedDate: string, author: { name: string | null, user: { login: string } | null } | null } }
+          & { __typename: 'PullRequestCommit' }
+        )
+        | (
+          { reason: string | null, id: string, createdAt: string, actor: (
+            { login: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null }
+          & { __typename: 'RemovedFromMergeQueueEvent' }
+        )
+        | (
+          { id: string, createdAt: string, currentTitle: string, actor: (
+            { login: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null }
+          & { __typename: 'RenamedTitleEvent' }
+        )
+        | (
+          { id: string, createdAt: string, actor: (
+            { login: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null, review: { author: (
+              { login: string }
+              & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+            ) | null } | null }
+          & { __typename: 'ReviewDismissedEvent' }
+        )
+        | (
+          { id: string, createdAt: string, actor: (
+            { login: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null, target:
+            | { login: string, id: string }
+            | { id: string }
+           | null }
+          & { __typename: 'ReviewRequestRemovedEvent' | 'ReviewRequestedEvent' }
+        )
+       | null> | null }, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null>, issue: Array<{ number: number, title: string, state: IssueState, stateReason: IssueStateReason | null, id: string, body: string, createdAt: string, updatedAt: string, lastEditedAt: string | null, closedAt: string | null, milestone: { title: string } | null, comments?: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ url: string, body: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, author: (
           { login: string, avatarUrl: string }
           & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
         ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null }, participants?: { nodes: Array<{ login: string } | null> | null }, timelineItems?: { nodes: Array<
@@ -423,7 +710,46 @@ export type ItemsQuery = { pr: Array<{ number: number, title: string, state: Pul
        | null> | null }, author: (
       { login: string, avatarUrl: string }
       & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
-    ) | null, repository: { id: string, databaseId: number | null, fullName: string }, assignees: { nodes: Array<{ login: string } | null> | null }, labels?: { nodes: Array<{ id: string, name: string, color: string, description: string | null } | null> | null } | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> };
+    ) | null, repository: { id: string, databaseId: number | null, fullName: string }, assignees: { nodes: Array<{ login: string } | null> | null }, labels?: { nodes: Array<{ id: string, name: string, color: string, description: string | null } | null> | null } | null, entries?: { pageInfo: { hasPreviousPage: boolean }, nodes: Array<
+        | { __typename: 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DisconnectedEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' }
+        | { __typename: 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'ReferencedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'SubIssueAddedEvent' | 'SubIssueRemovedEvent' | 'SubscribedEvent' | 'UnlockedEvent' | 'UnmarkedAsDuplicateEvent' }
+        | { __typename: 'UnpinnedEvent' | 'UnsubscribedEvent' | 'UserBlockedEvent' }
+        | (
+          { id: string, createdAt: string, actor: (
+            { login: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null, target: { login: string, id: string } | null }
+          & { __typename: 'AssignedEvent' | 'UnassignedEvent' }
+        )
+        | (
+          { stateReason: IssueStateReason | null, id: string, createdAt: string, actor: (
+            { login: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null }
+          & { __typename: 'ClosedEvent' }
+        )
+        | (
+          { id: string, createdAt: string, actor: (
+            { login: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null, label: { name: string } }
+          & { __typename: 'LabeledEvent' | 'UnlabeledEvent' }
+        )
+        | (
+          { id: string, createdAt: string, currentTitle: string, actor: (
+            { login: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null }
+          & { __typename: 'RenamedTitleEvent' }
+        )
+        | (
+          { id: string, createdAt: string, actor: (
+            { login: string }
+            & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
+          ) | null }
+          & { __typename: 'ReopenedEvent' | 'TransferredEvent' }
+        )
+       | null> | null }, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> };
 
 export type IssueFragment = { number: number, title: string, state: IssueState, stateReason: IssueStateReason | null, id: string, body: string, createdAt: string, updatedAt: string, lastEditedAt: string | null, closedAt: string | null, milestone: { title: string } | null, comments?: { totalCount: number, pageInfo: { hasPreviousPage: boolean, startCursor: string | null }, nodes: Array<{ url: string, body: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, author: (
         { login: string, avatarUrl: string }
@@ -463,7 +789,7 @@ export type PullFragment = { number: number, title: string, state: PullRequestSt
       ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null } | null, reviewThreads?: { totalCount: number }, reviewRequests: { nodes: Array<{ requestedReviewer:
         | { login: string, id: string }
         | { id: string }
-       | null } | null> | null } | null, closingIssuesReferences?: { nodes: Array<{ id: string, number: number, url: string, repository: { nameWithOwner: string } } | null> | null } | null, timelineItems?: { nodes: Array<
+       | null } | null> | null } | null, closingIssuesReferences?: { nodes: Array<{ id: string, number: number, title: string, state: IssueState, updatedAt: string, url: string, repository: { nameWithOwner: string } } | null> | null } | null, timelineItems?: { nodes: Array<
       | { __typename: 'AddedToMergeQueueEvent' | 'AddedToProjectEvent' | 'AddedToProjectV2Event' | 'AddedToStackEvent' | 'AutoMergeDisabledEvent' | 'AutoMergeEnabledEvent' | 'AutoRebaseEnabledEvent' | 'AutoSquashEnabledEvent' | 'AutomaticBaseChangeFailedEvent' | 'AutomaticBaseChangeSucceededEvent' | 'BaseRefChangedEvent' | 'BaseRefDeletedEvent' | 'BaseRefForcePushedEvent' | 'BlockedByAddedEvent' | 'BlockedByRemovedEvent' | 'BlockingAddedEvent' | 'BlockingRemovedEvent' | 'CommentDeletedEvent' | 'ConnectedEvent' | 'ConvertToDraftEvent' }
       | { __typename: 'ConvertedFromDraftEvent' | 'ConvertedNoteToIssueEvent' | 'ConvertedToDiscussionEvent' | 'CrossReferencedEvent' | 'DemilestonedEvent' | 'DeployedEvent' | 'DeploymentEnvironmentChangedEvent' | 'DisconnectedEvent' | 'HeadRefDeletedEvent' | 'HeadRefForcePushedEvent' | 'HeadRefRestoredEvent' | 'IssueComment' | 'IssueCommentPinnedEvent' | 'IssueCommentUnpinnedEvent' | 'IssueFieldAddedEvent' | 'IssueFieldChangedEvent' | 'IssueFieldRemovedEvent' | 'IssueTypeAddedEvent' | 'IssueTypeChangedEvent' | 'IssueTypeRemovedEvent' }
       | { __typename: 'LabeledEvent' | 'LockedEvent' | 'MarkedAsDuplicateEvent' | 'MentionedEvent' | 'MilestonedEvent' | 'MovedColumnsInProjectEvent' | 'ParentIssueAddedEvent' | 'ParentIssueRemovedEvent' | 'PinnedEvent' | 'ProjectV2ItemStatusChangedEvent' | 'PullRequestCommit' | 'PullRequestCommitCommentThread' | 'PullRequestReview' | 'PullRequestReviewThread' | 'PullRequestRevisionMarker' | 'ReferencedEvent' | 'RemovedFromProjectEvent' | 'RemovedFromProjectV2Event' | 'RemovedFromStackEvent' | 'RenamedTitleEvent' }
@@ -507,7 +833,7 @@ export type ClosedByQueryVariables = Exact<{
 }>;
 
 
-export type ClosedByQuery = { nodes: Array<{ closers: { nodes: Array<{ id: string, number: number, url: string, repository: { nameWithOwner: string } } | null> | null } | null } | null> };
+export type ClosedByQuery = { nodes: Array<{ closers: { nodes: Array<{ id: string, number: number, title: string, state: PullRequestState, updatedAt: string, url: string, repository: { nameWithOwner: string } } | null> | null } | null } | null> };
 
 export type FactsFragment = { id: string, databaseId: number | null, isFork: boolean, isArchived: boolean, fullName: string };
 
@@ -622,12 +948,12 @@ export type ThreadsQueryVariables = Exact<{
 }>;
 
 
-export type ThreadsQuery = { nodes: Array<{ reviewThreads: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, path: string, line: number | null, originalLine: number | null, isResolved: boolean, isOutdated: boolean, start: { nodes: Array<{ diffHunk: string } | null> | null }, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ url: string, body: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, pullRequestReview: { id: string } | null, author: (
+export type ThreadsQuery = { nodes: Array<{ reviewThreads: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ id: string, path: string, line: number | null, originalLine: number | null, originalStartLine: number | null, isResolved: boolean, isOutdated: boolean, start: { nodes: Array<{ diffHunk: string } | null> | null }, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ url: string, body: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, pullRequestReview: { id: string } | null, author: (
               { login: string, avatarUrl: string }
               & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
             ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null } } | null> | null } } | null> };
 
-export type ThreadFragment = { id: string, path: string, line: number | null, originalLine: number | null, isResolved: boolean, isOutdated: boolean, start: { nodes: Array<{ diffHunk: string } | null> | null }, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ url: string, body: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, pullRequestReview: { id: string } | null, author: (
+export type ThreadFragment = { id: string, path: string, line: number | null, originalLine: number | null, originalStartLine: number | null, isResolved: boolean, isOutdated: boolean, start: { nodes: Array<{ diffHunk: string } | null> | null }, comments: { pageInfo: { hasNextPage: boolean, endCursor: string | null }, nodes: Array<{ url: string, body: string, minimizedReason: string | null, id: string, createdAt: string, lastEditedAt: string | null, pullRequestReview: { id: string } | null, author: (
         { login: string, avatarUrl: string }
         & { __typename: 'Bot' | 'EnterpriseUserAccount' | 'Mannequin' | 'Organization' | 'User' }
       ) | null, reactionGroups?: Array<{ content: ReactionContent, reactors: { totalCount: number } }> | null } | null> | null } };

@@ -6,7 +6,7 @@ import { teamNamesSlot } from '../../store/positions';
 import { PRIORITY, queue, type Queued } from '../../store/queue';
 import type { Draft } from '../../store/slot';
 import { repoSlot, serverOf } from '../../store/slots';
-import { writeTexts, type Texts } from '../../store/texts';
+import { writeExtras, writeTexts, type Texts } from '../../store/texts';
 import type { Connection } from '../connection';
 import { rereadPlanner } from '../freshness';
 import { priorityOf } from '../staleRows';
@@ -16,7 +16,7 @@ import { saveRow, type RowUpdate } from './row';
 
 type FreshItem = RowUpdate &
   Texts &
-  Pick<Fetched, 'labels'> & { stored: Texts | undefined };
+  Pick<Fetched, 'labels' | 'extras'> & { stored: Texts | undefined };
 
 export interface FetchResult extends Queued {
   found: FreshItem | 'gone' | 'needsTimeline' | ProblemKind;
@@ -67,6 +67,7 @@ export function saveBatch(
     const { repo, row, previous, stored } = item;
     const texts = opened ? item : withStoredReactions(item);
     const pages = writeTexts(draft, serverId, previous ?? row, texts, stored);
+    if (item.extras) writeExtras(draft, serverId, row, item.extras);
     saveLabels(draft, repo, () => Object.entries(item.labels));
     saveRow(draft, connection, {
       ...item,
