@@ -57,7 +57,7 @@ export function setLanguage(language: Language): void {
 
 function subscribe(listener: () => void) {
   listeners.add(listener);
-  return () => void listeners.delete(listener);
+  return () => listeners.delete(listener);
 }
 
 export const useTranslation = () =>
