@@ -41,6 +41,7 @@ export function Stepper({ visit, order }: Props) {
           <Touchable
             key={name}
             disabled={!target}
+            repeatable
             onPress={() => target && open(target)}
             style={styles.step}
           >

@@ -14,21 +14,36 @@ interface Props {
   color?: string;
   /** Spoken name. Without one the icon is decoration. */
   label?: string;
+  /** Only for an icon with a label. */
+  testID?: string;
 }
 
-export function Icon({ name, size = 20, tone = 'quiet', color, label }: Props) {
+export function Icon({
+  name,
+  size = 20,
+  tone = 'quiet',
+  color,
+  label,
+  testID,
+}: Props) {
   const { colors } = useTheme();
-  return (
-    <View
-      accessible={!!label}
-      role={label ? 'img' : undefined}
-      aria-label={label}
-      aria-hidden={!label}
+  const drawing = (
+    <Svg
+      aria-hidden
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+      style={styles.icon}
     >
-      <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path d={iconPaths[name]} fill={color ?? colors[tone]} />
-      </Svg>
+      <Path d={iconPaths[name]} fill={color ?? colors[tone]} />
+    </Svg>
+  );
+  return label ? (
+    <View accessible role="img" aria-label={label} testID={testID}>
+      {drawing}
     </View>
+  ) : (
+    drawing
   );
 }
 
@@ -49,6 +64,7 @@ export function IconTile({
 }
 
 const styles = StyleSheet.create({
+  icon: { flexShrink: 0, pointerEvents: 'none' },
   tile: {
     width: 32,
     height: 32,

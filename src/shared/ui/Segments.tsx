@@ -77,6 +77,7 @@ export function Segments<Value extends string>({
                 variant="tab"
                 tone={option.value === value ? 'text' : 'quiet'}
                 numberOfLines={1}
+                style={styles.label}
               >
                 {option.label}
               </Text>
@@ -113,6 +114,8 @@ const useStyles = stylesHook(({ colors }) => ({
     gap: space.xs,
     paddingHorizontal: space.gutter,
   },
+  // Leaves the count in view after a long name.
+  label: { maxWidth: 180 },
   underline: {
     position: 'absolute',
     left: 0,

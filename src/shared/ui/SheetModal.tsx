@@ -10,6 +10,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { radius, size, space, stylesHook, useTheme } from '../theme';
 import { Button } from './Button';
+import { acceptTap } from './doubleTap';
+import { useClosable } from './openSheets';
 import { Text } from './Text';
 import { CurrentToast } from './Toast';
 import { SheetParent, useSheetTurn } from './useSheetTurn';
@@ -53,6 +55,7 @@ export function SheetModal({
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const turn = useSheetTurn(visible);
+  useClosable(visible, onClose);
   const clearance = {
     marginTop: insets.top,
     marginBottom: insets.bottom,
@@ -77,7 +80,7 @@ export function SheetModal({
         <View
           style={styles.scrim}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={event => acceptTap(event) && onClose()}
         />
       }
       backdropOpacity={scheme === 'dark' ? 0.65 : 0.45}

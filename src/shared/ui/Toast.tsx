@@ -5,7 +5,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { radius, size, space, stylesHook } from '../theme';
@@ -32,10 +32,13 @@ const SetToastContext = createContext<
   ((toast: Toast | undefined) => void) | undefined
 >(undefined);
 
+const SetLiftContext = createContext<(height: number) => void>(() => {});
+
 export function ToastProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast>();
+  const [lift, setLift] = useState(0);
   // An open sheet covers the screen, so it shows the toast itself.
   const covered = useIsTaken(screenTurns);
   useAnnouncement(toast?.message);
@@ -53,14 +56,29 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <SetToastContext value={setToast}>
       <ToastContext value={toast}>
-        {children}
+        <SetLiftContext value={setLift}>{children}</SetLiftContext>
         <View
-          style={[styles.dock, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}
+          style={[
+            styles.dock,
+            { bottom: insets.bottom + TAB_BAR_CLEARANCE + lift },
+          ]}
         >
           {!covered && <CurrentToast />}
         </View>
       </ToastContext>
     </SetToastContext>
+  );
+}
+
+/** Holds what stands on top of the tab bar. Toasts rise above it, so that both can be reached. */
+export function ToastClearance(props: ViewProps) {
+  const setLift = useContext(SetLiftContext);
+  useEffect(() => () => setLift(0), [setLift]);
+  return (
+    <View
+      {...props}
+      onLayout={event => setLift(event.nativeEvent.layout.height)}
+    />
   );
 }
 

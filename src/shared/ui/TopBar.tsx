@@ -35,6 +35,7 @@ export function TopBar({ title, subtitle, onBack, left, right }: TopBarProps) {
               icon="arrow-back-ios-new"
               size={20}
               label={t('common.back')}
+              repeatable
               onPress={onBack}
             />
           )}

@@ -5,18 +5,30 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { size, stylesHook } from '../theme';
+import { acceptTap } from './doubleTap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   /** `shrink` suits a control with a shape of its own; `highlight`, a row or a bare icon. */
   feedback?: 'shrink' | 'highlight';
+  /** People tap it several times running on purpose, as they do Back and Next. */
+  repeatable?: boolean;
 }
 
-/** The base of every control: big enough for a thumb, and it shows the press. */
+/** These stay where they are and show their state, so a quick second tap is meant. */
+const isToggle = (props: TouchableProps) =>
+  props.role === 'switch' ||
+  props.role === 'checkbox' ||
+  props.role === 'tab' ||
+  props['aria-expanded'] !== undefined;
+
+/** The base of every control: it is big enough for a thumb, shows the press, and takes a double tap as one. */
 export function Touchable({
   feedback = 'highlight',
   style,
   disabled,
+  repeatable,
+  onPress,
   ...rest
 }: TouchableProps) {
   const styles = useStyles();
@@ -24,6 +36,9 @@ export function Touchable({
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={event =>
+        acceptTap(event, repeatable ?? isToggle(rest)) && onPress?.(event)
+      }
       style={({ pressed }) => [
         styles.target,
         style,

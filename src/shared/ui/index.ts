@@ -10,9 +10,11 @@ export { ConfirmPrompt } from './ConfirmPrompt';
 export { CountBadge } from './CountBadge';
 export { CrashBoundary } from './CrashBoundary';
 export { DateTimeField } from './DateTimeField';
+export { acceptTap } from './doubleTap';
 export { Icon, IconTile, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { LinkRow, type RowProps } from './LinkRow';
+export { closeSheets } from './openSheets';
 export { Page } from './Page';
 export { Pill } from './Pill';
 export { ProgressBar } from './ProgressBar';
@@ -28,4 +30,9 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { TopBar } from './TopBar';
 export { Touchable } from './Touchable';
-export { ToastProvider, useToast, useToastAction } from './Toast';
+export {
+  ToastClearance,
+  ToastProvider,
+  useToast,
+  useToastAction,
+} from './Toast';

@@ -31,6 +31,7 @@ export function ListsTopBar({ onMarkRead }: { onMarkRead: () => void }) {
             icon="refresh"
             label={t('lists.refresh')}
             busy={busy}
+            repeatable
             onPress={refresh}
           />
         }

@@ -6,7 +6,7 @@ import { useRootNavigation } from '../../../shared/navigation';
 import { useSync } from '../../../shared/sync';
 import { space, stylesHook } from '../../../shared/theme';
 import { useSetting, useSnapshot } from '../../../shared/tracker';
-import { Banner, Sheet } from '../../../shared/ui';
+import { Banner, Sheet, ToastClearance } from '../../../shared/ui';
 import { useRefresh } from '../hooks/useRefresh';
 import { NoticeBanner } from './NoticeBanner';
 import { noticesOf, type Fix, type Notice } from './noticesOf';
@@ -66,22 +66,24 @@ export function Notices() {
   return (
     <>
       {first && (
-        <ScrollView style={styles.dock} contentContainerStyle={styles.padded}>
-          {second ? (
-            <Banner
-              testID="notices"
-              title={summary}
-              message={first.title}
-              tone={first.tone}
-              action={{
-                label: t('lists.trouble.details'),
-                onPress: () => setListing(true),
-              }}
-            />
-          ) : (
-            bannerOf(first)
-          )}
-        </ScrollView>
+        <ToastClearance style={styles.dock}>
+          <ScrollView contentContainerStyle={styles.padded}>
+            {second ? (
+              <Banner
+                testID="notices"
+                title={summary}
+                message={first.title}
+                tone={first.tone}
+                action={{
+                  label: t('lists.trouble.details'),
+                  onPress: () => setListing(true),
+                }}
+              />
+            ) : (
+              bannerOf(first)
+            )}
+          </ScrollView>
+        </ToastClearance>
       )}
       <Sheet
         visible={listing}
@@ -98,7 +100,6 @@ export function Notices() {
 const useStyles = stylesHook(({ colors }) => ({
   // With large text it scrolls, and leaves the rows their room.
   dock: {
-    flexGrow: 0,
     maxHeight: '25%',
     borderTopWidth: 1,
     borderColor: colors.line,

@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+
+const closers = new Set<() => void>();
+
+/** Closes every open sheet and prompt, as Cancel would. */
+export const closeSheets = () => closers.forEach(close => close());
+
+export function useClosable(visible: boolean, onClose: () => void) {
+  useEffect(() => {
+    if (!visible) return undefined;
+    closers.add(onClose);
+    return () => {
+      closers.delete(onClose);
+    };
+  }, [visible, onClose]);
+}
