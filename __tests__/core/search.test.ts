@@ -92,6 +92,27 @@ test('with the option off nothing is searched, and switching it on is silent', a
   expect([numbers(), h.heard()]).toEqual([[1], []]);
 });
 
+test('a longer retention time brings my older closed items at once', async () => {
+  h.github.ago(20 * DAY, () => lib.openIssue({ by: 'me' }).close());
+  lib.openIssue({ by: 'me' });
+  await h.connect();
+  await h.tracker.updateSettings({ retentionDays: 30 });
+  await h.sync();
+
+  expect([numbers(), h.heard()]).toEqual([[1, 2], []]);
+});
+
+test('my CI is polled even while search is refused', async () => {
+  const pull = lib.openPull({ by: 'me' });
+  await h.connect();
+  await h.sync();
+  h.github.searchRefused = true;
+  pull.check('build', 'FAILURE');
+  await h.sync();
+
+  expect(h.heard()).toEqual(['#1: status failure']);
+});
+
 describe('an index that lags', () => {
   test('delays no alert on an item that is known', async () => {
     const issue = lib.openIssue({ by: 'me' });

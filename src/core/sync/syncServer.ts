@@ -30,9 +30,6 @@ export interface SyncObserver {
   report(progress: SyncProgress): void;
 }
 
-/** More of them would delay the search that they travel with. The rest go with the first probe. */
-const OWN_PULLS_WITH_SEARCH = 5;
-
 const labelsOnScreen = ({ visible, item }: SyncObserver, serverId: string) =>
   uniq(
     [...visible()]
@@ -75,18 +72,15 @@ export async function syncServer(
     trigger === 'background' ? trigger : app.visible(),
   );
 
-  if (settings.syncInvolved)
-    await searchMine(
-      connection,
-      own.splice(0, OWN_PULLS_WITH_SEARCH),
-      fetchMine,
-    );
+  const unpolled = settings.syncInvolved
+    ? await searchMine(connection, own, fetchMine)
+    : own;
   await fetchMine();
   await catchUp(PRIORITY.change);
 
   const probes = await planProbes(
     connection,
-    { urgent: [...own, ...urgent], inTurn },
+    { urgent: [...unpolled, ...urgent], inTurn },
     trigger === 'pull' && settings.syncLabels
       ? labelsOnScreen(app, serverId)
       : [],

@@ -11,6 +11,7 @@ import { isAllowed, type SettingKey, type Settings } from '../model/settings';
 import type { SyncRequest } from '../model/syncRun';
 import type { Clock, Secrets, Storage } from '../ports';
 import { dropRepoCache } from '../store/dropping';
+import { restartSearches } from '../store/positions';
 import { merge } from '../store/slot';
 import { allRepos, serversSlot, settingsSlot } from '../store/slots';
 import { createConnections } from '../sync/connection';
@@ -159,6 +160,10 @@ export function createTracker({ storage, secrets, now, adapter }: Ports) {
           if (!keys.every(key => isAllowed(key, values[key])))
             throw new TrackerError('badValue');
           merge(draft, settingsSlot, values);
+          if ((values.retentionDays ?? 0) > before.retentionDays)
+            draft
+              .get(serversSlot)
+              .forEach(({ id }) => restartSearches(draft, id));
         });
         if (needsMoreData(before, state.settings())) state.wantSync();
       }),

@@ -1,31 +1,13 @@
 import { chunk, partition } from 'es-toolkit/array';
-import type { ListPage } from '../../github/listing';
-import {
-  search,
-  searchTermsFor,
-  type Hit,
-  type Search,
-} from '../../github/search';
-import { largest } from '../../model/collections';
+import { search, searchTermsFor, type Search } from '../../github/search';
 import { kindOf, ongoing, type ProblemKind } from '../../model/problem';
-import { visibilityOf } from '../../model/repository';
-import { retentionStart } from '../../model/rules';
-import { covers } from '../../model/scope';
 import { DAY_MS, HOUR_MS, isWithin } from '../../model/time';
-import {
-  positionOf,
-  raiseSince,
-  searchProgressSlot,
-  type ListPosition,
-} from '../../store/positions';
-import { enqueue, PRIORITY } from '../../store/queue';
-import { repoAdopter } from '../../store/repos';
+import { searchProgressSlot, type ListPosition } from '../../store/positions';
 import { merge, type Draft } from '../../store/slot';
 import { serverOf, statusSlot } from '../../store/slots';
-import { rows } from '../../store/tables';
 import type { Connection } from '../connection';
 import { pollRequest, savePolled, type Polled } from './poll';
-import { afterBacklog, afterChanges, needsFetching } from './walk';
+import { saveSearchPages } from './searchPages';
 
 /** How far the index may lag. What lags more is found when the searches start over, which they do daily. */
 const LAG_MS = HOUR_MS;
@@ -33,6 +15,8 @@ const SEARCHES_PER_REQUEST = 8;
 /** First pages are short, so that what is newest is fetched and announced at once. */
 const FIRST_PAGE = { ofChanges: 10, ofBacklog: 20 };
 const HITS_PER_REQUEST = 100;
+/** More would delay the search that they travel with. */
+const POLLED_PER_REQUEST = 5;
 
 /** Failures that say nothing of the server's other services. */
 const SEARCH_FAULTS: ProblemKind[] = [
@@ -55,64 +39,6 @@ function laterPage(terms: string, position: ListPosition): Search[] {
   return backlog ? [{ terms, ...backlog }] : [];
 }
 
-function queueHits(draft: Draft, connection: Connection, hits: Hit[]) {
-  const { serverId, settings, now } = connection;
-  const adopt = repoAdopter(draft, serverId, settings, now());
-  const progress = draft.get(searchProgressSlot(serverId));
-  for (const hit of hits) {
-    const { kind, updatedAt } = hit;
-    const repo = adopt(hit.repo, 'found');
-    if (visibilityOf({ repo, kind }, settings) === 'hidden') {
-      raiseSince(draft, { repo, kind }, updatedAt);
-      continue;
-    }
-    const { watermark, since = 0 } = positionOf(draft, { repo, kind });
-    const history =
-      watermark === undefined
-        ? {
-            since: Math.max(since, progress.since ?? 0),
-            searchedAt: progress.searchedAt,
-          }
-        : { since };
-    const row = rows.get(draft, repo, hit);
-    const after = Math.min(history.since, retentionStart(settings, now()));
-    if (
-      needsFetching(hit, row, after) ||
-      (row && !covers(row.scope, 'timeline'))
-    ) {
-      const priority = PRIORITY.involvesMe;
-      enqueue(draft, repo, hit, { priority, updatedAt, ...history });
-    }
-  }
-}
-
-function savePages(
-  draft: Draft,
-  connection: Connection,
-  pages: { request: Search; page: ListPage<Hit> }[],
-) {
-  const slot = searchProgressSlot(connection.serverId);
-  const kept = retentionStart(connection.settings, connection.now());
-  const positions = { ...draft.get(slot).positions };
-  for (const { request, page } of pages) {
-    const { terms, from, cursor } = request;
-    const position = positions[terms] ?? {};
-    // A first page of changes is read in every sync, also while an earlier walk is unfinished.
-    if (from !== undefined && cursor !== position.changes?.cursor) continue;
-    positions[terms] = {
-      ...position,
-      ...(from === undefined
-        ? afterBacklog(position, page, kept)
-        : afterChanges(position, page, from)),
-    };
-  }
-  const { since = kept, searchedAt } = draft.get(slot);
-  const newest = searchedAt ? [] : pages.map(({ page }) => page.newest ?? 0);
-  merge(draft, slot, { positions, since: largest(newest, since) });
-  const hits = pages.flatMap(({ page }) => page.items);
-  queueHits(draft, connection, hits);
-}
-
 /** Forgets the searches that are no longer made, and starts the others over once a day. */
 function prepare(draft: Draft, { serverId, now }: Connection, all: string[]) {
   const slot = searchProgressSlot(serverId);
@@ -128,7 +54,10 @@ function prepare(draft: Draft, { serverId, now }: Connection, all: string[]) {
   });
 }
 
-/** Queues what involves the user, wherever it is. `afterRequest` fetches it before more is looked for. */
+/**
+ * Queues what involves the user, wherever it is. `afterRequest` fetches it before more is looked for.
+ * It polls some of their own pull requests on the way, and gives the rest.
+ */
 export async function searchMine(
   connection: Connection,
   ownPulls: Polled[],
@@ -140,16 +69,20 @@ export async function searchMine(
   const allTerms = searchTermsFor(serverOf(store, serverId));
   const positionFor = (terms: string) =>
     store.get(slot).positions?.[terms] ?? {};
-  const unpolled = [...ownPulls];
+  let unpolled = ownPulls;
   const failed = new Map<string, ProblemKind>();
 
   async function read(requests: Search[], first: number) {
     try {
       await connection.exclusive(async () => {
-        const poll = pollRequest(connection, unpolled.splice(0));
+        const poll = pollRequest(
+          connection,
+          unpolled.slice(0, POLLED_PER_REQUEST),
+        );
         const { pages, polled } = await search(client, requests, first, poll);
-        await save(draft => savePages(draft, connection, pages));
+        await save(draft => saveSearchPages(draft, connection, pages));
         await savePolled(connection, polled);
+        unpolled = unpolled.slice(POLLED_PER_REQUEST);
       });
     } catch (error) {
       const kind = kindOf(error);
@@ -192,7 +125,7 @@ export async function searchMine(
     const requests = allTerms
       .filter(terms => !failed.has(terms))
       .flatMap(terms => laterPage(terms, positionFor(terms)));
-    if (requests.length === 0) return;
+    if (requests.length === 0) return unpolled;
     await readAll(requests);
   }
 }

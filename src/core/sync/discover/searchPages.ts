@@ -1,0 +1,76 @@
+import type { ListPage } from '../../github/listing';
+import type { Hit, Search } from '../../github/search';
+import { largest } from '../../model/collections';
+import { visibilityOf } from '../../model/repository';
+import { retentionStart } from '../../model/rules';
+import { covers } from '../../model/scope';
+import {
+  positionOf,
+  raiseSince,
+  searchProgressSlot,
+} from '../../store/positions';
+import { enqueue, PRIORITY } from '../../store/queue';
+import { repoAdopter } from '../../store/repos';
+import { merge, type Draft } from '../../store/slot';
+import { rows } from '../../store/tables';
+import type { Connection } from '../connection';
+import { afterBacklog, afterChanges, needsFetching } from './walk';
+
+function queueHits(draft: Draft, connection: Connection, hits: Hit[]) {
+  const { serverId, settings, now } = connection;
+  const adopt = repoAdopter(draft, serverId, settings, now());
+  const progress = draft.get(searchProgressSlot(serverId));
+  for (const hit of hits) {
+    const { kind, updatedAt } = hit;
+    const repo = adopt(hit.repo, 'found');
+    if (visibilityOf({ repo, kind }, settings) === 'hidden') {
+      raiseSince(draft, { repo, kind }, updatedAt);
+      continue;
+    }
+    const { watermark, since = 0 } = positionOf(draft, { repo, kind });
+    const history =
+      watermark === undefined
+        ? {
+            since: Math.max(since, progress.since ?? 0),
+            searchedAt: progress.searchedAt,
+          }
+        : { since };
+    const row = rows.get(draft, repo, hit);
+    const after = Math.min(history.since, retentionStart(settings, now()));
+    if (
+      needsFetching(hit, row, after) ||
+      (row && !covers(row.scope, 'timeline'))
+    ) {
+      const priority = PRIORITY.involvesMe;
+      enqueue(draft, repo, hit, { priority, updatedAt, ...history });
+    }
+  }
+}
+
+/** Queues the hits that need fetching, and moves each search's position past its page. */
+export function saveSearchPages(
+  draft: Draft,
+  connection: Connection,
+  pages: { request: Search; page: ListPage<Hit> }[],
+) {
+  const slot = searchProgressSlot(connection.serverId);
+  const kept = retentionStart(connection.settings, connection.now());
+  const positions = { ...draft.get(slot).positions };
+  for (const { request, page } of pages) {
+    const { terms, from, cursor } = request;
+    const position = positions[terms] ?? {};
+    // A first page of changes is read in every sync, also while an earlier walk is unfinished.
+    if (from !== undefined && cursor !== position.changes?.cursor) continue;
+    positions[terms] = {
+      ...position,
+      ...(from === undefined
+        ? afterBacklog(position, page, kept)
+        : afterChanges(position, page, from)),
+    };
+  }
+  const { since = kept, searchedAt } = draft.get(slot);
+  const newest = searchedAt ? [] : pages.map(({ page }) => page.newest ?? 0);
+  merge(draft, slot, { positions, since: largest(newest, since) });
+  const hits = pages.flatMap(({ page }) => page.items);
+  queueHits(draft, connection, hits);
+}
