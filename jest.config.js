@@ -1,5 +1,5 @@
 const headlessAreas =
-  'core|query|alerts|fake-github|summary|text|native|support|tooling';
+  'core|store|query|alerts|fake-github|summary|text|native|support|tooling';
 const headlessTests = `/__tests__/(${headlessAreas})/`;
 
 // Packages that ship only ES modules or untranspiled React Native source.

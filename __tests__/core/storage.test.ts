@@ -1,3 +1,4 @@
+import { FORMAT_VERSION } from '../../src/core/store/slots';
 import { createHarness, HOUR } from '../support/harness';
 import { memoryStorage } from '../support/memoryStorage';
 // What the first release stored. Never regenerate it: every later release must open it whole.
@@ -42,7 +43,7 @@ test('data of format 1 opens whole', async () => {
 
 test('data of a newer format is left untouched', async () => {
   const h = createHarness({
-    storage: memoryStorage({ ...format1, format: '2' }),
+    storage: memoryStorage({ ...format1, format: String(FORMAT_VERSION + 1) }),
   });
   await h.tracker.open();
   await h.sync();
@@ -72,6 +73,7 @@ test.each([
     const repo = h.github.addRepo('acme/app');
     const issues = [1, 2, 3, 4].map(() => repo.openIssue());
     await h.connect();
+    await h.hearEverything();
     issues.forEach(issue => issue.comment('other', 'Hi'));
     await h.sync();
     const keys = issues.map(issue => [h.item(issue).key]);

@@ -15,6 +15,13 @@ export function memoryStorage(initial = {}) {
     bytesWritten: 0,
     /** Makes every `setMany` fail. */
     full: false,
+    /** Makes a `setMany` fail if `size()` would then be more than this. */
+    capacity: undefined,
+    size: (values = storage.values) =>
+      [...values].reduce(
+        (sum, [key, text]) => sum + key.length + text.length,
+        0,
+      ),
     /** Awaited before each `setMany` and `removeMany`; throw to fail it. */
     beforeWrite: undefined,
 
@@ -28,7 +35,12 @@ export function memoryStorage(initial = {}) {
     async setMany(entries) {
       check(Object.keys(entries));
       await storage.beforeWrite?.(Object.keys(entries));
-      if (storage.full) throw new Error('database or disk is full');
+      const overflows =
+        storage.capacity !== undefined &&
+        storage.size(new Map([...storage.values, ...Object.entries(entries)])) >
+          storage.capacity;
+      if (storage.full || overflows)
+        throw new Error('database or disk is full');
       const sizes = Object.values(entries).map(value =>
         Buffer.byteLength(value),
       );

@@ -1,7 +1,12 @@
+import type { Draft, Slot } from '../store/slot';
+
 /** Stored JSON by key. It reads what earlier parts saved, and not this part's own changes. */
 export interface StoredData {
-  /** A value that is missing, or is not JSON, is undefined. */
-  read<T>(keys: readonly string[]): Promise<(T | undefined)[]>;
+  /** A missing value is undefined. So is one that is not JSON, unless `damaged` stands for it. */
+  read<T>(
+    keys: readonly string[],
+    damaged?: NoInfer<T>,
+  ): Promise<(T | undefined)[]>;
   set(key: string, value: unknown): void;
   remove(key: string): void;
 }
@@ -12,6 +17,7 @@ export type MigrationPart = (data: StoredData) => Promise<void>;
 /** Lists the parts that lead from one format to the next. Asked again half-way, it must list the same. */
 export type Migration = (
   data: Pick<StoredData, 'read'>,
+  now: number,
 ) => Promise<MigrationPart[]>;
 
 /** The part that converts one value, if it is there. */
@@ -21,3 +27,25 @@ export const convert =
     const [old] = await data.read<Old>([key]);
     if (old !== undefined) data.set(key, toNew(old));
   };
+
+export const removal =
+  (key: string): MigrationPart =>
+  async data =>
+    data.remove(key);
+
+/** Lets a part use the store's own functions. It starts empty, and holds only what the part puts in it. */
+export function emptyDraft(data: StoredData): Draft {
+  const values = new Map<string, unknown>();
+  return {
+    get: <T>({ key, empty }: Slot<T>) => (values.get(key) ?? empty) as T,
+    set({ key }, value) {
+      values.set(key, value);
+      data.set(key, value);
+    },
+    write: (key, text) => data.set(key, JSON.parse(text)),
+    remove(key) {
+      values.delete(key);
+      data.remove(key);
+    },
+  };
+}

@@ -1,7 +1,8 @@
-import { chunk } from 'es-toolkit/array';
+import { chunk, difference, union } from 'es-toolkit/array';
 import { parseJson } from '../model/json';
 import { TrackerError } from '../model/problem';
 import type { Storage } from '../ports';
+import { isString, listOf, objectWith } from './shapes';
 
 /** Safely inside what Android's SQLite takes in one statement. */
 const KEYS_PER_CALL = 500;
@@ -9,6 +10,8 @@ const KEYS_PER_CALL = 500;
 const PAGE_LENGTH = 250_000;
 /** Holds the number of the journal's pages, while there is one. */
 const JOURNAL = 'journal';
+/** They are saved in one call, together with their number. */
+const MOST_PAGES = KEYS_PER_CALL - 1;
 
 type Entry = readonly [key: string, text: string];
 
@@ -21,6 +24,11 @@ interface Write {
 interface Journal extends Write {
   pages: number;
 }
+
+const isWrite = objectWith<Write>({
+  entries: listOf(listOf(isString)),
+  removed: listOf(isString),
+});
 
 const pageKey = (page: number) => `${JOURNAL}/${page}`;
 const pageKeys = (length: number) =>
@@ -50,6 +58,8 @@ async function asStorageError<T>(call: () => Promise<T>) {
 
 /** Storage on which a write of any size lands whole or not at all. Writes must take turns. */
 export class Disk {
+  /** A journal was damaged, so its write may have landed only in part. */
+  lostWrite = false;
   private readonly storage: Storage;
   /** Undefined until it has been looked for. */
   private journal: Journal | null | undefined;
@@ -72,14 +82,18 @@ export class Disk {
   }
 
   async allKeys() {
-    await this.replay();
-    return asStorageError(() => this.storage.getAllKeys());
+    const journal = await this.findJournal();
+    const keys = await asStorageError(() => this.storage.getAllKeys());
+    if (!journal) return keys;
+    const written = journal.entries.map(([key]) => key);
+    return union(difference(keys, journal.removed), written);
   }
 
   /** Calls `onSaved` at the moment from which a restart would find the entries. */
   async write(write: Write, onSaved: () => void) {
     const { entries, removed } = write;
-    if (entries.length + removed.length > 0) await this.replay();
+    if (entries.length === 0) return this.free(removed, onSaved);
+    await this.replay();
     if (entries.length <= KEYS_PER_CALL) {
       await this.set(entries);
       onSaved();
@@ -93,15 +107,33 @@ export class Disk {
     await Promise.allSettled([this.replay()]);
   }
 
+  /** Removing needs no room, and may make the room that a journal is waiting for. */
+  private async free(keys: readonly string[], onSaved: () => void) {
+    await this.remove(keys);
+    onSaved();
+    const journal = keys.length > 0 && (await this.findJournal());
+    if (!journal) return;
+    const removed = new Set(keys);
+    journal.entries = journal.entries.filter(([key]) => !removed.has(key));
+    await Promise.allSettled([this.replay()]);
+  }
+
   private async findJournal() {
     if (this.journal !== undefined) return this.journal;
     const [count] = await this.get([JOURNAL]);
-    const pages = Number(count) || 0;
-    const text = (await this.get(pageKeys(pages))).join('');
-    const write = text ? (parseJson(text) as Write | undefined) : undefined;
-    if (this.journal === undefined)
-      this.journal = write ? { ...write, pages } : null;
+    const journal =
+      count === null ? null : await this.readJournal(Number(count));
+    if (this.journal === undefined) this.journal = journal;
     return this.journal;
+  }
+
+  /** One that is damaged becomes an empty one, whose replay removes it. */
+  private async readJournal(count: number): Promise<Journal> {
+    const pages = count > 0 && count < MOST_PAGES ? count : MOST_PAGES;
+    const write = parseJson((await this.get(pageKeys(pages))).join(''));
+    if (isWrite(write)) return { ...(write as Write), pages };
+    this.lostWrite = true;
+    return { entries: [], removed: [], pages: MOST_PAGES };
   }
 
   private async replay() {

@@ -1,11 +1,17 @@
+import type { Shape } from './shapes';
+
 /** A stored JSON value: its key, and what stands for it while nothing is stored. */
 export interface Slot<T> {
   key: string;
   empty: T;
-  isWhole?: (value: unknown) => boolean;
+  isWhole?: Shape;
 }
 
-export const slot = <T>(key: string, empty: T): Slot<T> => ({ key, empty });
+export const slot = <T>(key: string, empty: T, isWhole?: Shape): Slot<T> => ({
+  key,
+  empty,
+  isWhole,
+});
 
 export interface Reader {
   get<T>(slot: Slot<T>): T;

@@ -47,6 +47,10 @@ export class Store implements Reader {
     return this.disk.read(keys);
   }
 
+  keys() {
+    return this.disk.allKeys();
+  }
+
   /** Brings slots into memory, and gives the keys of those that were unreadable. */
   async load(slots: readonly Slot<unknown>[]) {
     const wanted = slots.filter(({ key }) => !this.values.has(key));
@@ -101,6 +105,10 @@ export class Store implements Reader {
       await this.commit(values, texts, [...removed]);
       return result;
     });
+  }
+
+  remove(keys: readonly string[]) {
+    return this.update(draft => keys.forEach(key => draft.remove(key)));
   }
 
   /** Removes all that is stored under a prefix, whether or not an index lists it. */

@@ -17,6 +17,8 @@ interface CheckList extends Pick<CiSummary, 'commit' | 'counts'> {
 const textKey = (serverId: string, itemId: string, part: string | number) =>
   `${cachePrefix(serverId)}text/${itemId}/${part}`;
 
+export const isTextKey = (key: string) => key.includes('/cache/text/');
+
 export const descriptionKey = (serverId: string, itemId: string) =>
   textKey(serverId, itemId, 'body');
 

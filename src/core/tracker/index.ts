@@ -54,7 +54,7 @@ export function createTracker({ storage, secrets, now, adapter }: Ports) {
   let opening: Promise<void> | undefined;
 
   const load = () =>
-    (opening ??= openStore(state).catch(() => {
+    (opening ??= openStore(state, now()).catch(() => {
       opening = undefined;
       state.report({ phase: 'unreadable' });
     }));

@@ -53,14 +53,14 @@ export function rememberFirstRows(store: Store, items: readonly Item[]) {
 }
 
 /** Loads the stored data, the rows that the app opens on first. */
-export async function openStore(state: State) {
+export async function openStore(state: State, now: number) {
   const { store } = state;
   await store.load([formatSlot]);
   if (store.get(formatSlot) > FORMAT_VERSION) {
     store.seal();
     return state.report({ phase: 'newerFormat' });
   }
-  if (store.get(formatSlot) < FORMAT_VERSION) await migrate(store);
+  if (store.get(formatSlot) < FORMAT_VERSION) await migrate(store, now);
   const damaged = await store.load([
     settingsSlot,
     serversSlot,

@@ -1,13 +1,59 @@
+import { omit } from 'es-toolkit/object';
+import { unfilteredMe } from '../../model/me';
+import { repoKey } from '../../model/repository';
 import type { Server } from '../../model/server';
-import { convert, type Migration } from '../part';
+import { isObject, isString, listOf } from '../../store/shapes';
+import { convert, removal, type Migration, type StoredData } from '../part';
+import { repository } from './repository';
 
-const servers = convert('servers', (old: Server[]) =>
-  old.map(server => ({ ...server, teams: [], teamsOff: [] })),
-);
+type OldData = Pick<StoredData, 'read'>;
+
+const withTeams = (server: Server): Server => ({
+  ...server,
+  teams: [],
+  teamsOff: [],
+});
+
+const orNone = (names: unknown) =>
+  listOf(isString)(names) ? (names as string[]) : [];
+
+async function readServers(data: OldData) {
+  const [servers] = await data.read<Server[]>(['servers']);
+  return Array.isArray(servers) ? servers.filter(isObject) : [];
+}
+
+export const isFormat1 = async (data: OldData) =>
+  (await readServers(data)).some(({ teams }) => !teams);
 
 /** From what release 1 stored. */
-export const toFormat2: Migration = async data => {
-  const [stored = []] = await data.read<Server[]>(['servers']);
-  const serverIds = stored.map(({ id }) => id);
-  return [servers, ...serverIds.flatMap(() => [])];
+export const toFormat2: Migration = async (data, now) => {
+  const servers = await readServers(data);
+  const [settings] = await data.read<{ silencedRepos?: unknown }>(['settings']);
+  const silenced = orNone(settings?.silencedRepos);
+  const repoIds = await data.read(
+    servers.map(({ id }) => `s/${id}/kept/repos`),
+  );
+
+  const ofServers = servers.flatMap((server, index) => {
+    const serverId = server.id;
+    const me = unfilteredMe(withTeams(server));
+    return [
+      removal(`s/${serverId}/cache/watch-list`),
+      convert(`s/${serverId}/status`, (old: { ciTurn: number }) =>
+        omit(old, ['ciTurn']),
+      ),
+      ...orNone(repoIds[index])
+        .map(id => ({ serverId, id }))
+        .map(ref => repository(ref, me, silenced.includes(repoKey(ref)), now)),
+    ];
+  });
+  return [
+    removal('first-repos'),
+    ...ofServers,
+    convert('settings', old =>
+      isObject(old) ? omit(old, ['silencedRepos']) : old,
+    ),
+    // Last, because the servers tell the format if its version is lost.
+    convert('servers', (old: Server[]) => old.map(withTeams)),
+  ];
 };
