@@ -13,7 +13,6 @@ const untranspiled = [
   'fast-check',
   'pure-rand',
   'gemoji',
-  'marked',
   'markdown-it',
   'parse5',
   'sugar-high',

@@ -1,14 +1,13 @@
 // Records what release 1.0.1's own core stores in each story. Run it only when a story, or the fake's ids, change:
 // npx tsx __tests__/store/format1/record.ts
-import { execFileSync } from 'node:child_process';
-import { mkdirSync, writeFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { baseline } from '../../../bench/releases';
 import { axiosAdapter, routeHosts } from '../../../tools/fake-github';
 import { createHarness } from '../../support/harness';
 import { overview, stories } from './stories';
 
-const RELEASE = 'b697d9f';
-const checkout = resolve('dist', RELEASE);
+const checkout = baseline.folder;
 
 function harnessOfRelease1() {
   const { createTracker } = require(join(checkout, 'src/core/tracker'));
@@ -30,9 +29,7 @@ function harnessOfRelease1() {
 }
 
 async function record() {
-  mkdirSync(checkout, { recursive: true });
-  const input = execFileSync('git', ['archive', RELEASE, 'src/core']);
-  execFileSync('tar', ['-x', '-C', checkout], { input });
+  baseline.build('web');
   for (const [name, play] of Object.entries(stories)) {
     const h = harnessOfRelease1();
     await play(h);
