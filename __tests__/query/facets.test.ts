@@ -1,14 +1,13 @@
-import { withDefaults } from '../../src/core/model/settings';
 import {
   facetOptions,
-  Finder,
-  labelFilterPatch,
+  optionRows,
+  withLabel,
   readChoice,
   toggleValue,
   writeChoice,
 } from '../../src/core/query';
 import { makeItem } from '../support/makeItem';
-import { labelled, scopeOf } from './lists';
+import { labelled } from './lists';
 
 test.each([
   ['label:a,b ', { mode: 'any', values: ['a', 'b'], excluded: [] }],
@@ -32,24 +31,58 @@ test('a tap adds a value or takes it away, in any letter case', () => {
 });
 
 describe('options', () => {
-  const scope = scopeOf([
+  const items = [
     makeItem({ labels: labelled('bug', 'ui'), row: { author: 'me' } }),
     makeItem({ labels: labelled('Bug'), repo: { fullName: 'acme/web' } }),
     makeItem({ labels: labelled('docs'), row: { state: 'merged' } }),
-  ]);
-  const options = (query, facet) =>
-    facetOptions(new Finder(), scope, query, facet).options.map(
+  ];
+
+  test.each([
+    ['label', [], ['Bug 2', 'docs 1', 'ui 1']],
+    ['label', ['ui', 'gone'], ['ui 1', 'gone 0', 'Bug 2', 'docs 1']],
+    ['repo', [], ['acme/app 2', 'acme/web 1']],
+    ['author', [], ['@me 1', 'other 2']],
+    ['author', ['me'], ['me 1', 'other 2']],
+    ['state', ['open'], ['open 2', 'closed 0', 'merged 1']],
+  ])('of %s, with %j chosen', (facet, chosen, expected) => {
+    expect(
+      facetOptions(items, facet, chosen).map(
+        ({ value, count }) => `${value} ${count}`,
+      ),
+    ).toEqual(expected);
+  });
+});
+
+describe('families of labels', () => {
+  const items = [
+    ['kind/bug', 'Kind/test', ':bug: defect'],
+    ['kind/bug', 'area: ui', 'area:api', 'ci/cd'],
+  ].map(names => makeItem({ labels: labelled(...names) }));
+  const rows = (search, unfolded = []) =>
+    optionRows(facetOptions(items, 'label', []), search, unfolded).map(
       ({ value, count }) => `${value} ${count}`,
     );
 
-  test.each([
-    ['', 'label', ['Bug 2', 'docs 1', 'ui 1']],
-    ['label:ui,gone state:open', 'label', ['ui 1', 'gone 0', 'Bug 2']],
-    ['label:bug', 'repo', ['acme/app 1', 'acme/web 1']],
-    ['', 'author', ['@me 1', 'other 2', 'me 1']],
-    ['state:open', 'state', ['open 2', 'closed 0', 'merged 1']],
-  ])('with "%s", of %s', (query, facet, expected) => {
-    expect(options(query, facet)).toEqual(expected);
+  test('fold together from two labels up, and count each item once', () => {
+    expect(rows('')).toEqual([
+      'kind/* 2',
+      'area:* 1',
+      'ci/cd 1',
+      ':bug: defect 1',
+    ]);
+  });
+
+  test('unfold when asked, and for a search', () => {
+    expect(rows('', ['kind/*']).slice(0, 3)).toEqual([
+      'kind/* 2',
+      'kind/bug 2',
+      'Kind/test 1',
+    ]);
+    expect(rows('TEST')).toEqual(['kind/* 2', 'Kind/test 1']);
+  });
+
+  test('a search finds a shortcode by its emoji', () => {
+    expect(rows('🐛')).toEqual([':bug: defect 1']);
   });
 });
 
@@ -61,11 +94,7 @@ test.each([
   ['label:"needs work"', 'exclude', '-label:"needs work" '],
   ['-label:"needs work"', 'exclude', '-label:"needs work" '],
 ])('on %s, a label is told to %s', (query, how, expected) => {
-  const defaults = withDefaults({});
-  const settings = { ...defaults, issueList: { ...defaults.issueList, query } };
-  expect(labelFilterPatch(settings, 'issue', 'needs work', how)).toEqual({
-    issueList: { ...defaults.issueList, query: expected },
-  });
+  expect(withLabel(query, 'needs work', how === 'exclude')).toBe(expected);
 });
 
 test.each([

@@ -1,12 +1,28 @@
-import { KEYS } from '../../src/core/query/syntax';
+import { KEYS } from '../../src/core/query/parse/syntax';
 import { makeItem } from '../support/makeItem';
-import { labelled, list, NOW, titled } from './lists';
+import { labelled, list, NOW } from './lists';
 
 const DAY = 86_400_000;
 const day = (date, hour = 12) => new Date(2027, 0, date, hour).getTime();
 const pull = facts => ({
   row: { pull: { head: 'fix', base: 'main', ...facts } },
 });
+
+const reviewed = (...states) =>
+  pull({
+    verdicts: states.map((state, at) => ({ login: ['ana', 'bo'][at], state })),
+  });
+const asked = name => ({
+  ...pull({ requested: [name] }),
+  server: { teams: ['acme/core'] },
+});
+const mention = team => ({
+  row: { events: [{ id: 'C', type: 'mention', at: 1, actor: 'ana', team }] },
+});
+const closedIssue = closeReason => ({
+  row: { kind: 'issue', state: 'closed', closeReason },
+});
+const ended = (state, date) => ({ row: { state, closedAt: day(date) } });
 
 /** A query, an item that it shows, and one that it hides (a plain one unless given). */
 const cases = [
@@ -49,7 +65,7 @@ const cases = [
   ['state:open', {}, { row: { state: 'closed' } }],
   ['state:closed', { row: { state: 'closed' } }, { row: { state: 'merged' } }],
   ['state:closed,merged', { row: { state: 'merged' } }],
-  ['section:mine', { row: { mine: true } }],
+  ['section:mine', { row: { author: 'me' } }],
   ['status:success', { ci: 'success' }],
   ['status:pending', { ci: 'pending' }, { ci: 'failure' }],
   ['status:failure', { ci: 'failure' }, { ci: 'success' }],
@@ -59,10 +75,86 @@ const cases = [
   ['is:snoozed', { snoozedUntil: NOW + DAY }],
   ['is:bot', { row: { bot: true } }],
   ['is:conflict', pull({ conflict: true }), pull({})],
-  ['is:review-requested', pull({ reviewRequested: true }), pull({})],
+  ['is:review-requested', pull({ requested: ['me'] }), pull({})],
   ['is:my-turn', { turn: 'ci' }],
   ['is:merged', { row: { state: 'merged' } }],
   ['is:issue', { row: { kind: 'issue' } }],
+  ['is:unread', { unseen: true }],
+  ['is:unseen', { unseen: true }, { unreadCount: 1 }],
+  ['is:waiting', { row: { author: 'me' } }, asked('me')],
+  ['is:done', { done: true }],
+  ['is:starred', { starred: true }],
+  ['is:queued', pull({ inMergeQueue: true }), pull({})],
+  ['is:unmerged', ended('closed', 1), ended('merged', 1)],
+  ['type:issue', { row: { kind: 'issue' } }],
+  ['user:globex', { repo: { fullName: 'globex/api' } }],
+  ['archived:false', {}, { repo: { isArchived: true } }],
+  ['turn:review', asked('me'), { turn: 'ci' }],
+  ['turn:ci,conflict', { turn: 'ci' }],
+  ['draft:true', pull({ draft: true }), pull({})],
+  ['draft:false', pull({}), pull({ draft: true })],
+  ['head:feat', pull({ head: 'feature/x' }), pull({ head: 'my-feat' })],
+  [
+    'size:>10',
+    pull({ additions: 6, deletions: 5 }),
+    pull({ additions: 5, deletions: 5 }),
+  ],
+  ['size:<10', pull({ additions: 0, deletions: 0 })],
+  ['review:none', reviewed('commented'), reviewed('approved')],
+  ['review:none', pull({}), { row: { kind: 'issue' } }],
+  ['review:required', asked('ana'), pull({})],
+  [
+    'review:approved',
+    reviewed('approved'),
+    reviewed('approved', 'changes_requested'),
+  ],
+  [
+    'review:changes_requested',
+    reviewed('approved', 'changes_requested'),
+    reviewed('approved'),
+  ],
+  ['review:changes-requested', reviewed('changes_requested')],
+  ['reviewed-by:bo', reviewed('approved', 'commented'), reviewed('approved')],
+  ['review-requested:@me', asked('acme/core'), asked('acme/web')],
+  ['review-requested:me', asked('acme/core'), asked('ana')],
+  ['review-requested:ana', asked('ana'), asked('acme/core')],
+  ['user-review-requested:@me', asked('me'), asked('acme/core')],
+  ['team-review-requested:acme/web', asked('acme/web'), asked('acme/core')],
+  ['mentions:@me', mention(), mention('acme/core')],
+  ['mentions:me', mention()],
+  ['team:acme/core', mention('acme/core'), mention()],
+  [
+    'commenter:ana',
+    { row: { commenters: ['bo', 'ana'] } },
+    { row: { author: 'ana' } },
+  ],
+  ['involves:ana', { row: { commenters: ['ana'] } }, asked('ana')],
+  ['involves:ana', { row: { assignees: ['ana'] } }],
+  ['involves:ana', { row: { author: 'ana' } }],
+  ['involves:@me', mention(), asked('me')],
+  ['reason:completed', closedIssue(), closedIssue('duplicate')],
+  ['reason:"not planned"', closedIssue('not_planned'), closedIssue()],
+  ['closed:>7d', ended('merged', 19), ended('closed', 2)],
+  ['closed:<7d', ended('closed', 2)],
+  ['merged:>7d', ended('merged', 19), ended('closed', 19)],
+  [
+    'label:kind/*',
+    { labels: labelled('Kind/bug') },
+    { labels: labelled('unkind/bug') },
+  ],
+  [
+    'label:a*b*a',
+    { labels: labelled('abba') },
+    { labels: labelled('ab', 'aa') },
+  ],
+  ['label:\\*dup', { labels: labelled('*dup') }, { labels: labelled('dup') }],
+  [
+    'repo:acme/api-*',
+    { repo: { fullName: 'acme/api-v2' } },
+    { repo: { fullName: 'acme/api' } },
+  ],
+  ['author:a*', { row: { author: 'ana' } }],
+  ['has:label', { labels: labelled('bug') }],
   ['no:label', {}, { labels: labelled('bug') }],
   ['no:assignee', {}, { row: { assignees: ['ana'] } }],
   ['no:milestone', {}, { row: { milestone: '1.0' } }],
@@ -72,7 +164,7 @@ const cases = [
     { row: { number: 90120, title: 'See #9012' } },
   ],
   ['#9011,#9012', { row: { number: 9012 } }],
-  ['@me', { row: { mentioned: true } }],
+  ['@me', mention()],
   ...[
     ['2027-01-06', day(6, 23), day(7, 0)],
     ['2027-1-6', day(6, 0), day(5, 23)],
@@ -82,6 +174,10 @@ const cases = [
     ['<=2027-01-06', day(6, 23), day(7, 0)],
     ['2027-01-04..2027-01-06', day(6, 23), day(3, 23)],
     ['2027-01-06..*', day(9), day(5)],
+    ['>=@today-1w', day(13, 0), day(12, 23)],
+    ['>={{ nowModify "-2w" }}', day(6, 0), day(5, 23)],
+    ['{{nowModify "-1mo"}}..@today', day(1), day(21)],
+    ['>2027-01-06T12:30:00', day(6, 13), day(6, 12)],
     ['7d', day(14), day(12)],
     ['>7d', day(14), day(12)],
     ['<1w', day(12), day(14)],
@@ -119,74 +215,7 @@ test.each(cases.map(([query, hit, miss = {}]) => [query, hit, miss]))(
   },
 );
 
-test('every key has a case above, but for `in`, which reads stored text', () => {
+test('every key has a case above, but for those that say nothing about an item', () => {
   const tested = new Set(cases.map(([query]) => query.split(':')[0]));
-  expect(KEYS.filter(key => !tested.has(key))).toEqual(['in']);
-});
-
-describe('words', () => {
-  const items = titled(
-    'Fix LOGIN-BUG again',
-    'login bug',
-    'Café résumé',
-    'fix: crash on start',
-    'feat:export',
-    'Don’t use std::vector',
-    'Straße',
-    '修复登录',
-    'ＡＢＣ',
-  );
-
-  test.each([
-    ['login-bug', ['Fix LOGIN-BUG again']],
-    ['bug login', ['Fix LOGIN-BUG again', 'login bug']],
-    ['"login bug"', ['login bug']],
-    ['“login bug”', ['login bug']],
-    ['login -again', ['login bug']],
-    ['login -"login bug"', ['Fix LOGIN-BUG again']],
-    ['CAFE', ['Café résumé']],
-    ['lógin again', ['Fix LOGIN-BUG again']],
-    ['fix: crash', ['fix: crash on start']],
-    ['feat:exp', ['feat:export']],
-    ["don't std::vector", ['Don’t use std::vector']],
-    ['strasse', ['Straße']],
-    ['登录', ['修复登录']],
-    ['abc', ['ＡＢＣ']],
-    ['.*', []],
-  ])('%s', (query, titles) => {
-    expect(list(items, query)).toMatchObject({ titles, faults: [] });
-  });
-});
-
-test('terms narrow each other', () => {
-  const items = [labelled('bug'), labelled('bug', 'ui'), labelled('ui')].map(
-    labels => makeItem({ labels }),
-  );
-  expect(list(items, 'label:bug label:ui').items()).toEqual([items[1]]);
-});
-
-test.each([
-  ['lable:bug', { kind: 'unknownKey', key: 'lable' }],
-  ['created:2027-13-45', { kind: 'date', key: 'created', value: '2027-13-45' }],
-  ['updated:yesterday', { kind: 'date', key: 'updated', value: 'yesterday' }],
-  ['comments:many', { kind: 'count', key: 'comments', value: 'many' }],
-  ['is:constructor', { kind: 'choice', key: 'is', value: 'constructor' }],
-  ['in:code', { kind: 'choice', key: 'in', value: 'code' }],
-  ['label:', { kind: 'noValue', key: 'label' }],
-])('%s is named as a fault, and the rest still applies', (term, fault) => {
-  expect(list(titled('one', 'two'), `${term} one`)).toMatchObject({
-    titles: ['one'],
-    faults: [fault],
-  });
-});
-
-test('a hidden section shows only when the query names it', () => {
-  const items = [makeItem(), makeItem({ row: { state: 'merged' } })];
-  const hidden = ['merged'];
-  expect(list(items, '', { hidden })).toMatchObject({
-    count: 1,
-    filtered: false,
-  });
-  expect(list(items, 'section:merged', { hidden }).items()).toEqual([items[1]]);
-  expect(list(items, 'state:open,merged', { hidden }).count).toBe(2);
+  expect(KEYS.filter(key => !tested.has(key))).toEqual(['in', 'sort']);
 });

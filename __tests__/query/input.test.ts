@@ -1,6 +1,5 @@
-import { Finder } from '../../src/core/query';
 import { makeItem } from '../support/makeItem';
-import { labelled, list, scopeOf, titled } from './lists';
+import { labelled, list, titled } from './lists';
 
 const items = [
   makeItem({
@@ -49,6 +48,19 @@ test.each([
   ['NOT(label:bug OR label:docs)', [20]],
   ['-(author:ana)', [15, 20]],
   ['#12 OR #15', [12, 15]],
+  ['crash OR export', [12, 20]],
+  ['label:bug OR author:bob', [12, 15]],
+  ['is:unread label:bug OR author:bob', [12]],
+  ['(label:bug label:x) OR label:docs', [15]],
+  ['(is:open AND author:bob) OR (is:closed AND org:globex)', [15, 20]],
+  ['-label:bug OR label:docs', [15, 20]],
+  ['NOT (label:bug author:ana)', [15, 20]],
+  ['-(crash OR export)', [15]],
+  ['is:open is:pr author:ana archived:false sort:updated-desc', [12]],
+  ['involves:ana involves:bob', [12, 15]],
+  ['user:acme org:globex', [12, 15, 20]],
+  ['sort:number-desc', [20, 15, 12]],
+  ['sort:number', [20, 15, 12]],
   ['assignee:*', [12]],
   ['-milestone:*', [15, 20]],
   ['acme/app#12', [12]],
@@ -114,11 +126,6 @@ test.each([
 });
 
 test.each([
-  ['crash OR export', 'tangled'],
-  ['label:bug OR author:bob', 'tangled'],
-  ['(label:bug label:x) OR label:docs', 'tangled'],
-  ['-label:bug OR label:docs', 'tangled'],
-  ['NOT (label:bug author:ana)', 'tangled'],
   ['project:"Road map"', 'unknownKey'],
   ['labels:bug', 'unknownKey'],
   ['state:zzz', 'choice'],
@@ -126,17 +133,25 @@ test.each([
   expect(outcome(`${part} is:open`)).toEqual([[12, 15], [kind]]);
 });
 
-test.each(['hotfix:', 'feat:export', 'Draft:'])(
-  '%s does not widen when its last title has gone',
-  query => {
-    const [holder] = titled(`${query} now`);
-    expect(list([...items, holder], query)).toMatchObject({
-      count: 1,
-      faults: [],
-    });
-    expect(outcome(query)).toEqual([[], ['noTitle']]);
-    expect(
-      new Finder().countUnread(scopeOf(items), [{ query }]).counts,
-    ).toEqual([0]);
-  },
-);
+test.each([
+  ['hotfix:', 'noTitle'],
+  ['feat:export', 'noTitle'],
+  ['Draft:', 'noValue'],
+])('%s does not widen when its last title has gone', (query, fault) => {
+  const [holder] = titled(`${query} now`);
+  expect(list([...items, holder], query)).toMatchObject({
+    count: 1,
+    faults: [],
+  });
+  expect(outcome(query)).toEqual([[], [fault]]);
+});
+
+test.each([
+  ['is:closed', 1],
+  ['is:pr state:closed', 1],
+  ['is:pr is:closed', 2],
+  ['is:pr is:closed is:unmerged', 1],
+])('%s holds %i of a closed and a merged pull request', (query, count) => {
+  const ended = ['closed', 'merged'].map(state => makeItem({ row: { state } }));
+  expect(list(ended, query).count).toBe(count);
+});

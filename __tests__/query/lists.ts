@@ -1,4 +1,5 @@
-import { arrange, Finder } from '../../src/core/query';
+import { withDefaults } from '../../src/core/model/settings';
+import * as q from '../../src/core/query';
 import { makeItem } from '../support/makeItem';
 
 export const NOW = new Date(2027, 0, 20, 12).getTime();
@@ -10,30 +11,49 @@ export const labelled = (...names) =>
 export const titled = (...titles) =>
   titles.map(title => makeItem({ row: { title } }));
 
-export const scopeOf = (items, hiddenSections = []) => ({
-  items,
-  hiddenSections,
-  now: NOW,
-});
-
 /** What a screen would be given. */
 export function list(items, query, options = {}) {
   const {
-    finder = new Finder(),
     caret = null,
-    hidden,
+    hidden = [],
+    sectionOrder = [],
     commentsOff,
     collapsed = [],
+    search = new q.TextSearch([]),
     ...rest
   } = options;
-  const layout = { ...LAYOUT, ...rest };
-  const scope = { ...scopeOf(items, hidden), commentsOff };
-  const found = finder.find(scope, query, layout, caret);
-  const arranged = arrange(found.groups, layout, collapsed);
+  const state = {
+    ...withDefaults({}).prList,
+    query,
+    layout: { ...LAYOUT, ...rest },
+  };
+  const layout = q.layoutOf(state, q.ALL_VIEW);
+  const context = { items, now: NOW, commentsOff };
+  const completion =
+    caret !== null && q.complete(query, caret, key => q.tally(items, key));
+  const applied = completion
+    ? q.whileTyping(query, completion, items, context)
+    : query;
+  const filter = q.filterOf(q.parse(applied), context);
+  const { matches, undecided } = q.filterItems(
+    q.sortItems(items, layout),
+    filter,
+    search,
+  );
+  const shown = q.withoutHidden(matches, hidden, filter.terms);
+  const groups = q.groupItems(shown, layout, sectionOrder);
+  const { entries, headerIndices } = q.toEntries(groups, layout, collapsed);
+  const listed = [...new Set(groups.flatMap(group => group.items))];
   return {
-    ...found,
-    ...arranged,
-    titles: arranged.items().map(item => item.row.title),
-    lines: arranged.entries.map(entry => entry.id ?? entry.item.row.title),
+    ...completion,
+    entries,
+    headerIndices,
+    undecided,
+    faults: filter.faults,
+    filtered: filter.narrows,
+    count: shown.length,
+    items: () => listed,
+    titles: listed.map(item => item.row.title),
+    lines: entries.map(entry => entry.id ?? entry.item.row.title),
   };
 }

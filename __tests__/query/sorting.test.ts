@@ -10,6 +10,14 @@ const rising = {
   title: ['étape 2', 'Etape 10', 'zebra'].map(title => ({ row: { title } })),
   unread: [0, 2, 10].map(unreadCount => ({ unreadCount })),
   comments: [0, 2, 10].map(commentCount => ({ row: { commentCount } })),
+  waiting: [3000, 2000, 1000].map(waitingSince => ({ waitingSince })),
+  size: [
+    [0, 1],
+    [2, 0],
+    [1, 9],
+  ].map(([additions, deletions]) => ({
+    row: { pull: { additions, deletions } },
+  })),
   number: [2, 10, 2_000_000].map(number => ({ row: { number } })),
   repo: ['a/app2', 'A/app10', 'b/a'].map(fullName => ({ repo: { fullName } })),
   ci: [null, 'success', 'pending', 'failure'].map(ci => ({ ci })),
@@ -23,6 +31,18 @@ test.each(SORT_FIELDS)('sorts by %s both ways', field => {
     [...items].reverse(),
   );
 });
+
+test.each(['waiting', 'size'])(
+  'an item with no %s comes last both ways',
+  field => {
+    const items = [makeItem(), ...rising[field].map(makeItem)];
+    for (const ascending of [true, false]) {
+      expect(list(items, '', { field, ascending }).items().at(-1)).toBe(
+        items[0],
+      );
+    }
+  },
+);
 
 test('titles are in natural order', () => {
   const titles = [
@@ -62,13 +82,14 @@ test('a new sort keeps the direction, but names start from A and numbers from th
 describe('grouping', () => {
   const items = [
     makeItem({
-      row: { title: 'a' },
+      row: { title: 'a', milestone: 'v2' },
+      turn: 'ci',
       repo: { fullName: 'z/z' },
       labels: labelled('ui', 'Bug'),
       unreadCount: 2,
     }),
     makeItem({
-      row: { title: 'b', mine: true },
+      row: { title: 'b', author: 'me' },
       labels: labelled('bug'),
       unreadCount: 1,
     }),
@@ -78,6 +99,13 @@ describe('grouping', () => {
   test.each([
     ['none', ['a', 'b', 'c'], []],
     ['section', ['section:mine', 'b', 'section:others', 'a', 'c'], [0, 2]],
+    [
+      'reason',
+      ['reason:ci', 'a', 'reason:waiting-replies', 'b', 'reason:', 'c'],
+      [0, 2, 4],
+    ],
+    ['author', ['author:me', 'b', 'author:other', 'a', 'c'], [0, 2]],
+    ['milestone', ['milestone:v2', 'a', 'milestone:', 'b', 'c'], [0, 2]],
     ['repo', ['repo:acme/app', 'b', 'c', 'repo:z/z', 'a'], [0, 3]],
     [
       'label',
@@ -91,6 +119,22 @@ describe('grouping', () => {
     expect(new Set(shown.entries.map(({ key }) => key)).size).toBe(
       lines.length,
     );
+  });
+
+  test('sections follow the order that the user chose', () => {
+    const { lines } = list(items, '', {
+      grouping: 'section',
+      sectionOrder: ['others'],
+    });
+    expect(lines).toEqual(['section:others', 'a', 'c', 'section:mine', 'b']);
+  });
+
+  test('by one family of labels', () => {
+    const some = [['kind/bug', 'ui'], ['ui']].map((names, at) =>
+      makeItem({ row: { title: `${at}` }, labels: labelled(...names) }),
+    );
+    const { lines } = list(some, '', { grouping: 'label', family: 'kind/' });
+    expect(lines).toEqual(['label:kind/bug', '0', 'label:', '1']);
   });
 
   test('labels that are drawn alike share a group', () => {

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { parse } from '../../src/core/query/parse';
-import { KEYS, print } from '../../src/core/query/syntax';
-import { tokenize } from '../../src/core/query/tokens';
+import { KEYS, print } from '../../src/core/query/parse/syntax';
+import { tokenize } from '../../src/core/query/parse/tokens';
 import { labelled, list } from './lists';
 import { makeItem } from '../support/makeItem';
 
@@ -14,7 +14,10 @@ const pieces = [
   ' OR ',
   ' AND ',
   'NOT ',
-  'sort:',
+  'project:',
+  '{{',
+  '}}',
+  '/',
   '..',
   '7d',
   '12',

@@ -1,4 +1,4 @@
-import { caretAfterEdit, Finder } from '../../src/core/query';
+import { caretAfterEdit } from '../../src/core/query';
 import { makeItem } from '../support/makeItem';
 import { labelled, list, NOW } from './lists';
 
@@ -23,10 +23,9 @@ test.each([
   "label:'good first issue' author:@me",
   'is:unread (label:bug OR label:debug) NOT author:other',
 ])('no keystroke of %s empties the list', query => {
-  const finder = new Finder();
   for (let caret = 0; caret <= query.length; caret++) {
     const typed = query.slice(0, caret);
-    expect([typed, list(items, typed, { finder, caret }).count]).not.toEqual([
+    expect([typed, list(items, typed, { caret }).count]).not.toEqual([
       typed,
       0,
     ]);
@@ -57,12 +56,30 @@ test('a whole value that leaves nothing is not taken for half of a longer one', 
 });
 
 test('suggests keys for a word, and values for a key', () => {
-  expect(labels('s')).toEqual(['state:', 'status:', 'section:', 'server:']);
+  expect(labels('s')).toEqual([
+    'state:',
+    'status:',
+    'section:',
+    'server:',
+    'size:',
+    'sort:',
+  ]);
   expect(labels('-la')).toEqual(['-label:']);
   expect(labels('crash')).toEqual([]);
-  expect(labels('author:')).toEqual(['@me', 'me', 'other']);
+  expect(labels('author:')).toEqual(['@me', 'other']);
   expect(labels('label:bug,')).toEqual(['debug', 'good first issue']);
   expect(labels('in:')).toEqual(['title', 'body', 'comments']);
+});
+
+test.each([
+  ['oth', ['author:other']],
+  ['@other', ['author:other']],
+  ['app', ['repo:acme/app']],
+  ['-bug', ['-label:Bug']],
+  ['first', ['label:"good first issue"']],
+])('the word %s matches only titles, and offers %j', (word, offered) => {
+  expect(labels(word)).toEqual(offered);
+  expect(typing(word).count).toBe(word.startsWith('-') ? 2 : 0);
 });
 
 test('values that start with the text come first, with counts over equal names', () => {
@@ -106,9 +123,9 @@ test.each([
 });
 
 test('a fault in another term does not drop the word being typed', () => {
-  expect(typing('sort:updated-desc cr')).toMatchObject({
+  expect(typing('project:roadmap cr')).toMatchObject({
     titles: ['Crash'],
-    faults: [{ key: 'sort' }],
+    faults: [{ key: 'project' }],
   });
 });
 

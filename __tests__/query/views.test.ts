@@ -2,19 +2,19 @@ import { isAllowed, withDefaults } from '../../src/core/model/settings';
 import { LONGEST_QUERY } from '../../src/core/model/settings/views';
 import {
   ALL_VIEW,
-  currentView,
-  Finder,
+  chosenView,
   layoutOf,
-  missingViews,
   newViewId,
   placeView,
   putView,
   removeView,
+  viewsToRestore,
+  wholeQuery,
   withLayout,
   withView,
 } from '../../src/core/query';
 import { makeItem } from '../support/makeItem';
-import { LAYOUT, scopeOf } from './lists';
+import { LAYOUT, list } from './lists';
 
 const { prList: start, savedViews: supplied } = withDefaults({});
 const bugs = {
@@ -26,61 +26,67 @@ const bugs = {
 const views = putView(supplied, bugs);
 const ids = some => some.map(({ id }) => id);
 
-test.each([
-  ['', 'all', 'all', false],
-  ['crash', 'all', 'all', true],
-  ['IS:unread', 'all', 'unread', false],
-  ['is:unread crash', 'all', 'unread', true],
-  ['is:unread is:my-turn', 'unread', 'unread', true],
-  ['is:unread label:bug', 'unread', '1', true],
-  ['', 'myTurn', 'all', false],
-  ['', 'deleted', 'all', false],
-])('"%s" after choosing %s underlines %s', (query, viewId, id, edited) => {
-  expect(currentView(views, { ...start, query, viewId })).toMatchObject({
-    view: { id },
-    edited,
-  });
-});
-
-test('a view that differs only by its layout can be chosen', () => {
-  const sorted = { ...bugs, id: '2', query: '' };
-  expect(currentView([...views, sorted], withView(start, sorted))).toEqual({
-    view: sorted,
-    edited: false,
-  });
+test('a deleted view gives way to All', () => {
+  expect(chosenView(views, '1')).toBe(bugs);
+  expect(chosenView(supplied, '1')).toBe(ALL_VIEW);
 });
 
 test('a view brings its own layout, and the tab gets its own back', () => {
   const own = { ...start.layout, field: 'title' };
-  const inView = withView(withLayout(start, own), bugs);
-  expect(layoutOf(inView)).toEqual(LAYOUT);
-  const changed = withLayout(inView, { ...LAYOUT, field: 'ci' });
-  expect(currentView(views, changed).edited).toBe(true);
-  expect(layoutOf(withView(changed, ALL_VIEW))).toEqual(own);
+  const inView = withView(withLayout(start, ALL_VIEW, own), bugs.id);
+  expect(layoutOf(inView, bugs)).toEqual(LAYOUT);
+  const changed = withLayout(inView, bugs, { ...LAYOUT, field: 'ci' });
+  expect(layoutOf(changed, bugs).field).toBe('ci');
+  expect(layoutOf(withView(changed, 'all'), ALL_VIEW)).toEqual(own);
+  expect(layoutOf(withView(changed, bugs.id), bugs)).toEqual(LAYOUT);
+});
+
+test('the Sort sheet wins over a sort: term, typed or saved', () => {
+  const typed = { ...start, query: 'crash sort:created-asc' };
+  const view = { ...bugs, query: 'sort:comments', layout: null };
+  expect(layoutOf(start, view).field).toBe('comments');
+  expect(layoutOf(typed, view)).toMatchObject({
+    field: 'created',
+    ascending: true,
+  });
+  const chosen = withLayout(typed, view, LAYOUT);
+  expect([chosen.query, layoutOf(chosen, view)]).toEqual(['crash ', LAYOUT]);
+});
+
+test.each([
+  ['is:open', 'crash', ['a/a']],
+  ['repo:a,b', 'repo:b,c', ['a/b']],
+  ['repo:a,b', 'repo:b repo:c', ['a/b']],
+])('%s narrowed by %s is saved as the same list', (query, typed, names) => {
+  const items = ['a/a', 'a/b', 'a/c'].map((fullName, at) =>
+    makeItem({ repo: { fullName }, row: { title: at ? 'Other' : 'Crash' } }),
+  );
+  const saved = wholeQuery({ ...start, query: typed }, { ...bugs, query });
+  expect(
+    list(items, saved)
+      .items()
+      .map(item => item.repo.fullName),
+  ).toEqual(names);
 });
 
 test('views are replaced, moved, removed and restored', () => {
-  expect(putView(views, { ...bugs, name: 'Faults' })[3].name).toBe('Faults');
+  expect(putView(views, { ...bugs, name: 'Faults' })[4].name).toBe('Faults');
   expect(ids(placeView(views, bugs, 1))).toEqual([
     'all',
     '1',
     'myTurn',
+    'waiting',
     'unread',
   ]);
-  expect(ids(missingViews(removeView(views, 'unread')))).toEqual(['unread']);
-  expect(ids(views)).not.toContain(newViewId(views));
-});
-
-test('a view counts unread comments as the badge does', () => {
-  const items = [
-    { unreadCount: 1, turn: 'review' },
-    { unreadCount: 2 },
-    { unreadCount: 4, muted: true },
-    { unreadCount: 8, snoozedUntil: 1 },
-  ].map(makeItem);
-  expect(new Finder().countUnread(scopeOf(items), supplied).counts).toEqual([
-    3, 1, 3,
+  const edited = putView(views, { ...supplied[1], query: 'is:bot' });
+  expect(ids(viewsToRestore(removeView(edited, 'unread')))).toEqual([
+    'myTurn',
+    'unread',
   ]);
+  expect(
+    viewsToRestore(putView(views, { ...supplied[1], alerts: true })),
+  ).toEqual([]);
+  expect(ids(views)).not.toContain(newViewId(views));
 });
 
 test('a query past the limit is not stored', () => {

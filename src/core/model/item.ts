@@ -142,7 +142,7 @@ export interface Item {
   /** What others did that the user has not seen, oldest first. */
   unread: readonly ItemEvent[];
   unreadCount: number;
-  /** Its share of every total: none while it is muted or snoozed, or of what another account has counted. */
+  /** Its share of every total: none while it is muted, snoozed or in a hidden section, or of what another account has counted. */
   badgeCount: number;
   unseen: boolean;
   done: boolean;

@@ -1,6 +1,6 @@
 import { withEmoji } from '../text';
 
-const BEYOND_ASCII = /[^ -~]/;
+const BEYOND_ASCII = /[^\t-~]/;
 /** Zero-width spaces and direction marks, which come along with pasted text. */
 export const INVISIBLE =
   /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
@@ -48,11 +48,11 @@ const asDrawn = (folded: string) =>
 /** The form in which names are compared, where `:bug:` is the 🐛 that is drawn for it. */
 export const nameKey = (name: string) => asDrawn(fold(name));
 
-export const hasEmoji = (text: string) => EMOJI.test(text);
-
-/** Whether one folded text holds another, as it is written or as it is drawn. */
-export const holds = (text: string, sought: string) =>
-  text.includes(sought) || (hasEmoji(sought) && asDrawn(text).includes(sought));
+/** Tests whether one folded text holds another, as it is written or as it is drawn. */
+export const holds = (sought: string) =>
+  EMOJI.test(sought)
+    ? (text: string) => text.includes(sought) || asDrawn(text).includes(sought)
+    : (text: string) => text.includes(sought);
 
 /** Compares as text in natural order, `v2` before `v10`: each number is led by its length. */
 export const naturalKey = (text: string) =>

@@ -1,36 +1,56 @@
-export type { Fault } from './clauses';
+// A list is made in this order: parse, filter, sort, group.
+export { parse } from './parse';
+export { filterItems, filterOf, type Filter } from './filter';
+export { examplesOf, type QueryFault } from './filter/faults';
+export type { FilterContext } from './filter/terms';
+export { ME } from './filter/valueTests';
+export { TextSearch } from './filter/textSearch';
+export { orderedSections, withoutHidden } from './sections';
+export { sortedBy, sortItems } from './sort';
+export { groupItems, waitGroup, WAITS } from './group';
+export { toEntries, type GroupHeader, type ListEntry } from './entries';
+
+// What edits a query.
+export { caretAfterEdit } from './edit/caret';
+export {
+  facetOptions,
+  labelOptions,
+  type FacetOption,
+} from './edit/facetOptions';
 export {
   FACETS,
-  facetOptions,
   hasValue,
   readChoice,
+  termsBeside,
   toggleValue,
   writeChoice,
-  type Choice,
   type Facet,
-  type FacetOption,
+  type FacetChoice,
   type MatchMode,
-} from './facets';
-export { examplesOf } from './filters';
-export { Finder, type Scope } from './finder';
+} from './edit/facets';
+export { optionRows, type OptionRow } from './edit/optionRows';
+export { withLabel } from './edit/labelTerms';
+export { complete, type Suggestion } from './edit/suggestions';
+export { tally } from './edit/tally';
+export { whileTyping } from './edit/typing';
+
+export { familyOf, wholeFamily } from './families';
 export { fold } from './fold';
-export { arrange, type GroupHeader, type ListEntry } from './arrange';
-export type { Slices } from './slices';
-export { sortedBy } from './sorts';
-export { caretAfterEdit, type Suggestion } from './suggestions';
-export type { Reading } from './textSearch';
+export { unescapeName } from './wildcards';
+export {
+  chosenView,
+  layoutOf,
+  wholeQuery,
+  withGroupToggled,
+  withLayout,
+  withView,
+} from './listState';
 export {
   ALL_VIEW,
-  currentView,
-  labelFilterPatch,
-  layoutOf,
-  listKey,
-  missingViews,
   newViewId,
   placeView,
   putView,
   removeView,
-  withGroupToggled,
-  withLayout,
-  withView,
+  shareIn,
+  viewsToRestore,
 } from './views';

@@ -28,6 +28,7 @@ const RULES = [
   'syncReviews',
   'ignoredAuthors',
   'ignoreBots',
+  'hiddenSections',
 ] as const;
 
 /** The listed items. A shard is derived again only when something that it rests on has changed. */

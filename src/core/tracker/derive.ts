@@ -83,6 +83,8 @@ export function deriveItem(
   const done = mark?.done === true;
   const snoozedUntil = activeSnooze(mark, now);
   const active = isActive({ muted, snoozedUntil });
+  const section = sectionOf(row, me, snoozedUntil !== null);
+  const counts = active && !settings.hiddenSections.includes(section);
   const unread = orNone(unreadEvents(row, line, me));
   const unreadCount =
     unread.filter(isComment).length || (mark?.flagged ? 1 : 0);
@@ -102,7 +104,7 @@ export function deriveItem(
       ? orNone(present(row.labelIds?.map(id => labels[id])))
       : NONE,
     ci: row.pull?.ci?.state ?? null,
-    section: sectionOf(row, me, snoozedUntil !== null),
+    section,
     involved,
     mentioned: involved && isMentioned(row, me),
     asked: whoIsAsked(row, me) ?? null,
@@ -112,7 +114,7 @@ export function deriveItem(
     lastEvent: lastEvent ?? null,
     unread,
     unreadCount,
-    badgeCount: active ? unreadCount : 0,
+    badgeCount: counts ? unreadCount : 0,
     unseen: involved && unread.some(makesUnseen),
     done,
     starred: mark?.starred === true,

@@ -54,7 +54,7 @@ export const display = {
   },
   sections: {
     title: 'Sections',
-    help: 'Items in a hidden section still count and alert.',
+    help: 'A hidden section adds nothing to the badge. Its items still alert, and show in My turn.',
   },
   labels: {
     title: 'Labels',

@@ -50,7 +50,10 @@ export const display: Translated<typeof english> = {
     showAssignees: '负责人',
     showServer: '服务器',
   },
-  sections: { title: '分区', help: '已隐藏分区中的条目仍会计数和提醒。' },
+  sections: {
+    title: '分区',
+    help: '隐藏的分区不计入角标。其中的条目仍会提醒，也会显示在“轮到我”中。',
+  },
   labels: {
     title: '标签',
     style: '样式',

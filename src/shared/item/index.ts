@@ -1,5 +1,6 @@
 export { CiDot } from './CiDot';
 export { withEmoji } from '../../core/text';
+export { FamilyToggle } from './FamilyToggle';
 export { ItemRow } from './ItemRow';
 export { LabelChip, LabelFace, type LabelFilter } from './LabelChip';
 export { arrangeLabels, labelKey } from './labelLayout';

@@ -1,21 +1,28 @@
 import type { Label } from '../../core/model/item';
+import { familyOf, wholeFamily } from '../../core/query';
 import { withEmoji } from '../../core/text';
 
 /** Labels with equal names are one label, whatever their repository or letter case. */
-export const labelKey = ({ name }: Label) => name.toLowerCase();
+export const labelKey = ({ name }: Pick<Label, 'name'>) => name.toLowerCase();
 
-/** Pinned labels first, in the order of pinning; hidden ones left out. */
+/** Pinned labels first, in the order of pinning; hidden ones left out. A choice about a label goes before one about its family. */
 export function arrangeLabels(
   labels: readonly Label[],
   pinned: readonly string[],
   hidden: readonly string[] = [],
 ): Label[] {
+  const keyOf = (label: Label) => {
+    const own = labelKey(label);
+    const isChosen = pinned.includes(own) || hidden.includes(own);
+    const family = !isChosen && familyOf(label.name);
+    return family ? wholeFamily(family) : own;
+  };
   const rank = (label: Label) => {
-    const place = pinned.indexOf(labelKey(label));
+    const place = pinned.indexOf(keyOf(label));
     return place < 0 ? pinned.length : place;
   };
   return labels
-    .filter(label => !hidden.includes(labelKey(label)))
+    .filter(label => !hidden.includes(keyOf(label)))
     .sort((a, b) => rank(a) - rank(b));
 }
 

@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
 import type { ItemKey, Kind } from '../../core/model/item';
 import type { SnoozeEnd } from '../../core/model/mark';
-import { labelFilterPatch, listKey } from '../../core/query';
+import { withLabel } from '../../core/query';
 import { withEmoji } from '../../core/text';
 import { t } from '../../i18n';
+import { useUpdateList } from '../listState';
 import { useAttempt, useTracker } from '../tracker';
 import { useToast } from '../ui';
 import { withoutOwner } from './facts';
@@ -18,6 +19,7 @@ export function useItemActions() {
   const tracker = useTracker();
   const attempt = useAttempt();
   const toast = useToast();
+  const updateList = useUpdateList();
 
   return useMemo(() => {
     const { items } = tracker;
@@ -73,18 +75,22 @@ export function useItemActions() {
               : snoozeText(until, tracker.now()),
           ),
         ),
-      filterByLabel(kind: Kind, ...[name, mode]: Parameters<LabelFilter>) {
-        const list = listKey(kind);
-        const { query } = tracker.snapshot().settings[list];
-        const undo = () =>
-          tracker.updateSettings(now => ({ [list]: { ...now[list], query } }));
-        return offerUndo(
-          tracker
-            .updateSettings(now => labelFilterPatch(now, kind, name, mode))
-            .then(() => undo),
+      async filterByLabel(
+        kind: Kind,
+        ...[name, mode]: Parameters<LabelFilter>
+      ) {
+        const before = updateList(kind, state => ({
+          ...state,
+          query: withLabel(state.query, name, mode === 'exclude'),
+        }));
+        if (!before) return;
+        const undo = async () =>
+          updateList(kind, state => ({ ...state, query: before.query }));
+        await offerUndo(
+          Promise.resolve(undo),
           t(`lists.results.${mode}`, { name: withEmoji(name) }),
         );
       },
     };
-  }, [tracker, attempt, toast]);
+  }, [tracker, attempt, toast, updateList]);
 }

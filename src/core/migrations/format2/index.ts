@@ -5,6 +5,7 @@ import type { Server } from '../../model/server';
 import { isObject, isString, listOf } from '../../store/shapes';
 import { convert, removal, type Migration, type StoredData } from '../part';
 import { repository } from './repository';
+import { views } from './views';
 
 type OldData = Pick<StoredData, 'read'>;
 
@@ -50,6 +51,7 @@ export const toFormat2: Migration = async (data, now) => {
   return [
     removal('first-repos'),
     ...ofServers,
+    views,
     convert('settings', old =>
       isObject(old) ? omit(old, ['silencedRepos']) : old,
     ),

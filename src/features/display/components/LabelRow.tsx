@@ -1,13 +1,24 @@
 import { View } from 'react-native';
+import type { OptionRow } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
-import { LabelChip } from '../../../shared/item';
+import { FamilyToggle, LabelChip } from '../../../shared/item';
 import { space, stylesHook } from '../../../shared/theme';
 import { useAttempt, useSetting, useTracker } from '../../../shared/tracker';
 import { IconButton, Text } from '../../../shared/ui';
-import type { LabelUse } from '../labelUses';
+import { choiceKey } from '../labelChoices';
 import { toggled } from '../toggled';
 
-export function LabelRow({ use: { key, label, count } }: { use: LabelUse }) {
+const PLAIN_GREY = 'ededed';
+
+interface Props {
+  option: OptionRow;
+  onUnfold: () => void;
+}
+
+/** A label, or a family of them. */
+export function LabelRow({ option, onUnfold }: Props) {
+  const { name, members, color = PLAIN_GREY, description = '' } = option;
+  const key = choiceKey(option);
   const { t } = useTranslation();
   const styles = useStyles();
   const tracker = useTracker();
@@ -21,17 +32,25 @@ export function LabelRow({ use: { key, label, count } }: { use: LabelUse }) {
         hiddenLabels: toggled(hiddenLabels, key, choice === 'hidden'),
       })),
     );
-  const { name } = label;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, option.inFamily && styles.member]}>
       <View style={styles.words}>
-        <LabelChip label={label} />
+        {members ? (
+          <Text variant="label">{name}</Text>
+        ) : (
+          <LabelChip label={{ name, color, description }} />
+        )}
         <Text variant="caption" tone="quiet" numberOfLines={2}>
-          {[t('display.labels.items', { count }), label.description]
+          {[
+            t('display.labels.items', { count: option.count ?? 0 }),
+            members && t('filter.family.size', { count: members.length }),
+            description,
+          ]
             .filter(Boolean)
             .join(' · ')}
         </Text>
       </View>
+      <FamilyToggle option={option} onPress={onUnfold} />
       <IconButton
         role="checkbox"
         aria-checked={pinned}
@@ -62,6 +81,7 @@ const useStyles = stylesHook(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  member: { paddingLeft: space.xl },
   words: {
     flex: 1,
     alignItems: 'flex-start',

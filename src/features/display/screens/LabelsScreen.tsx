@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
+import { xor } from 'es-toolkit/array';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { fold } from '../../../core/query/fold';
+import { optionRows } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
 import { LabelFace } from '../../../shared/item';
 import type { ScreenProps } from '../../../shared/navigation';
@@ -16,7 +17,7 @@ import {
 } from '../../../shared/ui';
 import { ChoiceTiles } from '../components/ChoiceTiles';
 import { LabelRow } from '../components/LabelRow';
-import { labelUses } from '../labelUses';
+import { labelChoices } from '../labelChoices';
 
 const SAMPLE = { name: 'bug', color: 'd73a4a', description: '' };
 
@@ -26,18 +27,17 @@ export function LabelsScreen({ navigation }: ScreenProps<'Labels'>) {
   const tracker = useTracker();
   const items = useSnapshot(snapshot => snapshot.items);
   const [search, setSearch] = useState('');
+  const [unfolded, setUnfolded] = useState<string[]>([]);
   // Earlier choices lead the list. New ones do not reorder it, or the row would slip from under the finger.
   const [chosen] = useState(() => {
     const { pinnedLabels, hiddenLabels } = tracker.snapshot().settings;
     return [...pinnedLabels, ...hiddenLabels];
   });
-  const uses = useMemo(
-    () => labelUses([...items.pr, ...items.issue], chosen),
+  const options = useMemo(
+    () => labelChoices([...items.pr, ...items.issue], chosen),
     [items, chosen],
   );
-  const wanted = fold(search.trim());
-  const found = uses.filter(({ key }) => fold(key).includes(wanted));
-  const emptiness = uses.length === 0 ? 'none' : 'noMatch';
+  const emptiness = options.length === 0 ? 'none' : 'noMatch';
 
   return (
     <Page
@@ -46,9 +46,14 @@ export function LabelsScreen({ navigation }: ScreenProps<'Labels'>) {
       layout="column"
     >
       <FlashList
-        data={found}
+        data={optionRows(options, search, unfolded)}
         keyExtractor={({ key }) => key}
-        renderItem={({ item }) => <LabelRow use={item} />}
+        renderItem={({ item }) => (
+          <LabelRow
+            option={item}
+            onUnfold={() => setUnfolded(last => xor(last, [item.value]))}
+          />
+        )}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={

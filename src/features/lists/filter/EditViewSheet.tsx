@@ -1,10 +1,13 @@
-import type { SavedView } from '../../../core/model/settings/views';
+import {
+  SUPPLIED_VIEWS,
+  type SavedView,
+} from '../../../core/model/settings/views';
 import { ALL_VIEW, placeView, putView, removeView } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
 import { Button, Sheet, useToast } from '../../../shared/ui';
 import { useSavedViews } from './useSavedViews';
 import { useViewForm } from './useViewForm';
-import { ViewField } from './ViewField';
+import { ViewAlertsSwitch, ViewField } from './ViewFields';
 import { viewName } from './wording';
 
 interface Props {
@@ -19,19 +22,19 @@ export function EditViewSheet({ view, ...sheet }: Props) {
   const [views, changeViews] = useSavedViews();
   const shownName = viewName(view);
   const form = useViewForm(
-    { name: shownName, query: view.query },
-    removeView(views, view.id),
+    { name: shownName, query: view.query, alerts: view.alerts },
+    removeView([...views, ...SUPPLIED_VIEWS], view.id),
   );
   // The way back to the whole list always stays.
   const isAll = view.id === ALL_VIEW.id;
 
-  const save = form.handleSubmit(({ name, query }) =>
+  const save = form.handleSubmit(({ name, ...values }) =>
     changeViews(
       // A supplied name that was left alone goes on following the language.
       latest =>
         putView(latest, {
           ...view,
-          query,
+          ...values,
           name: name === shownName ? view.name : name,
         }),
       sheet.onClose,
@@ -67,6 +70,7 @@ export function EditViewSheet({ view, ...sheet }: Props) {
     >
       <ViewField form={form} name="name" onSubmit={() => save()} />
       {!isAll && <ViewField form={form} name="query" onSubmit={() => save()} />}
+      {!isAll && <ViewAlertsSwitch form={form} />}
       {!isAll && (
         <Button
           variant="bare"

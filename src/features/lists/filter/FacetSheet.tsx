@@ -1,31 +1,24 @@
+import { xor } from 'es-toolkit/array';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import {
-  fold,
-  hasValue,
+  optionRows,
   toggleValue,
   type Facet,
-  type FacetOption,
   type MatchMode,
+  type OptionRow,
 } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
-import { radius, space } from '../../../shared/theme';
-import {
-  Button,
-  SearchField,
-  Sheet,
-  SheetOption,
-  Text,
-} from '../../../shared/ui';
+import { space } from '../../../shared/theme';
+import { Button, SearchField, Sheet, Text } from '../../../shared/ui';
+import { FacetRow } from './FacetRow';
 import { PillChoice } from './PillChoice';
 import { useFacetChoice } from './useFacetChoice';
-import type { Controls } from './useListView';
-import { valueText } from './wording';
+import type { ListView } from './useListView';
 
 interface Props {
   facet: Facet;
-  controls: Controls;
-  count: number;
+  view: ListView;
   visible: boolean;
   onClose: () => void;
 }
@@ -35,37 +28,19 @@ const modesOf = (facet: Facet): MatchMode[] =>
   facet === 'label' ? ['any', 'all', 'none'] : ['any', 'none'];
 
 /** Picks repositories, labels, authors or states. The list behind it follows each tap. */
-export function FacetSheet({ facet, controls, count, ...sheet }: Props) {
+export function FacetSheet({ facet, view, ...sheet }: Props) {
   const { t } = useTranslation();
-  const { options, choice, choose } = useFacetChoice(controls, facet);
+  const { options, choice, choose } = useFacetChoice(view, facet);
   const [search, setSearch] = useState('');
-  const sought = fold(search.trim());
-  const shown = options.filter(({ value }) =>
-    fold(`${value} ${valueText(facet, value)}`).includes(sought),
-  );
+  const [unfolded, setUnfolded] = useState<string[]>([]);
 
-  const renderOption = ({ item }: { item: FacetOption }) => (
-    <SheetOption
-      role="checkbox"
-      label={valueText(facet, item.value)}
-      help={
-        hasValue(choice.excluded, item.value)
-          ? t('filter.picker.excluded')
-          : undefined
-      }
-      selected={hasValue(choice.values, item.value)}
-      testID={`option:${item.value}`}
-      leading={
-        !!item.color && (
-          <View style={[styles.dot, { backgroundColor: `#${item.color}` }]} />
-        )
-      }
-      trailing={
-        <Text variant="meta" tone="quiet">
-          {item.count}
-        </Text>
-      }
+  const renderOption = ({ item }: { item: OptionRow }) => (
+    <FacetRow
+      facet={facet}
+      option={item}
+      choice={choice}
       onPress={() => choose(toggleValue(choice, item.value))}
+      onUnfold={() => setUnfolded(xor(unfolded, [item.value]))}
     />
   );
 
@@ -73,7 +48,7 @@ export function FacetSheet({ facet, controls, count, ...sheet }: Props) {
     <Sheet
       {...sheet}
       title={t(`filter.facets.${facet}`)}
-      closeLabel={t('filter.picker.show', { count })}
+      closeLabel={t('filter.picker.show', { count: view.count })}
       scroll={false}
       header={
         facet !== 'state' && (
@@ -103,8 +78,7 @@ export function FacetSheet({ facet, controls, count, ...sheet }: Props) {
       }
     >
       <FlatList
-        data={shown}
-        keyExtractor={({ value }) => value}
+        data={optionRows(options, search, unfolded)}
         renderItem={renderOption}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.options}
@@ -117,7 +91,6 @@ export function FacetSheet({ facet, controls, count, ...sheet }: Props) {
 }
 
 const styles = StyleSheet.create({
-  dot: { width: 12, height: 12, borderRadius: radius.pill },
   options: { gap: space.xs },
   footer: {
     flexDirection: 'row',

@@ -1,23 +1,19 @@
 import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import {
   Keyboard,
-  ScrollView,
   useWindowDimensions,
   View,
   type TextInput,
 } from 'react-native';
-import { caretAfterEdit, type Suggestion } from '../../../core/query';
+import { caretAfterEdit } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
+import { useUpdateList } from '../../../shared/listState';
 import { space, stylesHook } from '../../../shared/theme';
-import {
-  IconButton,
-  Pill,
-  SearchField,
-  Spinner,
-  Text,
-} from '../../../shared/ui';
-import { FacetChips } from './FacetChips';
+import { IconButton, SearchField, Spinner, Text } from '../../../shared/ui';
+import { ChipStrip } from './ChipStrip';
+import { HiddenMatches } from './HiddenMatches';
 import { SortButton } from './SortButton';
+import { useFocusWithin } from './useFocusWithin';
 import type { ListView } from './useListView';
 import { ViewTabs } from './ViewTabs';
 import { faultText } from './wording';
@@ -26,55 +22,39 @@ const SAVE_TYPING_AFTER_MS = 250;
 /** In a lower window, such as a phone on its side, the chips and views would leave the list one row. */
 const LEAST_ROOMY_HEIGHT = 480;
 
-/** The field, chips and saved views above a list. They all edit the one query. */
+/** The field, chips and saved views above a list. */
 export function FilterBar({ view }: { view: ListView }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { controls } = view;
-  const { state, update, setTyping, found } = controls;
+  const update = useUpdateList();
+  const { kind, controls } = view;
+  const { state, inView, typed } = controls;
+  const { setTyping } = typed;
+  const [fault] = typed.filter.faults;
   const field = useRef<ComponentRef<typeof TextInput>>(null);
-  const strip = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [fault] = found.faults;
+  const [focused, focusHandlers] = useFocusWithin(() => setTyping(undefined));
   const low = useWindowDimensions().height < LEAST_ROOMY_HEIGHT;
   const [unfolded, setUnfolded] = useState(false);
   const folded = low && !unfolded;
+  const holdsFilter = state.query.trim() !== '';
 
-  // Not on blur: in a browser, a press on a suggestion blurs the field first.
+  // Android's Back hides the keyboard and leaves the focus where it is.
   useEffect(() => {
     const hiding = Keyboard.addListener('keyboardDidHide', () =>
-      setTyping(null),
+      setTyping(undefined),
     );
     return () => hiding.remove();
   }, [setTyping]);
 
-  const type = (query: string, caret = caretAfterEdit(state.query, query)) => {
-    update(
-      last => ({ ...last, query, viewLayout: query ? last.viewLayout : null }),
+  const type = (query: string, caret?: number) => {
+    const before = update(
+      kind,
+      last => ({ ...last, query }),
       SAVE_TYPING_AFTER_MS,
     );
-    setTyping({ query, caret });
-    strip.current?.scrollTo({ x: 0, animated: false });
+    if (before)
+      setTyping({ query, caret: caret ?? caretAfterEdit(before.query, query) });
   };
-  const take = ({ query, caret }: Suggestion) => {
-    field.current?.focus();
-    type(query, caret);
-  };
-
-  const suggestions = found.suggestions.map(suggestion => (
-    <Pill
-      key={suggestion.label}
-      label={
-        suggestion.count === null
-          ? suggestion.label
-          : `${suggestion.label} · ${suggestion.count}`
-      }
-      icon="add"
-      // Until a term is begun these are all the keys, which would stand between a keyboard and the list.
-      tabIndex={found.completing ? 0 : -1}
-      testID={`suggestion:${suggestion.label}`}
-      onPress={() => take(suggestion)}
-    />
-  ));
 
   return (
     <View>
@@ -94,10 +74,16 @@ export function FilterBar({ view }: { view: ListView }) {
             )
           }
           onChangeText={query => type(query)}
-          onFocus={() =>
-            setTyping({ query: state.query, caret: state.query.length })
-          }
-          onSubmitEditing={() => setTyping(null)}
+          onFocus={() => {
+            focusHandlers.onFocus();
+            setTyping(last =>
+              last?.query === state.query
+                ? last
+                : { query: state.query, caret: state.query.length },
+            );
+          }}
+          onBlur={focusHandlers.onBlur}
+          onSubmitEditing={() => setTyping(undefined)}
         />
         {low && (
           <IconButton
@@ -108,7 +94,7 @@ export function FilterBar({ view }: { view: ListView }) {
             onPress={() => setUnfolded(!unfolded)}
           />
         )}
-        <SortButton controls={controls} />
+        <SortButton kind={kind} view={inView.view} layout={inView.layout} />
       </View>
       {fault && (
         <Text
@@ -121,18 +107,27 @@ export function FilterBar({ view }: { view: ListView }) {
           {faultText(fault)}
         </Text>
       )}
-      <ScrollView
-        ref={strip}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="always"
-        contentContainerStyle={styles.strip}
-      >
-        {found.completing && suggestions}
-        {!folded && <FacetChips controls={controls} count={view.count} />}
-        {!folded && !found.completing && suggestions}
-      </ScrollView>
-      {folded ? <View style={styles.rule} /> : <ViewTabs controls={controls} />}
+      <ChipStrip
+        view={view}
+        withFacets={low ? unfolded : focused || holdsFilter}
+        focusHandlers={focusHandlers}
+        onSuggestion={(query, caret) => {
+          field.current?.focus();
+          type(query, caret);
+        }}
+      />
+      {folded ? (
+        <View style={styles.rule} />
+      ) : (
+        <ViewTabs
+          kind={kind}
+          viewId={view.viewId}
+          edited={holdsFilter || state.viewLayout !== null}
+        />
+      )}
+      {view.filtered && view.hiddenCount > 0 && view.count > 0 && (
+        <HiddenMatches count={view.hiddenCount} onShow={view.showHidden} />
+      )}
     </View>
   );
 }
@@ -142,13 +137,12 @@ const useStyles = stylesHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
-    paddingTop: space.xs,
+    paddingTop: 5,
     paddingLeft: space.gutter,
     paddingRight: 2,
   },
   field: { flex: 1 },
   spinner: { paddingRight: space.sm },
   fault: { paddingHorizontal: space.gutter, paddingTop: space.xs },
-  strip: { gap: space.xs, paddingHorizontal: space.gutter },
   rule: { height: space.xs, borderBottomWidth: 1, borderColor: colors.line },
 }));

@@ -13,6 +13,29 @@ interface Props<Value> {
   grid?: boolean;
 }
 
+type OptionProps<Value> = Omit<Props<Value>, 'values' | 'labelOf'> & {
+  chosen: boolean;
+};
+
+function Option<Value>({
+  label,
+  value,
+  chosen,
+  grid,
+  onChange,
+}: OptionProps<Value>) {
+  return (
+    <Pill
+      role="radio"
+      label={label}
+      icon={chosen ? 'check' : undefined}
+      selected={chosen}
+      style={grid && styles.cell}
+      onPress={() => onChange(value)}
+    />
+  );
+}
+
 /** One of a few, all in view. */
 export function PillChoice<Value>({
   label,
@@ -25,14 +48,13 @@ export function PillChoice<Value>({
   return (
     <View role="radiogroup" aria-label={label} style={styles.pills}>
       {values.map(option => (
-        <Pill
+        <Option
           key={String(option)}
-          role="radio"
+          value={option}
           label={labelOf(option)}
-          icon={option === value ? 'check' : undefined}
-          selected={option === value}
-          style={grid && styles.cell}
-          onPress={() => onChange(option)}
+          chosen={option === value}
+          grid={grid}
+          onChange={onChange}
         />
       ))}
     </View>

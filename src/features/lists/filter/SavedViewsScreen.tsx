@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import type { SavedView } from '../../../core/model/settings/views';
-import { missingViews, placeView } from '../../../core/query';
+import { placeView, putView, viewsToRestore } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../shared/navigation';
 import { space, stylesHook } from '../../../shared/theme';
@@ -10,6 +10,7 @@ import {
   Page,
   SectionCard,
   Text,
+  useToast,
 } from '../../../shared/ui';
 import { EditViewSheet } from './EditViewSheet';
 import { useSavedViews } from './useSavedViews';
@@ -19,8 +20,22 @@ import { viewName, viewSummary } from './wording';
 export function SavedViewsScreen({ navigation }: ScreenProps<'SavedViews'>) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const toast = useToast();
   const [views, changeViews] = useSavedViews();
   const [editing, edit] = useSubjectSheet<SavedView>();
+
+  const restore = () =>
+    changeViews(
+      latest => viewsToRestore(latest).reduce(putView, latest),
+      () =>
+        toast({
+          message: t('filter.views.restored'),
+          action: {
+            label: t('common.undo'),
+            onPress: () => changeViews(() => views),
+          },
+        }),
+    );
 
   const renderView = (view: SavedView, position: number) => {
     const name = viewName(view);
@@ -36,6 +51,7 @@ export function SavedViewsScreen({ navigation }: ScreenProps<'SavedViews'>) {
         </View>
         <IconButton
           icon="arrow-upward"
+          repeatable
           label={t('filter.views.moveUp', { name })}
           tone="quiet"
           disabled={position === 0}
@@ -43,6 +59,7 @@ export function SavedViewsScreen({ navigation }: ScreenProps<'SavedViews'>) {
         />
         <IconButton
           icon="arrow-downward"
+          repeatable
           label={t('filter.views.moveDown', { name })}
           tone="quiet"
           disabled={position === views.length - 1}
@@ -64,13 +81,11 @@ export function SavedViewsScreen({ navigation }: ScreenProps<'SavedViews'>) {
         {t('filter.views.help')}
       </Text>
       <SectionCard>{views.map(renderView)}</SectionCard>
-      {missingViews(views).length > 0 && (
+      {viewsToRestore(views).length > 0 && (
         <Button
           variant="bare"
           label={t('filter.views.restore')}
-          onPress={() =>
-            changeViews(latest => [...latest, ...missingViews(latest)])
-          }
+          onPress={restore}
         />
       )}
       {editing && (

@@ -1,37 +1,31 @@
-import { useCallback, useState } from 'react';
 import { View } from 'react-native';
-import { currentView, withView } from '../../../core/query';
+import type { Kind } from '../../../core/model/item';
+import { withView } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
-import { useRootNavigation } from '../../../shared/navigation';
+import { useUpdateList } from '../../../shared/listState';
 import { stylesHook } from '../../../shared/theme';
 import { useSnapshot } from '../../../shared/tracker';
 import { IconButton, Segments } from '../../../shared/ui';
 import { SaveViewSheet } from './SaveViewSheet';
-import type { Controls } from './useListView';
-import { useReading } from './useReading';
+import { useSubjectSheet } from './useSubjectSheet';
+import { useViewCounts } from './useViewCounts';
 import { viewName } from './wording';
 
-/** The saved views, each with its unread comments on this tab. */
-export function ViewTabs({ controls }: { controls: Controls }) {
+interface Props {
+  kind: Kind;
+  viewId: string;
+  /** Whether the list shows something that the view does not. */
+  edited: boolean;
+}
+
+export function ViewTabs({ kind, viewId, edited }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useRootNavigation();
-  const { finder, scope, state, update } = controls;
+  const update = useUpdateList();
   const views = useSnapshot(({ settings }) => settings.savedViews);
-  const countsAreWhole = useSnapshot(({ phase }) => phase === 'ready');
-  // Null until the sheet is first wanted, so that typing does not redraw its form.
-  const [saving, setSaving] = useState<boolean | null>(null);
-  const current = currentView(views, state);
-  const [{ counts }] = useReading(
-    useCallback(() => finder.countUnread(scope, views), [finder, scope, views]),
-  );
-
-  const open = (id: string) => {
-    const view = views.find(saved => saved.id === id);
-    if (view) {
-      update(last => withView(last, view));
-    }
-  };
+  const counts = useViewCounts(kind, views);
+  const [saving, save] = useSubjectSheet();
+  const open = (id: string) => update(kind, last => withView(last, id));
 
   return (
     <View style={styles.row}>
@@ -41,10 +35,10 @@ export function ViewTabs({ controls }: { controls: Controls }) {
           options={views.map((view, at) => ({
             value: view.id,
             label: viewName(view),
-            count: countsAreWhole ? counts[at] : 0,
+            count: counts[at],
             testID: `view:${view.id}`,
           }))}
-          value={current.view?.id ?? ''}
+          value={viewId}
           onChange={open}
         />
       </View>
@@ -52,19 +46,13 @@ export function ViewTabs({ controls }: { controls: Controls }) {
         <IconButton
           icon="bookmark-add"
           label={t('filter.views.add')}
-          tone={current.edited ? 'accent' : 'quiet'}
+          tone={edited ? 'accent' : 'quiet'}
           size={20}
-          onPress={() => setSaving(true)}
+          onPress={() => save()}
         />
       </View>
-      {saving !== null && (
-        <SaveViewSheet
-          visible={saving}
-          onClose={() => setSaving(false)}
-          state={state}
-          onSaved={view => update(last => withView(last, view))}
-          onManage={() => navigation.navigate('SavedViews')}
-        />
+      {saving && (
+        <SaveViewSheet key={saving.key} kind={kind} {...saving.sheet} />
       )}
     </View>
   );

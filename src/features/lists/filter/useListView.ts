@@ -1,85 +1,88 @@
-import moment from 'moment';
+import { uniq } from 'es-toolkit/array';
 import { useCallback, useMemo, useState } from 'react';
 import type { Kind } from '../../../core/model/item';
 import {
   ALL_VIEW,
-  arrange,
-  Finder,
-  layoutOf,
+  groupItems,
+  toEntries,
   withGroupToggled,
+  withoutHidden,
   withView,
 } from '../../../core/query';
-import { useNow } from '../../../shared/item';
+import { useListState, useUpdateList } from '../../../shared/listState';
 import { useSnapshot } from '../../../shared/tracker';
-import { useListState } from './useListState';
-import { useReading } from './useReading';
-import { useSlices } from './useSlices';
+import { useFilterContext, useMatches } from './useMatches';
+import { useTypedFilter } from './useTypedFilter';
+import { useViewItems } from './useViewItems';
 
 /** One tab's list: filtered, sorted and grouped as the user has set it. */
 export function useListView(kind: Kind) {
-  const items = useSnapshot(snapshot => snapshot.items[kind]);
-  const hiddenSections = useSnapshot(({ settings }) => settings.hiddenSections);
-  const commentsOff = useSnapshot(({ settings }) => !settings.syncComments);
-  // Whole minutes, so that a render alone runs no query.
-  const now = moment(useNow()).startOf('minute').valueOf();
-  const [finder] = useState(() => new Finder());
-  const [state, update] = useListState(kind);
-  const [typing, setTyping] = useState<{ query: string; caret: number } | null>(
-    null,
-  );
-  const { query, collapsed } = state;
-  // A chip, view or label that rewrites the query ends the typing.
-  const caret = typing?.query === query ? typing.caret : null;
-  const layout = layoutOf(state);
+  const hidden = useSnapshot(({ settings }) => settings.hiddenSections);
+  const sectionOrder = useSnapshot(({ settings }) => settings.sectionOrder);
+  const context = useFilterContext(kind);
+  const state = useListState(kind);
+  const update = useUpdateList();
 
-  const scope = useMemo(
-    () => ({ items, hiddenSections, now, commentsOff }),
-    [items, hiddenSections, now, commentsOff],
-  );
-  const [found, searching] = useReading(
-    useCallback(
-      () => finder.find(scope, query, layout, caret),
-      [finder, scope, query, layout, caret],
-    ),
-  );
-  const { groups } = found;
-  const arrangement = useMemo(
-    () => arrange(groups, layout, collapsed),
-    [groups, layout, collapsed],
-  );
-  // While the keyboard rises, so that a list which nobody filters costs neither the time nor the memory.
-  const prepare = useCallback(
-    () => finder.prepareTyping(scope, layout),
-    [finder, scope, layout],
-  );
-  useSlices(caret === null ? null : prepare, 0);
+  const inView = useViewItems(state, context);
+  const { view, layout } = inView;
+  const typed = useTypedFilter(state.query, inView.items, context);
+  const { matches, searching } = useMatches(inView.items, typed.filter);
 
-  const clear = useCallback(
-    () => update(last => withView(last, ALL_VIEW)),
-    [update],
+  const asked = JSON.stringify([view.id, view.query, state.query.trim()]);
+  const [revealedFor, setRevealedFor] = useState('');
+  const revealed = revealedFor === asked;
+  const shown = useMemo(() => {
+    const terms = [...inView.filter.terms, ...typed.filter.terms];
+    return revealed ? matches : withoutHidden(matches, hidden, terms);
+  }, [matches, hidden, revealed, inView.filter, typed.filter]);
+  const groups = useMemo(
+    () => groupItems(shown, layout, sectionOrder),
+    [shown, layout, sectionOrder],
   );
-  const toggleGroup = useCallback(
-    (id: string) => update(last => withGroupToggled(last, id)),
-    [update],
+  const { entries, headerIndices } = useMemo(
+    () => toEntries(groups, layout, state.collapsed),
+    [groups, layout, state.collapsed],
   );
 
+  const narrowed = typed.filter.narrows;
   return {
-    ...arrangement,
     kind,
+    viewId: view.id,
+    entries,
+    headerIndices,
+    /** Matching items, each counted once. */
+    count: shown.length,
+    /** Every match once, in the list's order, those in collapsed groups too. */
+    items: () => uniq(groups.flatMap(group => group.items)),
     /** Items before any filter or hidden section. */
-    total: items.length,
-    filtered: found.filtered,
+    total: context.items.length,
+    /** Whether what is typed narrows the view. */
+    narrowed,
+    filtered: narrowed || inView.filter.narrows,
+    /** Matches that are left out because their section is hidden. */
+    hiddenCount: matches.length - shown.length,
     /** Stored text is still being read, so more may match. */
-    searching,
-    clear,
-    toggleGroup,
+    searching: searching || inView.searching,
     /** Changes when the user asks for another list, and never with a sync. */
-    token: JSON.stringify([query.trim(), layout]),
+    token: JSON.stringify([asked, layout, revealed]),
     sortField: layout.field,
+    grouping: layout.grouping,
+
+    showHidden: () => setRevealedFor(asked),
+    openView: (id: string) => update(kind, last => withView(last, id)),
+    /** Empties the field, or if that narrows nothing, opens All. */
+    clear: () =>
+      update(kind, last => ({
+        ...(narrowed ? last : withView(last, ALL_VIEW.id)),
+        query: '',
+      })),
+    toggleGroup: useCallback(
+      (id: string) => update(kind, last => withGroupToggled(last, id)),
+      [update, kind],
+    ),
     /** For `FilterBar`. */
-    controls: { finder, scope, state, update, setTyping, found },
+    controls: { state, context, inView, typed },
   };
 }
 
 export type ListView = ReturnType<typeof useListView>;
-export type Controls = ListView['controls'];

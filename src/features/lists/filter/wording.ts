@@ -1,42 +1,64 @@
+import { compact } from 'es-toolkit/array';
 import { ITEM_STATES, SECTIONS } from '../../../core/model/item';
 import {
   SUPPLIED_VIEWS,
   type Layout,
   type SavedView,
 } from '../../../core/model/settings/views';
+import { TURNS } from '../../../core/model/turn';
 import {
   examplesOf,
-  type Choice,
+  ME,
+  unescapeName,
+  waitGroup,
+  WAITS,
   type Facet,
-  type Fault,
+  type FacetChoice,
+  type FacetOption,
   type GroupHeader,
+  type QueryFault,
+  type Suggestion,
 } from '../../../core/query';
 import { t } from '../../../i18n';
 import { withEmoji } from '../../../shared/item';
 
-export function groupTitle({ by, name }: GroupHeader): string {
+export function groupTitle({ by, name, family }: GroupHeader): string {
   const section = SECTIONS.find(known => by === 'section' && known === name);
-  if (section) {
-    return t(`filter.sections.${section}`);
-  }
-  return name ? withEmoji(name) : t('filter.noLabel');
+  const turn = TURNS.find(known => by === 'reason' && known === name);
+  const wait = WAITS.find(on => by === 'reason' && waitGroup(on) === name);
+  if (section) return t(`filter.sections.${section}`);
+  if (turn) return t(`lists.turns.${turn}`);
+  if (wait) return t(`filter.waits.${wait}`);
+  if (name) return withEmoji(name);
+  if (family) return t('filter.family.none', { name: family });
+  return t(
+    `filter.none.${by === 'label' || by === 'milestone' ? by : 'reason'}`,
+  );
 }
 
-export const faultText = (fault: Fault): string =>
+export const faultText = (fault: QueryFault): string =>
   t(`filter.faults.${fault.kind}`, {
     key: 'key' in fault ? fault.key : '',
     value: 'value' in fault ? fault.value : '',
     examples: fault.kind === 'choice' ? examplesOf(fault.key).join(', ') : '',
   });
 
-export function valueText(facet: Facet, value: string): string {
+function valueText(facet: Facet, value: string): string {
   const state = ITEM_STATES.find(known => facet === 'state' && known === value);
-  return state ? t(`filter.states.${state}`) : withEmoji(value);
+  return state ? t(`filter.states.${state}`) : withEmoji(unescapeName(value));
 }
+
+export const optionText = (facet: Facet, { value, name }: FacetOption) =>
+  value === ME && name !== ME
+    ? t('filter.picker.me', { name })
+    : valueText(facet, name);
+
+export const suggestionText = ({ label, count }: Suggestion) =>
+  withEmoji(unescapeName(label)) + (count === null ? '' : ` · ${count}`);
 
 export function chipText(
   name: Facet,
-  { mode, values, excluded }: Choice,
+  { mode, values, excluded }: FacetChoice,
 ): string {
   const facet = t(`filter.facets.${name}`);
   const [first] = values;
@@ -65,14 +87,16 @@ export function viewName({ id, name }: SavedView): string {
   return supplied && !name ? t(`filter.views.supplied.${supplied.id}`) : name;
 }
 
-export function viewSummary({
-  query,
-  layout,
-}: Pick<SavedView, 'query' | 'layout'>) {
-  const arrangement = layout
-    ? [sortText(layout), t(`filter.sort.groupings.${layout.grouping}`)]
-    : [];
-  return [query.trim() || t('filter.views.everything'), ...arrangement].join(
-    ' · ',
-  );
-}
+export const layoutText = (layout: Layout) =>
+  compact([
+    sortText(layout),
+    t(`filter.sort.groupings.${layout.grouping}`),
+    layout.family,
+  ]).join(' · ');
+
+export const viewSummary = ({ query, layout, alerts }: SavedView) =>
+  compact([
+    query.trim() || t('filter.views.everything'),
+    layout && layoutText(layout),
+    alerts && t('filter.views.alerting'),
+  ]).join(' · ');

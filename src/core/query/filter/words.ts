@@ -1,0 +1,39 @@
+import type { Item } from '../../model/item';
+import { fold, holds } from '../fold';
+import { qualifiersIn, type Term } from '../parse/syntax';
+import { anyOf, type ItemTest } from './logic';
+
+export const PLACES = ['title', 'body', 'comments'] as const;
+export type Place = (typeof PLACES)[number];
+
+/** Where the words of a query are looked for. */
+export function placesOf(terms: readonly Term[]): Place[] {
+  const named = (negated: boolean) => {
+    const values = qualifiersIn(terms)
+      .filter(term => term.key === 'in' && term.negated === negated)
+      .flatMap(term => term.values.map(fold));
+    return PLACES.filter(place => values.includes(place));
+  };
+  const [wanted, unwanted] = [named(false), named(true)];
+  const places = (wanted.length || !unwanted.length ? wanted : PLACES).filter(
+    place => !unwanted.includes(place),
+  );
+  return places.length > 0 ? places : ['title'];
+}
+
+const titleOf = ({ row }: Item) => fold(row.title);
+
+export function titleTest(text: string) {
+  const holdsText = holds(text);
+  return (item: Item) => holdsText(titleOf(item));
+}
+
+export const textTest = (text: string, places: readonly Place[]) =>
+  anyOf(
+    places.map((place): ItemTest =>
+      place === 'title'
+        ? titleTest(text)
+        : (_item, found) =>
+            found?.some(each => each.place === place && each.text === text),
+    ),
+  );
