@@ -23,6 +23,9 @@ export interface Server extends Bases {
   tokenRejected: boolean;
 }
 
+/** How every screen and message names a server. Two accounts on one host share a label, so it holds the login. */
+export const serverName = ({ label, login }: Server) => `${label} (${login})`;
+
 export type Bucket = 'rest' | 'graphql';
 
 export interface Quota {

@@ -1,3 +1,4 @@
+import { serverName } from '../../../core/model/server';
 import { useTranslation } from '../../../i18n';
 import { useSnapshot } from '../../../shared/tracker';
 import { SectionCard, SwitchRow } from '../../../shared/ui';
@@ -13,14 +14,13 @@ export function PrivateServersCard() {
       title={t('alerts.privacy.title')}
       help={t('alerts.privacy.help')}
     >
-      {servers.map(({ id, label, login }) => (
+      {servers.map(server => (
         <SwitchRow
-          key={id}
+          key={server.id}
           icon="dns"
-          label={label}
-          help={login}
-          value={concealed.includes(id)}
-          onChange={hidden => conceal([id], hidden)}
+          label={serverName(server)}
+          value={concealed.includes(server.id)}
+          onChange={hidden => conceal([server.id], hidden)}
         />
       ))}
     </SectionCard>

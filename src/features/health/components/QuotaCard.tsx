@@ -1,5 +1,6 @@
 import {
   isPaused,
+  serverName,
   type Server,
   type ServerStatus,
 } from '../../../core/model/server';
@@ -63,7 +64,7 @@ export function QuotaCard() {
       {servers.map(server => (
         <LinkRow
           key={server.id}
-          label={server.label}
+          label={serverName(server)}
           help={quotaLines(server, statuses[server.id], now).join('\n')}
         />
       ))}

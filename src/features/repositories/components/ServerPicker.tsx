@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { Server } from '../../../core/model/server';
+import { serverName, type Server } from '../../../core/model/server';
 import { useTranslation } from '../../../i18n';
 import { space } from '../../../shared/theme';
 import { SheetOption } from '../../../shared/ui';
@@ -18,14 +18,13 @@ export function ServerPicker({ servers, value, onChange }: Props) {
       aria-label={t('repositories.add.server')}
       style={styles.choices}
     >
-      {servers.map(({ id, label, login }) => (
+      {servers.map(server => (
         <SheetOption
-          key={id}
+          key={server.id}
           icon="dns"
-          label={label}
-          help={login}
-          selected={id === value}
-          onPress={() => onChange(id)}
+          label={serverName(server)}
+          selected={server.id === value}
+          onPress={() => onChange(server.id)}
         />
       ))}
     </View>
