@@ -5,7 +5,7 @@ import { connected, summaryHarness, hide } from './support';
 const ALL = ['Crash on start', 'Fix login', 'Mend a typo'];
 const searches = surfaces =>
   surfaces.takeLog().filter(line => /^(search|clear)/.test(line));
-const ledgerKeys = keys => [...keys].filter(key => key.startsWith('search/'));
+const searchKeys = keys => [...keys].filter(key => key.startsWith('search/'));
 
 describe('an index with no limit', () => {
   it('holds the title, number and repository of each item, under its link', async () => {
@@ -123,7 +123,7 @@ describe('the record of what was sent', () => {
     ['pages', key => key !== 'search/sums'],
   ])('starts over when its %s are damaged', async (_, isDamaged) => {
     const { h, surfaces } = await connected();
-    for (const key of ledgerKeys(h.storage.values.keys()).filter(isDamaged)) {
+    for (const key of searchKeys(h.storage.values.keys()).filter(isDamaged)) {
       h.storage.values.set(key, '{"cut');
     }
     await h.restart();
@@ -149,11 +149,11 @@ describe('2,000 items', () => {
     h.storage.clearLog();
     await h.restart();
     await h.tracker.tick();
-    expect(ledgerKeys(h.storage.reads)).toEqual(['search/sums']);
+    expect(searchKeys(h.storage.reads)).toEqual(['search/sums']);
 
     h.github.repos[0].openIssue({ title: 'One more' });
     await h.sync();
-    const written = new Set(ledgerKeys(h.storage.writes));
+    const written = new Set(searchKeys(h.storage.writes));
     const bytes = [...written]
       .map(key => h.storage.values.get(key))
       .join('').length;

@@ -1,4 +1,4 @@
-import { summarizer } from '../../src/core/summary/summary';
+import { summarize } from '../../src/core/summary/summary';
 import { SECTIONS } from '../../src/core/model/item';
 import { parseLink } from '../../src/core/model/link';
 import { setLanguage, t } from '../../src/i18n';
@@ -54,6 +54,16 @@ describe('the widget', () => {
     expect(seen()).toEqual([2, 2]);
     await h.tracker.items.markRead([h.item(crash).key]);
     expect(seen()).toEqual([0, 0]);
+  });
+
+  it('counts My turn over both kinds, and follows Done with no sync', async () => {
+    const { h, surfaces, app } = await connected();
+    const review = app.openPull({ reviewers: ['me'] });
+    app.openIssue({ assignees: ['me'] });
+    await h.sync();
+    expect(surfaces.summary().turns).toEqual({ label: 'My turn', value: 2 });
+    await h.tracker.items.setDone([h.item(review).key], true);
+    expect(surfaces.summary().turns.value).toBe(1);
   });
 
   it('leaves out a muted item, and a snoozed one until it wakes', async () => {
@@ -212,11 +222,17 @@ describe('the summary', () => {
           ci: 'failure',
         }),
       );
-      const summary = summarizer(t)({
-        items: { pr, issue: [] },
-        totals: { unread: { pr: 9999 * pr.length, issue: 0 } },
-        settings: { privateServers: [] },
-      });
+      const summary = summarize(
+        {
+          items: { pr, issue: [] },
+          totals: {
+            unread: { pr: 9999 * pr.length, issue: 0 },
+            turns: { pr: pr.length, issue: 0 },
+          },
+          settings: { privateServers: [] },
+        },
+        t,
+      );
       expect(Buffer.byteLength(JSON.stringify(summary))).toBeLessThan(32_000);
       expect(summary.attentionNote).toBe('19980 more on your phone');
       expect(summary.latest[0].title).toBe(`a${character.repeat(98)}…`);

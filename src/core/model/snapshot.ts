@@ -47,3 +47,11 @@ export interface Snapshot {
   /** Grows when a new server, repository or option needs a sync. */
   syncWanted: number;
 }
+
+/** The lists are as old as the enabled server that synced longest ago. Null if none has synced. */
+export function oldestSyncAt({ servers, statuses }: Snapshot) {
+  const times = servers.flatMap(
+    ({ id, enabled }) => (enabled && statuses[id]?.lastSyncAt) || [],
+  );
+  return times.length > 0 ? Math.min(...times) : null;
+}

@@ -1,10 +1,10 @@
-import type { Snapshot } from '../model/snapshot';
+import { oldestSyncAt, type Snapshot } from '../model/snapshot';
 import type { TrackerState } from '../store/trackerState';
 import { updatePinned } from './pinned';
 import type { Surfaces, Translate } from './ports';
 import { updateSearch } from './search';
 import { entryPicker } from './searchEntries';
-import { summarizer, syncedAt } from './summary';
+import { summarize } from './summary';
 
 /** Keeps the widget, the watch and system search in step with the lists. */
 export function followSummary(
@@ -35,9 +35,8 @@ export function followSummary(
     t('summary.locale'),
   ];
 
-  const summarize = summarizer(t);
   follow(listed, async snapshot => {
-    const summary = summarize(snapshot);
+    const summary = summarize(snapshot, t);
     const json = snapshot.servers.length > 0 ? JSON.stringify(summary) : '';
     if (json !== (await surfaces.readSummary())) {
       await surfaces.writeSummary(json);
@@ -45,8 +44,8 @@ export function followSummary(
   });
 
   follow(
-    snapshot => [syncedAt(snapshot)],
-    snapshot => surfaces.writeSyncedAt(syncedAt(snapshot)),
+    snapshot => [oldestSyncAt(snapshot)],
+    snapshot => surfaces.writeSyncedAt(oldestSyncAt(snapshot) ?? 0),
   );
 
   follow(listed, snapshot => updatePinned(snapshot, surfaces, t));

@@ -32,6 +32,7 @@ type Word =
   | 'locale'
   | 'synced'
   | 'ago'
+  | 'turns'
   | 'unread'
   | 'pulls'
   | 'issues'

@@ -1,6 +1,5 @@
 import type { Item } from '../model/item';
 import { isActive } from '../model/rules';
-import type { ItemChanges } from './itemChanges';
 
 type Before = (a: Item, b: Item) => boolean;
 
@@ -27,7 +26,7 @@ export const mostRelevant: Before = (a, b) => {
 };
 
 /** The first few in order, for about one comparison an item. */
-function firstOf(items: readonly Item[], limit: number, before: Before) {
+export function firstOf(items: readonly Item[], limit: number, before: Before) {
   const first: Item[] = [];
   for (const item of items) {
     const last = first[limit - 1];
@@ -37,23 +36,4 @@ function firstOf(items: readonly Item[], limit: number, before: Before) {
     first.splice(limit);
   }
   return first;
-}
-
-/** Keeps the first few items, and goes through them all only when a change may have let an outsider in. */
-export function leaders(
-  limit: number,
-  before: Before,
-  qualifies: (item: Item) => boolean = () => true,
-) {
-  let first: readonly Item[] = [];
-  const among = (items: readonly Item[]) =>
-    firstOf(items.filter(qualifies), limit, before);
-  return ({ gone, come, all }: ItemChanges) => {
-    // Every outsider comes after this one.
-    const bar = first[limit - 1];
-    first = among(first.filter(item => !gone.has(item)).concat(come));
-    const last = first[limit - 1];
-    if (bar && (!last || before(bar, last))) first = among(all());
-    return first;
-  };
 }

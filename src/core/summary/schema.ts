@@ -38,6 +38,7 @@ export const summarySchema = z
     /** The words before and after the data's age. */
     synced: z.string(),
     ago: z.string(),
+    turns: count,
     unread: count,
     pulls: count,
     issues: count,

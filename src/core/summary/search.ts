@@ -7,17 +7,17 @@ import { toEntry, type Picked, type Wanted } from './searchEntries';
 import {
   differingPages,
   IN_DOUBT,
-  record,
+  recordSent,
   releasePages,
-  resetLedger,
-  type Line,
-} from './searchLedger';
+  forgetSent,
+  type SentEntry,
+} from './sentEntries';
 
 const BATCH = 500;
 /** Actions and background runs wait for a pass, so a large first index is spread over several. */
 const PASS_MS = 1500;
 
-type Step = Wanted | (Line & { fingerprint: null });
+type Step = Wanted | (SentEntry & { fingerprint: null });
 
 /** What must go or change, which cannot wait, and what is merely missing. */
 function compare(
@@ -25,13 +25,13 @@ function compare(
   held: ReadonlyMap<number, Record<string, number>>,
 ) {
   const keys = new Set(candidates.map(({ key }) => key));
-  const wrong: Step[] = [...held].flatMap(([page, lines]) =>
-    Object.keys(lines)
+  const wrong: Step[] = [...held].flatMap(([page, sent]) =>
+    Object.keys(sent)
       .filter(key => !keys.has(key))
       .map(key => ({ page, key, fingerprint: null })),
   );
   const missing: Step[] = [];
-  // In the ledger's order, a batch touches few of its pages.
+  // In page order, a batch touches few pages.
   for (const entry of candidates.sort((a, b) => a.page - b.page)) {
     const fingerprint = held.get(entry.page)?.[entry.key];
     if (fingerprint === undefined) missing.push(entry);
@@ -41,7 +41,7 @@ function compare(
 }
 
 async function send(store: Store, surfaces: Surfaces, steps: Step[]) {
-  await record(
+  await recordSent(
     store,
     steps.map(({ page, key }) => ({ page, key, fingerprint: IN_DOUBT })),
   );
@@ -51,7 +51,7 @@ async function send(store: Store, surfaces: Surfaces, steps: Step[]) {
       .filter(step => step.fingerprint === null)
       .map(({ key }) => linkTo(key)),
   );
-  await record(store, steps);
+  await recordSent(store, steps);
 }
 
 /** Sends the difference between the wanted entries and the system's. False if some are left for the next pass. */
@@ -63,7 +63,7 @@ export async function updateSearch(
   const deadline = now() + PASS_MS;
   let held = await differingPages(store, sums);
   if (!held) {
-    await resetLedger(store, () => surfaces.clearSearch());
+    await forgetSent(store, () => surfaces.clearSearch());
     held = new Map(sums.map((_, page) => [page, {}]));
   }
   if (held.size === 0) return true;

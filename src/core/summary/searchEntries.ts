@@ -1,15 +1,15 @@
+import { memoize } from 'es-toolkit/function';
+import { difference } from '../model/difference';
 import { referenceOf, itemKey, type Item } from '../model/item';
 import { linkTo } from '../model/link';
-import { memoize } from 'es-toolkit/function';
 import type { Snapshot } from '../model/snapshot';
-import { itemChanges } from './itemChanges';
 import { titler, type Titler } from './naming';
 import type { SearchEntry, Translate } from './ports';
-import { leaders, mostRelevant } from './ranking';
-import { emptySums, PAGES, type Line } from './searchLedger';
+import { firstOf, mostRelevant } from './ranking';
+import { emptySums, PAGES, type SentEntry } from './sentEntries';
 
 /** An entry that system search should hold. */
-export interface Wanted extends Line {
+export interface Wanted extends SentEntry {
   fingerprint: number;
   item: Item;
   title: string;
@@ -18,7 +18,7 @@ export interface Wanted extends Line {
 
 /** All that system search should hold. */
 export interface Picked {
-  /** Of the fingerprints on each of the ledger's pages. */
+  /** Of the fingerprints on each stored page. */
   sums: readonly number[];
   /** Makes the entries of some pages. None is kept, since there can be one for every item. */
   on(pages: { has(page: number): boolean }): Wanted[];
@@ -61,13 +61,11 @@ function add(sums: number[], { page, fingerprint }: Wanted, sign: 1 | -1) {
   sums[page] = (sums[page] ?? 0) + sign * fingerprint;
 }
 
-type Picker = (items: Snapshot['items'], titleOf: Titler) => Picked;
+type Picker = (items: readonly Item[], titleOf: Titler) => Picked;
 
 function mostRelevantItems(limit: number): Picker {
-  const changesIn = itemChanges();
-  const first = leaders(limit, mostRelevant);
   return (items, titleOf) => {
-    const wanted = first(changesIn(items)).map((item, rank) =>
+    const wanted = firstOf(items, limit, mostRelevant).map((item, rank) =>
       want(item, titleOf(item), rank),
     );
     const sums = emptySums();
@@ -76,26 +74,25 @@ function mostRelevantItems(limit: number): Picker {
   };
 }
 
-/** An index that takes everything does its own ranking. */
+/** An index that takes everything does its own ranking. Only changed items are hashed: 20,000 titles take Hermes over 70 ms. */
 function everyItem(): Picker {
-  const changesIn = itemChanges();
+  let earlier: readonly Item[] = [];
   const sums = emptySums();
   return (items, titleOf) => {
-    const { gone, come, all } = changesIn(items);
+    const { gone, come } = difference(earlier, items);
+    earlier = items;
     const wanted = (item: Item) => want(item, titleOf(item), 0);
     gone.forEach(item => add(sums, wanted(item), -1));
     come.forEach(item => add(sums, wanted(item), 1));
     return {
       sums,
       on: pages =>
-        all()
-          .filter(item => pages.has(pageOf(hashKey(item))))
-          .map(wanted),
+        items.filter(item => pages.has(pageOf(hashKey(item)))).map(wanted),
     };
   };
 }
 
-/** Gives the entries for each snapshot in turn, and hashes only the items that changed. */
+/** Gives the entries for each snapshot in turn. */
 export function entryPicker(limit: number, t: Translate) {
   let current: { wording: string; pick: Picker } | undefined;
   return ({ items, settings: { privateServers } }: Snapshot) => {
@@ -104,7 +101,10 @@ export function entryPicker(limit: number, t: Translate) {
       const pick = limit === Infinity ? everyItem() : mostRelevantItems(limit);
       current = { wording, pick };
     }
-    return current.pick(items, titler(privateServers, t));
+    return current.pick(
+      items.pr.concat(items.issue),
+      titler(privateServers, t),
+    );
   };
 }
 

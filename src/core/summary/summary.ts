@@ -1,13 +1,11 @@
 import { present } from '../model/collections';
-import { referenceOf, type Item } from '../model/item';
+import { referenceOf, SECTIONS, type Item } from '../model/item';
 import { linkTo } from '../model/link';
 import { isActive } from '../model/rules';
 import type { Snapshot } from '../model/snapshot';
-import { Census } from './census';
-import { itemChanges } from './itemChanges';
 import { shorten, titler, type Titler } from './naming';
 import type { Translate } from './ports';
-import { hasNews, leaders, mostRelevant, newest } from './ranking';
+import { firstOf, hasNews, mostRelevant, newest } from './ranking';
 import { SUMMARY_VERSION, type Summary, type SummaryItem } from './schema';
 
 const LATEST_ITEMS = 3;
@@ -16,14 +14,19 @@ const WATCH_ITEMS = 20;
 const unreadText = (count: number, t: Translate) =>
   count > 0 ? t('summary.unreadCount', { count }) : null;
 
-const sectionsOf = ({ sections }: Census, t: Translate) =>
-  [...sections]
-    .filter(([, { total }]) => total > 0)
-    .map(([section, { total, unread }]) => ({
-      label: t(`filter.sections.${section}`),
-      total,
-      status: unreadText(unread, t) ?? '',
-    }));
+function countItems(items: readonly Item[]) {
+  const open = { pr: 0, issue: 0 };
+  const sections = new Map(
+    SECTIONS.map(section => [section, { total: 0, unread: 0 }]),
+  );
+  for (const { section, badgeCount, row } of items) {
+    const counts = sections.get(section)!;
+    counts.total += 1;
+    counts.unread += badgeCount;
+    if (row.state === 'open') open[row.kind] += 1;
+  }
+  return { open, sections };
+}
 
 function attentionNote(count: number, t: Translate) {
   if (count === 0) return t('summary.nothingNew');
@@ -46,41 +49,40 @@ const brief = (item: Item, titleOf: Titler, t: Translate): SummaryItem => ({
 
 type Listed = Pick<Snapshot, 'items' | 'totals' | 'settings'>;
 
-/** Gives the summary of each snapshot in turn. */
-export function summarizer(t: Translate) {
-  const changesIn = itemChanges();
-  const census = new Census();
-  const latest = leaders(LATEST_ITEMS, newest, isActive);
-  const attention = leaders(WATCH_ITEMS, mostRelevant, hasNews);
-  return ({ items, totals, settings }: Listed): Summary => {
-    const changes = changesIn(items);
-    const titleOf = titler(settings.privateServers, t);
-    census.update(changes);
-    return {
-      version: SUMMARY_VERSION,
-      locale: t('summary.locale'),
-      synced: t('summary.synced'),
-      ago: t('summary.ago'),
-      unread: {
-        label: t('summary.unread'),
-        value: totals.unread.pr + totals.unread.issue,
-      },
-      pulls: { label: t('summary.pulls'), value: census.open.pr },
-      issues: { label: t('summary.issues'), value: census.open.issue },
-      latest: latest(changes).map(item => brief(item, titleOf, t)),
-      sections: sectionsOf(census, t),
-      attention: attention(changes).map(item => brief(item, titleOf, t)),
-      attentionNote: attentionNote(census.withNews, t),
-    };
+export function summarize(
+  { items, totals, settings }: Listed,
+  t: Translate,
+): Summary {
+  const all = items.pr.concat(items.issue);
+  const { open, sections } = countItems(all);
+  const active = all.filter(isActive);
+  const withNews = active.filter(hasNews);
+  const titleOf = titler(settings.privateServers, t);
+  const briefs = (first: Item[]) => first.map(item => brief(item, titleOf, t));
+  return {
+    version: SUMMARY_VERSION,
+    locale: t('summary.locale'),
+    synced: t('summary.synced'),
+    ago: t('summary.ago'),
+    turns: {
+      label: t('summary.turns'),
+      value: totals.turns.pr + totals.turns.issue,
+    },
+    unread: {
+      label: t('summary.unread'),
+      value: totals.unread.pr + totals.unread.issue,
+    },
+    pulls: { label: t('summary.pulls'), value: open.pr },
+    issues: { label: t('summary.issues'), value: open.issue },
+    latest: briefs(firstOf(active, LATEST_ITEMS, newest)),
+    sections: [...sections]
+      .filter(([, { total }]) => total > 0)
+      .map(([section, { total, unread }]) => ({
+        label: t(`filter.sections.${section}`),
+        total,
+        status: unreadText(unread, t) ?? '',
+      })),
+    attention: briefs(firstOf(withNews, WATCH_ITEMS, mostRelevant)),
+    attentionNote: attentionNote(withNews.length, t),
   };
-}
-
-/** The data is as old as its oldest part. 0 if nothing has synced. */
-export function syncedAt({ servers, statuses }: Snapshot) {
-  const times = present(
-    servers.map(({ id, enabled }) =>
-      enabled ? statuses[id]?.lastSyncAt : null,
-    ),
-  );
-  return times.length > 0 ? Math.min(...times) : 0;
 }

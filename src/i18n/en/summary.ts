@@ -3,6 +3,7 @@ export const summary = {
   locale: 'en',
   synced: 'Synced',
   ago: ' ago',
+  turns: 'My turn',
   unread: 'Unread',
   pulls: 'Open PRs',
   issues: 'Open issues',
@@ -14,7 +15,8 @@ export const summary = {
   untitled: { pr: 'Pull request', issue: 'Issue' },
   /** Shown when there is no summary. `npm run generate:native` makes string resources of these. */
   native: {
-    widget_description: 'Unread comments, open items and the latest updates.',
+    widget_description:
+      'What needs you, unread comments, open items and the latest updates.',
     widget_empty: 'Open the app to see your pull requests and issues here.',
     watch_empty: 'Open PR Tracker on your phone to see what is new.',
     complication_name: 'Unread comments',

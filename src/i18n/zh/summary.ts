@@ -5,6 +5,7 @@ export const summary: Translated<typeof english> = {
   locale: 'zh-Hans',
   synced: '同步于',
   ago: '前',
+  turns: '轮到我',
   unread: '未读',
   pulls: '开放的 PR',
   issues: '开放的议题',
@@ -13,7 +14,7 @@ export const summary: Translated<typeof english> = {
   nothingNew: '暂无新动态',
   untitled: { pr: '拉取请求', issue: '议题' },
   native: {
-    widget_description: '未读评论、开放的条目和最新动态。',
+    widget_description: '等你处理的条目、未读评论、开放的条目和最新动态。',
     widget_empty: '打开应用，即可在这里查看拉取请求和议题。',
     watch_empty: '在手机上打开 PR Tracker，即可查看新动态。',
     complication_name: '未读评论',

@@ -27,6 +27,7 @@ const sample: Summary = {
   locale: 'en',
   synced: 'Synced',
   ago: ' ago',
+  turns: { label: 'My turn', value: 1 },
   unread: { label: 'Unread', value: 2 },
   pulls: { label: 'Open PRs', value: 1 },
   issues: { label: 'Open issues', value: 0 },

@@ -17,6 +17,7 @@
         android:id="@+id/label"
         android:layout_width="match_parent"
         android:layout_height="wrap_content"
-        android:singleLine="true"
+        android:ellipsize="end"
+        android:maxLines="2"
         style="@style/Quiet" />
 </LinearLayout>

@@ -13,7 +13,7 @@ export const IN_DOUBT = -1;
 
 type Page = Record<ItemKey, number>;
 
-export interface Line {
+export interface SentEntry {
   page: number;
   key: ItemKey;
   /** Null for an entry that is gone. */
@@ -27,7 +27,7 @@ const sumOf = (page: Page) =>
 
 export const emptySums = () => new Array<number>(PAGES).fill(0);
 
-/** The pages whose sums are not the wanted ones, or null if the ledger is new or damaged. */
+/** The pages whose sums are not the wanted ones, or null if nothing is stored or it is damaged. */
 export async function differingPages(store: Store, wanted: readonly number[]) {
   await store.load([sumsSlot]);
   const sums = store.get(sumsSlot);
@@ -35,7 +35,7 @@ export async function differingPages(store: Store, wanted: readonly number[]) {
   const pages = [...sums.keys()].filter(page => sums[page] !== wanted[page]);
   await store.load(pages.map(pageSlot));
   const held = new Map(pages.map(page => [page, store.get(pageSlot(page))]));
-  return [...held].every(([page, lines]) => sumOf(lines) === sums[page])
+  return [...held].every(([page, sent]) => sumOf(sent) === sums[page])
     ? held
     : null;
 }
@@ -43,8 +43,8 @@ export async function differingPages(store: Store, wanted: readonly number[]) {
 export const releasePages = (store: Store, pages: readonly number[]) =>
   store.unload(pages.map(pageSlot));
 
-/** Empties the ledger. The sums go first and return last, so one that is cut short starts over. */
-export async function resetLedger(store: Store, clear: () => Promise<void>) {
+/** Empties the index and what is stored about it. The sums go first and return last, so a kill makes it start over. */
+export async function forgetSent(store: Store, clear: () => Promise<void>) {
   await store.update(draft => draft.remove(sumsSlot.key));
   await clear();
   await store.purge('search/');
@@ -52,10 +52,10 @@ export async function resetLedger(store: Store, clear: () => Promise<void>) {
 }
 
 /** The pages must be loaded. */
-export const record = (store: Store, lines: readonly Line[]) =>
+export const recordSent = (store: Store, sent: readonly SentEntry[]) =>
   store.update(draft => {
     const pages = new Map<number, Page>();
-    for (const { page, key, fingerprint } of lines) {
+    for (const { page, key, fingerprint } of sent) {
       const held = pages.get(page) ?? { ...draft.get(pageSlot(page)) };
       if (fingerprint === null) delete held[key];
       else held[key] = fingerprint;
