@@ -90,7 +90,7 @@ test('a long press offers the same actions', async ({ app }) => {
   );
 });
 
-test('a custom snooze refuses the past, and can be ended early', async ({
+test('a custom snooze refuses the past, keeps its date, and can be ended early', async ({
   app,
   page,
 }) => {
@@ -104,6 +104,10 @@ test('a custom snooze refuses the past, and can be ended early', async ({
   await expect(app.row('acme/app#1')).toContainText(
     'Snoozed until Mar 4, 2099 9:30 AM',
   );
+
+  await chooseFromMenu(app.row('acme/app#1'), 'Snooze', 'Custom date');
+  await expect(page.getByLabel('Snooze until')).toHaveValue('2099-03-04T09:30');
+  await app.button('Cancel').click();
 
   await chooseFromMenu(app.row('acme/app#1'), 'Snooze', 'End snooze');
   await expectListed(page, ALL);
@@ -164,8 +168,8 @@ test('relative times move on by themselves', async ({
   clock,
   network,
 }) => {
-  await expect(app.row('acme/app#3')).toContainText('2h');
+  await expect(app.row('acme/app#3')).toContainText('2 h');
   await network.setOffline(true);
   await clock.advance(61 * MINUTE);
-  await expect(app.row('acme/app#3')).toContainText('3h');
+  await expect(app.row('acme/app#3')).toContainText('3 h');
 });

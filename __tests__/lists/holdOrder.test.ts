@@ -22,6 +22,7 @@ function shown(held, latest, { unlisted = [], touching = false } = {}) {
   const entries = holdOrder({
     held: entriesOf(held),
     latest: entriesOf(latest),
+    actedOn: new Set(),
     find,
     touching,
   });

@@ -1,127 +1,116 @@
-import { act, render, screen } from '@testing-library/react-native';
-import { rowSettings } from '../../src/core/model/settings/display';
-import { ItemRow } from '../../src/shared/item';
+import { screen } from '@testing-library/react-native';
 import { colorsFor } from '../../src/shared/theme';
-import { TrackerContext } from '../../src/shared/tracker';
-import { createHarness, DAY, HOUR } from '../support/harness';
-import { makeItem } from '../support/makeItem';
+import { DAY, HOUR } from '../support/harness';
+import { labelsNamed, NOW, showRow } from './showRow';
 
-async function showRow(overrides = {}) {
-  const { tracker, clock } = createHarness();
-  await tracker.open();
-  const item = makeItem({
-    row: {
-      number: 12,
-      title: 'Fix <b>login</b>',
-      author: 'quinn',
-      createdAt: clock.now() - 3 * DAY,
-      updatedAt: clock.now() - 2 * HOUR,
-      commentCount: 77,
-      milestone: 'v2',
-      assignees: ['ada', 'lin'],
-      pull: {
-        head: 'fix',
-        base: 'main',
-        additions: 4,
-        deletions: 9,
-        draft: true,
-        conflict: true,
-        reviewRequested: true,
-      },
-    },
-    labels: ['bug', 'ui'].map(name => ({
-      name,
-      color: 'd73a4a',
-      description: '',
-    })),
-    ci: 'pending',
-    turn: 'mention',
-    unreadCount: 3,
-    ...overrides,
-  });
-  await render(
-    <TrackerContext value={tracker}>
-      <ItemRow item={item} />
-    </TrackerContext>,
-  );
-  return patch => act(() => tracker.updateSettings(patch));
-}
+const shows = text => expect(screen.getByText(text)).toBeTruthy();
+const speaks = name => expect(screen.getByLabelText(name)).toBeTruthy();
 
-const text = words => () =>
-  screen.queryByText(words, { includeHiddenElements: true }) !== null;
-const id = testID => () => screen.queryByTestId(testID) !== null;
-const title = () => screen.getByText('Fix <b>login</b>');
-const ground = () =>
-  screen
-    .getByTestId('label:bug')
-    .props.style.find(part => part?.backgroundColor).backgroundColor;
-const labelOrder = () =>
-  screen
-    .getAllByTestId(/^label:/)
-    .map(chip => chip.props.testID)
-    .join();
-
-/** For each option: a new value, what to look at, and what that is before and after. */
-const options = {
-  compactRows: [true, text('Review requested'), true, false],
-  titleLines: [3, () => title().props.numberOfLines, 2, 3],
-  timeFormat: ['absolute', text(/\d:\d\d [AP]M/), false, true],
-  timeField: ['created', text('3d'), false, true],
-  showAvatars: [false, text('Q'), true, false],
-  showRepository: [false, text('acme/app'), true, false],
-  showNumber: [false, text('#12'), true, false],
-  showAuthor: [false, text(/quinn/), true, false],
-  showTime: [false, text('2h'), true, false],
-  showServer: [true, text(/github\.com/), false, true],
-  showStatus: [false, id('status-dot'), true, false],
-  showLabels: [false, id('label:bug'), true, false],
-  showTurn: [false, text('Awaits your reply'), true, false],
-  showDraft: [false, text('Draft'), true, false],
-  showReviewRequest: [false, text('Review requested'), true, false],
-  showConflict: [false, text('Conflict'), true, false],
-  showCommentCount: [true, text('77'), false, true],
-  showBranches: [true, text('fix → main'), false, true],
-  showLinesChanged: [true, text('+4 −9'), false, true],
-  showMilestone: [true, text('v2'), false, true],
-  showAssignees: [true, text('ada, lin'), false, true],
-  labelStyle: ['filled', () => ground() === '#d73a4a', false, true],
-  pinnedLabels: [
-    ['ui'],
-    labelOrder,
-    'label:bug,label:ui',
-    'label:ui,label:bug',
-  ],
-  hiddenLabels: [['bug'], labelOrder, 'label:bug,label:ui', 'label:ui'],
-};
-
-test.each(Object.keys(rowSettings))('%s changes the row', async key => {
-  const [value, look, before, after] = options[key];
-  const change = await showRow();
-  expect(look()).toBe(before);
-  await change({ [key]: value });
-  expect(look()).toBe(after);
+test.each([
+  ['review', 'me', 'Review requested'],
+  ['review', 'acme/core', 'Review for core'],
+  ['commits', null, 'New commits'],
+  ['mention', 'acme/core', 'Awaits your reply'],
+  ['assigned', null, 'Assigned to you'],
+  ['changes', null, 'Changes requested'],
+  ['ci', null, 'Fix CI'],
+  ['conflict', null, 'Conflict'],
+  ['merge', null, 'Ready to merge'],
+])('the turn %s, asked of %s, reads "%s" once', async (turn, asked, text) => {
+  await showRow({ turn, asked, row: { pull: { conflict: true } } });
+  shows(text);
 });
 
-test('a compact row still speaks the marks that it draws as icons', async () => {
-  const change = await showRow();
+test.each([
+  ['reviewers', ['ana', 'bo'], 'ana, bo · 2 d'],
+  ['reviewers', ['acme/web', 'bo', 'cy', 'di'], 'web, bo +2 · 2 d'],
+  ['reviewers', [], 'Review · 2 d'],
+  ['queue', [], 'In merge queue · 2 d'],
+])('a wait on %s %j reads "%s"', async (on, who, text) => {
+  await showRow({
+    waiting: { on, who, since: NOW - 2 * DAY },
+    row: { pull: { inMergeQueue: on === 'queue' } },
+  });
+  shows(text);
+  expect(screen.queryByText('In merge queue')).toBeNull();
+});
+
+test.each([
+  [{ state: 'merged' }, 'Merged', false],
+  [{ state: 'closed' }, 'Closed', false],
+  [{ kind: 'issue', state: 'closed' }, 'Completed', true],
+  [
+    { kind: 'issue', state: 'closed', closeReason: 'not_planned' },
+    'Not planned',
+    true,
+  ],
+  [{ pull: { inMergeQueue: true } }, 'In merge queue', true],
+])('%j reads "%s"; under its section too: %s', async (row, text, repeated) => {
+  await showRow({ row });
+  shows(text);
+  await showRow({ row }, { underSection: true });
+  expect(screen.queryByText(text) !== null).toBe(repeated);
+});
+
+test.each([
+  [{ author: 'ana' }, 'app #12 · ana assigned you · 2 h'],
+  [{ author: 'me' }, 'app #12 · ana assigned you · 2 h'],
+  [{ author: 'bo' }, 'app #12 by bo · ana assigned you · 2 h'],
+  [
+    { author: 'bo', myReply: { at: NOW - HOUR } },
+    'app #12 by bo · You replied · 1 h',
+  ],
+])('the second line of %j is "%s"', async (row, text) => {
+  await showRow({
+    row: { ...row, number: 12 },
+    lastEvent: { type: 'assignment', actor: 'ana', at: NOW - 2 * HOUR },
+  });
+  expect(screen.getByText(/^app #12/).parent).toHaveTextContent(text);
+});
+
+test('review state counts each verdict and those awaited', async () => {
+  const verdicts = [
+    { login: 'ana', state: 'approved' },
+    { login: 'bo', state: 'approved' },
+    { login: 'cy', state: 'changes_requested' },
+    { login: 'di', state: 'commented' },
+  ];
+  await showRow({
+    row: { pull: { verdicts, requested: ['ed', 'acme/web'], unnamedTeams: 1 } },
+  });
+  ['2 approved', '1 asked for changes', '3 yet to review'].forEach(speaks);
+});
+
+test('a narrow or compact row still speaks what it draws as an icon', async () => {
+  const change = await showRow(
+    {
+      turn: 'mention',
+      labels: labelsNamed('bug'),
+      row: { pull: { draft: true, conflict: true } },
+    },
+    { room: 320 },
+  );
+  shows('Awaits your reply');
+  ['Draft', 'Conflict'].forEach(speaks);
   await change({ compactRows: true });
-  for (const name of ['Review requested', 'Conflict', 'Draft', 'CI pending']) {
-    expect(screen.getByRole('img', { name })).toBeTruthy();
-  }
+  ['Awaits your reply', 'Draft', 'Conflict'].forEach(speaks);
 });
 
 test('a muted row is grey, and says so', async () => {
-  await showRow({ muted: true });
-  const { quiet, quietTint } = colorsFor('light', 'blue');
-  expect(title()).toHaveStyle({ color: quiet });
-  expect(ground()).toBe(quietTint);
-  expect(screen.getByTestId('unread-count')).toHaveStyle({
-    backgroundColor: quietTint,
+  await showRow({
+    muted: true,
+    unreadCount: 3,
+    labels: labelsNamed('bug'),
+    row: { title: 'Fix login' },
   });
-  expect(screen.getByText('Muted')).toBeTruthy();
+  const { quiet, quietTint } = colorsFor('light', 'blue');
+  expect(screen.getByText('Fix login')).toHaveStyle({ color: quiet });
+  for (const id of ['label:bug', 'unread-count'])
+    expect(screen.getByTestId(id)).toHaveStyle({ backgroundColor: quietTint });
+  shows('Muted');
 });
 
-test('a read row has no count', async () => {
-  await showRow({ unreadCount: 0 });
-  expect(screen.queryByTestId('unread-count')).toBeNull();
+test('a read row has neither count nor dot', async () => {
+  await showRow({});
+  expect(screen.queryByTestId(/unread-count|unseen-dot/)).toBeNull();
 });

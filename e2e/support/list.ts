@@ -25,15 +25,17 @@ export const scrollList = (page: Page, top: number) =>
     .getByTestId('item-list')
     .evaluate((list, to) => (list.scrollTop = to), top);
 
-/** Drags a row to the left, and leaves its actions showing. */
-export async function swipe(row: Locator) {
+/** Drags a row sideways. Unless told how far, it leaves the row's buttons showing. */
+export async function swipe(row: Locator, from = 280, to = 30) {
   const { mouse } = row.page();
-  await row.hover({ position: { x: 280, y: 14 } });
+  await row.hover({ position: { x: from, y: 14 } });
   const { x, y } = await row.boundingBox();
   await mouse.down();
-  await mouse.move(x + 30, y + 14, { steps: 10 });
+  await mouse.move(x + to, y + 14, { steps: 10 });
   await mouse.up();
 }
+
+export const longSwipe = (row: Locator) => swipe(row, 60, 280);
 
 export const longPress = (target: Locator) => target.click({ delay: 800 });
 

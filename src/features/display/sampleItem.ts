@@ -56,7 +56,12 @@ export function sampleItem(server: Server, now: number): Item {
     asked: server.login,
     waiting: null,
     waitingSince: null,
-    lastEvent: null,
+    lastEvent: {
+      id: 'sample',
+      type: 'mention',
+      actor: 'octocat',
+      at: now - 2 * HOUR_MS,
+    },
     unread: [],
     unreadCount: 2,
     badgeCount: 2,

@@ -7,6 +7,8 @@ interface Hold {
   /** The list as it stood when the reader scrolled or touched it. */
   held: Entries;
   latest: Entries;
+  /** Items that the user has acted on during the hold. */
+  actedOn: ReadonlySet<ItemKey>;
   find: (key: ItemKey) => Item | undefined;
   /** While a finger is down, not even a deleted item gives up its place. */
   touching: boolean;
@@ -19,6 +21,16 @@ const sameOrder = (a: Entries, b: Entries) =>
 /** A sync replaces an item's row, and the user's choices never do. */
 const wasSynced = (before: Item, now: Item) =>
   before.row !== now.row || before.ci !== now.ci;
+
+/** The items of these entries that have changed since, and not by a sync. */
+export const changedByUser = (entries: Entries, find: Hold['find']) =>
+  entries.flatMap(entry => {
+    if (entry.type === 'header') return [];
+    const item = find(entry.item.key);
+    return item && item !== entry.item && !wasSynced(entry.item, item)
+      ? item.key
+      : [];
+  });
 
 /** A sync can end a snooze, with a mention, but never starts one. */
 const snoozeChanged = (before: Item, now: Item) =>
@@ -33,6 +45,7 @@ const snoozeChanged = (before: Item, now: Item) =>
 export function holdOrder({
   held,
   latest,
+  actedOn,
   find,
   touching,
 }: Hold): Entries | null {
@@ -53,7 +66,9 @@ export function holdOrder({
     }
     if (current) {
       kept.push(current);
-    } else if (item ? wasSynced(entry.item, item) : touching) {
+    } else if (
+      item ? wasSynced(entry.item, item) && !actedOn.has(item.key) : touching
+    ) {
       kept.push({ type: 'item', key: entry.key, item: item ?? entry.item });
     }
   }

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
 import type { CiState } from '../../core/model/item';
-import { useTranslation } from '../../i18n';
+import { t } from '../../i18n';
 import { Icon } from '../ui';
 
 const looks = {
@@ -15,16 +14,11 @@ interface Props {
 }
 
 /** Each state has a shape of its own, as well as a colour. */
-export function CiDot({ state, testID = 'status-dot' }: Props) {
-  const { t } = useTranslation();
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={t(`lists.ci.${state}`)}
-      testID={testID}
-    >
-      <Icon size={17} {...looks[state]} />
-    </View>
-  );
-}
+export const CiDot = ({ state, testID = 'status-dot' }: Props) => (
+  <Icon
+    size={16}
+    {...looks[state]}
+    label={t(`lists.ci.${state}`)}
+    testID={testID}
+  />
+);

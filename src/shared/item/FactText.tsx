@@ -1,9 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import type { Item, Row } from '../../core/model/item';
 import type { Wait } from '../../core/model/turn';
-import { useTranslation } from '../../i18n';
 import { Chip, Icon, Text } from '../ui';
-import { stateFact, turnFact, waitFact, type Fact } from './facts';
+import {
+  detailedState,
+  stateFact,
+  turnFact,
+  waitFact,
+  type Fact,
+} from './facts';
 import { useNow } from './useNow';
 
 /** It has no pill, so that only labels look like labels. */
@@ -15,27 +20,39 @@ export function FactText({ icon, tone, text, spoken }: Fact) {
       style={styles.fact}
     >
       <Icon name={icon} size={14} tone={tone} />
-      <Text variant="meta" tone={tone} numberOfLines={1} style={styles.text}>
+      <Text
+        variant={tone === 'quiet' ? 'caption' : 'meta'}
+        tone={tone}
+        numberOfLines={1}
+        style={styles.text}
+      >
         {text}
       </Text>
     </View>
   );
 }
 
-const WaitText = ({ wait }: { wait: Wait }) => (
-  <FactText {...waitFact(wait, useNow())} />
+/** Draws the icon alone, and only speaks the words. */
+export const FactIcon = ({ icon, tone, text }: Fact) => (
+  <Icon name={icon} size={15} tone={tone} label={text} />
+);
+
+export const WaitText = ({ wait, row }: { wait: Wait; row: Row }) => (
+  <FactText {...waitFact(wait, row, useNow())} />
 );
 
 /** Why an item is the user's turn, or on whom it waits, or nothing. */
-export function TurnText({ item: { turn, asked, waiting } }: { item: Item }) {
-  useTranslation();
+export function TurnText({
+  item: { turn, asked, waiting, row },
+}: {
+  item: Item;
+}) {
   if (turn) return <FactText {...turnFact(turn, asked)} />;
-  return waiting && <WaitText wait={waiting} />;
+  return waiting && <WaitText wait={waiting} row={row} />;
 }
 
 export function StateChip({ row }: { row: Row }) {
-  useTranslation();
-  const { icon, tone, text } = stateFact(row);
+  const { icon, tone, text } = stateFact(detailedState(row));
   return <Chip icon={icon} tone={tone} label={text} />;
 }
 

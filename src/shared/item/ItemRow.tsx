@@ -1,29 +1,32 @@
 import { View, type ViewProps } from 'react-native';
-import type { Item, ItemKey } from '../../core/model/item';
-import { useTranslation } from '../../i18n';
-import { fonts, space, stylesHook } from '../theme';
-import { Avatar, CountBadge, Text, Touchable } from '../ui';
+import { referenceOf, type Item, type ItemKey } from '../../core/model/item';
+import { t } from '../../i18n';
+import { radius, space, stylesHook } from '../theme';
+import { Avatar, Icon, Touchable } from '../ui';
 import { CiDot } from './CiDot';
-import { withEmoji } from '../../core/text';
+import { FactIcon } from './FactText';
 import type { LabelFilter } from './LabelChip';
-import { arrangeLabels } from './labelLayout';
-import { MarkChip } from './MarkChip';
-import { marksOf } from './marks';
-import { RowByline } from './RowByline';
 import { RowDetails } from './RowDetails';
+import { rowFacts } from './rowFacts';
+import { RowFooter } from './RowFooter';
+import { RowHeading } from './RowHeading';
 import { RowLabels } from './RowLabels';
+import { RowMeta } from './RowMeta';
 import { useRowSettings } from './useRowSettings';
 
-interface Props extends Pick<
-  ViewProps,
-  'accessibilityActions' | 'onAccessibilityAction'
-> {
+interface Props extends Omit<ViewProps, 'children' | 'hitSlop'> {
   item: Item;
   onPress?: (key: ItemKey) => void;
-  onLongPress?: (key: ItemKey) => void;
+  onLongPress?: () => void;
   onLabel?: LabelFilter;
   /** It is open in the pane beside the list. */
-  selected?: boolean;
+  current?: boolean;
+  /** Given while rows are being selected. */
+  checked?: boolean;
+  /** It is listed under its section's header. */
+  underSection?: boolean;
+  /** Its width, divided by the font scale. */
+  room?: number;
   /** It is mounted but out of sight, or a sample, so it does not answer to the item's name. */
   unnamed?: boolean;
 }
@@ -31,90 +34,95 @@ interface Props extends Pick<
 export function ItemRow({
   item,
   onPress,
-  onLongPress,
   onLabel,
-  selected,
+  current,
+  checked,
+  underSection = false,
+  room = 360,
   unnamed,
-  ...accessibility
+  style,
+  ...rest
 }: Props) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const show = useRowSettings();
-  const { key, repo, row, muted, unreadCount } = item;
   const compact = show.compactRows;
-  const calls = item.badgeCount > 0;
-  const labels = show.showLabels
-    ? arrangeLabels(item.labels, show.pinnedLabels, show.hiddenLabels)
-    : [];
-  const dot = show.showStatus && item.ci && <CiDot state={item.ci} />;
-  const marks = marksOf(item, show).map(mark => (
-    <MarkChip key={mark} mark={mark} greyed={muted} brief={compact} />
-  ));
-  const chips = labels.length > 0 && (
-    <RowLabels
-      labels={labels}
-      look={show.labelStyle}
-      greyed={muted}
-      compact={compact}
-      onFilter={onLabel}
-    />
-  );
+  const selecting = checked !== undefined;
+  const facts = rowFacts(item, show, underSection);
+  const avatarSize = compact ? 22 : 34;
+  const textRoom = room - 2 * space.gutter - avatarSize - space.sm;
 
   return (
     <Touchable
-      testID={unnamed ? undefined : `row:${repo.fullName}#${row.number}`}
-      aria-current={selected || undefined}
-      accessibilityHint={selected ? t('lists.beingRead') : undefined}
-      onPress={() => onPress?.(key)}
-      onLongPress={onLongPress && (() => onLongPress(key))}
-      style={[
-        styles.row,
-        compact && styles.compact,
-        selected && styles.selected,
-      ]}
-      {...accessibility}
+      testID={unnamed ? undefined : `row:${referenceOf(item)}`}
+      role={selecting ? 'checkbox' : 'button'}
+      aria-checked={checked}
+      aria-current={current || undefined}
+      accessibilityHint={current ? t('lists.beingRead') : undefined}
+      onPress={() => onPress?.(item.key)}
+      style={[styles.row, style, (current || checked) && styles.tinted]}
+      {...rest}
     >
-      {selected && <View style={styles.edge} />}
-      {show.showAvatars && (
-        <View style={muted && styles.faded}>
+      {selecting ? (
+        <Icon
+          name={checked ? 'check-circle-filled' : 'radio-button-unchecked'}
+          size={avatarSize}
+          tone={checked ? 'accent' : 'quiet'}
+        />
+      ) : (
+        show.showAvatars && (
           <Avatar
-            name={row.author}
-            url={row.avatarUrl}
-            size={compact ? 20 : 34}
+            name={item.row.author}
+            url={item.row.avatarUrl}
+            size={avatarSize}
+            faded={item.muted}
+          />
+        )
+      )}
+      {compact ? (
+        <View style={styles.body}>
+          <RowHeading item={item} show={show}>
+            {facts.map((fact, place) => (
+              <FactIcon key={place} {...fact} />
+            ))}
+            {show.showStatus && item.ci && <CiDot state={item.ci} />}
+          </RowHeading>
+          <View style={styles.secondLine}>
+            <RowMeta item={item} show={show} />
+            {show.showLabels && (
+              <RowLabels
+                item={item}
+                show={show}
+                room={textRoom * 0.4}
+                onFilter={onLabel}
+                style={styles.compactLabels}
+              />
+            )}
+          </View>
+          <RowDetails item={item} show={show} />
+        </View>
+      ) : (
+        <View style={styles.body}>
+          <RowHeading item={item} show={show} />
+          <RowMeta item={item} show={show} />
+          <RowDetails item={item} show={show} />
+          <RowFooter
+            item={item}
+            facts={facts}
+            show={show}
+            room={textRoom}
+            onLabel={onLabel}
           />
         </View>
       )}
-      <View style={styles.body}>
-        <View style={styles.heading}>
-          <Text
-            variant={compact ? 'label' : 'title'}
-            tone={muted ? 'quiet' : 'text'}
-            numberOfLines={compact ? 1 : show.titleLines}
-            style={[styles.title, !calls && fonts.semiBold]}
-          >
-            {withEmoji(row.title)}
-          </Text>
-          <View style={styles.signals}>
-            {compact && marks}
-            {dot}
-            <CountBadge
-              count={unreadCount}
-              tone={calls ? 'accent' : 'quiet'}
-              testID="unread-count"
-              role="img"
-              aria-label={t('lists.unread', { count: unreadCount })}
-            />
-          </View>
-        </View>
-        <RowByline item={item} show={show} />
-        <RowDetails item={item} show={show} />
-        {(chips || (!compact && marks.length > 0)) && (
-          <View style={[styles.footer, !compact && styles.apart]}>
-            {!compact && marks}
-            {chips}
-          </View>
-        )}
-      </View>
+      {item.unseen && show.showUnseen && (
+        <View
+          testID="unseen-dot"
+          role="img"
+          aria-label={t('lists.unseen')}
+          style={styles.unseen}
+        />
+      )}
+      {current && <View style={styles.edge} />}
     </Touchable>
   );
 }
@@ -124,10 +132,32 @@ const useStyles = stylesHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: space.sm,
-    padding: space.gutter,
+    paddingHorizontal: space.gutter,
+    paddingVertical: 9,
   },
-  compact: { paddingVertical: 7 },
-  selected: { backgroundColor: colors.accentTint },
+  tinted: { backgroundColor: colors.accentTint },
+  body: { flex: 1 },
+  secondLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+    minHeight: 18,
+    marginTop: 2,
+    marginBottom: -2,
+  },
+  compactLabels: { flexShrink: 0, maxWidth: '45%' },
+  unseen: {
+    position: 'absolute',
+    top: 6,
+    left: 8,
+    width: 14,
+    height: 14,
+    borderWidth: 2,
+    borderColor: colors.card,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
   edge: {
     position: 'absolute',
     top: 0,
@@ -136,21 +166,4 @@ const useStyles = stylesHook(({ colors }) => ({
     width: 3,
     backgroundColor: colors.accent,
   },
-  faded: { opacity: 0.45 },
-  body: { flex: 1, gap: 2 },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
-  title: { flex: 1 },
-  signals: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 5,
-    minHeight: 20,
-  },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: 4,
-  },
-  apart: { marginTop: space.xs },
 }));

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import type { Label } from '../../core/model/item';
 import { useTranslation } from '../../i18n';
-import { radius, stylesHook, useTheme } from '../theme';
-import { Chip, Touchable } from '../ui';
+import { fonts, radius, typeScale, useTheme } from '../theme';
+import { Touchable } from '../ui';
 import { withEmoji } from '../../core/text';
 import { labelPaint } from './labelPaint';
 import { useRowSettings, type RowSettings } from './useRowSettings';
@@ -16,21 +16,29 @@ interface FaceProps {
   testID?: string;
 }
 
+/** One native view, since a list draws many. */
 export function LabelFace({ label, look, greyed, testID }: FaceProps) {
   const theme = useTheme();
-  const styles = useStyles();
-  const dotted = look === 'dot' && !greyed;
+  const { quiet, quietTint } = theme.colors;
+  const { ground, ink, border } = greyed
+    ? { ground: quietTint, ink: quiet, border: quietTint }
+    : labelPaint(label.color, look, theme);
   return (
-    <Chip
+    <Text
       testID={testID}
-      label={withEmoji(label.name)}
-      paint={greyed ? undefined : labelPaint(label.color, look, theme)}
-      leading={
-        dotted && (
-          <View style={[styles.dot, { backgroundColor: `#${label.color}` }]} />
-        )
-      }
-    />
+      numberOfLines={1}
+      style={[
+        styles.face,
+        { backgroundColor: ground, borderColor: border, color: ink },
+      ]}
+    >
+      {look === 'dot' && !greyed && (
+        <Text aria-hidden style={{ color: `#${label.color}` }}>
+          {'● '}
+        </Text>
+      )}
+      {withEmoji(label.name)}
+    </Text>
   );
 }
 
@@ -42,7 +50,6 @@ interface Props {
 
 export function LabelChip({ label, onFilter }: Props) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { labelStyle } = useRowSettings();
   const face = (
     <LabelFace label={label} look={labelStyle} testID={`label:${label.name}`} />
@@ -68,13 +75,18 @@ export function LabelChip({ label, onFilter }: Props) {
   );
 }
 
-const useStyles = stylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   target: { flexShrink: 1, maxWidth: '100%' },
-  dot: {
-    width: 9,
-    height: 9,
-    borderWidth: 0.5,
-    borderColor: colors.quiet,
+  face: {
+    ...typeScale.chip,
+    ...fonts.semiBold,
+    flexShrink: 1,
+    maxWidth: '100%',
+    overflow: 'hidden',
+    paddingHorizontal: 6,
+    lineHeight: 16,
+    textAlign: 'center',
+    borderWidth: 1,
     borderRadius: radius.pill,
   },
-}));
+});

@@ -49,10 +49,10 @@ export function detailedState(row: Row): keyof typeof stateLooks {
   return pull?.autoMerge ? 'autoMerge' : 'open';
 }
 
-export function stateFact(row: Row): Fact {
-  const state = detailedState(row);
-  return { ...stateLooks[state], text: t(`lists.states.${state}`) };
-}
+export const stateFact = (state: keyof typeof stateLooks): Fact => ({
+  ...stateLooks[state],
+  text: t(`lists.states.${state}`),
+});
 
 /** `core` for the team `acme/core`; a login stays as it is. */
 export const withoutOwner = (name: string) => name.slice(name.indexOf('/') + 1);
@@ -68,11 +68,19 @@ export const turnFact = (turn: Turn, asked?: Item['asked']): Fact => ({
 const MOST_NAMES = 2;
 
 /** "ana, bo · 2 d" */
-export function waitFact({ on, who, since }: Wait, now: number): Fact {
+export function waitFact(
+  { on, who, since }: Wait,
+  row: Row,
+  now: number,
+): Fact {
+  const time = duration(since, now);
+  if (on === 'queue') {
+    const state = stateFact(detailedState(row));
+    return { ...state, text: `${state.text} · ${time}` };
+  }
   const named = who.slice(0, MOST_NAMES).map(withoutOwner).join(', ');
   const rest = who.length > MOST_NAMES ? ` +${who.length - MOST_NAMES}` : '';
   const whom = named ? named + rest : t(`lists.waits.${on}`);
-  const time = duration(since, now);
   return {
     icon: 'hourglass-empty',
     tone: 'quiet',

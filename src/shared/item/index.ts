@@ -1,6 +1,7 @@
 export { CiDot } from './CiDot';
 export { withEmoji } from '../../core/text';
 export { FamilyToggle } from './FamilyToggle';
+export { hasUnread } from './hasUnread';
 export { ItemRow } from './ItemRow';
 export { LabelChip, LabelFace, type LabelFilter } from './LabelChip';
 export { arrangeLabels, labelKey } from './labelLayout';

@@ -27,24 +27,13 @@ export function arrangeLabels(
 }
 
 export const LABEL_GAP = 4;
-const LETTER_WIDTH = 6.2;
+const LETTER_WIDTH = 5.6;
 const OVERFLOW_WIDTH = 22;
-/** Where CJK and emoji begin, which are twice as wide as a letter. */
-const FIRST_WIDE_CHARACTER = '\u2600';
+/** CJK and emoji, which are twice as wide as a letter. An emoji of two code units is counted twice already. */
+const WIDE_CHARACTERS = /[\u2600-\ud7ff\ue000-\uffff]/g;
 
-const textWidth = (text: string) =>
-  [...text].reduce(
-    (sum, character) =>
-      sum + (character >= FIRST_WIDE_CHARACTER ? 2 : 1) * LETTER_WIDTH,
-    0,
-  );
-
-interface Room {
-  width: number;
-  fontScale: number;
-  /** The width of a chip around its text. */
-  frame: number;
-}
+export const textWidth = (text: string) =>
+  (text.length + (text.match(WIDE_CHARACTERS)?.length ?? 0)) * LETTER_WIDTH;
 
 /**
  * How many chips fit on one line beside "+N"; always at least one. Widths are estimated, because
@@ -52,12 +41,14 @@ interface Room {
  */
 export function countFitting(
   labels: readonly Label[],
-  { width, fontScale, frame }: Room,
+  width: number,
+  /** The width of a chip around its text. */
+  frame: number,
 ): number {
   let used = 0;
   const firstLeftOut = labels.findIndex((label, index) => {
-    used += textWidth(withEmoji(label.name)) * fontScale + frame + LABEL_GAP;
-    const reserved = index < labels.length - 1 ? OVERFLOW_WIDTH * fontScale : 0;
+    used += textWidth(withEmoji(label.name)) + frame + LABEL_GAP;
+    const reserved = index < labels.length - 1 ? OVERFLOW_WIDTH : 0;
     return index > 0 && used + reserved > width;
   });
   return firstLeftOut < 0 ? labels.length : firstLeftOut;

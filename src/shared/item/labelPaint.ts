@@ -38,8 +38,12 @@ const painters: Record<LabelStyle, (colour: Colord, theme: Theme) => Paint> = {
   }),
   tinted: (colour, { colors }) => {
     const ground = colord(colors.card).mix(colour, 0.16).toHex();
-    const ink = readableOn(ground, colour);
-    return { ground, ink, border: colord(ground).mix(ink, 0.25).toHex() };
+    const faint = colord(ground).contrast(colors.card) < 1.05;
+    return {
+      ground,
+      ink: readableOn(ground, colour),
+      border: faint ? colors.line : ground,
+    };
   },
   dot: (_, { colors }) => ({
     ground: colors.card,

@@ -23,6 +23,7 @@ export const typeScale = {
   display: { ...fonts.extraBold, fontSize: 28, lineHeight: 34 },
   heading: { ...fonts.bold, fontSize: 16, lineHeight: 22 },
   title: { ...fonts.extraBold, fontSize: 15, lineHeight: 20 },
+  rowTitle: { ...fonts.regular, fontSize: 15, lineHeight: 19 },
   label: { ...fonts.bold, fontSize: 14, lineHeight: 20 },
   body: { ...fonts.regular, fontSize: 14, lineHeight: 22 },
   tab: { ...fonts.bold, fontSize: 13, lineHeight: 18 },

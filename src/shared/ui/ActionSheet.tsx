@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../theme';
 import type { RowText } from './RowContent';
 import { Sheet, type SheetProps } from './Sheet';
@@ -16,8 +16,12 @@ interface Props extends Omit<SheetProps, 'children'> {
   actions: readonly SheetAction[];
 }
 
+const LEAST_HALF_WIDTH = 130;
+
 /** Closes, then runs the chosen action. */
 export function ActionSheet({ actions, ...sheet }: Props) {
+  const minWidth =
+    LEAST_HALF_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
   return (
     <Sheet {...sheet}>
       <View style={styles.options}>
@@ -25,7 +29,7 @@ export function ActionSheet({ actions, ...sheet }: Props) {
           <SheetOption
             key={position}
             {...option}
-            style={half ? styles.half : styles.whole}
+            style={half ? [styles.half, { minWidth }] : styles.whole}
             onPress={() => {
               // A second tap can land while the sheet slides away.
               if (sheet.visible) {
@@ -43,5 +47,5 @@ export function ActionSheet({ actions, ...sheet }: Props) {
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   whole: { width: '100%' },
-  half: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  half: { flexGrow: 1, flexBasis: '40%' },
 });

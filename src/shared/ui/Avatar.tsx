@@ -6,14 +6,22 @@ interface Props {
   name: string;
   url?: string | null;
   size?: number;
+  faded?: boolean;
 }
 
 /** The initial shows until the picture has loaded, and stays if it never does. */
-export function Avatar({ name, url, size = 34 }: Props) {
+export function Avatar({ name, url, size = 34, faded }: Props) {
   const styles = useStyles();
   const [initial = '?'] = name;
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
+    <View
+      aria-hidden
+      style={[
+        styles.circle,
+        { width: size, height: size },
+        faded && styles.faded,
+      ]}
+    >
       <Text
         variant="label"
         tone="quiet"
@@ -35,6 +43,7 @@ export function Avatar({ name, url, size = 34 }: Props) {
 }
 
 const useStyles = stylesHook(({ colors }) => ({
+  faded: { opacity: 0.45 },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',

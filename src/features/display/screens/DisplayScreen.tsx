@@ -7,6 +7,7 @@ import { useSetting } from '../../../shared/tracker';
 import { ChoiceRow, Page, SectionCard } from '../../../shared/ui';
 import { SampleRow } from '../components/SampleRow';
 import { SectionsCard } from '../components/SectionsCard';
+import { SwipesCard } from '../components/SwipesCard';
 import { ThemeCard } from '../components/ThemeCard';
 
 const switchCards = [
@@ -18,15 +19,27 @@ const switchCards = [
       'showStatus',
       'showAvatars',
       'showRepository',
+      'showOwner',
       'showNumber',
+      'showLastEvent',
       'showAuthor',
       'showTime',
     ],
   },
   {
-    name: 'marks',
+    name: 'facts',
     icon: 'bolt',
-    settings: ['showTurn', 'showReviewRequest', 'showConflict', 'showDraft'],
+    settings: [
+      'showTurn',
+      'showWaiting',
+      'showUnseen',
+      'showReviews',
+      'showReviewRequest',
+      'showConflict',
+      'showDraft',
+      'showMergeQueue',
+      'showCloseReason',
+    ],
   },
   {
     name: 'details',
@@ -103,6 +116,7 @@ export function DisplayScreen({ navigation }: ScreenProps<'Display'>) {
             ))}
           </SectionCard>
         ))}
+        <SwipesCard />
         <SectionsCard />
       </ScrollView>
     </Page>

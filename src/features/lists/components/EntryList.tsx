@@ -1,6 +1,7 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useEffect, useMemo, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import type { GroupHeader, ListEntry } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
 import { useOpenItemKey } from '../../../shared/navigation';
@@ -11,10 +12,12 @@ import { useListScroll } from '../hooks/useListScroll';
 import { useRefresh } from '../hooks/useRefresh';
 import { useShownItems } from '../hooks/useShownItems';
 import { useSteadyEntries } from '../hooks/useSteadyEntries';
+import { ListRow } from '../rows/ListRow';
+import { useSelection } from '../selection/Selection';
+import { useSwipe } from '../swipe/useSwipe';
 import { EmptyList } from './EmptyList';
 import { GroupBar } from './GroupBar';
 import { OrderReport } from './OrderReport';
-import { SwipeRow } from './SwipeRow';
 
 const keyOf = (entry: ListEntry) => entry.key;
 const typeOf = (entry: ListEntry) => entry.type;
@@ -33,14 +36,17 @@ export function EntryList({ view, unnamed }: Props) {
   const [pulled, setPulled] = useState(false);
   const [scrolled, setScrolled] = useState(false);
   const [touching, setTouching] = useState(false);
-  const [swipedId, setSwipedId] = useState<string | null>(null);
+  const window = useWindowDimensions();
+  const [width, setWidth] = useState(window.width);
+  const { gesture, swipe, swipedId } = useSwipe(width);
+  const selected = useSelection();
   const [topHeader, setTopHeader] = useState(-1);
 
   // A new filter can take away the row that was touched, and with it the news that the finger has lifted.
   useEffect(() => {
     setTouching(false);
-    setSwipedId(null);
-  }, [view.token]);
+    swipe.close();
+  }, [view.token, swipe]);
 
   const entries = useSteadyEntries(view, {
     scrolled,
@@ -71,16 +77,21 @@ export function EntryList({ view, unnamed }: Props) {
     view.toggleGroup(id);
   };
 
+  const underSection = view.grouping === 'section';
+  const room = width / window.fontScale;
   const renderEntry: ListRenderItem<ListEntry> = ({ item: entry, target }) => {
     if (entry.type === 'item') {
       return (
-        <SwipeRow
+        <ListRow
           id={entry.key}
           item={entry.item}
-          selected={entry.item.key === openKey}
+          current={entry.item.key === openKey}
+          checked={selected?.has(entry.item.key)}
+          underSection={underSection}
+          room={room}
           unnamed={unnamed}
           swiped={entry.key === swipedId}
-          onSwiped={setSwipedId}
+          swipe={swipe}
         />
       );
     }
@@ -92,51 +103,58 @@ export function EntryList({ view, unnamed }: Props) {
   };
 
   return (
-    <View
-      style={styles.frame}
-      onTouchStart={() => setTouching(true)}
-      onTouchEnd={() => setTouching(false)}
-      onTouchCancel={() => setTouching(false)}
-    >
-      <FlashList
-        ref={list}
-        testID={unnamed ? undefined : 'item-list'}
-        data={entries}
-        renderItem={renderEntry}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        stickyHeaderIndices={headerIndices}
-        onChangeStickyIndex={setTopHeader}
-        maintainVisibleContentPosition={NO_ANCHORING}
-        ListEmptyComponent={unnamed ? null : <EmptyList view={view} />}
-        contentContainerStyle={entries.length === 0 && styles.filling}
-        // Not `keyboardDismissMode`, which in a browser also ends typing when a new filter scrolls to the top.
-        onScrollBeginDrag={Keyboard.dismiss}
-        keyboardShouldPersistTaps="handled"
-        onViewableItemsChanged={reportVisible}
-        onScroll={({ nativeEvent }) => {
-          setScrolled(nativeEvent.contentOffset.y > 1);
-          setSwipedId(null);
-        }}
-        refreshing={pulled}
-        onRefresh={() => {
-          setPulled(true);
-          refresh().finally(() => setPulled(false));
-        }}
-      />
-      <OrderReport entries={entries} />
-      {waiting && (scrolled || swipedId !== null) && !unnamed && (
-        <Button
-          label={t('lists.showUpdates')}
-          icon="arrow-upward"
-          style={styles.updates}
-          onPress={() => {
-            setSwipedId(null);
-            list.current?.scrollToOffset({ offset: 0, animated: false });
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        style={styles.frame}
+        // A covered list measures as nothing.
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.width > 0 && setWidth(layout.width)
+        }
+        onStartShouldSetResponderCapture={() => swipe.touch(null)}
+        onTouchStart={() => setTouching(true)}
+        onTouchEnd={() => setTouching(false)}
+        onTouchCancel={() => setTouching(false)}
+      >
+        <FlashList
+          ref={list}
+          testID={unnamed ? undefined : 'item-list'}
+          data={entries}
+          renderItem={renderEntry}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
+          stickyHeaderIndices={headerIndices}
+          onChangeStickyIndex={setTopHeader}
+          maintainVisibleContentPosition={NO_ANCHORING}
+          ListEmptyComponent={unnamed ? null : <EmptyList view={view} />}
+          contentContainerStyle={entries.length === 0 && styles.filling}
+          // Not `keyboardDismissMode`, which in a browser also ends typing when a new filter scrolls to the top.
+          onScrollBeginDrag={Keyboard.dismiss}
+          keyboardShouldPersistTaps="handled"
+          onViewableItemsChanged={reportVisible}
+          onScroll={({ nativeEvent }) => {
+            setScrolled(nativeEvent.contentOffset.y > 1);
+            swipe.close();
+          }}
+          refreshing={pulled}
+          onRefresh={() => {
+            setPulled(true);
+            refresh().finally(() => setPulled(false));
           }}
         />
-      )}
-    </View>
+        <OrderReport entries={entries} />
+        {waiting && (scrolled || swipedId !== null) && !unnamed && (
+          <Button
+            label={t('lists.showUpdates')}
+            icon="arrow-upward"
+            style={styles.updates}
+            onPress={() => {
+              swipe.close();
+              list.current?.scrollToOffset({ offset: 0, animated: false });
+            }}
+          />
+        )}
+      </View>
+    </GestureDetector>
   );
 }
 

@@ -44,8 +44,8 @@ export function GroupBar({ header, unnamed, onToggle }: Props) {
         )}
         {unread > 0 && roomy && (
           <Text
-            variant="meta"
-            tone="accent"
+            variant="caption"
+            tone="quiet"
             numberOfLines={1}
             style={styles.unread}
           >

@@ -15,7 +15,7 @@ const icons = {
 export function KindTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const unread = useSnapshot(({ totals }) => totals.unread);
+  const { unread, turns } = useSnapshot(({ totals }) => totals);
   const counted = useCountsReady();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -23,6 +23,13 @@ export function KindTabBar({ state, navigation, insets }: BottomTabBarProps) {
         const chosen = state.index === index;
         const tone = chosen ? 'accent' : 'quiet';
         const count = counted ? unread[kind] : 0;
+        const waiting = counted ? turns[kind] : 0;
+        const hint = [
+          waiting > 0 && t('lists.yourTurn', { count: waiting }),
+          count > 0 && t('lists.unread', { count }),
+        ]
+          .filter(Boolean)
+          .join(', ');
         const choose = () => {
           // A press on the chosen tab scrolls its list to the top.
           navigation.emit({
@@ -37,9 +44,7 @@ export function KindTabBar({ state, navigation, insets }: BottomTabBarProps) {
             key={kind}
             role="tab"
             aria-selected={chosen}
-            accessibilityHint={
-              count > 0 ? t('lists.unread', { count }) : undefined
-            }
+            accessibilityHint={hint}
             onPress={choose}
             style={styles.tab}
           >
@@ -48,9 +53,14 @@ export function KindTabBar({ state, navigation, insets }: BottomTabBarProps) {
               size={23}
               tone={tone}
             />
-            <Text variant="chip" tone={tone} numberOfLines={1}>
-              {t(`lists.kinds.${kind}`)}
-            </Text>
+            <View style={styles.name}>
+              {waiting > 0 && (
+                <View testID={`tab-turn:${kind}`} style={styles.turn} />
+              )}
+              <Text variant="chip" tone={tone} numberOfLines={1}>
+                {t(`lists.kinds.${kind}`)}
+              </Text>
+            </View>
             <View style={[styles.pill, chosen && styles.chosen]} />
             <CountBadge
               aria-hidden
@@ -76,8 +86,17 @@ const useStyles = stylesHook(({ colors }) => ({
     flex: 1,
     alignItems: 'center',
     gap: 2,
-    paddingTop: space.xs + 2,
-    paddingBottom: 4,
+    paddingTop: space.xs,
+    paddingBottom: 3,
+  },
+  name: { flexDirection: 'row', alignItems: 'center' },
+  turn: {
+    position: 'absolute',
+    left: -11,
+    width: 7,
+    height: 7,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
   },
   pill: { width: 16, height: 3, borderRadius: radius.pill },
   chosen: { backgroundColor: colors.accent },

@@ -1,22 +1,52 @@
 import { StyleSheet, View } from 'react-native';
+import type { Item } from '../../../core/model/item';
 import { useTranslation } from '../../../i18n';
-import { relativeTime, useNow } from '../../../shared/item';
 import { useRootNavigation } from '../../../shared/navigation';
 import { useSync } from '../../../shared/sync';
-import { fonts } from '../../../shared/theme';
 import { useSnapshot } from '../../../shared/tracker';
-import { IconButton, ProgressBar, Text, TopBar } from '../../../shared/ui';
-import { useLastSync } from '../hooks/useLastSync';
+import { Button, IconButton, ProgressBar, TopBar } from '../../../shared/ui';
+import { useMarkAllRead } from '../hooks/useMarkAllRead';
 import { useRefresh } from '../hooks/useRefresh';
+import { useSelection, useSetSelection } from '../selection/Selection';
+import { SyncStatus } from './SyncStatus';
 
-export function ListsTopBar({ onMarkRead }: { onMarkRead: () => void }) {
+/** `listed` gives all that the list in front matches. */
+export function ListsTopBar({ listed }: { listed: () => readonly Item[] }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const servers = useSnapshot(snapshot => snapshot.servers);
   const progress = useSnapshot(snapshot => snapshot.progress);
   const { busy } = useSync();
   const refresh = useRefresh();
+  const markAllRead = useMarkAllRead();
+  const selected = useSelection();
+  const setSelection = useSetSelection();
   const [only, second] = servers;
+
+  if (selected) {
+    return (
+      <TopBar
+        title={t('lists.selection.count', { amount: selected.size })}
+        subtitle={<SyncStatus />}
+        left={
+          <IconButton
+            icon="close"
+            label={t('lists.selection.stop')}
+            onPress={() => setSelection(null)}
+          />
+        }
+        right={
+          <Button
+            variant="bare"
+            label={t('lists.selection.all')}
+            onPress={() =>
+              setSelection(new Set(listed().map(({ key }) => key)))
+            }
+          />
+        }
+      />
+    );
+  }
   return (
     <View>
       <TopBar
@@ -40,7 +70,7 @@ export function ListsTopBar({ onMarkRead }: { onMarkRead: () => void }) {
             <IconButton
               icon="done-all"
               label={t('lists.actions.readList')}
-              onPress={onMarkRead}
+              onPress={() => markAllRead(listed())}
             />
             <IconButton
               icon="settings"
@@ -63,42 +93,6 @@ export function ListsTopBar({ onMarkRead }: { onMarkRead: () => void }) {
   );
 }
 
-function SyncStatus() {
-  const { t } = useTranslation();
-  const now = useNow();
-  const { busy, online } = useSync();
-  const progress = useSnapshot(snapshot => snapshot.progress);
-  const lastSync = useLastSync();
-
-  function describe() {
-    if (busy) {
-      return progress
-        ? t('lists.sync.progress', { ...progress })
-        : t('lists.sync.busy');
-    }
-    if (!online) {
-      return t('lists.sync.offline');
-    }
-    return lastSync === null
-      ? t('lists.sync.never')
-      : t('lists.sync.done', { time: relativeTime(lastSync, now) });
-  }
-
-  return (
-    <Text
-      testID="sync-status"
-      aria-busy={busy}
-      variant="chip"
-      tone="quiet"
-      numberOfLines={1}
-      style={styles.status}
-    >
-      {describe()}
-    </Text>
-  );
-}
-
 const styles = StyleSheet.create({
   progress: { position: 'absolute', left: 0, right: 0, bottom: -1 },
-  status: { ...fonts.semiBold, maxWidth: '100%' },
 });

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import type { Item } from '../../../core/model/item';
 import { t } from '../../../i18n';
-import { useItemActions } from '../../../shared/item';
+import { hasUnread, useItemActions } from '../../../shared/item';
 import { useToast } from '../../../shared/ui';
 
 export function useMarkAllRead() {
@@ -9,9 +9,7 @@ export function useMarkAllRead() {
   const toast = useToast();
   return useCallback(
     (items: readonly Item[]) => {
-      const keys = items
-        .filter(item => item.unreadCount > 0)
-        .map(item => item.key);
+      const keys = items.filter(hasUnread).map(item => item.key);
       if (keys.length > 0) {
         markRead(keys);
       } else {

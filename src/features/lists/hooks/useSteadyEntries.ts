@@ -1,7 +1,8 @@
 import { useMemo, useRef } from 'react';
+import type { ItemKey } from '../../../core/model/item';
 import { useSnapshot, useTracker } from '../../../shared/tracker';
 import type { ListView } from '../filter';
-import { holdOrder } from '../holdOrder';
+import { changedByUser, holdOrder } from '../holdOrder';
 import { useCountsReady } from './useCountsReady';
 
 interface Reader {
@@ -19,6 +20,8 @@ export function useSteadyEntries(
   const settings = useSnapshot(snapshot => snapshot.settings);
   const whole = useCountsReady();
   const start = useRef({ held: latest, token, settings, whole });
+  const shown = useRef(latest);
+  const actedOn = useRef(new Set<ItemKey>()).current;
   const reading = scrolled || touching;
 
   return useMemo(() => {
@@ -28,12 +31,18 @@ export function useSteadyEntries(
       then.whole &&
       then.token === token &&
       then.settings === settings;
+    if (holds && shown.current !== held)
+      changedByUser(shown.current, tracker.item).forEach(key =>
+        actedOn.add(key),
+      );
     const entries = holds
-      ? holdOrder({ held, latest, find: tracker.item, touching })
+      ? holdOrder({ held, latest, actedOn, find: tracker.item, touching })
       : null;
     if (!entries) {
       start.current = { held: latest, token, settings, whole };
+      actedOn.clear();
     }
-    return entries ?? latest;
-  }, [latest, reading, touching, token, settings, whole, tracker]);
+    shown.current = entries ?? latest;
+    return shown.current;
+  }, [latest, reading, touching, token, settings, whole, tracker, actedOn]);
 }

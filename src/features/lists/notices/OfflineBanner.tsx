@@ -1,15 +1,16 @@
 import { StyleSheet } from 'react-native';
+import { oldestSyncAt } from '../../../core/model/snapshot';
 import { useTranslation } from '../../../i18n';
 import { relativeTime, useNow } from '../../../shared/item';
 import { useSync } from '../../../shared/sync';
 import { space } from '../../../shared/theme';
+import { useSnapshot } from '../../../shared/tracker';
 import { Banner } from '../../../shared/ui';
-import { useLastSync } from '../hooks/useLastSync';
 
 export function OfflineBanner() {
   const { t } = useTranslation();
   const { online } = useSync();
-  const lastSync = useLastSync();
+  const lastSync = useSnapshot(oldestSyncAt);
   const now = useNow();
   if (online) {
     return null;

@@ -9,41 +9,49 @@ import { stylesHook } from '../../../shared/theme';
 import { KindList, type Matches } from '../components/KindList';
 import { KindTabBar } from '../components/KindTabBar';
 import { ListsTopBar } from '../components/ListsTopBar';
-import { useMarkAllRead } from '../hooks/useMarkAllRead';
 import { MissingPrompt } from '../notices/MissingPrompt';
 import { Notices } from '../notices/Notices';
 import { OfflineBanner } from '../notices/OfflineBanner';
+import { RowCommands } from '../rows/RowCommands';
+import { Selection, useSelection } from '../selection/Selection';
+import { SelectionBar } from '../selection/SelectionBar';
 
 const Tabs = createBottomTabNavigator<Record<Kind, undefined>>();
 
 // Notices come and go with a sync, so they sit below the list, where they push no row aside.
-const renderFoot = (props: BottomTabBarProps) => (
-  <>
-    <Notices />
-    <KindTabBar {...props} />
-  </>
-);
+function Foot(props: BottomTabBarProps) {
+  const selected = useSelection();
+  return (
+    <>
+      <Notices />
+      {selected ? <SelectionBar keys={selected} /> : <KindTabBar {...props} />}
+    </>
+  );
+}
+
+const renderFoot = (props: BottomTabBarProps) => <Foot {...props} />;
 
 export function ListsTabs() {
   const styles = useStyles();
-  const markAllRead = useMarkAllRead();
   const inFront = useRef<Matches>(null);
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.page}>
-      <ListsTopBar
-        onMarkRead={() => markAllRead(inFront.current?.items() ?? [])}
-      />
-      <OfflineBanner />
-      <Tabs.Navigator
-        tabBar={renderFoot}
-        screenOptions={{ headerShown: false, sceneStyle: styles.page }}
-      >
-        {KINDS.map(kind => (
-          <Tabs.Screen key={kind} name={kind}>
-            {() => <KindList kind={kind} inFront={inFront} />}
-          </Tabs.Screen>
-        ))}
-      </Tabs.Navigator>
+      <Selection>
+        <RowCommands>
+          <ListsTopBar listed={() => inFront.current?.items() ?? []} />
+          <OfflineBanner />
+          <Tabs.Navigator
+            tabBar={renderFoot}
+            screenOptions={{ headerShown: false, sceneStyle: styles.page }}
+          >
+            {KINDS.map(kind => (
+              <Tabs.Screen key={kind} name={kind}>
+                {() => <KindList kind={kind} inFrontRef={inFront} />}
+              </Tabs.Screen>
+            ))}
+          </Tabs.Navigator>
+        </RowCommands>
+      </Selection>
       <MissingPrompt />
     </SafeAreaView>
   );

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { SwipeRange } from './swipeRange';
+
+/** `buttons` and `far` are to the left. */
+type Stage = 'right' | 'buttons' | 'far';
+
+/** What a swiped row has uncovered. */
+export function useSwipeStage(
+  shift: SharedValue<number>,
+  { longLeft }: SwipeRange,
+) {
+  const [stage, setStage] = useState<Stage>('buttons');
+  useAnimatedReaction(
+    (): Stage => {
+      if (shift.get() > 0) return 'right';
+      return shift.get() < longLeft ? 'far' : 'buttons';
+    },
+    (next, previous) => {
+      if (next !== previous) scheduleOnRN(setStage, next);
+    },
+  );
+  return stage;
+}
