@@ -19,7 +19,7 @@ test('closing links cross repositories: in the app when synced, else on the web'
   await app.connect();
   const openPull = () => app.row('acme/app#1').getByText('Cache it').click();
   await openPull();
-  await expect(detailOf(page)).toContainText('Description');
+  await expect(detailOf(page)).toContainText('No description.');
   await expect(detailOf(page)).not.toContainText('Closes');
   await app.button('Back').click();
   await switchOnSyncOption(page, 'Closing links');

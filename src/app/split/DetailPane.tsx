@@ -46,7 +46,7 @@ export function DetailPane({ windowWidth, trail, order, onChange }: Props) {
       {leave => (
         <>
           <OpenItemContext value={key => onChange([...trail, visitTo(key)])}>
-            <CrashBoundary key={visit.id} onBack={leave}>
+            <CrashBoundary resetKey={visit.id} onBack={leave}>
               <ItemDetail
                 visit={visit}
                 exit={!twoPanes ? 'back' : depth > 0 ? 'return' : 'close'}

@@ -1,3 +1,4 @@
+import type { ItemEvent } from './event';
 import type { Authored, CiState, ItemKey, ItemState } from './item';
 import type { Extras } from './timeline';
 
@@ -84,5 +85,7 @@ export interface Conversation extends Description {
   checks: Check[] | null;
   /** Null until the item has been opened with a connection. */
   extras: Extras | null;
+  /** The item's unread events as they were when this was read. */
+  unread: readonly ItemEvent[];
   unreadIds: ReadonlySet<string>;
 }

@@ -88,6 +88,7 @@ export function conversationReaders({ state, store, whenReady }: Core) {
       checks:
         item.ci === null ? [] : current && checkList ? checkList.checks : null,
       extras,
+      unread: item.unread,
       unreadIds: new Set(item.unread.filter(isComment).map(({ id }) => id)),
     };
   }

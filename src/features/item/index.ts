@@ -1,1 +1,2 @@
+export type { ItemScrolling } from './conversation/VisitView';
 export { ItemDetail } from './screens/ItemDetail';

@@ -5,7 +5,7 @@ export { hasUnread } from './hasUnread';
 export { ItemRow } from './ItemRow';
 export { LabelChip, LabelFace, type LabelFilter } from './LabelChip';
 export { arrangeLabels, labelKey } from './labelLayout';
-export { turnLooks } from './facts';
+export { stateFact, stateLooks, turnLooks } from './facts';
 export { FactText, StateChip, TurnText } from './FactText';
 export { SnoozeSheet } from './SnoozeSheet';
 export { dateTime, relativeTime } from './time';

@@ -12,10 +12,18 @@ interface Props {
 /** Turns a crash while rendering into a page with "Try again". */
 export function CrashBoundary({
   onBack,
+  resetKey,
   children,
-}: Props & { children: ReactNode }) {
+}: Props & {
+  /** When it changes, the children are tried again. */
+  resetKey?: unknown;
+  children: ReactNode;
+}) {
   return (
-    <ErrorBoundary fallback={<CrashPage onBack={onBack} />}>
+    <ErrorBoundary
+      resetKeys={[resetKey]}
+      fallback={<CrashPage onBack={onBack} />}
+    >
       {children}
     </ErrorBoundary>
   );

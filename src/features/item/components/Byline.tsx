@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Authored } from '../../../core/model/item';
 import { space } from '../../../shared/theme';
@@ -7,9 +8,11 @@ import { Avatar, Text } from '../../../shared/ui';
 interface Props {
   who: Authored & { avatarUrl?: string };
   note: string;
+  /** Stands between the name and the note. */
+  children?: ReactNode;
 }
 
-export function Byline({ who, note }: Props) {
+export function Byline({ who, note, children }: Props) {
   const showAvatars = useSnapshot(({ settings }) => settings.showAvatars);
   return (
     <View style={styles.byline}>
@@ -25,6 +28,7 @@ export function Byline({ who, note }: Props) {
         >
           {who.author}
         </Text>
+        {children}
         <Text variant="caption" tone="quiet" style={styles.shrinking}>
           {note}
         </Text>

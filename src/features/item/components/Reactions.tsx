@@ -1,6 +1,6 @@
 import type { Reaction } from '../../../core/model/conversation';
 import { Chip } from '../../../shared/ui';
-import { Wrap } from './Block';
+import { Wrap } from './layout';
 
 const FACES: Record<string, string> = {
   THUMBS_UP: '👍',

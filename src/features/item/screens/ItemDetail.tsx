@@ -1,11 +1,21 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
 import { webUrlOf, type Item, type Kind } from '../../../core/model/item';
 import { useTranslation } from '../../../i18n';
-import { withEmoji } from '../../../shared/item';
-import { useOpenOnWeb, type Visit } from '../../../shared/navigation';
-import { useItem } from '../../../shared/tracker';
+import { useItemActions, withEmoji } from '../../../shared/item';
+import {
+  useOpenItemKey,
+  useOpenOnWeb,
+  type Visit,
+} from '../../../shared/navigation';
+import { useItem, useOnScreen } from '../../../shared/tracker';
 import { IconButton, Page, StateCard } from '../../../shared/ui';
-import { Conversation } from '../components/Conversation';
+import { Strip } from '../components/Strip';
+import {
+  VisitView,
+  type ItemScrolling,
+  type VisitHandle,
+} from '../conversation/VisitView';
 import { OriginContext } from '../markdown/origin';
 
 const EXIT_ICONS = {
@@ -21,14 +31,31 @@ interface Props {
   onExit: () => void;
   /** A label was tapped, and the list of this kind is now filtered by it. */
   onFilter: (kind: Kind) => void;
+  scrollRef?: Ref<ItemScrolling>;
 }
 
-/** Give it the visit's id as its `key`. */
-export function ItemDetail({ visit, exit, onExit, onFilter }: Props) {
+/** Its bars stay mounted from one visit to the next, so that stepping through a list is quick. */
+export function ItemDetail({
+  visit,
+  exit,
+  onExit,
+  onFilter,
+  scrollRef,
+}: Props) {
   const { t } = useTranslation();
   const item = useItem(visit.key);
   const openOnWeb = useOpenOnWeb();
+  const { markRead, setStarred } = useItemActions();
+  const view = useRef<VisitHandle>(null);
   const [titleHidden, setTitleHidden] = useState(false);
+  const isInFront = (useOpenItemKey() ?? visit.key) === visit.key;
+  useOnScreen(visit.key, useIsFocused() && isInFront);
+
+  async function markAllRead() {
+    await markRead([visit.key]);
+    view.current?.clearNews();
+  }
+
   const titles = ({ repo, row }: Item) =>
     titleHidden
       ? {
@@ -55,18 +82,35 @@ export function ItemDetail({ visit, exit, onExit, onFilter }: Props) {
       }
       right={
         item && (
-          <IconButton
-            icon="open-in-new"
-            size={20}
-            label={t('item.openOnWeb')}
-            onPress={() => openOnWeb(webUrlOf(item))}
-          />
+          <>
+            <IconButton
+              icon={item.starred ? 'star-filled' : 'star'}
+              size={20}
+              tone={item.starred ? 'warning' : 'text'}
+              label={t(`lists.actions.${item.starred ? 'unstar' : 'star'}`)}
+              onPress={() => setStarred([item.key], !item.starred)}
+            />
+            <IconButton
+              icon="open-in-new"
+              size={20}
+              label={t('item.openOnWeb')}
+              onPress={() => openOnWeb(webUrlOf(item))}
+            />
+          </>
         )
       }
     >
       {item ? (
         <WithOrigin item={item}>
-          <Conversation
+          <Strip
+            item={item}
+            onMarkAllRead={markAllRead}
+            onShowNewCommits={() => view.current?.showNewCommits()}
+          />
+          <VisitView
+            key={visit.id}
+            ref={view}
+            scrollRef={scrollRef}
             visit={visit}
             item={item}
             onFilter={onFilter}

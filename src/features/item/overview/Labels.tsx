@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import type { Item, Kind } from '../../../core/model/item';
-import { useTranslation } from '../../../i18n';
 import {
   arrangeLabels,
   LabelChip,
@@ -11,7 +10,6 @@ import {
 import { space } from '../../../shared/theme';
 import { useSnapshot } from '../../../shared/tracker';
 import { Text } from '../../../shared/ui';
-import { Block } from './Block';
 
 interface Props {
   item: Item;
@@ -20,7 +18,6 @@ interface Props {
 
 /** Every label, also those that the rows hide. */
 export function Labels({ item, onFilter }: Props) {
-  const { t } = useTranslation();
   const { filterByLabel } = useItemActions();
   const pinned = useSnapshot(({ settings }) => settings.pinnedLabels);
   const { kind } = item.row;
@@ -29,23 +26,21 @@ export function Labels({ item, onFilter }: Props) {
 
   return (
     item.labels.length > 0 && (
-      <Block title={t('item.labels')}>
-        <View style={styles.labels}>
-          {arrangeLabels(item.labels, pinned).map(label => (
-            <View
-              key={label.name}
-              style={[styles.label, !!label.description && styles.described]}
-            >
-              <LabelChip label={label} onFilter={filter} />
-              {!!label.description && (
-                <Text variant="caption" tone="quiet" style={styles.description}>
-                  {withEmoji(label.description)}
-                </Text>
-              )}
-            </View>
-          ))}
-        </View>
-      </Block>
+      <View style={styles.labels}>
+        {arrangeLabels(item.labels, pinned).map(label => (
+          <View
+            key={label.name}
+            style={[styles.label, !!label.description && styles.described]}
+          >
+            <LabelChip label={label} onFilter={filter} />
+            {!!label.description && (
+              <Text variant="caption" tone="quiet" style={styles.description}>
+                {withEmoji(label.description)}
+              </Text>
+            )}
+          </View>
+        ))}
+      </View>
     )
   );
 }

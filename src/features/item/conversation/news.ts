@@ -1,0 +1,68 @@
+import { uniq, uniqBy } from 'es-toolkit/array';
+import type { Conversation } from '../../../core/model/conversation';
+import { isComment, type ItemEvent } from '../../../core/model/event';
+import type { Item } from '../../../core/model/item';
+import { isPush, type TimelineEntry } from '../../../core/model/timeline';
+import { t } from '../../../i18n';
+
+/** What was new when a visit read it. It stays marked until the visit ends. */
+export interface News {
+  events: readonly ItemEvent[];
+  pushes: readonly TimelineEntry[];
+}
+
+export const NO_NEWS: News = { events: [], pushes: [] };
+
+export function withNews(news: News, more: News): News {
+  const events = uniqBy([...news.events, ...more.events], ({ id }) => id);
+  const pushes = uniqBy([...news.pushes, ...more.pushes], ({ id }) => id);
+  const isSame =
+    events.length === news.events.length &&
+    pushes.length === news.pushes.length;
+  return isSame ? news : { events, pushes };
+}
+
+/**
+ * A timeline is stored only by opening its item, so what `earlier` lacks came after the last look.
+ * Where none is stored, only a reply of the user's shows that they have looked before.
+ */
+export function newPushes(
+  { row, server }: Item,
+  earlier: Conversation | null,
+  latest: Conversation,
+) {
+  if (!earlier?.extras && !row.myReply) return [];
+  const seen = new Set(earlier?.extras?.timeline.map(({ id }) => id));
+  return (latest.extras?.timeline ?? []).filter(
+    entry =>
+      isPush(entry) &&
+      !seen.has(entry.id) &&
+      entry.author !== server.login &&
+      entry.at > (row.myReply?.at ?? 0),
+  );
+}
+
+function phraseOf({ type, actor = 'ghost', team, ci }: ItemEvent) {
+  if (type === 'comment') return [];
+  if (type === 'status') return ci ? t(`item.news.ci.${ci}`) : [];
+  return t(`item.news.events.${type}`, {
+    actor,
+    whom: team ?? t('item.news.you'),
+  });
+}
+
+/** "3 comments, 2 commits, ana approved", or nothing. */
+export function newsText({ events, pushes }: News) {
+  const comments = events.filter(isComment).length;
+  const commits = pushes.filter(({ type }) => type === 'commit').length;
+  const phrases = [
+    comments > 0 && t('item.counts.comments', { count: comments }),
+    commits > 0 && t('item.counts.commits', { count: commits }),
+    commits < pushes.length &&
+      t('item.counts.forcePushes', { count: pushes.length - commits }),
+    ...events
+      .filter(({ type }) => type !== 'newCommits' || pushes.length === 0)
+      .flatMap(phraseOf),
+  ];
+  return uniq(phrases.filter(Boolean)).join(t('item.comma'));
+}

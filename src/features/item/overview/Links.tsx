@@ -1,0 +1,55 @@
+import type { ItemLink } from '../../../core/model/conversation';
+import type { Item, ItemState } from '../../../core/model/item';
+import { useTranslation } from '../../../i18n';
+import { stateLooks, withEmoji } from '../../../shared/item';
+import { useOpenItem, useOpenOnWeb } from '../../../shared/navigation';
+import { useItem } from '../../../shared/tracker';
+import { Icon } from '../../../shared/ui';
+import { Inset } from '../components/layout';
+import { Line } from './Line';
+
+export function Links({ item, links }: { item: Item; links: ItemLink[] }) {
+  return (
+    links.length > 0 && (
+      <Inset>
+        {links.map(link => (
+          <LinkLine key={link.key} link={link} item={item} />
+        ))}
+      </Inset>
+    )
+  );
+}
+
+/** A pull request closes its issue only by being merged. */
+function wordingOf({ relation, target }: ItemLink, own: ItemState) {
+  if (relation === 'closes') return own === 'closed' ? 'linked' : 'closes';
+  if (own === 'open' && target?.state === 'open') return 'willBeClosedBy';
+  return own === 'closed' && target?.state === 'merged' ? 'closedBy' : 'linked';
+}
+
+function LinkLine({ link, item }: { link: ItemLink; item: Item }) {
+  const { t } = useTranslation();
+  const synced = useItem(link.key);
+  const openItem = useOpenItem();
+  const openOnWeb = useOpenOnWeb();
+  const { target } = link;
+  const repoName = synced?.repo.fullName ?? link.repoName;
+  const look = target && stateLooks[target.state];
+  return (
+    <Line
+      mark={<Icon name={look?.icon ?? 'link'} tone={look?.tone} size={17} />}
+      title={t(`item.links.${wordingOf(link, item.row.state)}`, {
+        ref: `${repoName === item.repo.fullName ? '' : repoName}#${link.number}`,
+      })}
+      note={
+        target &&
+        `${t(`lists.states.${target.state}`)} · ${withEmoji(target.title)}`
+      }
+      tap={
+        synced
+          ? { kind: 'app', run: () => openItem(link.key) }
+          : { kind: 'web', run: () => openOnWeb(link.webUrl) }
+      }
+    />
+  );
+}
