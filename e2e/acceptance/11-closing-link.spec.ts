@@ -18,7 +18,7 @@ test('11. With closing links on, "Closes #12" opens that issue', async ({
 
   await expect(titleOf(page, 'Login fails')).toBeVisible();
   await expect(
-    detailOf(page).getByRole('link', { name: 'Closed by #13' }),
+    detailOf(page).getByRole('link', { name: 'Will be closed by #13' }),
   ).toBeVisible();
   await app.button('Back').click();
   await expect(titleOf(page, 'Fix login')).toBeVisible();
