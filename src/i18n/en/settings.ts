@@ -33,7 +33,7 @@ export const settings = {
     label: 'Clear cache',
     title: 'Clear the cache?',
     message:
-      'Items will be fetched again. Your servers, repository choices, read marks, mutes, snoozes, saved views and settings are kept.',
+      'Items will be fetched again. Your servers, repository choices, read marks, mutes, snoozes, stars, saved views and settings are kept.',
     done: 'Cache cleared',
   },
   sync: {
@@ -48,6 +48,9 @@ export const settings = {
     wifiOnlyHelp: 'No background refresh on mobile data.',
     what: 'What to sync',
     whatHelp: 'What is off is neither requested nor shown.',
+    syncInvolved: 'Items that involve me, anywhere',
+    syncInvolvedHelp:
+      'Also in repositories that you do not watch, unless you hide them.',
     syncComments: 'Comments',
     syncCommentsHelp: 'Needed for unread counts and comment alerts.',
     syncStatuses: 'Statuses',
@@ -62,7 +65,7 @@ export const settings = {
     historyHelp: 'How long finished work stays in the lists.',
     retention: 'Keep merged and closed items (days)',
     retentionHelp:
-      'Counted from the last update. Muted items stay, and so do unread ones that involve you.',
+      'Counted from the last update. Muted and starred items stay, and so do unread ones that involve you.',
   },
   privacy: {
     collected: {

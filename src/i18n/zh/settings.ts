@@ -36,7 +36,7 @@ export const settings: Translated<typeof english> = {
     label: '清除缓存',
     title: '清除缓存？',
     message:
-      '条目将重新获取。你的服务器、仓库选择、已读标记、静音、推迟、已保存的视图和设置都会保留。',
+      '条目将重新获取。你的服务器、仓库选择、已读标记、静音、推迟、星标、已保存的视图和设置都会保留。',
     done: '缓存已清除',
   },
   sync: {
@@ -50,6 +50,8 @@ export const settings: Translated<typeof english> = {
     wifiOnlyHelp: '使用移动数据时不在后台刷新。',
     what: '同步内容',
     whatHelp: '关闭的内容既不请求也不显示。',
+    syncInvolved: '任何仓库中与我相关的条目',
+    syncInvolvedHelp: '也包括你未关注的仓库，已隐藏的除外。',
     syncComments: '评论',
     syncCommentsHelp: '未读数和评论提醒都需要它。',
     syncStatuses: 'CI 状态',
@@ -64,7 +66,7 @@ export const settings: Translated<typeof english> = {
     historyHelp: '已完成的条目在列表中保留多久。',
     retention: '已合并和已关闭条目的保留天数',
     retentionHelp:
-      '从最后一次更新算起。已静音的条目，以及与你相关且未读的条目会一直保留。',
+      '从最后一次更新算起。已静音或已加星标的条目，以及与你相关且未读的条目会一直保留。',
   },
   privacy: {
     collected: {

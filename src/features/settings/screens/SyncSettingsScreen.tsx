@@ -5,6 +5,7 @@ import { useSetting } from '../../../shared/tracker';
 import { Page, SectionCard } from '../../../shared/ui';
 
 const SYNC_OPTIONS = [
+  'syncInvolved',
   'syncComments',
   'syncStatuses',
   'syncLabels',
