@@ -94,6 +94,25 @@ describe('starting', () => {
     expect(await findText('Connect')).toBeTruthy();
   });
 
+  test('Reset leads from data that cannot be opened to Quick start', async () => {
+    mockHarness.storage.values.set(formatSlot.key, String(FORMAT_VERSION + 1));
+    await showApp();
+    await fireEvent.press(await findText('Reset PR Tracker'));
+    await fireEvent.press(await findText('Remove everything'));
+    expect(await findText('Connect')).toBeTruthy();
+  });
+
+  test('a choice that could not be read is named', async () => {
+    const settings = { savedViews: [{ name: 'Bugs' }] };
+    mockHarness.storage.values.set('settings', JSON.stringify(settings));
+    await showApp();
+    await findText('The saved view “Bugs” is lost.');
+    await fireEvent.press(await findText('OK'));
+    await until(() =>
+      expect(mockHarness.tracker.snapshot().damage).toEqual([]),
+    );
+  });
+
   test('deleting the last server leads to Quick start', async () => {
     const server = await mockHarness.connect();
     await showApp();

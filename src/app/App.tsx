@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { DamagePrompt } from '../features/settings/components/DamagePrompt';
 import { useSnapshot } from '../shared/tracker';
 import { ScreenStack } from './navigation/ScreenStack';
 import { Providers } from './providers/Providers';
@@ -18,8 +19,14 @@ export function App() {
 
 function Content() {
   const phase = useSnapshot(snapshot => snapshot.phase);
+  const damaged = useSnapshot(
+    snapshot => snapshot.phase === 'ready' && snapshot.damage.length > 0,
+  );
   return phase === 'firstRows' || phase === 'ready' ? (
-    <ScreenStack />
+    <>
+      <ScreenStack />
+      {damaged && <DamagePrompt />}
+    </>
   ) : (
     <StartPage phase={phase} />
   );

@@ -1,4 +1,5 @@
 import type { Phase } from '../core/model/snapshot';
+import { ResetButton } from '../features/settings/components/Reset';
 import { useTranslation } from '../i18n';
 import { useTracker } from '../shared/tracker';
 import { Page, Spinner, StateCard } from '../shared/ui';
@@ -27,6 +28,7 @@ export function StartPage({
           }
         />
       )}
+      {phase !== 'opening' && <ResetButton />}
     </Page>
   );
 }

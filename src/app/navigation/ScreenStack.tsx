@@ -5,6 +5,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentProps, type ComponentType } from 'react';
 import { QuickStartScreen } from '../../features/onboarding/screens/QuickStartScreen';
+import { ResetButton } from '../../features/settings/components/Reset';
 import { PrivacyScreen } from '../../features/settings/screens/PrivacyScreen';
 import { t, useTranslation } from '../../i18n';
 import { OpenItemContext, type Routes } from '../../shared/navigation';
@@ -72,7 +73,10 @@ const framed: ComponentProps<typeof Stack.Navigator>['screenLayout'] = ({
   navigation,
   children,
 }) => (
-  <ScreenFrame onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+  <ScreenFrame
+    onBack={navigation.canGoBack() ? navigation.goBack : undefined}
+    lastResort={() => <ResetButton />}
+  >
     {children}
   </ScreenFrame>
 );

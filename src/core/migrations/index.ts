@@ -15,7 +15,7 @@ export async function migrate(store: Store, now: number) {
   const stored = store.get(formatSlot);
   // No version is stored on a first start, or if it was damaged.
   if (!stored && !(await isFormat1(data)))
-    return store.update(draft => draft.set(formatSlot, FORMAT_VERSION));
+    return store.repair(draft => draft.set(formatSlot, FORMAT_VERSION));
   for (const { to, listParts } of MIGRATIONS)
     if (to > stored) await runParts(store, await listParts(data, now), to);
 }

@@ -36,6 +36,10 @@ export const removal =
 /** Lets a part use the store's own functions. It starts empty, and holds only what the part puts in it. */
 export function emptyDraft(data: StoredData): Draft {
   const values = new Map<string, unknown>();
+  function remove(key: string) {
+    values.delete(key);
+    data.remove(key);
+  }
   return {
     get: <T>({ key, empty }: Slot<T>) => (values.get(key) ?? empty) as T,
     set({ key }, value) {
@@ -43,9 +47,7 @@ export function emptyDraft(data: StoredData): Draft {
       data.set(key, value);
     },
     write: (key, text) => data.set(key, JSON.parse(text)),
-    remove(key) {
-      values.delete(key);
-      data.remove(key);
-    },
+    clear: ({ key }) => remove(key),
+    remove,
   };
 }

@@ -41,7 +41,9 @@ async function save(store: Store, change: (draft: Draft) => void) {
   try {
     await store.update(change);
   } catch (error) {
-    const texts = (await store.keys()).filter(isTextKey).slice(-TEXTS_PER_TRY);
+    const texts = (await store.keysUnder(''))
+      .filter(isTextKey)
+      .slice(-TEXTS_PER_TRY);
     if (texts.length === 0) throw error;
     await store.remove(texts);
     await save(store, change);

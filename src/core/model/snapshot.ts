@@ -1,3 +1,4 @@
+import type { Damage } from './damage';
 import type { Item, Kind } from './item';
 import type { Problem } from './problem';
 import type { Repository } from './repository';
@@ -30,6 +31,8 @@ export interface SyncProgress {
 /** All that the screens show. Each part keeps its identity until it changes. */
 export interface Snapshot {
   phase: Phase;
+  /** Choices that could not be read, until the user has been told. */
+  damage: readonly Damage[];
   settings: Settings;
   servers: readonly Server[];
   /** By server id. */

@@ -82,8 +82,8 @@ export class Disk {
   }
 
   async allKeys() {
-    const journal = await this.findJournal();
     const keys = await asStorageError(() => this.storage.getAllKeys());
+    const { journal } = this;
     if (!journal) return keys;
     const written = journal.entries.map(([key]) => key);
     return union(difference(keys, journal.removed), written);
@@ -111,8 +111,8 @@ export class Disk {
   private async free(keys: readonly string[], onSaved: () => void) {
     await this.remove(keys);
     onSaved();
-    const journal = keys.length > 0 && (await this.findJournal());
-    if (!journal) return;
+    const { journal } = this;
+    if (!journal || keys.length === 0) return;
     const removed = new Set(keys);
     journal.entries = journal.entries.filter(([key]) => !removed.has(key));
     await Promise.allSettled([this.replay()]);

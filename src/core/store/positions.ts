@@ -1,6 +1,16 @@
 import type { Kind } from '../model/item';
 import type { Problem } from '../model/problem';
 import type { RepoRef } from '../model/repository';
+import { isProblem } from './entryShapes';
+import {
+  isNumber,
+  isObject,
+  isOneOf,
+  isString,
+  objectWith,
+  optional,
+  recordOf,
+} from './shapes';
 import { merge, slot, type Draft, type Reader } from './slot';
 import { cachePrefix, perRepo } from './slots';
 
@@ -36,10 +46,19 @@ interface RepoPosition extends Partial<Record<Kind, FeedPosition>> {
   checkedAt?: number;
 }
 
+const isPosition = objectWith<FeedPosition>({
+  watermark: optional(isNumber),
+  since: optional(isNumber),
+  changes: optional(isObject),
+  backlog: optional(objectWith({ of: isOneOf(['all', 'open']) })),
+  problem: optional(isProblem),
+});
+
 export const repoPositionSlot = perRepo<RepoPosition>(
   cachePrefix,
   'position',
   {},
+  objectWith({ pr: optional(isPosition), issue: optional(isPosition) }),
 );
 
 type FeedRef = { repo: RepoRef; kind: Kind };
@@ -74,11 +93,22 @@ interface SearchProgress {
 }
 
 export const searchProgressSlot = (serverId: string) =>
-  slot<SearchProgress>(`${cachePrefix(serverId)}search`, {});
+  slot<SearchProgress>(
+    `${cachePrefix(serverId)}search`,
+    {},
+    objectWith<SearchProgress>({
+      positions: optional(recordOf(isPosition)),
+      since: optional(isNumber),
+    }),
+  );
 
 /** Where the probes go on after a run that ended early, and where the rotating share of the CI poll does. */
 export const rotationSlot = (serverId: string) =>
-  slot(`${cachePrefix(serverId)}rotation`, { probed: 0, polled: 0 });
+  slot(
+    `${cachePrefix(serverId)}rotation`,
+    { probed: 0, polled: 0 },
+    objectWith({ probed: isNumber, polled: isNumber }),
+  );
 
 export interface BatchSize {
   size: number;
@@ -88,11 +118,19 @@ export interface BatchSize {
 
 /** By the kind of request. */
 export const batchSizesSlot = (serverId: string) =>
-  slot<Record<string, BatchSize>>(`${cachePrefix(serverId)}batch-sizes`, {});
+  slot<Record<string, BatchSize>>(
+    `${cachePrefix(serverId)}batch-sizes`,
+    {},
+    recordOf(objectWith({ size: isNumber })),
+  );
 
 /** Names by node id, which is all that GraphQL tells of a team without the `read:org` scope. */
 export const teamNamesSlot = (serverId: string) =>
-  slot<Record<string, string>>(`${cachePrefix(serverId)}team-names`, {});
+  slot<Record<string, string>>(
+    `${cachePrefix(serverId)}team-names`,
+    {},
+    recordOf(isString),
+  );
 
 export const serverSyncSlots = (serverId: string) =>
   [searchProgressSlot, rotationSlot, batchSizesSlot, teamNamesSlot].map(of =>

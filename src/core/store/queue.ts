@@ -1,6 +1,8 @@
 import type { Identity, Row } from '../model/item';
 import type { Problem } from '../model/problem';
 import type { RepoRef, Repository } from '../model/repository';
+import { isProblem, isRow } from './entryShapes';
+import { isNumber, objectWith, optional } from './shapes';
 import type { Draft } from './slot';
 import { cachePrefix } from './slots';
 import { Table } from './table';
@@ -35,7 +37,15 @@ export interface Queued {
   entry: QueueEntry;
 }
 
-export const queue = new Table<QueueEntry>('queue', cachePrefix);
+export const queue = new Table<QueueEntry>(
+  'queue',
+  cachePrefix,
+  objectWith<QueueEntry>({
+    priority: isNumber,
+    lastKnown: optional(isRow),
+    problem: optional(isProblem),
+  }),
+);
 
 type QueueRequest = Pick<
   QueueEntry,

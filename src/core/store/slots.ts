@@ -5,36 +5,68 @@ import { TrackerError } from '../model/problem';
 import type { RepoRef, Repository } from '../model/repository';
 import type { Server, ServerStatus } from '../model/server';
 import type { Settings } from '../model/settings';
+import {
+  areSettings,
+  isLabel,
+  isRepository,
+  isServer,
+  isStatus,
+} from './entryShapes';
+import {
+  isNumber,
+  isString,
+  listOf,
+  objectWith,
+  recordOf,
+  type Shape,
+} from './shapes';
 import { slot, type Draft, type Reader } from './slot';
 
 export const FORMAT_VERSION = 2;
 
-export const serverPrefix = (serverId: string) => `s/${serverId}/`;
+export const SERVERS_PREFIX = 's/';
+export const serverPrefix = (serverId: string) =>
+  `${SERVERS_PREFIX}${serverId}/`;
 /** What GitHub said, which can be dropped and fetched again. */
-export const cachePrefix = (serverId: string) => `s/${serverId}/cache/`;
+export const cachePrefix = (serverId: string) =>
+  `${serverPrefix(serverId)}cache/`;
 /** What only the user removes. */
-export const keptPrefix = (serverId: string) => `s/${serverId}/kept/`;
+export const keptPrefix = (serverId: string) =>
+  `${serverPrefix(serverId)}kept/`;
 
 /** Each change looks up several keys a repository, and a key that is built once is hashed once. */
 export function perRepo<T>(
   prefix: (serverId: string) => string,
   name: string,
   empty: T,
+  isWhole: Shape,
 ) {
   const keysOn = memoize((serverId: string) =>
     memoize((id: string) => `${prefix(serverId)}${name}/${id}`),
   );
-  return ({ serverId, id }: RepoRef) => slot(keysOn(serverId)(id), empty);
+  return ({ serverId, id }: RepoRef) =>
+    slot(keysOn(serverId)(id), empty, isWhole);
 }
 
 export const formatSlot = slot('format', 0);
-export const settingsSlot = slot<Partial<Settings>>('settings', {});
-export const serversSlot = slot<Server[]>('servers', []);
-/** Where the rows that the app opens on are: in these shards, or else anywhere in the repository. */
-export type FirstRows = RepoRef & { ranges?: number[] };
-export const firstReposSlot = slot<FirstRows[]>('first-repos', []);
+export const settingsSlot = slot<Partial<Settings>>(
+  'settings',
+  {},
+  areSettings,
+);
+export const serversSlot = slot<Server[]>('servers', [], listOf(isServer));
+/** Rebuilds the list if that is damaged, which would otherwise cost all of the server's choices. */
+export const serverCopySlot = (serverId: string) =>
+  slot<Server | null>(`${keptPrefix(serverId)}server`, null, isServer);
+/** The shards that hold the rows which the app opens on. */
+export type FirstRows = RepoRef & { ranges: number[] };
+export const firstReposSlot = slot<FirstRows[]>(
+  'first-repos',
+  [],
+  listOf(objectWith<FirstRows>({ ranges: listOf(isNumber) })),
+);
 /** Deleted servers whose data may still be on disk. */
-export const leftoversSlot = slot<string[]>('leftovers', []);
+export const leftoversSlot = slot<string[]>('leftovers', [], listOf(isString));
 
 const NO_STATUS: ServerStatus = {
   lastSyncAt: null,
@@ -46,18 +78,24 @@ const NO_STATUS: ServerStatus = {
 };
 
 export const statusSlot = (serverId: string) =>
-  slot(`${serverPrefix(serverId)}status`, NO_STATUS);
+  slot(`${serverPrefix(serverId)}status`, NO_STATUS, isStatus);
 
 export const repoIdsSlot = (serverId: string) =>
-  slot<string[]>(`${keptPrefix(serverId)}repos`, []);
+  slot<string[]>(`${keptPrefix(serverId)}repos`, [], listOf(isString));
 
-export const repoSlot = perRepo<Repository | null>(keptPrefix, 'repo', null);
+export const repoSlot = perRepo<Repository | null>(
+  keptPrefix,
+  'repo',
+  null,
+  isRepository,
+);
 
 /** The newest update of each feed at its very first sync. What is older is read, unless an item's mark says otherwise. */
 export const baselinesSlot = perRepo<Partial<Record<Kind, number>>>(
   keptPrefix,
   'baselines',
   {},
+  recordOf(isNumber),
 );
 
 /** By node id, so that a rename or a new colour reaches every row at once. */
@@ -65,6 +103,7 @@ export const labelsSlot = perRepo<Record<string, Label>>(
   cachePrefix,
   'labels',
   {},
+  recordOf(isLabel),
 );
 
 export const findServer = (reader: Reader, serverId: string) =>

@@ -3,8 +3,12 @@ import { sameJson } from '../model/collections';
 import { parseJson } from '../model/json';
 import { TrackerError } from '../model/problem';
 import type { Storage } from '../ports';
+import { Changes } from './changes';
 import { Disk } from './disk';
 import type { Draft, Reader, Slot } from './slot';
+
+/** What stood under each key whose value has the wrong shape. It is undefined if that was not JSON. */
+export type DamagedValues = Map<string, unknown>;
 
 const fits = ({ empty, isWhole }: Slot<unknown>, value: unknown) =>
   isWhole
@@ -21,7 +25,8 @@ export class Store implements Reader {
   private readonly lock = pLimit(1);
   private readonly disk: Disk;
   private readonly onChange: () => void;
-  private sealed = false;
+  /** Refuses every update while it is set. */
+  sealed = false;
 
   constructor(storage: Storage, onChange: () => void) {
     this.disk = new Disk(storage);
@@ -38,30 +43,35 @@ export class Store implements Reader {
     this.onChange();
   }
 
-  /** Refuses every later write. */
-  seal() {
-    this.sealed = true;
+  /** True, once, if a large write may have landed only in part. */
+  takeLostWrite() {
+    const { lostWrite } = this.disk;
+    this.disk.lostWrite = false;
+    return lostWrite;
   }
 
   read(keys: readonly string[]) {
     return this.disk.read(keys);
   }
 
-  keys() {
-    return this.disk.allKeys();
+  /** What follows the prefix in each key that has it. */
+  async keysUnder(prefix: string) {
+    return (await this.disk.allKeys())
+      .filter(key => key.startsWith(prefix))
+      .map(key => key.slice(prefix.length));
   }
 
-  /** Brings slots into memory, and gives the keys of those that were unreadable. */
+  /** Brings slots into memory, but for those that are damaged. */
   async load(slots: readonly Slot<unknown>[]) {
     const wanted = slots.filter(({ key }) => !this.values.has(key));
     const texts = await this.read(wanted.map(({ key }) => key));
-    const damaged = new Set<string>();
+    const damaged: DamagedValues = new Map();
     wanted.forEach((slot, index) => {
       if (this.values.has(slot.key)) return;
       const text = texts[index];
       const value = typeof text === 'string' ? parseJson(text) : null;
       if (text === null || fits(slot, value)) this.values.set(slot.key, value);
-      else damaged.add(slot.key);
+      else damaged.set(slot.key, value);
     });
     return damaged;
   }
@@ -75,35 +85,19 @@ export class Store implements Reader {
   update<T>(change: (draft: Draft) => T): Promise<T> {
     return this.lock(async () => {
       if (this.sealed) throw new TrackerError('storage', 'newer format');
-      const values = new Map<string, unknown>();
-      const texts = new Map<string, string>();
-      const removed = new Set<string>();
-      const result = change({
-        get: <V>(slot: Slot<V>) =>
-          removed.has(slot.key)
-            ? slot.empty
-            : ((values.get(slot.key) ?? this.get(slot)) as V),
-        set: ({ key }, value) => {
-          removed.delete(key);
-          values.set(key, value);
-        },
-        write: (key, text) => {
-          removed.delete(key);
-          texts.set(key, text);
-        },
-        clear: ({ key, empty }) => {
-          values.delete(key);
-          texts.set(key, JSON.stringify(empty));
-          removed.add(key);
-        },
-        remove: key => {
-          values.delete(key);
-          texts.delete(key);
-          removed.add(key);
-        },
-      });
-      await this.commit(values, texts, [...removed]);
+      const changes = new Changes(this);
+      const result = change(changes);
+      await this.commit(changes);
       return result;
+    });
+  }
+
+  /** Like `update`, but if storage is full the change holds in memory, so that the app still opens. */
+  repair(change: (draft: Draft) => void) {
+    return this.lock(async () => {
+      const changes = new Changes(this);
+      change(changes);
+      await this.commit(changes).catch(() => this.apply(changes));
     });
   }
 
@@ -111,31 +105,33 @@ export class Store implements Reader {
     return this.update(draft => keys.forEach(key => draft.remove(key)));
   }
 
-  /** Removes all that is stored under a prefix, whether or not an index lists it. */
+  /** Removes all that is stored or held under a prefix, whether or not an index lists it. It needs no room. */
   purge(prefix: string) {
     return this.lock(async () => {
-      const keys = await this.disk.allKeys();
-      const doomed = keys.filter(key => key.startsWith(prefix));
-      await this.commit(new Map(), new Map(), doomed);
+      const changes = new Changes(this);
+      for (const key of [...(await this.disk.allKeys()), ...this.values.keys()])
+        if (key.startsWith(prefix)) changes.remove(key);
+      await this.commit(changes);
     });
   }
 
-  private async commit(
-    values: Map<string, unknown>,
-    texts: Map<string, string>,
-    removed: string[],
-  ) {
-    const changed = [...values].filter(
-      ([key, value]) => !sameJson(value, this.values.get(key)),
-    );
+  private commit(changes: Changes) {
+    const { values, texts, removed } = changes;
+    for (const [key, value] of values)
+      if (sameJson(value, this.values.get(key))) values.delete(key);
     const entries = [
-      ...changed.map(([key, value]) => [key, JSON.stringify(value)] as const),
+      ...[...values].map(
+        ([key, value]) => [key, JSON.stringify(value)] as const,
+      ),
       ...texts,
     ];
-    await this.disk.write({ entries, removed }, () => {
-      changed.forEach(([key, value]) => this.values.set(key, value));
-      removed.forEach(key => this.values.delete(key));
-      if (changed.length + removed.length > 0) this.onChange();
-    });
+    const write = { entries, removed: [...removed] };
+    return this.disk.write(write, () => this.apply(changes));
+  }
+
+  private apply({ values, removed }: Changes) {
+    values.forEach((value, key) => this.values.set(key, value));
+    removed.forEach(key => this.values.delete(key));
+    if (values.size + removed.size > 0) this.onChange();
   }
 }

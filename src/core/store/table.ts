@@ -2,6 +2,8 @@ import { memoize } from 'es-toolkit/function';
 import { sameJson } from '../model/collections';
 import type { Identity } from '../model/item';
 import type { Feed, RepoRef } from '../model/repository';
+import { isIdentity } from './entryShapes';
+import { listOf, type Shape } from './shapes';
 import type { Draft, Reader, Slot } from './slot';
 import { perRepo } from './slots';
 
@@ -19,10 +21,6 @@ const shardKeys = memoize((range: number) =>
   memoize((indexKey: string) => `${indexKey}/${range}`),
 );
 
-const isShard = (value: unknown) =>
-  Array.isArray(value) &&
-  value.every((entry?: Partial<Identity>) => typeof entry?.id === 'string');
-
 const holdsState = (entry: Identity) =>
   Object.entries(entry).some(
     ([field, value]: [string, unknown]) =>
@@ -35,18 +33,38 @@ const holdsState = (entry: Identity) =>
 export class Table<T extends Identity> {
   /** Lists the shards that exist, so that loading never scans the keys. */
   readonly index: (repo: RepoRef) => Slot<number[]>;
+  readonly isEntry: Shape;
+  private readonly isShard: Shape;
 
-  constructor(name: string, prefix: (serverId: string) => string) {
-    this.index = perRepo<number[]>(prefix, name, NONE);
+  constructor(
+    name: string,
+    prefix: (serverId: string) => string,
+    shape: Shape,
+  ) {
+    this.index = perRepo<number[]>(
+      prefix,
+      name,
+      NONE,
+      listOf(Number.isInteger),
+    );
+    this.isEntry = value => isIdentity(value) && shape(value);
+    this.isShard = listOf(this.isEntry);
   }
 
   shard(repo: RepoRef, range: number): Slot<T[]> {
     const key = shardKeys(range)(this.index(repo).key);
-    return { key, empty: NONE, isWhole: isShard };
+    return { key, empty: NONE, isWhole: this.isShard };
   }
 
   shards(reader: Reader, repo: RepoRef) {
     return reader.get(this.index(repo)).map(range => this.shard(repo, range));
+  }
+
+  /** A listed shard is never empty, so these were missing or damaged. */
+  unloadedRanges(reader: Reader, repo: RepoRef) {
+    return reader
+      .get(this.index(repo))
+      .filter(range => reader.get(this.shard(repo, range)).length === 0);
   }
 
   isEmpty(reader: Reader, repo: RepoRef) {

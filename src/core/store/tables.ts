@@ -2,14 +2,19 @@ import type { AlertState } from '../model/alertState';
 import type { Identity, Row } from '../model/item';
 import type { Mark, ReadLine } from '../model/mark';
 import type { RepoRef } from '../model/repository';
+import { isAlertState, isMark, isRow } from './entryShapes';
 import { queue } from './queue';
 import type { Reader } from './slot';
 import { baselinesSlot, cachePrefix, keptPrefix } from './slots';
 import { Table } from './table';
 
-export const rows = new Table<Row>('rows', cachePrefix);
-export const marks = new Table<Mark>('marks', keptPrefix);
-export const alertStates = new Table<AlertState>('alerts', keptPrefix);
+export const rows = new Table<Row>('rows', cachePrefix, isRow);
+export const marks = new Table<Mark>('marks', keptPrefix, isMark);
+export const alertStates = new Table<AlertState>(
+  'alerts',
+  keptPrefix,
+  isAlertState,
+);
 
 export const TABLES = [rows, queue, marks, alertStates];
 

@@ -2,9 +2,16 @@ import type { Check, Comment, Description } from '../model/conversation';
 import type { CiSummary, Row } from '../model/item';
 import { parseJson } from '../model/json';
 import type { Extras } from '../model/timeline';
+import type { Shape } from './shapes';
 import type { Draft } from './slot';
 import { cachePrefix } from './slots';
 import type { Store } from './store';
+import {
+  areComments,
+  areExtras,
+  isCheckList,
+  isDescription,
+} from './textShapes';
 
 /** In characters. A new comment rewrites the last page, so pages are short. A longer comment has one to itself. */
 const COMMENT_PAGE_LENGTH = 4000;
@@ -14,8 +21,10 @@ interface CheckList extends Pick<CiSummary, 'commit' | 'counts'> {
   checks: Check[];
 }
 
+export const textPrefix = (serverId: string) => `${cachePrefix(serverId)}text/`;
+
 const textKey = (serverId: string, itemId: string, part: string | number) =>
-  `${cachePrefix(serverId)}text/${itemId}/${part}`;
+  `${textPrefix(serverId)}${itemId}/${part}`;
 
 export const isTextKey = (key: string) => key.includes('/cache/text/');
 
@@ -58,19 +67,19 @@ export function removeTexts(draft: Draft, serverId: string, row: Row) {
   ].forEach(key => draft.remove(key));
 }
 
-const decode = <T>(text: string | null | undefined) =>
-  (text ? parseJson(text) : null) as T | null | undefined;
+function decode<T>(text: string | null | undefined, isWhole: Shape) {
+  const value = text && parseJson(text);
+  return isWhole(value) ? (value as T) : null;
+}
 
 /** Null unless every page is whole. */
 export function decodeComments(pages: readonly (string | null | undefined)[]) {
-  const decoded = pages.map(page => decode<Comment[]>(page));
-  return decoded.every(page => Array.isArray(page)) ? decoded.flat() : null;
+  const decoded = pages.map(page => decode<Comment[]>(page, areComments));
+  return decoded.every(page => page !== null) ? decoded.flat() : null;
 }
 
-export function decodeDescription(text: string | null | undefined) {
-  const description = decode<Description>(text);
-  return typeof description?.body === 'string' ? description : null;
-}
+export const decodeDescription = (text: string | null | undefined) =>
+  decode<Description>(text, isDescription);
 
 export interface Texts {
   description: Description;
@@ -128,7 +137,7 @@ export function writeTexts(
 
 export async function readCheckList(store: Store, serverId: string, row: Row) {
   const [text] = await store.read([checksKey(serverId, row.id)]);
-  return decode<CheckList>(text);
+  return decode<CheckList>(text, isCheckList);
 }
 
 export function writeCheckList(
@@ -143,8 +152,7 @@ export function writeCheckList(
 
 export async function readExtras(store: Store, serverId: string, row: Row) {
   const [text] = await store.read([extrasKey(serverId, row.id)]);
-  const extras = decode<Extras>(text);
-  return Array.isArray(extras?.timeline) ? extras : null;
+  return decode<Extras>(text, areExtras);
 }
 
 /** They have a key of their own, so a sync that fetches the item without them leaves them alone. */

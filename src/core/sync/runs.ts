@@ -1,5 +1,6 @@
 import { present } from '../model/collections';
 import type { SyncRun } from '../model/syncRun';
+import { isNumber, isString, objectWith } from '../store/shapes';
 import { slot } from '../store/slot';
 import type { Store } from '../store/store';
 
@@ -9,7 +10,15 @@ const countSlot = slot('runs', 0);
 
 /** A ring of small values, so that logging a run writes only that run. */
 const runSlot = (count: number) =>
-  slot<SyncRun | null>(`runs/${count % KEPT_RUNS}`, null);
+  slot<SyncRun | null>(
+    `runs/${count % KEPT_RUNS}`,
+    null,
+    objectWith<SyncRun>({
+      trigger: isString,
+      startedAt: isNumber,
+      outcome: isString,
+    }),
+  );
 
 export async function logRun(store: Store, run: SyncRun) {
   await store.load([countSlot]);

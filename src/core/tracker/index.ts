@@ -1,5 +1,4 @@
 import type { AxiosAdapter } from 'axios';
-import { chunk } from 'es-toolkit/array';
 import pLimit from 'p-limit';
 import { allAlertStates } from '../alerts/states';
 import { readBodyHtml } from '../github/comments';
@@ -10,16 +9,16 @@ import { coversAll, scopeOf } from '../model/scope';
 import { isAllowed, type SettingKey, type Settings } from '../model/settings';
 import type { SyncRequest } from '../model/syncRun';
 import type { Clock, Secrets, Storage } from '../ports';
-import { dropRepoCache } from '../store/dropping';
 import { restartSearches } from '../store/positions';
 import { merge } from '../store/slot';
-import { allRepos, serversSlot, settingsSlot } from '../store/slots';
+import { serversSlot, settingsSlot } from '../store/slots';
 import { createConnections } from '../sync/connection';
 import { fetchOpened } from '../sync/fetch/queue';
 import { Runner } from '../sync/runner';
 import { readRuns } from '../sync/runs';
 import { conversationReaders } from './conversations';
 import type { Core } from './core';
+import { dataActions } from './dataActions';
 import { markActions } from './markActions';
 import { openStore, rememberFirstRows, sweep } from './opening';
 import { repoActions } from './repoActions';
@@ -34,9 +33,6 @@ interface Ports {
 }
 
 type SettingsPatch = Partial<Settings>;
-
-/** Few enough to need little room, since Clear cache is the cure for full storage. */
-const REPOS_PER_WRITE = 50;
 
 const needsMoreData = (before: Settings, after: Settings) =>
   after.retentionDays > before.retentionDays ||
@@ -168,18 +164,10 @@ export function createTracker({ storage, secrets, now, adapter }: Ports) {
         if (needsMoreData(before, state.settings())) state.wantSync();
       }),
 
-    clearCache: () =>
-      act(async () => {
-        for (const repos of chunk(allRepos(store), REPOS_PER_WRITE)) {
-          await store.update(draft => {
-            draft
-              .get(serversSlot)
-              .forEach(({ id }) => connections.interrupt(id));
-            repos.forEach(repo => dropRepoCache(draft, repo));
-          });
-        }
-        state.wantSync();
-      }),
+    ...dataActions(core, () => {
+      opening = undefined;
+      return load();
+    }),
 
     items: {
       ...markActions(core),

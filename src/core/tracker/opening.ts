@@ -1,25 +1,22 @@
 import { migrate } from '../migrations';
 import type { Item } from '../model/item';
-import { TrackerError } from '../model/problem';
 import type { Secrets } from '../ports';
-import { loadFirstRows, loadRepos } from '../store/loading';
-import { serverSyncSlots } from '../store/positions';
+import { loadFirstRows, loadRepos, loadServers } from '../store/loading';
 import {
   firstReposSlot,
   FORMAT_VERSION,
   formatSlot,
   leftoversSlot,
   repoIdsSlot,
+  serverCopySlot,
   serverPrefix,
   serversSlot,
-  settingsSlot,
-  statusSlot,
 } from '../store/slots';
 import type { Store } from '../store/store';
 import { rangeOf } from '../store/table';
 import type { State } from './state';
 
-/** Removes the data and tokens of servers that are no more. iOS keeps tokens even past an uninstall. */
+/** Renews each server's copy, and removes the data and tokens of those that are no more. iOS keeps tokens even past an uninstall. */
 export async function sweep(store: Store, secrets: Secrets) {
   const wipeData = async () => {
     for (const serverId of store.get(leftoversSlot)) {
@@ -38,8 +35,12 @@ export async function sweep(store: Store, secrets: Secrets) {
       if (!inUse.includes(ref)) await secrets.remove(ref);
     }
   };
-  // What cannot be removed now is tried again at the next start.
-  await Promise.allSettled([wipeData(), wipeTokens()]);
+  const copyServers = store.update(draft => {
+    for (const server of draft.get(serversSlot))
+      draft.set(serverCopySlot(server.id), server);
+  });
+  // What fails now is tried again at the next start.
+  await Promise.allSettled([copyServers, wipeData(), wipeTokens()]);
 }
 
 /** Has the next start load these items before the rest. */
@@ -56,30 +57,11 @@ export function rememberFirstRows(store: Store, items: readonly Item[]) {
 export async function openStore(state: State, now: number) {
   const { store } = state;
   await store.load([formatSlot]);
-  if (store.get(formatSlot) > FORMAT_VERSION) {
-    store.seal();
-    return state.report({ phase: 'newerFormat' });
-  }
+  store.sealed = store.get(formatSlot) > FORMAT_VERSION;
+  if (store.sealed) return state.report({ phase: 'newerFormat' });
   if (store.get(formatSlot) < FORMAT_VERSION) await migrate(store, now);
-  const damaged = await store.load([
-    settingsSlot,
-    serversSlot,
-    firstReposSlot,
-    leftoversSlot,
-  ]);
-  if (damaged.has(serversSlot.key)) throw new TrackerError('storage');
 
-  const servers = store.get(serversSlot);
-  await store.load(
-    servers.flatMap(({ id }) => [
-      statusSlot(id),
-      repoIdsSlot(id),
-      ...serverSyncSlots(id),
-    ]),
-  );
-  const repos = servers.flatMap(({ id: serverId }) =>
-    store.get(repoIdsSlot(serverId)).map(id => ({ serverId, id })),
-  );
+  const repos = await loadServers(store);
   // What a kill left of a removed repository must not pass for one that is known.
   const first = store
     .get(firstReposSlot)

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import { historySlot } from '../alerts/history';
 import { Client } from '../github/client';
 import { hostOf } from '../github/hosts';
@@ -6,6 +7,7 @@ import { TrackerError } from '../model/problem';
 import type { Bases, Server } from '../model/server';
 import { restartSearches, serverSyncSlots } from '../store/positions';
 import { detachFromHost } from '../store/repos';
+import { withRoom } from '../store/room';
 import { merge, type Draft, type Reader } from '../store/slot';
 import {
   leftoversSlot,
@@ -195,7 +197,10 @@ export function serverActions({
   const remove = (id: string) =>
     change(() => {
       connections.interrupt(id);
-      return store.update(draft => dropServer(draft, id));
+      const ids = store.get(serversSlot).map(server => server.id);
+      return withRoom(store, uniq([id, ...ids]), () =>
+        store.update(draft => dropServer(draft, id)),
+      );
     });
 
   /** A team that is off brings no review requests or mentions. */

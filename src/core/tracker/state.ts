@@ -4,6 +4,7 @@ import type { ItemKey } from '../model/item';
 import { withDefaults } from '../model/settings';
 import type { Snapshot } from '../model/snapshot';
 import type { Clock, Storage } from '../ports';
+import { damageSlot } from '../store/damage';
 import {
   allRepos,
   reposOf,
@@ -122,6 +123,7 @@ export class State {
     catalog.refresh(store, enabled, settings, this.now());
     return {
       ...this.activity,
+      damage: store.get(damageSlot),
       settings,
       servers,
       statuses: keepIfEqual(latest?.statuses, Object.fromEntries(statuses)),

@@ -7,7 +7,7 @@ export const shell = {
   unreadable: {
     title: 'Cannot read the saved data',
     message:
-      'Nothing has been changed. Unlock the device or free some storage, then try again.',
+      'Your choices are safe. Unlock the device or free some storage, then try again.',
   },
   openElsewhere: {
     title: 'PR Tracker is open elsewhere',

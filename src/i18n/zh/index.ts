@@ -1,5 +1,6 @@
 import { alerts } from './alerts';
 import { common } from './common';
+import { data } from './data';
 import { display } from './display';
 import { events } from './events';
 import { filter } from './filter';
@@ -20,6 +21,7 @@ export const zh = {
   shell,
   lists,
   filter,
+  data,
   display,
   item,
   markdown,

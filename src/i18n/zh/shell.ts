@@ -9,7 +9,7 @@ export const shell: Translated<typeof english> = {
   },
   unreadable: {
     title: '无法读取已保存的数据',
-    message: '数据未作任何改动。请解锁设备或清理存储空间后重试。',
+    message: '你的选择都还在。请解锁设备或清理存储空间后重试。',
   },
   openElsewhere: {
     title: 'PR Tracker 已在别处打开',

@@ -7,29 +7,28 @@ import { StateCard } from './StateCard';
 interface Props {
   /** Offers a way out of a screen that keeps failing. */
   onBack?: () => void;
+  /** Draws what is left to try where there is no way back. */
+  lastResort?: () => ReactNode;
 }
 
 /** Turns a crash while rendering into a page with "Try again". */
 export function CrashBoundary({
-  onBack,
   resetKey,
   children,
+  ...page
 }: Props & {
   /** When it changes, the children are tried again. */
   resetKey?: unknown;
   children: ReactNode;
 }) {
   return (
-    <ErrorBoundary
-      resetKeys={[resetKey]}
-      fallback={<CrashPage onBack={onBack} />}
-    >
+    <ErrorBoundary resetKeys={[resetKey]} fallback={<CrashPage {...page} />}>
       {children}
     </ErrorBoundary>
   );
 }
 
-function CrashPage({ onBack }: Props) {
+function CrashPage({ onBack, lastResort }: Props) {
   const { t } = useTranslation();
   const { resetBoundary } = useErrorBoundary();
   return (
@@ -40,6 +39,7 @@ function CrashPage({ onBack }: Props) {
         message={t('common.crash.message')}
         action={{ label: t('common.retry'), onPress: resetBoundary }}
       />
+      {!onBack && lastResort?.()}
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { largest } from '../../model/collections';
 import type { Kind } from '../../model/item';
-import { isUnread } from '../../model/mark';
+import { isUnread, keepsItem } from '../../model/mark';
 import type { Me } from '../../model/me';
 import type { Problem } from '../../model/problem';
 import type { RepoRef } from '../../model/repository';
@@ -111,7 +111,7 @@ export function convertFeed(draft: Draft, feed: OldFeed, me: Me, now: number) {
 export function convertUnsynced(draft: Draft, repo: RepoRef, items: OldItem[]) {
   for (const item of items) {
     marks.put(draft, repo, convertMark(item, undefined));
-    if (item.mark?.muted ?? item.mark?.flagged)
+    if (keepsItem(item.mark))
       queue.patch(draft, repo, item, { priority: PRIORITY.backlog });
   }
 }

@@ -14,6 +14,7 @@ import {
   type Shape,
 } from '../../store/shapes';
 import type { Texts } from '../../store/texts';
+import { areComments, isDescription } from '../../store/textShapes';
 import type { StoredData } from '../part';
 import { changesIn, STAGES } from './changes';
 import type {
@@ -40,8 +41,6 @@ const isOldNotice = objectWith(
 const areLedgers = recordOf(
   objectWith({ floor: isNumber, baselineAt: isNumber, heardThrough: isNumber }),
 );
-const hasBody = objectWith({ body: isString });
-const areComments = listOf(one => isWritten(one) && hasBody(one));
 
 /** Reads a table's entries, and removes it. */
 async function takeTable<T extends Identity>(
@@ -77,7 +76,7 @@ async function readTexts(data: StoredData, prefix: string, items: OldItem[]) {
   const found = wanted.map(({ id, keys }) => {
     const [description, ...pages] = stored.splice(0, keys.length);
     const comments = pages.flat();
-    return hasBody(description) && areComments(comments)
+    return isDescription(description) && areComments(comments)
       ? ([id, { description, comments } as Texts] as const)
       : undefined;
   });

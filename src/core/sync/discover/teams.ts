@@ -2,7 +2,9 @@ import { uniq } from 'es-toolkit/array';
 import type { RestPage } from '../../github/restList';
 import { readMyTeams, type Team } from '../../github/teams';
 import { kindOf, ongoing, type ProblemKind } from '../../model/problem';
+import { pagesOf } from '../../store/entryShapes';
 import { teamNamesSlot } from '../../store/positions';
+import { isString, listOf, objectWith } from '../../store/shapes';
 import { merge, slot, type Draft } from '../../store/slot';
 import {
   cachePrefix,
@@ -14,7 +16,11 @@ import type { Connection } from '../connection';
 import { queueForNewMe } from '../staleRows';
 
 export const teamPagesSlot = (serverId: string) =>
-  slot<RestPage<Team[]>[]>(`${cachePrefix(serverId)}team-pages`, []);
+  slot<RestPage<Team[]>[]>(
+    `${cachePrefix(serverId)}team-pages`,
+    [],
+    pagesOf(listOf(objectWith({ id: isString, name: isString }))),
+  );
 
 const REFUSALS: ProblemKind[] = ['refused', 'notFound', 'sso', 'ipAllowList'];
 const PASSING_FAULTS: ProblemKind[] = ['serverError', 'badReply'];

@@ -9,7 +9,9 @@ import {
 } from '../../model/repository';
 import type { WatchListGap } from '../../model/server';
 import { DAY_MS, isWithin } from '../../model/time';
+import { pagesOf } from '../../store/entryShapes';
 import { repoAdopter } from '../../store/repos';
+import { isString, objectWith } from '../../store/shapes';
 import { merge, slot, type Draft } from '../../store/slot';
 import { cachePrefix, patchRepo, reposOf, statusSlot } from '../../store/slots';
 import { inBatches } from '../batches';
@@ -17,7 +19,11 @@ import type { Connection } from '../connection';
 import { noteMissing } from '../save/problems';
 
 export const watchPagesSlot = (serverId: string) =>
-  slot<RestPage<RepoFacts>[]>(`${cachePrefix(serverId)}watch-pages`, []);
+  slot<RestPage<RepoFacts>[]>(
+    `${cachePrefix(serverId)}watch-pages`,
+    [],
+    pagesOf(objectWith({ id: isString, fullName: isString })),
+  );
 
 function leaveWatchList(draft: Draft, repo: Repository, facts: RepoFacts) {
   const origin = repo.origin === 'watched' ? 'unwatched' : repo.origin;

@@ -6,6 +6,7 @@ import { useSnapshot } from '../../../shared/tracker';
 import { Chip, LinkRow, Page, SectionCard } from '../../../shared/ui';
 import { ClearCacheRow } from '../components/ClearCacheRow';
 import { PageLink } from '../components/PageLink';
+import { ResetRow } from '../components/Reset';
 import { mutedItems, snoozedItems } from '../quietItems';
 import { VERSION } from '../version';
 
@@ -87,6 +88,10 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>) {
           value={String(mutedItems(items).length)}
         />
       </SectionCard>
+      <SectionCard icon="archive" title={t('data.title')} help={t('data.help')}>
+        <ClearCacheRow />
+        <ResetRow />
+      </SectionCard>
       <SectionCard
         icon="settings"
         title={t('settings.app.title')}
@@ -102,7 +107,6 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>) {
             zh: t('settings.language.zh'),
           }}
         />
-        <ClearCacheRow />
         <PageLink to="Privacy" icon="shield" />
         <LinkRow icon="info" label={t('settings.version')} value={VERSION} />
       </SectionCard>
