@@ -188,7 +188,6 @@ export const lists = {
   archived: 'Archived',
   unseen: 'Not seen yet',
   by: '{{place}} by {{author}}',
-  youReplied: 'You replied',
   /** Each follows a number. */
   reviews: {
     approved: 'approved',

@@ -172,7 +172,6 @@ export const lists: Translated<typeof english> = {
   archived: '已归档',
   unseen: '尚未查看',
   by: '{{place}}（{{author}}）',
-  youReplied: '你已回复',
   reviews: {
     approved: '人已批准',
     changes_requested: '人要求修改',

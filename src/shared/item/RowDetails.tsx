@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Item } from '../../core/model/item';
 import type { SnoozeEnd } from '../../core/model/mark';
+import { serverName } from '../../core/model/server';
 import { t } from '../../i18n';
 import { space } from '../theme';
 import { FactText } from './FactText';
@@ -46,7 +47,7 @@ export function RowDetails({ item, show }: { item: Item; show: RowSettings }) {
     show.showAssignees &&
       assignees?.length &&
       detail('assignees', assignees.join(', ')),
-    show.showServer && detail('server', server.label),
+    show.showServer && detail('server', serverName(server)),
   ].filter(Boolean);
   return details.length > 0 && <View style={styles.details}>{details}</View>;
 }

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import type { ItemEvent } from '../../core/model/event';
 import type { Item } from '../../core/model/item';
 import { t } from '../../i18n';
 import { describeEvent } from '../../i18n/describeEvent';
@@ -23,24 +24,23 @@ function placeOf({ repo, row }: Item, show: RowSettings) {
     .join(' ');
 }
 
-/** The user's own reply is not among an item's events. */
-function lastHappening({ lastEvent, row, server: { login } }: Item) {
-  if (row.myReply && row.myReply.at > (lastEvent?.at ?? 0))
-    return { what: t('lists.youReplied'), actor: login, at: row.myReply.at };
-  if (!lastEvent) return null;
-  const what = describeEvent(lastEvent, { ci: row.pull?.ci, login });
-  return { what, actor: lastEvent.actor, at: lastEvent.at };
-}
+const describe = (event: ItemEvent, { row, server }: Item) =>
+  describeEvent(
+    { ...event, team: event.team && withoutOwner(event.team) },
+    { ci: row.pull?.ci, login: server.login },
+  );
 
 /** "app #12 by bo · ana assigned you · 2 h". The author goes unsaid where that is the user, or the one who acted. */
 export function RowMeta({ item, show }: { item: Item; show: RowSettings }) {
   const { row, server } = item;
-  const last = show.showLastEvent && !show.compactRows && lastHappening(item);
+  const last = show.showLastEvent && !show.compactRows && item.lastEvent;
   const author = show.showAuthor && row.author;
   let place = placeOf(item, show);
   if (last && author && author !== last.actor && author !== server.login)
     place = t('lists.by', { place, author }).trim();
-  const words = [place, last ? last.what : author].filter(Boolean).join(' · ');
+  const words = [place, last ? describe(last, item) : author]
+    .filter(Boolean)
+    .join(' · ');
   const created = show.timeField === 'created';
   const changedAt = last ? last.at : row.updatedAt;
   return (

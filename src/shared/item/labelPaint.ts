@@ -37,13 +37,9 @@ const painters: Record<LabelStyle, (colour: Colord, theme: Theme) => Paint> = {
     border: colour.contrast(colors.card) < 1.2 ? colors.line : colour.toHex(),
   }),
   tinted: (colour, { colors }) => {
-    const ground = colord(colors.card).mix(colour, 0.16).toHex();
-    const faint = colord(ground).contrast(colors.card) < 1.05;
-    return {
-      ground,
-      ink: readableOn(ground, colour),
-      border: faint ? colors.line : ground,
-    };
+    // On the inset colour, so that even a white label has a shape.
+    const ground = colord(colors.inset).mix(colour, 0.12).toHex();
+    return { ground, ink: readableOn(ground, colour), border: ground };
   },
   dot: (_, { colors }) => ({
     ground: colors.card,

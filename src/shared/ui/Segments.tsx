@@ -5,7 +5,6 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 import { size, space, stylesHook } from '../theme';
-import { CountBadge } from './CountBadge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -81,7 +80,11 @@ export function Segments<Value extends string>({
               >
                 {option.label}
               </Text>
-              <CountBadge count={option.count ?? 0} tone="quiet" />
+              {!!option.count && (
+                <Text variant="caption" tone="quiet">
+                  {option.count}
+                </Text>
+              )}
             </Touchable>
           ))}
         </View>
@@ -111,8 +114,8 @@ const useStyles = stylesHook(({ colors }) => ({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.gutter,
+    gap: 5,
+    paddingHorizontal: space.sm,
   },
   // Leaves the count in view after a long name.
   label: { maxWidth: 180 },
