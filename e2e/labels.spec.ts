@@ -1,5 +1,5 @@
 import { expect, test } from './support/settings';
-import { expectListed, HOUR, longPress, MINUTE } from './support/list';
+import { expectListed, HOUR, longPress } from './support/list';
 
 const MANY = [
   'accessibility',
@@ -49,7 +49,6 @@ test('a tap on a label filters, and a long press excludes', async ({
 test('the blank around a label belongs to it, and a slip can be undone', async ({
   app,
   page,
-  clock,
 }) => {
   const chip = page.getByTestId('label:bug');
   const target = await chip.locator('..').boundingBox();
@@ -57,7 +56,6 @@ test('the blank around a label belongs to it, and a slip can be undone', async (
   const { x, y, height } = await chip.boundingBox();
 
   await app.field('Filter').fill('state:open');
-  await clock.advance(1000);
   await page.mouse.click(x + 10, y + height + 8);
   await expect(app.field('Filter')).toHaveValue(/^state:open label:bug/);
   await app.button('Undo').click();
@@ -103,10 +101,9 @@ test('labels can be pinned, hidden and restyled', async ({
   await expect(chips(app.row('acme/app#2')).first()).toHaveText('security');
 });
 
-test('renames, new colours and removals on the server arrive', async ({
+test('renames, new colours and removals arrive at Refresh', async ({
   app,
   github,
-  clock,
 }) => {
   const bug = app.row('acme/app#1').getByTestId('label:bug');
   const ground = await bug.evaluate(
@@ -115,7 +112,6 @@ test('renames, new colours and removals on the server arrive', async ({
   const repo = github.findRepo('acme/app');
   repo.label('bug', { name: 'defect', color: '0e8a16' });
   repo.deleteLabel(':rocket: launch');
-  await clock.advance(24 * HOUR + MINUTE);
   await app.sync();
 
   await expect(chips(app.row('acme/app#1'))).toHaveText(['defect']);

@@ -84,3 +84,16 @@ test.each([
 ])('%s is drawn as %s', (name, drawn) => {
   expect(withEmoji(name)).toBe(drawn);
 });
+
+test('a family is pinned or hidden as one, but a choice about one label goes first', () => {
+  const arranged = arrangeLabels(
+    labelsNamed('a', 'size/S', 'size/XL', 'Area: ui', 'area: docs'),
+    ['area:*', 'size/xl'],
+    ['size/*', 'area: docs'],
+  );
+  expect(arranged.map(label => label.name)).toEqual([
+    'Area: ui',
+    'size/XL',
+    'a',
+  ]);
+});

@@ -11,6 +11,7 @@ import {
   viewsToRestore,
   wholeQuery,
   withLayout,
+  withNextView,
   withView,
 } from '../../src/core/query';
 import { makeItem } from '../support/makeItem';
@@ -29,6 +30,12 @@ const ids = some => some.map(({ id }) => id);
 test('a deleted view gives way to All', () => {
   expect(chosenView(views, '1')).toBe(bugs);
   expect(chosenView(supplied, '1')).toBe(ALL_VIEW);
+});
+
+test('stepping through the views goes round', () => {
+  const last = withNextView(start, views, -1);
+  expect(last.viewId).toBe(bugs.id);
+  expect(withNextView(last, views, 1).viewId).toBe('all');
 });
 
 test('a view brings its own layout, and the tab gets its own back', () => {

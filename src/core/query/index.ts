@@ -43,6 +43,7 @@ export {
   wholeQuery,
   withGroupToggled,
   withLayout,
+  withNextView,
   withView,
 } from './listState';
 export {

@@ -9,7 +9,10 @@ import { ALL_VIEW } from './views';
 export const chosenView = (
   views: readonly SavedView[],
   viewId: string,
-): SavedView => views.find(({ id }) => id === viewId) ?? ALL_VIEW;
+): SavedView =>
+  views.find(({ id }) => id === viewId) ??
+  views.find(({ id }) => id === ALL_VIEW.id) ??
+  ALL_VIEW;
 
 /** What is typed stays, and narrows the new view. */
 export const withView = (state: ListState, viewId: string): ListState => ({
@@ -17,6 +20,16 @@ export const withView = (state: ListState, viewId: string): ListState => ({
   viewId,
   viewLayout: null,
 });
+
+/** Goes round from the last view to the first. */
+export function withNextView(
+  state: ListState,
+  views: readonly SavedView[],
+  step: 1 | -1,
+) {
+  const at = views.indexOf(chosenView(views, state.viewId));
+  return withView(state, (views.at((at + step) % views.length) ?? ALL_VIEW).id);
+}
 
 const hasOwnLayout = ({ layout, query }: SavedView) =>
   !!(layout ?? sortIn(parse(query)));

@@ -5,10 +5,12 @@ import {
   View,
   type TextInput,
 } from 'react-native';
-import { caretAfterEdit } from '../../../core/query';
+import { caretAfterEdit, withNextView } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
+import { useShortcuts } from '../../../shared/keys';
 import { useUpdateList } from '../../../shared/listState';
 import { space, stylesHook } from '../../../shared/theme';
+import { useSnapshot } from '../../../shared/tracker';
 import { IconButton, SearchField, Spinner, Text } from '../../../shared/ui';
 import { ChipStrip } from './ChipStrip';
 import { HiddenMatches } from './HiddenMatches';
@@ -37,6 +39,13 @@ export function FilterBar({ view }: { view: ListView }) {
   const [unfolded, setUnfolded] = useState(false);
   const folded = low && !unfolded;
   const holdsFilter = state.query.trim() !== '';
+
+  const views = useSnapshot(({ settings }) => settings.savedViews);
+  useShortcuts({
+    filter: () => field.current?.focus(),
+    nextView: () => update(kind, last => withNextView(last, views, 1)),
+    previousView: () => update(kind, last => withNextView(last, views, -1)),
+  });
 
   // Android's Back hides the keyboard and leaves the focus where it is.
   useEffect(() => {

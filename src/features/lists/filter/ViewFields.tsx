@@ -1,8 +1,7 @@
 import { useController, useWatch } from 'react-hook-form';
-import { filterOf, parse } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
 import { SwitchRow, TextField } from '../../../shared/ui';
-import type { useViewForm } from './useViewForm';
+import { canAlert, type useViewForm } from './useViewForm';
 
 interface Props {
   form: ReturnType<typeof useViewForm>;
@@ -40,8 +39,7 @@ export function ViewAlertsSwitch({
 }: SwitchProps) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'alerts' });
-  const terms = parse(useWatch({ control, name: 'query' }));
-  const possible = filterOf(terms, { now: 0 }).sought.length === 0;
+  const possible = canAlert(useWatch({ control, name: 'query' }));
   return (
     <SwitchRow
       label={t('filter.views.alerts')}
