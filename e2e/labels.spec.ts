@@ -53,9 +53,9 @@ test('the blank around a label belongs to it, and a slip can be undone', async (
   const chip = page.getByTestId('label:bug');
   const target = await chip.locator('..').boundingBox();
   expect(Math.min(target.width, target.height)).toBeGreaterThanOrEqual(44);
-  const { x, y, height } = await chip.boundingBox();
 
   await app.field('Filter').fill('state:open');
+  const { x, y, height } = await chip.boundingBox();
   await page.mouse.click(x + 10, y + height + 8);
   await expect(app.field('Filter')).toHaveValue(/^state:open label:bug/);
   await app.button('Undo').click();

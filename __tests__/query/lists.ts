@@ -20,6 +20,7 @@ export function list(items, query, options = {}) {
     commentsOff,
     collapsed = [],
     search = new q.TextSearch([]),
+    sort = q.createSorter(),
     ...rest
   } = options;
   const state = {
@@ -36,7 +37,7 @@ export function list(items, query, options = {}) {
     : query;
   const filter = q.filterOf(q.parse(applied), context);
   const { matches, undecided } = q.filterItems(
-    q.sortItems(items, layout),
+    sort(items, layout),
     filter,
     search,
   );

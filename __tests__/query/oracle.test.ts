@@ -1,3 +1,4 @@
+import { createSorter } from '../../src/core/query';
 import { makeItem } from '../support/makeItem';
 import { labelled, LAYOUT, list } from './lists';
 import { GROUPS_OF, linesOf, matching, SORT_KEYS, TERMS } from './oracle';
@@ -53,7 +54,7 @@ function makeWorld(seed, size) {
   let [terms, layout] = [[], LAYOUT];
 
   const type = () => (terms = several(2, () => pick(Object.keys(TERMS))));
-  const sort = () =>
+  const reorder = () =>
     (layout = { ...layout, field: pick(SORT_FIELDS), ascending: chance(0.5) });
   const group = () => (layout = { ...layout, grouping: pick(GROUPINGS) });
   const hide = () =>
@@ -69,7 +70,7 @@ function makeWorld(seed, size) {
       .concat(several(3, () => newItem()));
     scope = { ...scope, items: chance(0.2) ? items.reverse() : items };
   };
-  const changes = [type, type, sort, group, hide, sync, sync];
+  const changes = [type, type, reorder, group, hide, sync, sync];
 
   return function step() {
     pick(changes)();
@@ -86,10 +87,12 @@ test.each([...SIZES, ...SIZES].map((size, seed) => [size, seed]))(
   'a list of %i agrees with the oracle (seed %i)',
   (size, seed) => {
     const step = makeWorld(seed, size);
+    const sort = createSorter();
     for (let at = 0; at < STEPS; at++) {
       const { scope, terms, layout } = step();
       const shown = list(scope.items, terms.join(' '), {
         ...layout,
+        sort,
         hidden: scope.hiddenSections,
       });
       const wanted = matching(scope, terms);

@@ -1,6 +1,6 @@
 import { withEmoji } from '../text';
 
-const BEYOND_ASCII = /[^\t-~]/;
+const ASCII = /^[\t-~]*$/;
 /** Zero-width spaces and direction marks, which come along with pasted text. */
 export const INVISIBLE =
   /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
@@ -31,7 +31,7 @@ const UNPLAIN = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
 
 /** The form in which text is compared: no case, accents or full-width letters. */
 export function fold(text: string): string {
-  if (!BEYOND_ASCII.test(text)) {
+  if (ASCII.test(text)) {
     return text.toLowerCase();
   }
   return text

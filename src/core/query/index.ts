@@ -6,7 +6,8 @@ export type { FilterContext } from './filter/terms';
 export { ME } from './filter/valueTests';
 export { TextSearch } from './filter/textSearch';
 export { orderedSections, withoutHidden } from './sections';
-export { sortedBy, sortItems } from './sort';
+export { sortedBy } from './sort';
+export { createSorter } from './sorter';
 export { groupItems, waitGroup, WAITS } from './group';
 export { toEntries, type GroupHeader, type ListEntry } from './entries';
 

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import type { Item } from '../model/item';
 import {
   SORT_FIELDS,
@@ -10,6 +11,7 @@ import { qualifiersIn, type Term } from './parse/syntax';
 export type Sort = Pick<Layout, 'field' | 'ascending'>;
 
 const CI_URGENCY = { success: 1, pending: 2, failure: 3 };
+const repoOrder = memoize(naturalKey);
 
 /** An item whose key is null comes last in both directions. */
 const SORT_KEYS: Record<SortField, (item: Item) => number | string | null> = {
@@ -21,7 +23,7 @@ const SORT_KEYS: Record<SortField, (item: Item) => number | string | null> = {
   comments: item => item.row.commentCount,
   size: ({ row: { pull } }) => (pull ? pull.additions + pull.deletions : null),
   number: item => item.row.number,
-  repo: item => naturalKey(item.repo.fullName),
+  repo: item => repoOrder(item.repo.fullName),
   ci: item => (item.ci ? CI_URGENCY[item.ci] : 0),
 };
 
@@ -31,16 +33,40 @@ const compareTies = (a: Item, b: Item) =>
   b.row.number - a.row.number ||
   compareText(a.key, b.key);
 
-export function sortItems(items: readonly Item[], { field, ascending }: Sort) {
-  const keyOf = SORT_KEYS[field];
-  return items
-    .map(item => ({ item, key: keyOf(item) }))
-    .sort((a, b) => {
-      if (a.key === b.key) return compareTies(a.item, b.item);
-      if (a.key === null || b.key === null) return a.key === null ? 1 : -1;
-      return a.key < b.key === ascending ? -1 : 1;
-    })
+function compare(a: Keyed, b: Keyed, ascending: boolean) {
+  if (a.key === b.key) return compareTies(a.item, b.item);
+  if (a.key === null || b.key === null) return a.key === null ? 1 : -1;
+  return a.key < b.key === ascending ? -1 : 1;
+}
+
+const keyedBy = (field: SortField) => (item: Item) => ({
+  item,
+  key: SORT_KEYS[field](item),
+});
+type Keyed = ReturnType<ReturnType<typeof keyedBy>>;
+
+export const sortItems = (items: readonly Item[], { field, ascending }: Sort) =>
+  items
+    .map(keyedBy(field))
+    .sort((a, b) => compare(a, b, ascending))
     .map(({ item }) => item);
+
+/** Where an item belongs among sorted ones. */
+export function placeAmong(
+  sorted: readonly Item[],
+  item: Item,
+  { field, ascending }: Sort,
+) {
+  const keyed = keyedBy(field);
+  const placed = keyed(item);
+  let [low, high] = [0, sorted.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (compare(keyed(sorted[middle]!), placed, ascending) < 0)
+      low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 const isName = (field: SortField) => field === 'title' || field === 'repo';

@@ -38,14 +38,13 @@ export function tally(items: readonly Item[], key: Key): CountedValue[] {
   });
   const fixed = examples.map(counterFor);
   const me = examples.includes(ME) ? counterFor(ME) : null;
-  items.forEach(item =>
-    namesOf(item).forEach((name, at, names) => {
-      if (at > 0 && names.indexOf(name) < at) return;
+  for (const item of items) {
+    for (const name of namesOf(item)) {
       const isMe = me && name === item.server.login;
       if (isMe) me.name = name;
       (isMe ? me : counterFor(name)).count += 1;
-    }),
-  );
+    }
+  }
   const found = [...counters]
     .slice(fixed.length)
     .sort(([a, ofA], [b, ofB]) => ofB.count - ofA.count || compareText(a, b));

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import { hostOf } from '../../github/hosts';
 import { ITEM_STATES, KINDS, SECTIONS, type Item } from '../../model/item';
@@ -50,7 +51,7 @@ export const KEY_RULES: Record<Exclude<Key, 'in' | 'sort'>, KeyRule> = {
   ),
   org: owners,
   user: owners,
-  server: names(({ server }) => [server.label, hostOf(server)]),
+  server: names(({ server }) => uniq([server.label, hostOf(server)])),
   label: names(item => item.labels.map(({ name }) => name)),
   milestone: names(({ row }) => (row.milestone ? [row.milestone] : [])),
   base: names(({ row }) => (row.pull ? [row.pull.base] : [])),

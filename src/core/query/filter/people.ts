@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import type { Item } from '../../model/item';
 
 const isTeam = (name: string) => name.includes('/');
@@ -35,10 +36,11 @@ export const mentionedTeams = (item: Item) =>
   mentions(item).flatMap(({ team }) => team ?? []);
 
 /** As GitHub means it, which leaves out review requests. */
-export const involvedPeople = (item: Item) => [
-  item.row.author,
-  ...(item.row.assignees ?? []),
-  ...(item.row.commenters ?? []),
-  ...meIf(item, item.row.participated),
-  ...mentionedPeople(item),
-];
+export const involvedPeople = (item: Item) =>
+  uniq([
+    item.row.author,
+    ...(item.row.assignees ?? []),
+    ...(item.row.commenters ?? []),
+    ...meIf(item, item.row.participated),
+    ...mentionedPeople(item),
+  ]);

@@ -1,11 +1,12 @@
-import { useMemo } from 'react';
+import { memoize } from 'es-toolkit/function';
+import { useMemo, useState } from 'react';
 import type { Layout, ListState } from '../../../core/model/settings/views';
 import {
   chosenView,
+  createSorter,
   filterOf,
   layoutOf,
   parse,
-  sortItems,
   type FilterContext,
 } from '../../../core/query';
 import { useSnapshot } from '../../../shared/tracker';
@@ -28,6 +29,12 @@ export function useViewItems(
   // Through JSON, so that the layout keeps its identity until it differs.
   const layoutJson = JSON.stringify(layoutOf(state, view));
   const layout = useMemo((): Layout => JSON.parse(layoutJson), [layoutJson]);
-  const items = useMemo(() => sortItems(matches, layout), [matches, layout]);
+  const [sorterOf] = useState(() =>
+    memoize((_viewId: string) => createSorter()),
+  );
+  const items = useMemo(
+    () => sorterOf(view.id)(matches, layout),
+    [sorterOf, view.id, matches, layout],
+  );
   return { view, filter, layout, items, searching };
 }
