@@ -52,6 +52,19 @@ function problemOf({ status, header }: Reply, text: string): ProblemKind {
   return status < 400 ? 'moved' : 'refused';
 }
 
+/** 511 is the status made for login pages, though most answer 200. */
+const isLoginPage = (status: number, text: string) =>
+  status === 511 || (status < 500 && /^\s*</.test(text));
+
+/** Where redirects led. XMLHttpRequest and Node each have their own place for it. */
+function finalUrl({ request }: AxiosResponse) {
+  const { responseURL, res } = (request ?? {}) as {
+    responseURL?: string;
+    res?: { responseUrl?: string };
+  };
+  return responseURL ?? res?.responseUrl;
+}
+
 /** On Android `loaded` stands still, so the text that has arrived is measured too. */
 function received({ loaded, event }: AxiosProgressEvent) {
   const { target } = (event ?? {}) as { target?: { responseText?: string } };
@@ -91,6 +104,8 @@ export class Client {
         Accept: 'application/vnd.github+json',
         Authorization: `Bearer ${token}`,
       },
+      // Node would otherwise keep the token on a redirect to a subdomain.
+      sensitiveHeaders: ['Authorization'],
       responseType: 'text',
       transformResponse: [],
       validateStatus: () => true,
@@ -120,24 +135,21 @@ export class Client {
     if (text.length > LIMITS.replyBytes) throw new TrackerError('tooLarge');
     const reply = { status, header, body: parseJson(text) };
     this.rate.read(reply, bucket);
+    if (isLoginPage(status, text)) throw new TrackerError('notGitHub');
+    // The platform follows redirects, and may drop the token on the way.
+    const answeredAt = finalUrl(response) || request.url;
+    if (!sameOrigin(answeredAt, request.url)) throw new TrackerError('moved');
 
     const empty = status === 304 || status === 204;
     if (empty || (status < 300 && reply.body !== undefined)) {
       this.answered = true;
       return reply;
     }
-    if (reply.body === undefined && status < 500 && /^\s*</.test(text)) {
-      throw new TrackerError('notGitHub');
-    }
     if (status < 300) throw new TrackerError('badReply');
     if (status === 429 || (status === 403 && this.rate.isLimit(reply, text))) {
       throw this.rate.limited(bucket);
     }
-    // The platform follows redirects, and may drop the token on the way.
-    const { responseURL } = (response.request ?? {}) as {
-      responseURL?: string;
-    };
-    if (status < 500 && responseURL && !sameAddress(responseURL, request.url)) {
+    if (status < 500 && !sameAddress(answeredAt, request.url)) {
       throw new TrackerError('moved');
     }
     if (status === 401 && !confirmed) {
@@ -163,27 +175,36 @@ export class Client {
     if (this.rate.isPaused(bucket)) throw new TrackerError('rateLimited');
     this.requests += 1;
     const download = new AbortController();
-    const abort = () => download.abort();
+    let firstPartAt: number | undefined;
+    let cutOff: ProblemKind | undefined;
+    const cut = (reason: ProblemKind) => {
+      cutOff ??= reason;
+      download.abort();
+    };
+    const abort = () => cut('stopped');
+    const tooSlow = timeout < TIMEOUT_MS ? 'stopped' : 'timeout';
     signal?.addEventListener('abort', abort);
     try {
       const response = await this.http.request<string | null>({
         ...request,
         timeout,
         signal: download.signal,
-        // XMLHttpRequest has no limit of its own, and would hold all that a server sends.
         onDownloadProgress: progress => {
-          if (received(progress) > LIMITS.replyBytes) abort();
+          // XMLHttpRequest has no limit of its own, and would hold all that a server sends.
+          if (received(progress) > LIMITS.replyBytes) cut('tooLarge');
+          // On iOS and in Node, `timeout` starts over with each part that arrives.
+          firstPartAt ??= now();
+          if (now() - firstPartAt > timeout) cut(tooSlow);
         },
       });
       return { ...response, data: response.data ?? '' };
     } catch (error) {
-      if (signal?.aborted) throw new TrackerError('stopped');
-      if (download.signal.aborted) throw new TrackerError('tooLarge');
+      if (cutOff) throw new TrackerError(cutOff);
       if (!axios.isAxiosError(error)) throw new TrackerError('unexpected');
       if (error.code !== 'ECONNABORTED' && error.code !== 'ETIMEDOUT') {
         throw new TrackerError('unreachable');
       }
-      throw new TrackerError(timeout < TIMEOUT_MS ? 'stopped' : 'timeout');
+      throw new TrackerError(tooSlow);
     } finally {
       this.durations.push(now() - startedAt);
       signal?.removeEventListener('abort', abort);
