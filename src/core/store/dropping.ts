@@ -132,6 +132,7 @@ export function dropFeed(draft: Draft, feed: Feed, keepMine: boolean) {
       number,
       kind,
       priority: mine ? priority : PRIORITY.backlog,
+      since: mine ? Number.MAX_SAFE_INTEGER : undefined,
       lastKnown: lastKnown && { ...lastKnown, scope: 0 },
     });
   }

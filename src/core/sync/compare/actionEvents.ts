@@ -71,7 +71,7 @@ export function actionEvents(
     }
     const wasGuessed = known.id.startsWith(`${type} `);
     if (!told || told.at < known.at) return known;
-    return wasGuessed && told.at === known.at
+    return wasGuessed && told.at <= (previous?.updatedAt ?? 0)
       ? { ...told, id: known.id }
       : told;
   }

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { groupBy, uniq } from 'es-toolkit/array';
 import type { Fetched } from '../../github/toItem';
 import { present, unlessEmpty } from '../../model/collections';
 import { countsAsComment, type Comment } from '../../model/conversation';
@@ -66,12 +66,10 @@ function requestedAt({ actions }: Fetched, pull: PullFacts, otherwise: number) {
   return times.length > 0 ? Math.min(...times) : otherwise;
 }
 
-/** Within one second, GitHub tells the order of comments and of reviews, but not of one against the other. */
+/** Within one second, GitHub tells the order only within a list: the conversation, the reviews or one thread. */
 function precedeOwn(comments: Comment[], me: Me) {
-  const lists = [true, false].map(plain =>
-    comments.filter(({ type }) => (type === 'comment') === plain),
-  );
-  const earlier = lists.flatMap(list =>
+  const lists = groupBy(comments, ({ threadId, type }) => threadId ?? type);
+  const earlier = Object.values(lists).flatMap(list =>
     list.slice(0, list.findLastIndex(one => isByMe(one, me)) + 1),
   );
   return new Map(earlier.map(({ id, at }) => [id, at]));
@@ -79,7 +77,7 @@ function precedeOwn(comments: Comment[], me: Me) {
 
 function answerTest(item: Fetched, row: Row, me: Me) {
   const earlier = precedeOwn(item.comments, me);
-  if (row.participated) earlier.set(row.id, row.createdAt);
+  if (row.myReply) earlier.set(row.id, row.createdAt);
   return (event: ItemEvent) =>
     event.at < (row.myReply?.at ?? 0) ||
     event.at === earlier.get(sourceOf(event));

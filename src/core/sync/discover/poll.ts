@@ -23,7 +23,7 @@ export interface Polled {
   row: Row;
 }
 
-/** The open items whose CI, conflicts or changes no list would show, by how soon they are wanted. */
+/** The items whose CI, conflicts or changes no list would show, by how soon they are wanted. */
 export function choosePolled(
   { store, serverId, settings, now }: Connection,
   visible: ReadonlySet<ItemKey> | 'background',
@@ -35,8 +35,9 @@ export function choosePolled(
 
   function placeOf(repo: Repository, row: Row) {
     const feed = { repo, kind: row.kind };
-    const hasCi = row.pull && settings.syncStatuses;
-    if (row.pull && isByMe(row, me)) return own;
+    const isOpenPull = row.pull && row.state === 'open';
+    const hasCi = isOpenPull && settings.syncStatuses;
+    if (isOpenPull && isByMe(row, me)) return own;
     if (involvesMe(row, me)) return (hasCi || !isFollowed(feed)) && urgent;
     if (!hasCi || visibilityOf(feed, settings) !== 'all') return false;
     if (visible === 'background') {
@@ -50,7 +51,7 @@ export function choosePolled(
   for (const repo of reposOf(store, serverId)) {
     if (repo.missing || repo.isArchived) continue;
     for (const row of rows.all(store, repo)) {
-      const place = row.state === 'open' && placeOf(repo, row);
+      const place = placeOf(repo, row);
       if (place) place.push({ repo, row });
     }
   }

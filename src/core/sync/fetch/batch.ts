@@ -34,7 +34,7 @@ function accept(
 ): Fetched | ProblemKind | 'gone' {
   const { updatedAt = 0, problem, number } = entry;
   if (answer === 'notFound')
-    return updatedAt > storedAt && !problem ? 'badReply' : 'gone';
+    return updatedAt && !storedAt && !problem ? 'badReply' : 'gone';
   if (typeof answer === 'string') return answer;
   if (!isSameRepo(answer.repo, repo) || answer.row.number !== number)
     return 'gone';

@@ -27,7 +27,12 @@ export interface RowUpdate extends PullStatus {
 const DISPENSABLE: EventType[] = ['newItem', 'comment', 'approval'];
 
 /** The latest events stay, so that the next comparison knows them, and so do those that an Undo could need. */
-export function withoutOldEvents(row: Row, line: ReadLine, me: Me, undoable?: Row) {
+export function withoutOldEvents(
+  row: Row,
+  line: ReadLine,
+  me: Me,
+  undoable?: Row,
+) {
   const needed = new Set(undoable?.events.map(({ id }) => id));
   const last = row.events.findLast(event => !isPolled(event));
   const events = row.events.filter(
