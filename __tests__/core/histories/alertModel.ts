@@ -1,109 +1,121 @@
-import { ciOf, involvesMe, isOpen, newsOf } from './facts';
+/** Which alerts must come, and which must not. An event is `due` if it must be told, and undefined if it may be. */
+import { same } from './checks';
+import { nameOf, POLLED } from './events';
+import { commentsOf, mentions, roleIn, verdictsOf, whoIsAsked } from './facts';
+import { all, any, perhaps } from './maybe';
+import { isBot } from './turns';
 
-/** Which alerts must come and which must not, with the default settings and none of the app's code. */
-export class AlertModel {
-  /** By key: 'sought' once a sync may have found it, 'excused' if it may then have been held back, or 'barred'. */
-  fates = new Map();
-  /** By pull request: its result at the last clean sync, while it has been free to alert ever since. */
-  results = new Map();
-  /** Each result that a sync may have seen, once for each time that it came about. */
-  turns = [];
+const isBotTalk = ({ type, actor, team }) =>
+  isBot(actor) && (type === 'comment' || (type === 'mention' && !!team));
 
-  constructor(model, notifier) {
-    this.model = model;
-    this.notifier = notifier;
-  }
+/** What "Involving me" lets through. */
+function isAboutMe(model, item, { type }) {
+  const { login } = model;
+  const role = roleIn(item, { login, teams: [] });
+  if (type === 'mention') return true;
+  if (/status|approval|changesRequested/.test(type)) return role === 'mine';
+  const approved = verdictsOf(item).some(
+    ({ author, state }) => author === login && state === 'APPROVED',
+  );
+  if (type === 'merge' && approved) return perhaps(!model.settings.syncReviews);
+  const alone = { login, teams: [] };
+  const talksToMe =
+    role === 'participated' ||
+    commentsOf(item).some(post => mentions(post, alone));
+  return any(
+    role === 'mine' || mentions(item, alone),
+    !item.draft && whoIsAsked(item, model.me()).length > 0,
+    model.settings.syncComments ? talksToMe : undefined,
+  );
+}
 
-  resultOf = item => `${item.head.oid.slice(0, 7)} ${ciOf(item)}`;
+/** Whether the user's rules let an event sound. */
+function isLoud(model, item, event) {
+  const { type } = event;
+  const { alertNewItem, alertComment } = model.settings;
+  const reach = { newItem: alertNewItem, comment: alertComment }[type];
 
-  /** The keys of the events in the notifications from the n-th on. */
-  told = (from = 0) =>
-    new Set(this.notifier.posts.slice(from).flatMap(eventsIn).map(keyOf));
+  return all(
+    model.isActive(item),
+    // The other account's copy may come a moment later.
+    model.isListed(item) || perhaps(model.isVisible(item)),
+    model.isKept(item) || undefined,
+    model.isUnread(event),
+    any(
+      reach === 'all',
+      isAboutMe(model, item, event) || perhaps(model.involves(item)),
+    ),
+    !isBotTalk(event) || undefined,
+  );
+}
 
-  isHeldBack(item, { event, id, ifInvolved }) {
-    const { model } = this;
-    const wakes =
-      event === 'mention' && model.awaited(item).some(one => one.id === id);
-    return (
-      model.mark(item).muted ||
-      !model.isVisible(item) ||
-      (model.isSnoozed(item) && !wakes) ||
-      (ifInvolved === true && !involvesMe(item))
-    );
-  }
-
-  /** The app is about to ask for these items. */
-  seek(items) {
-    const told = this.told();
-    for (const item of items) {
-      const silent = this.model.feedOf(item).phase === 'new';
-      for (const { key } of newsOf(item)) {
-        if (silent && !told.has(key)) this.fates.set(key, 'barred');
-        else if (!this.fates.has(key)) this.fates.set(key, 'sought');
-      }
-      if (this.results.has(item)) this.results.get(item).sought = true;
-      const result = item.head && this.resultOf(item);
-      const last = this.turns.findLast(turn => turn.item === item);
-      if (result && result !== last?.result)
-        this.turns.push({ item, result, silent });
+/** The app may have come upon these events at any time until a whole sync, and judged them by the rules as they are now. */
+export function applyRules(model) {
+  for (const item of model.github.items) {
+    for (const event of model.events(item)) {
+      if (event.due && !isLoud(model, item, event)) event.due = undefined;
     }
-    this.applyRules();
-  }
-
-  excuse(item, applies) {
-    for (const news of newsOf(item)) {
-      if (this.fates.get(news.key) === 'sought' && applies(news))
-        this.fates.set(news.key, 'excused');
-    }
-    if (applies({ event: 'status', ifInvolved: true }))
-      this.results.delete(item);
-  }
-
-  /** Reading an item reads the comments that it shows, and whatever else the app has found about it. */
-  read(item, shown) {
-    const has = (list, id) => list.some(comment => comment.id === id);
-    const result = this.results.get(item);
-    this.excuse(item, ({ id }) => has(shown, id) || !has(item.replies, id));
-    if (result && !result.sought) this.results.set(item, result);
-  }
-
-  applyRules() {
-    const { model } = this;
-    for (const item of model.github.items) {
-      const unsure =
-        model.feedOf(item).phase !== 'synced' || model.isExpired(item);
-      this.excuse(item, news => unsure || this.isHeldBack(item, news));
-      if (!isOpen(item)) this.results.delete(item);
-    }
-  }
-
-  /** Gives the alerts that are missing after a clean sync, and bars for good those that it had to hold back. */
-  syncWasClean(toldBefore) {
-    const told = this.told();
-    const missing = [];
-    for (const item of this.model.github.items) {
-      for (const news of newsOf(item)) {
-        const { key } = news;
-        if (this.fates.get(key) === 'sought' && !told.has(key))
-          missing.push(`${item.ref} ${key}`);
-        if (this.isHeldBack(item, news) && !toldBefore.has(key))
-          this.fates.set(key, 'barred');
-      }
-      if (!item.head) continue;
-      const result = this.resultOf(item);
-      const earlier = this.results.get(item);
-      const turned =
-        earlier && earlier.result !== result && /success|failure/.test(result);
-      if (turned && !this.told(earlier.posts).has(`status ${result}`))
-        missing.push(`${item.ref} status ${result}`);
-      this.results.set(item, { result, posts: this.notifier.posts.length });
-    }
-    return missing;
   }
 }
 
-export const eventsIn = post =>
-  (post.news ?? [post]).flatMap(({ events = [] }) => events);
+export const newsIn = post => post.news ?? (post.item ? [post] : []);
 
-export const keyOf = ({ event, id, ci }) =>
-  event === 'status' ? `status ${id.split('/')[0]} ${ci}` : `${event} ${id}`;
+/** Notes that an event was told. False if it had been before. */
+function tell(model, item, event) {
+  const copy = model.copy(item);
+  const name = nameOf(event);
+  const toldAs = POLLED.includes(event.type) ? event.at : event.id;
+  const events = [...copy.lapsed, ...model.events(item)].filter(
+    one => one.name === name,
+  );
+  const told = events.findLast(one => one.toldAs === toldAs);
+  if (told) return told !== events.at(-1) && !POLLED.includes(event.type);
+  const match = events.findLast(one => !one.toldAs && one.due !== false);
+  if (!match)
+    same(`${item.ref} ${name}`, null, `a wrong alert for ${model.login}`);
+  match.toldAs = toldAs;
+  return true;
+}
+
+/** Nothing was told since the last call that should not be, and no sound came without something new. */
+export function checkPosts(scene) {
+  for (const post of scene.h.notifier.posts.splice(0)) {
+    const told = newsIn(post).flatMap(({ item: { server, row }, events }) => {
+      const model = scene.models.find(({ id }) => id === server.id);
+      const item = [...model.copies.keys()].find(({ id }) => id === row.id);
+      return events.map(event => tell(model, item, event));
+    });
+    if (post.audible && post.kind !== 'token' && !told.includes(true))
+      same(
+        newsIn(post).flatMap(({ events }) => events),
+        [],
+        'heard twice',
+      );
+  }
+}
+
+/** Before the posts of a whole sync are checked: what it alone brought and the rules hold back must be silent. */
+export function holdBack(model, earlier) {
+  for (const item of model.github.items) {
+    for (const event of model.events(item)) {
+      const loud = isLoud(model, item, event);
+      if (!earlier.has(event) && model.copy(item).current)
+        event.due = all(event.due, loud);
+      else if (!loud) event.due = perhaps(event.due);
+    }
+  }
+}
+
+/** After a whole sync, all that was due has been told, and the rest never will be. */
+export function checkNoneMissing(model) {
+  for (const item of model.github.items) {
+    const arrived = model.events(item).filter(event => event.arrived);
+    const missing = arrived.filter(({ due, toldAs }) => due && !toldAs);
+    same(
+      missing.map(({ key }) => key),
+      [],
+      `alerts missing on ${item.ref} for ${model.login}`,
+    );
+    arrived.forEach(event => (event.due = event.cut ? event.due : false));
+  }
+}

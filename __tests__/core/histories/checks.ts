@@ -1,100 +1,139 @@
 import assert from 'node:assert/strict';
-import { eventsIn, keyOf } from './alertModel';
-import { ciOf, commentsOf, isOpen } from './facts';
+import { nameOf } from './events';
+import { isOpen } from './facts';
+import { all } from './maybe';
+import { turnOf } from './turns';
 
 /** Compares as JSON, which reads well in a failure and works across Jest's realms. */
-export const same = (actual, expected, what) =>
-  assert.deepEqual(
-    ...[actual, expected].map(value =>
-      JSON.parse(JSON.stringify({ [what]: value })),
-    ),
+export function same(actual, expected, what) {
+  const texts = [actual, expected].map(value =>
+    JSON.stringify({ [what]: value }),
   );
+  if (texts[0] !== texts[1])
+    assert.deepEqual(...texts.map(text => JSON.parse(text)));
+}
 
-/** After any clean sync: each comment that is unread is the model's. Where the model could not know, it learns. */
-export async function checkUnread({ h, model }) {
-  for (const item of h.github.items) {
-    const listed = h.item(item);
-    const thread = listed && (await h.tracker.items.conversation(listed.key));
-    if (!thread) continue;
-    const comments = commentsOf(item);
-    for (const comment of comments)
-      model.comment(comment).unread ??= thread.unreadIds.has(comment.id);
-    const ids = list => list.map(({ id }) => id);
-    same(
-      ids(comments).filter(id => thread.unreadIds.has(id)),
-      ids(model.unread(item)),
-      `unread on ${item.ref}`,
-    );
+/** Where a choice may have gone either way, the model takes the app's answer, which must hold from then on. */
+export function learnMarks(h, model) {
+  for (const [item, mark] of model.marks) {
+    const listed = h.item(item, model);
+    if (!listed) continue;
+    for (const field of ['muted', 'starred', 'done'])
+      mark[field] ??= listed[field];
+    if (mark.until === undefined && listed.snoozedUntil)
+      mark.until = listed.snoozedUntil;
   }
 }
 
-/** After a clean sync and reconcile: the lists, the badge and every choice. */
-export function checkLists({ h, model }) {
-  const items = h.github.items.filter(item => model.isListed(item));
-  const expected = items.map(item => [
-    item.id,
-    {
-      ref: item.ref,
-      section: model.section(item),
-      unreadCount: model.unreadCount(item),
-      muted: model.mark(item).muted,
-      snoozedUntil: model.isSnoozed(item) ? model.mark(item).until : null,
-      ci: isOpen(item) && ciOf(item),
-    },
-  ]);
-  const actual = h.items().map(({ repo, row, ci, ...item }) => [
-    row.id,
-    {
-      ref: `${repo.fullName}#${row.number}`,
-      section: item.section,
-      unreadCount: item.unreadCount,
-      muted: item.muted,
-      snoozedUntil: item.snoozedUntil,
-      ci: row.state === 'open' && ci,
-    },
-  ]);
-  same(Object.fromEntries(actual), Object.fromEntries(expected), 'items');
-
-  const counted = items.filter(
-    item => !model.mark(item).muted && !model.isSnoozed(item),
+function checkItem(model, item, listed, { background }) {
+  const unread = listed.unread.map(nameOf);
+  const events = model.events(item);
+  for (const event of events) {
+    if (model.isUnread({ ...event, unread: true }))
+      event.unread ??= unread.includes(event.name);
+  }
+  const free = events.filter(event => model.isUnread(event) === undefined);
+  const comments = events.filter(
+    event => event.type === 'comment' && model.isUnread(event),
   );
-  const badge = counted.reduce((sum, item) => sum + model.unreadCount(item), 0);
-  same([h.badge(), h.notifier.badge], [badge, badge], 'badge');
+  const { muted, starred, done, flagged } = model.mark(item);
+  const polled = isOpen(item) && (!background || model.involves(item));
+  const matters = name =>
+    !free.some(event => event.name === name) &&
+    (model.settings.syncComments || !name.startsWith('mention')) &&
+    (model.involves(item) || !name.startsWith('status')) &&
+    name !== 'status success';
+  const expected = {
+    unread: events
+      .filter(model.isUnread)
+      .map(({ name }) => name)
+      .filter(matters)
+      .sort(),
+    unreadCount:
+      comments.length || (flagged === undefined ? undefined : Number(flagged)),
+    section:
+      model.snoozedUntil(item) === undefined ? undefined : model.section(item),
+    unseen: model.isUnseen(item),
+    snoozedUntil: model.snoozedUntil(item),
+    ci: polled ? model.ci(item) : undefined,
+    ...{ muted, starred, done },
+    ...(model.isActive(item) !== undefined && turnOf(model, item)),
+  };
+  const actual = {
+    ...listed,
+    unread: unread.filter(matters).sort(),
+    waiting: listed.waiting?.on ?? null,
+  };
+  for (const [field, value] of Object.entries(expected)) {
+    if (value !== undefined)
+      same(actual[field], value, `${field} of ${item.ref} for ${model.login}`);
+  }
+}
+
+/** After a whole sync. Only a daily one is sure to have dropped what is deleted or has expired. */
+export function checkLists(h, model, sync) {
+  const { items } = model.github;
+  for (const item of items) {
+    const listed = h.item(item, model);
+    const { current } = model.copy(item);
+    const kept =
+      model.isKept(item) || (sync.daily ? model.isKept(item) : undefined);
+    const expected = all(model.isListed(item), kept);
+    const certain =
+      current || (sync.daily && !expected && !item.repo.ssoHidden);
+    if (certain && expected !== undefined)
+      same(Boolean(listed), expected, `${item.ref} listed for ${model.login}`);
+    if (current && listed) checkItem(model, item, listed, sync);
+  }
+  if (!sync.daily || model.github.repos.some(repo => repo.ssoHidden)) return;
+  const deleted = [...model.copies.keys()].filter(
+    item => !items.includes(item) && h.item(item, model),
+  );
+  same(
+    deleted.map(({ ref }) => ref),
+    [],
+    'deleted items',
+  );
+  const { repositories, repoProblems } = h.tracker.snapshot();
+  for (const { serverId, fullName, visibility } of repositories) {
+    if (serverId !== model.id) continue;
+    const [pr, issue] = ['pr', 'issue'].map(
+      kind => model.feed(model.github.findRepo(fullName), kind).visibility,
+    );
+    same(visibility, { pr, issue }, fullName);
+  }
+  same(
+    repoProblems.filter(({ repo }) => repo.serverId === model.id),
+    [],
+    'problems',
+  );
+}
+
+/** The badge and the tray follow from the rows, which the model vouches for. */
+export function checkTotals({ h, models }) {
+  const active = h.items().filter(one => !one.muted && !one.snoozedUntil);
+  const counted = new Set(
+    active.flatMap(({ server, row, unread, unreadCount }) => {
+      const comments = unread.filter(({ type }) => type === 'comment');
+      return [...comments, row]
+        .slice(0, unreadCount)
+        .map(({ id }) => `${server.apiBase} ${id}`);
+    }),
+  );
+  same([h.badge(), h.notifier.badge], [counted.size, counted.size], 'badge');
 
   const stale = [...h.notifier.tray.values()]
     .flatMap(post => post.news ?? (post.item ? [post] : []))
-    .filter(({ item }) => !counted.some(({ id }) => id === item.row.id));
-  same(stale.flatMap(eventsIn), [], 'notifications that should be withdrawn');
-
-  for (const repo of h.github.repos) {
-    const [pr, issue] = ['pr', 'issue'].map(
-      kind => model.feed(repo, kind).visibility,
-    );
-    same(h.repo(repo.fullName).visibility, { pr, issue }, repo.fullName);
-  }
-  same(h.tracker.snapshot().repoProblems, [], 'problems');
-  same([...h.secrets.values.values()], [h.github.token], 'tokens');
-}
-
-/** At any time: nothing was told that should not be, and no sound came without something new. */
-export function checkPosts({ h, alerts }) {
-  const told = new Map();
-  for (const post of h.notifier.posts) {
-    const before = told.size;
-    for (const event of eventsIn(post)) {
-      const instance = event.event === 'status' ? event.at : '';
-      told.set(`${keyOf(event)} ${instance}`, keyOf(event));
-    }
-    if (post.audible && post.kind !== 'token' && told.size === before)
-      same(eventsIn(post).map(keyOf), [], `heard twice in ${post.kind}`);
-  }
-  const turns = alerts.turns
-    .filter(({ silent }) => !silent)
-    .map(({ result }) => `status ${result}`);
-  const wrong = [...told.values()].filter(key =>
-    turns.includes(key)
-      ? !turns.splice(turns.indexOf(key), 1)
-      : (alerts.fates.get(key) ?? 'barred') === 'barred',
+    .flatMap(({ item, events }) => {
+      const model = models.find(({ id }) => id === item.server.id);
+      if (model.github.repos.some(repo => repo.ssoHidden)) return [];
+      const { unread = [] } = active.find(({ key }) => key === item.key) ?? {};
+      return events.filter(({ id }) => !unread.some(one => one.id === id));
+    });
+  same(stale, [], 'alerts that should be withdrawn');
+  same(
+    [...h.secrets.values.values()].sort(),
+    models.map(({ token }) => token).sort(),
+    'tokens',
   );
-  same(wrong, [], 'alerts that should not have come');
 }

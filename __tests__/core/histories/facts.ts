@@ -1,39 +1,61 @@
-/** What is true on the server, read from the fake's own fields. Nothing here comes from the app. */
-import { nodeId } from '../../../tools/fake-github/world/ids';
+/** What is true on the server, read from the fake's own fields. `me` is a login and its teams. */
 
-export const MENTION = 'Over to you, @Me.';
-
-const isMine = ({ author }) => author === 'me';
+export const MENTIONS = {
+  'Over to you, @Me.': 'me',
+  'Ask @acme/Eng': 'acme/eng',
+  '@third, see this': 'third',
+  'One for @acme/web': 'acme/web',
+};
 
 export const kindOf = item => (item.type === 'Issue' ? 'issue' : 'pr');
 
 export const isOpen = item => item.state === 'OPEN';
 
-export const commentsOf = item =>
-  item.replies.filter(reply => !isMine(reply) && reply.body !== '');
+export const namesOf = ({ login, teams }) => [login, ...teams];
 
-export const isMention = post => !isMine(post) && post.body === MENTION;
+export const commentsOf = item =>
+  item.replies.filter(({ body, hiddenAs }) => body !== '' && !hiddenAs);
+
+export const repliesBy = (item, { login }) =>
+  item.replies.filter(({ author }) => author === login);
+
+export const mentions = (post, me) =>
+  post.author !== me.login && namesOf(me).includes(MENTIONS[post.body]);
+
+export const whoIsAsked = (item, me) =>
+  namesOf(me).filter(name => item.reviewRequests?.includes(name));
+
+const isMine = (item, { login }) =>
+  item.author === login || item.assignees.includes(login);
+
+/** The part of involvement that shows without reading any comment. */
+export const namesMe = (item, me) =>
+  isMine(item, me) || mentions(item, me) || whoIsAsked(item, me).length > 0;
 
 /** The section that an open item's involvement gives. */
-export function roleIn(item) {
-  if (isMine(item) || item.assignees.includes('me')) return 'mine';
-  if (item.replies.some(isMine)) return 'participated';
+export function roleIn(item, me) {
+  if (isMine(item, me)) return 'mine';
+  if (repliesBy(item, me).length > 0) return 'participated';
   const called =
-    [item, ...item.replies].some(isMention) ||
-    item.reviewRequests?.includes('me');
+    namesMe(item, me) || commentsOf(item).some(post => mentions(post, me));
   return called ? 'mentioned' : 'others';
 }
 
-export const involvesMe = item => roleIn(item) !== 'others';
+/** Each reviewer's last review that gave a verdict, even one that was dismissed. */
+export const verdictsOf = ({ reviews = [] }) => [
+  ...new Map(
+    reviews
+      .filter(({ state }) => state !== 'PENDING' && state !== 'COMMENTED')
+      .map(review => [review.author, review]),
+  ).values(),
+];
 
-/** Whether a comment follows my last. Within one second, GitHub does not tell the order of comments and reviews. */
-export function followsMine(item, comment) {
-  const gaps = item.replies
-    .filter(isMine)
-    .map(mine => comment.publishedAt - mine.publishedAt);
-  if (gaps.some(gap => gap < 0)) return false;
-  return gaps.includes(0) ? undefined : true;
-}
+/** My request for changes, if the head has moved since. */
+export const outdatedReview = (item, { login }) =>
+  verdictsOf(item).find(
+    ({ author, state, commit }) =>
+      author === login && state === 'CHANGES_REQUESTED' && commit !== item.head,
+  );
 
 export function ciOf(item) {
   const { runs = [], statuses = [] } = item.head ?? {};
@@ -44,37 +66,15 @@ export function ciOf(item) {
   return states.every(state => state === 'SUCCESS') ? 'success' : 'pending';
 }
 
-const STATE_EVENTS = {
-  OPEN: ['reopen', 'ReopenedEvent'],
-  CLOSED: ['close', 'ClosedEvent'],
-  MERGED: ['merge', 'MergedEvent'],
-};
+export const hasConflict = item => item.mergeable === 'CONFLICTING';
 
-/** All that others did to an item and that still holds, CI aside. */
-export function newsOf(item) {
-  const written = (event, post) =>
-    [event, ...(isMention(post) ? ['mention'] : [])].map(name => ({
-      event: name,
-      id: post.id,
-    }));
-  const latest = (event, type) => {
-    const last = item.events.findLast(other => other.type === type);
-    return last && last.actor !== 'me'
-      ? [{ event, id: nodeId('E', last.serial) }]
-      : [];
-  };
-  return [
-    ...(isMine(item) ? [] : written('newItem', item)),
-    ...commentsOf(item).flatMap(comment => written('comment', comment)),
-    ...latest(...STATE_EVENTS[item.state]).map(change => ({
-      ...change,
-      ifInvolved: true,
-    })),
-    ...(item.assignees.includes('me')
-      ? latest('assignment', 'AssignedEvent')
-      : []),
-    ...(item.reviewRequests?.includes('me')
-      ? latest('reviewRequest', 'ReviewRequestedEvent')
-      : []),
-  ].map(news => ({ ...news, key: `${news.event} ${news.id}` }));
+export function isReadyToMerge(item, ci) {
+  const states = verdictsOf(item).map(({ state }) => state);
+  return (
+    states.includes('APPROVED') &&
+    !states.includes('CHANGES_REQUESTED') &&
+    item.reviewRequests.length === 0 &&
+    (ci ?? 'success') === 'success' &&
+    !(hasConflict(item) || item.draft || item.enqueuedAt || item.autoMerge)
+  );
 }

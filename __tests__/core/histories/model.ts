@@ -1,112 +1,164 @@
 import { DAY } from '../../support/harness';
-import {
-  commentsOf,
-  followsMine,
-  involvesMe,
-  isMention,
-  isOpen,
-  kindOf,
-  roleIn,
-} from './facts';
+import { ciOf, isOpen, kindOf, namesMe, roleIn } from './facts';
+import { all, any, not, perhaps } from './maybe';
 
-const WEEK = 7 * DAY;
+export const WEEK = 7 * DAY;
+
+const MAKES_UNSEEN =
+  /newItem|assignment|reviewRequest|approval|changesRequested|merge|close|reopen/;
 
 const lookUp = (map, key, initial) =>
-  map.get(key) ?? map.set(key, initial).get(key);
+  map.get(key) ?? map.set(key, initial()).get(key);
 
-/**
- * What the lists should show, by the manual's rules and with none of the app's code.
- *
- * A first sync that is cut short may or may not have drawn its line between history and news. Only
- * then is a comment's `unread` undefined, and the app's next clean answer must hold from there on.
- */
+/** What one account's lists should show, by the manual's rules and with none of the app's code. */
 export class Model {
   feeds = new Map();
   marks = new Map();
-  comments = new Map();
+  copies = new Map();
+  teamsOff = new Set();
+  /** Whether the last sync searched. */
+  searching = false;
+  /** The last search was between these times. */
+  searched = { from: 0, to: 0 };
 
-  constructor(github, deviceTime) {
-    this.github = github;
-    this.now = deviceTime;
+  constructor(github, login, settings, deviceTime) {
+    Object.assign(this, { github, login, settings, now: deviceTime });
   }
 
-  /** `phase` is 'new' while its next sync is a first one, 'unsure' if that may be so, and else 'synced'. */
+  /** `started` once it has had a first sync, and `live` while the last sync listed it. */
   feed = (repo, kind) =>
-    lookUp(this.feeds, `${repo.id} ${kind}`, {
-      visibility: 'all',
-      phase: 'new',
-    });
+    lookUp(this.feeds, `${repo.id} ${kind}`, () => ({
+      visibility: repo.watched ? 'all' : 'mine',
+      watched: repo.watched,
+      started: false,
+      live: false,
+    }));
   feedOf = item => this.feed(item.repo, kindOf(item));
+
   mark = item =>
-    lookUp(this.marks, item, { muted: false, flagged: false, until: 0 });
-  /** `arrived` once the app has shown it, and `read` once the user has read it. */
-  comment = ({ id }) => lookUp(this.comments, id, { unread: true });
+    lookUp(this.marks, item, () => ({
+      muted: false,
+      flagged: false,
+      starred: false,
+      done: false,
+      until: null,
+    }));
 
-  isSnoozed = item => this.mark(item).until > this.now();
+  /** What the app has of an item. It is `known` once fetched, and `current` if the last sync was sure to see it. */
+  copy = item =>
+    lookUp(this.copies, item, () => ({
+      events: new Map(),
+      lapsed: [],
+      options: {},
+      known: false,
+      findable: false,
+      involved: false,
+    }));
+  events = item => [...this.copy(item).events.values()];
 
-  unread = item => commentsOf(item).filter(one => this.comment(one).unread);
+  everyTeam = () => ({
+    login: this.login,
+    teams: this.github.teamsOf(this.login),
+  });
+  me = () => ({
+    login: this.login,
+    teams: this.everyTeam().teams.filter(team => !this.teamsOff.has(team)),
+  });
 
-  unreadCount = item =>
-    this.unread(item).length || Number(this.mark(item).flagged);
+  /** A timeline that was cut short does not say who acted. */
+  concerns({ actor, team, cut }) {
+    if (this.teamsOff.has(team)) return false;
+    return cut ? undefined : actor !== this.login;
+  }
+
+  isUnread = event =>
+    all(
+      event.unread,
+      this.concerns(event),
+      event.arrived,
+      event.type === 'mention' || (this.settings[event.option] ?? true),
+    );
+
+  hasUnread = (item, types) =>
+    any(
+      ...this.events(item)
+        .filter(({ type }) => types.test(type))
+        .map(this.isUnread),
+    );
+
+  /** While comments are not synced, what they told may be out of date. */
+  involves(item) {
+    if (this.settings.syncComments) return roleIn(item, this.me()) !== 'others';
+    return any(namesMe(item, this.me()), perhaps(this.copy(item).findable));
+  }
+
+  ci = item => (this.settings.syncStatuses ? ciOf(item) : null);
+
+  isUnseen = item =>
+    all(this.involves(item), this.hasUnread(item, MAKES_UNSEEN));
+
+  snoozedUntil(item) {
+    const { until } = this.mark(item);
+    return until <= this.now() ? null : until;
+  }
+
+  isActive(item) {
+    const until = this.snoozedUntil(item);
+    const awake = until === undefined ? undefined : until === null;
+    return all(awake, not(this.mark(item).muted));
+  }
 
   section(item) {
     if (!isOpen(item)) return item.state.toLowerCase();
-    return this.isSnoozed(item) ? 'snoozed' : roleIn(item);
+    if (this.snoozedUntil(item)) return 'snoozed';
+    return this.settings.syncComments ? roleIn(item, this.me()) : undefined;
   }
+
+  /** Whether all of its items are synced, and not only those that search finds. */
+  isFollowed = ({ watched, visibility }) =>
+    visibility === 'all' || (watched && visibility === 'mine');
+
+  isHidden = feed =>
+    feed.visibility === 'hidden' ||
+    !(this.isFollowed(feed) || this.settings.syncInvolved);
 
   isVisible(item) {
-    const { visibility } = this.feedOf(item);
-    return visibility === 'all' || (visibility === 'mine' && involvesMe(item));
+    const feed = this.feedOf(item);
+    if (this.isHidden(feed)) return false;
+    return feed.visibility === 'all' || this.involves(item);
   }
 
-  isExpired = item => !isOpen(item) && item.updatedAt < this.now() - WEEK;
-
+  /** An item that two accounts see is listed for each that it involves, or else for the first. */
   isListed(item) {
-    const { muted, flagged } = this.mark(item);
-    const held =
-      muted || flagged || (involvesMe(item) && this.unread(item).length > 0);
-    return this.isVisible(item) && (held || !this.isExpired(item));
+    const other = this.beside;
+    if (!other) return this.isVisible(item);
+    const yields = all(
+      other.isVisible(item),
+      other.isKept(item) || undefined,
+      any(other.involves(item), other.login === 'me'),
+    );
+    return all(
+      this.isVisible(item),
+      any(
+        this.involves(item),
+        other.copy(item).current ? not(yields) : undefined,
+      ),
+    );
   }
 
-  /** A sync begins, and may get anywhere. */
-  syncBegins() {
-    for (const item of this.github.items) {
-      const { visibility, phase } = this.feedOf(item);
-      if (visibility !== 'hidden' && phase !== 'synced')
-        this.drawLine(item, phase === 'new');
-    }
-    for (const feed of this.feeds.values()) {
-      const settled = feed.visibility === 'hidden' ? 'new' : 'synced';
-      if (feed.phase !== settled) feed.phase = 'unsure';
-    }
+  isKept(item) {
+    const { muted, flagged, starred } = this.mark(item);
+    return any(
+      isOpen(item) || item.updatedAt >= this.now() - WEEK,
+      ...[muted, flagged, starred, this.isUnseen(item)],
+      all(this.involves(item), this.hasStoredComments(item)),
+    );
   }
 
-  syncWasClean() {
-    for (const feed of this.feeds.values())
-      feed.phase = feed.visibility === 'hidden' ? 'new' : 'synced';
-  }
-
-  /** History is read, but for the last week's replies to me on open items that involve me. */
-  drawLine(item, certain) {
-    for (const comment of commentsOf(item)) {
-      const known = this.comment(comment);
-      known.inFirstSync = true;
-      if (known.read) continue;
-      const waits =
-        isOpen(item) &&
-        involvesMe(item) &&
-        comment.publishedAt > this.now() - WEEK &&
-        followsMine(item, comment);
-      // What an earlier first sync counted as history may stay so.
-      const sure = certain && !(waits && known.history);
-      known.unread = sure || known.unread === waits ? waits : undefined;
-      known.history ||= waits !== true;
-    }
-  }
-
-  /** Mentions that the app has yet to show. One ends a snooze when it arrives. */
-  awaited = item =>
-    commentsOf(item).filter(
-      comment => isMention(comment) && !this.comment(comment).arrived,
+  hasStoredComments = item =>
+    any(
+      ...this.events(item)
+        .filter(({ type }) => type === 'comment')
+        .map(one => all(one.unread, one.arrived, this.concerns(one))),
     );
 }

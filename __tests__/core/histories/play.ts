@@ -1,44 +1,32 @@
-import { GITHUB_COM } from '../../../src/core/github/hosts';
-import { createHarness, DAY, HOUR, MINUTE } from '../../support/harness';
-import { ACTIVITY, openItem, pick } from './activity';
-import { AlertModel } from './alertModel';
-import { checkLists, checkPosts, checkUnread, same } from './checks';
+import { DAY, HOUR } from '../../support/harness';
+import { ACTIVITY, pick } from './activity';
+import {
+  applyRules,
+  checkNoneMissing,
+  checkPosts,
+  holdBack,
+} from './alertModel';
+import { checkLists, checkTotals, learnMarks, same } from './checks';
 import { CHOICES } from './choices';
-import { Device } from './device';
-import { Model } from './model';
+import { connect, formOf, setScene } from './scene';
+import { noteFindable, seeItem, seeSync } from './sight';
 import { disarm, TROUBLES } from './troubles';
 
-const ACCOUNT = { bases: GITHUB_COM, label: '', enabled: true };
-const AGES = [10 * DAY, 2 * DAY, MINUTE, 0];
+const RUN_LIMIT = 25_000;
+const MOST_RUNS = 30;
 
-/** Repositories with some past, and quiet ones that take the server over the 10 that are asked one by one. */
-async function setScene({ items, quietRepos }) {
-  const h = createHarness();
-  const { github } = h;
-  const model = new Model(github, () => h.clock.time + h.clock.skew);
-  const alerts = new AlertModel(model, h.notifier);
-  const scene = { h, model, alerts, device: new Device(h) };
-  for (const [place, n] of items) {
-    const name = `acme/app${place}`;
-    const repo = github.findRepo(name) ?? github.addRepo(name);
-    github.ago(pick(AGES, n, 2), () => {
-      const item = openItem(repo, n);
-      ACTIVITY.comment(scene, item, Math.floor(n / 4));
-      if (n % 7 === 0) item.close();
-    });
-  }
-  for (let index = 0; index < quietRepos; index++)
-    github.addRepo(`acme/quiet${index}`);
-  for (const repo of github.repos)
-    ['pr', 'issue'].forEach(kind => model.feed(repo, kind));
-  await scene.device.launch();
-  await h.tracker.servers.add({ ...ACCOUNT, token: github.token });
-  return scene;
+/** The account and the item that a step is about. */
+function aim({ models }, { account = 0, target = 0 }) {
+  const model = pick(models, account);
+  return [model, pick(model.github.items, target)];
 }
 
 /** Runs some work of the app's through its trouble, and starts the app again if that killed it. */
-async function endure(scene, trouble, work) {
-  const struck = trouble && TROUBLES[trouble.name](scene, trouble.n);
+async function endure(scene, step, work) {
+  const { trouble } = step;
+  const [{ github }] = aim(scene, step);
+  const struck =
+    trouble && TROUBLES[trouble.name]({ ...scene, github }, trouble.n);
   const ending = await scene.device.attempt(work());
   const troubled = Boolean(struck?.());
   disarm(scene);
@@ -47,125 +35,151 @@ async function endure(scene, trouble, work) {
   return { done: ending === 'done', troubled };
 }
 
-/** A mention ends a snooze when the app first shows it, unless it came with a first sync. */
-async function noteArrivals({ h, model }) {
-  for (const item of h.github.items) {
-    const awaited = model.awaited(item);
-    const listed = awaited.length > 0 && h.item(item);
-    if (!listed) continue;
-    const { comments } = await h.tracker.items.conversation(listed.key);
-    const mark = model.mark(item);
-    for (const { id } of awaited) {
-      if (!comments.some(comment => comment.id === id)) continue;
-      const known = model.comment({ id });
-      known.arrived = true;
-      if (mark.muted) continue;
-      if (!known.inFirstSync || listed.snoozedUntil === null) mark.until = 0;
-    }
+function happen(scene, step) {
+  ACTIVITY[step.name](scene, aim(scene, step)[1], step.n);
+}
+
+async function choose(scene, step) {
+  const choice = CHOICES[step.name](scene, ...aim(scene, step), step.n);
+  if (!choice) return;
+  const { done, troubled } = await endure(scene, step, choice.perform);
+  if (!done && !troubled) same('failed', 'done', step.name);
+  const saved = done || choice.took();
+  if (saved !== false) choice.record(saved);
+}
+
+function afterStep(scene) {
+  checkPosts(scene);
+  for (const model of scene.models) {
+    model.github.items.forEach(item => noteFindable(model, item));
+    learnMarks(scene.h, model);
+    applyRules(model);
   }
 }
 
-function syncBegins({ h, model, alerts }) {
-  alerts.seek(h.github.items);
-  model.syncBegins();
-  alerts.applyRules();
-}
-
-async function choose(scene, { name, target, n, trouble }) {
-  const item = pick(scene.h.github.items, target);
-  const choice = await CHOICES[name](scene, item, n);
-  if (!choice) return;
-  const { done, troubled } = await endure(scene, trouble, choice.perform);
-  if (!done && !troubled) same('failed', 'done', name);
-  if (done || choice.took()) choice.record(done);
-}
-
 /** Plays a step between two requests of a sync. */
-function interleave(scene, step, nth) {
-  const { github } = scene.h;
+function interleave(scene, step, nth, kind) {
   let left = nth;
-  github.beforeRequest = async () => {
+  scene.h.github.beforeRequest = async () => {
     if (left-- !== 0) return;
-    const item = pick(github.items, step.target);
-    await noteArrivals(scene);
-    if (step.name in ACTIVITY) ACTIVITY[step.name](scene, item, step.n);
-    const choice = await CHOICES[step.name]?.(scene, item, step.n);
+    scene.models.forEach(model => seeSync(model, kind));
+    scene.models.forEach(applyRules);
+    if (step.name in ACTIVITY) happen(scene, step);
+    const choice = CHOICES[step.name]?.(scene, ...aim(scene, step), step.n);
     await choice?.perform();
     choice?.record(true);
-    syncBegins(scene);
+    for (const model of scene.models)
+      model.github.items.forEach(item => noteFindable(model, item));
   };
   return () => left < 0;
 }
 
-/** True if it was clean. */
-async function sync(scene, { n = 0, trouble, meanwhile }) {
-  const { h, model, alerts } = scene;
-  if (n % 4 === 0) await mend(scene);
-  syncBegins(scene);
-  const toldBefore = alerts.told();
-  const disturbed =
-    meanwhile && !trouble ? interleave(scene, meanwhile, n % 6) : undefined;
-  let run;
-  const { troubled } = await endure(scene, trouble, async () => {
-    run = await h.tracker.sync({ trigger: 'pull' });
+/** The app says that it is doing without the watch list or the teams. */
+const lacksRest = ({ h, models }) =>
+  models.some(model => {
+    const { restPausedUntil, teamsProblem } = h.status(model);
+    return restPausedUntil > model.now() || teamsProblem;
   });
-  await noteArrivals(scene);
-  if (troubled || disturbed?.() || run.outcome !== 'done') return false;
-  model.syncWasClean();
-  same(alerts.syncWasClean(toldBefore), [], 'missing alerts');
-  await checkUnread(scene);
+
+/** True if it was whole: it ran to its end, and nothing disturbed it. */
+async function sync(scene, step) {
+  const { h, models, worlds } = scene;
+  const { n = 0, trouble, meanwhile, cut, daily, background } = step;
+  if (n % 4 === 0) await mend(scene);
+  const kind = { cut, daily, background, startedAt: h.clock.time };
+  const earlier = new Set(
+    models
+      .flatMap(model => model.github.items.flatMap(model.events))
+      .filter(({ arrived }) => arrived !== false),
+  );
+  if (cut) worlds.forEach(github => (github.maxTimelines = 0));
+  const disturbed =
+    meanwhile && !trouble
+      ? interleave(scene, meanwhile, n % 6, kind)
+      : undefined;
+  const lacked = lacksRest(scene);
+  let run;
+  const { troubled } = await endure(scene, step, async () => {
+    run = await h.tracker.sync(
+      background
+        ? { trigger: 'background', deadline: models[0].now() + RUN_LIMIT }
+        : { trigger: 'pull' },
+    );
+  });
+  const whole =
+    !troubled &&
+    !disturbed?.() &&
+    !lacked &&
+    !lacksRest(scene) &&
+    run.outcome === 'done';
+  models.forEach(model =>
+    seeSync(model, { ...kind, whole: whole || undefined }),
+  );
+  if (!whole) return false;
+  for (const model of models) {
+    learnMarks(h, model);
+    checkLists(h, model, kind);
+    holdBack(model, earlier);
+  }
+  checkPosts(scene);
+  models.forEach(checkNoneMissing);
+  checkTotals(scene);
   return true;
 }
 
+const pasteToken = ({ h }, model) =>
+  h.tracker.servers.update(model.id, formOf(model));
+
 /** Does what the app's messages ask: pastes a token, and waits for a rate limit to end. */
-async function mend({ h, model }) {
-  const [{ id, tokenRejected }] = h.tracker.snapshot().servers;
-  if (tokenRejected)
-    await h.tracker.servers.update(id, { ...ACCOUNT, token: h.github.token });
-  const wait = h.status().pausedUntil - model.now();
-  if (wait > 0 && wait <= HOUR) h.clock.advance(wait);
+async function mend(scene) {
+  const { h, models } = scene;
+  for (const [index, model] of models.entries()) {
+    if (h.tracker.snapshot().servers[index].tokenRejected)
+      await pasteToken(scene, model);
+    const { pausedUntil, restPausedUntil = 0 } = h.status(model);
+    const wait = Math.max(pausedUntil, restPausedUntil) - model.now();
+    if (wait > 0 && wait <= HOUR) h.clock.advance(wait);
+  }
 }
 
-/** One clean sync, late enough to reconcile, after which everything must agree. */
+/** One whole sync, late enough for the daily work, after which everything must agree. */
 async function settle(scene) {
   scene.h.clock.advance(2 * DAY);
-  same(await sync(scene, {}), true, 'a clean sync');
-  checkLists(scene);
+  if (lacksRest(scene)) await sync(scene, {});
+  same(await sync(scene, { daily: true }), true, 'a whole sync');
 }
 
 export const APP_STEPS = {
   sync,
   settle,
-  restart: (scene, { trouble }) =>
-    endure(scene, trouble, () => scene.device.launch()),
-  async openItem(scene, { target, trouble }) {
-    const { h, alerts } = scene;
-    const item = pick(h.github.items, target);
-    const key = h.item(item)?.key;
+  /** Each run is too short for the slow server, but must get further than the last. */
+  async backgroundRuns(scene) {
+    for (let runs = 1; !(await sync(scene, { background: true })); runs++)
+      same(runs < MOST_RUNS, true, 'background runs come to an end');
+  },
+  restart: (scene, step) => endure(scene, step, () => scene.device.launch()),
+  async openItem(scene, step) {
+    const [model, item] = aim(scene, step);
+    const key = scene.h.item(item, model)?.key;
     if (!key) return;
-    alerts.seek([item]);
-    await endure(scene, trouble, () => h.tracker.items.refresh(key));
-    await noteArrivals(scene);
+    await endure(scene, step, () => scene.h.tracker.items.refresh(key));
+    seeItem(model, item, {});
   },
-  pasteToken(scene, { trouble }) {
-    const { tracker, github } = scene.h;
-    const [{ id }] = tracker.snapshot().servers;
-    return endure(scene, trouble, () =>
-      tracker.servers.update(id, { ...ACCOUNT, token: github.token }),
-    );
-  },
+  pasteToken: (scene, step) =>
+    endure(scene, step, () => pasteToken(scene, aim(scene, step)[0])),
 };
 
-export async function play({ steps, firstSync, ...world }) {
-  const scene = await setScene(world);
+export async function play({ steps, firstSync, pace, ...plan }) {
+  const scene = setScene(plan);
+  await connect(scene, plan);
+  afterStep(scene);
   for (const step of [{ name: 'sync', ...firstSync }, ...steps]) {
-    const { name, target, n } = step;
-    if (name in ACTIVITY)
-      ACTIVITY[name](scene, pick(scene.h.github.items, target), n);
+    const { name } = step;
+    if (name in ACTIVITY) happen(scene, step);
     else await (name in CHOICES ? choose : APP_STEPS[name])(scene, step);
-    scene.alerts.applyRules();
+    afterStep(scene);
+    scene.h.clock.advance(pace);
   }
   await scene.device.launch();
   await settle(scene);
-  checkPosts(scene);
 }

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { HOUR, MINUTE } from '../../support/harness';
 import { ACTIVITY, pick } from './activity';
 import { CHOICES } from './choices';
 import { APP_STEPS, play } from './play';
@@ -35,19 +36,40 @@ const trouble = fc.oneof(
 
 const stepOf = name => ({
   name,
+  account: fc.nat(1),
   target: fc.oneof(fc.nat(2), fc.nat(11)),
   n: fc.nat(59),
 });
 
 const activity = stepOf(
-  weighted(ACTIVITY, { comment: 5, mention: 2, ci: 4, review: 2, wait: 4 }),
+  weighted(ACTIVITY, {
+    comment: 6,
+    mention: 3,
+    edit: 2,
+    closeOrReopen: 2,
+    assign: 2,
+    ci: 4,
+    review: 4,
+    requestReview: 3,
+    wait: 5,
+  }),
 );
-const choice = stepOf(weighted(CHOICES, { read: 3, setVisibility: 2 }));
+const choice = stepOf(
+  weighted(CHOICES, {
+    read: 3,
+    done: 2,
+    snooze: 2,
+    setVisibility: 2,
+    setOption: 2,
+  }),
+);
 
 const troubledSync = {
   n: fc.nat(59),
-  trouble: sometimes(2, trouble),
-  meanwhile: sometimes(3, fc.oneof(fc.record(activity), fc.record(choice))),
+  trouble: sometimes(3, trouble),
+  cut: sometimes(10, fc.constant(true)),
+  background: sometimes(5, fc.constant(true)),
+  meanwhile: sometimes(4, fc.oneof(fc.record(activity), fc.record(choice))),
 };
 
 const step = fc.oneof(
@@ -74,28 +96,45 @@ const habits = sometimes(
   ),
 );
 
-const withHabits = ([plan, names]) => ({
-  ...plan,
-  steps: plan.steps.map((one, index) =>
+const withHabits = ([{ steps, ...rest }, names]) => ({
+  ...rest,
+  steps: steps.map((one, index) =>
     names && !(one.name in APP_STEPS)
       ? { ...one, name: pick(names, one.n + index) }
       : one,
   ),
 });
 
-const history = fc.record({
+const plan = fc.record({
   items: fc.array(fc.tuple(fc.nat(2), fc.nat(59)), {
     minLength: 1,
     maxLength: 6,
   }),
-  quietRepos: fc.constantFrom(0, 0, 9, 11),
+  quietRepos: fc.constantFrom(0, 0, 0, 9),
+  second: fc.constantFrom(undefined, undefined, 'server', 'account'),
+  server: fc.record({
+    searchLag: fc.constantFrom(0, 0, 5 * MINUTE, 3 * HOUR),
+    searchCap: fc.constantFrom(1000, 1000, 12),
+    ssoSearchHits: fc.constantFrom('forbidden', 'dropped'),
+  }),
+  /** 1 is the slow server, and 3 adds a bad network, on which 25 seconds seldom do. */
+  slowness: fc.constantFrom(0, 0, 1, 3),
+  /** The time between steps. */
+  pace: fc.constantFrom(5 * MINUTE, 1000, 0),
+  settings: fc.constantFrom(
+    {},
+    { alertNewItem: 'all', alertComment: 'all' },
+    { replyMarksRead: false },
+  ),
   firstSync: fc.oneof(fc.constant({}), fc.record(troubledSync)),
   steps: fc.array(step, { maxLength: 50, size: 'max' }),
 });
 
+export const history = fc.tuple(plan, habits).map(withHabits);
+
 /** Rejects with the seed and the shortest failing history that it can find. */
 export const playHistories = options =>
-  fc.assert(fc.asyncProperty(fc.tuple(history, habits).map(withHabits), play), {
+  fc.assert(fc.asyncProperty(history, play), {
     unbiased: true,
     ...options,
   });

@@ -18,8 +18,8 @@ const REPLIES = {
   loginPage: 'loginPage',
 };
 
-function fail({ h }, fault, options) {
-  const rule = h.github.fail(fault, options);
+function fail({ github }, fault, options) {
+  const rule = github.fail(fault, options);
   return () => rule.hits > 0;
 }
 
@@ -35,7 +35,7 @@ export const FAULTS = Object.fromEntries(
 
 /** Spoils one node in answers that are otherwise good, near what changed last. */
 function partialData(scene, n) {
-  const { items } = scene.h.github;
+  const { items } = scene.github;
   const item = items.reduce((a, b) => (b.updatedAt >= a.updatedAt ? b : a));
   const { id } = pick([item, item, item.repo, ...item.replies.slice(-2)], n);
   const as = pick(['forbid', 'malform'], n, 4);
@@ -68,9 +68,13 @@ export const TROUBLES = {
   kill,
 };
 
-export function disarm({ h, device }) {
-  h.github.clearFaults();
-  h.github.beforeRequest = h.storage.beforeWrite = undefined;
+export function disarm({ h, worlds, device }) {
+  for (const github of worlds) {
+    github.clearFaults();
+    github.beforeRequest = undefined;
+    github.maxTimelines = Infinity;
+  }
+  h.storage.beforeWrite = undefined;
   h.secrets.locked = false;
   device.fuse = Infinity;
 }
