@@ -34,6 +34,7 @@ export function ConversationList({ rows, scroller, onTitleHidden }: Props) {
   };
   return (
     <View
+      testID="conversation-pane"
       style={styles.pane}
       onLayout={onLayout}
       onStartShouldSetResponderCapture={noteTouch}

@@ -74,6 +74,7 @@ export function ItemDetail({
       {...(item ? titles(item) : { title: t('common.appName') })}
       left={
         <IconButton
+          repeatable
           icon={EXIT_ICONS[exit]}
           size={20}
           label={t(`item.exit.${exit}`)}
