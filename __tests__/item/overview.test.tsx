@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { h, open, press, repo, settled, textsOf, until } from './detailSetup';
+import { h, open, press, repo, textsOf, until } from './detailSetup';
 
 const shown = () => textsOf('conversation').join();
 
@@ -58,9 +58,10 @@ test('only a merged pull request has closed an issue', async () => {
   );
   pull.merge();
   await act(() => h.sync());
-  await settled();
-  expect(shown()).toContain(
-    'Closed by #2|Merged · Fix|Linked to #3|Closed · Try',
+  await until(() =>
+    expect(shown()).toContain(
+      'Closed by #2|Merged · Fix|Linked to #3|Closed · Try',
+    ),
   );
 });
 

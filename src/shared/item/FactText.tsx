@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Item, Row } from '../../core/model/item';
 import type { Wait } from '../../core/model/turn';
-import { Chip, Icon, Text } from '../ui';
+import { Icon, Text } from '../ui';
 import {
   detailedState,
   stateFact,
@@ -51,9 +51,8 @@ export function TurnText({
   return waiting && <WaitText wait={waiting} row={row} />;
 }
 
-export function StateChip({ row }: { row: Row }) {
-  const { icon, tone, text } = stateFact(detailedState(row));
-  return <Chip icon={icon} tone={tone} label={text} />;
+export function StateText({ row }: { row: Row }) {
+  return <FactText {...stateFact(detailedState(row))} />;
 }
 
 const styles = StyleSheet.create({

@@ -27,7 +27,7 @@ export const turnLooks: Record<Turn, FactLook> = {
   merge: { icon: 'merge', tone: 'success' },
 };
 
-export const stateLooks = {
+const stateLooks = {
   open: { icon: 'adjust', tone: 'success' },
   draft: { icon: 'edit', tone: 'quiet' },
   queued: { icon: 'low-priority', tone: 'warning' },

@@ -6,7 +6,7 @@ import {
   FactText,
   SnoozeSheet,
   snoozeText,
-  stateFact,
+  StateText,
   TurnText,
   useItemActions,
   useNow,
@@ -83,7 +83,7 @@ function Facts({ item }: { item: Item }) {
   const { row, muted, snoozedUntil } = item;
   return (
     <>
-      <FactText {...stateFact(row)} />
+      <StateText row={row} />
       <TurnText item={item} />
       {muted && (
         <FactText

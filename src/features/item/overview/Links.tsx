@@ -1,7 +1,7 @@
 import type { ItemLink } from '../../../core/model/conversation';
 import type { Item, ItemState } from '../../../core/model/item';
 import { useTranslation } from '../../../i18n';
-import { stateLooks, withEmoji } from '../../../shared/item';
+import { stateFact, withEmoji } from '../../../shared/item';
 import { useOpenItem, useOpenOnWeb } from '../../../shared/navigation';
 import { useItem } from '../../../shared/tracker';
 import { Icon } from '../../../shared/ui';
@@ -34,17 +34,14 @@ function LinkLine({ link, item }: { link: ItemLink; item: Item }) {
   const openOnWeb = useOpenOnWeb();
   const { target } = link;
   const repoName = synced?.repo.fullName ?? link.repoName;
-  const look = target && stateLooks[target.state];
+  const state = target && stateFact(target.state);
   return (
     <Line
-      mark={<Icon name={look?.icon ?? 'link'} tone={look?.tone} size={17} />}
+      mark={<Icon name={state?.icon ?? 'link'} tone={state?.tone} size={17} />}
       title={t(`item.links.${wordingOf(link, item.row.state)}`, {
         ref: `${repoName === item.repo.fullName ? '' : repoName}#${link.number}`,
       })}
-      note={
-        target &&
-        `${t(`lists.states.${target.state}`)} · ${withEmoji(target.title)}`
-      }
+      note={target && `${state?.text} · ${withEmoji(target.title)}`}
       tap={
         synced
           ? { kind: 'app', run: () => openItem(link.key) }
