@@ -24,11 +24,11 @@ export class Store implements Reader {
   private readonly values = new Map<string, unknown>();
   private readonly lock = pLimit(1);
   private readonly disk: Disk;
-  private readonly onChange: () => void;
+  private readonly onChange: (keys: string[]) => void;
   /** Refuses every update while it is set. */
   sealed = false;
 
-  constructor(storage: Storage, onChange: () => void) {
+  constructor(storage: Storage, onChange: (keys: string[]) => void) {
     this.disk = new Disk(storage);
     this.onChange = onChange;
   }
@@ -40,7 +40,7 @@ export class Store implements Reader {
   /** Sets a value in memory only, for what must be shown even when nothing can be saved. */
   hold<T>({ key }: Slot<T>, value: T) {
     this.values.set(key, value);
-    this.onChange();
+    this.onChange([key]);
   }
 
   /** True, once, if a large write may have landed only in part. */
@@ -132,6 +132,7 @@ export class Store implements Reader {
   private apply({ values, removed }: Changes) {
     values.forEach((value, key) => this.values.set(key, value));
     removed.forEach(key => this.values.delete(key));
-    if (values.size + removed.size > 0) this.onChange();
+    if (values.size + removed.size > 0)
+      this.onChange([...values.keys(), ...removed]);
   }
 }

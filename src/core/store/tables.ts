@@ -23,8 +23,9 @@ export const readLineOf = (
   reader: Reader,
   repo: RepoRef,
   item: Identity,
+  mark: Mark | null | undefined = marks.get(reader, repo, item),
 ): ReadLine =>
-  marks.get(reader, repo, item)?.read ?? {
+  mark?.read ?? {
     after: reader.get(baselinesSlot(repo))[item.kind] ?? 0,
   };
 

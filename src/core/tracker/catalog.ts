@@ -1,23 +1,14 @@
-import { isEqual } from 'es-toolkit/predicate';
 import { keepIfSame } from '../model/collections';
-import { KINDS, type Item, type ItemKey, type Row } from '../model/item';
-import type { Mark } from '../model/mark';
+import type { Item, ItemKey } from '../model/item';
 import { meOn } from '../model/me';
+import type { Repository } from '../model/repository';
 import type { Server } from '../model/server';
 import type { Settings } from '../model/settings';
 import type { Snapshot } from '../model/snapshot';
 import type { Reader } from '../store/slot';
-import { baselinesSlot, labelsSlot, reposOf } from '../store/slots';
-import { marks, readLineOf, rows } from '../store/tables';
-import { deriveItem, type RepoContext } from './derive';
+import { reposOf } from '../store/slots';
+import { deriveRepo, type RepoItems } from './repoItems';
 import { accountsBeside, withoutCopies } from './sharedItems';
-
-interface DerivedShard {
-  inputs: readonly unknown[];
-  /** When a snooze in it ends. */
-  staleAt: number;
-  items: Item[];
-}
 
 /** The settings that deriving an item reads. */
 const RULES = [
@@ -31,10 +22,16 @@ const RULES = [
   'hiddenSections',
 ] as const;
 
-/** The listed items. A shard is derived again only when something that it rests on has changed. */
+const bothKinds = ({ pr, issue }: Snapshot['items']) => pr.concat(issue);
+
+/** The listed items. A repository is derived again only when something that it rests on has changed. */
 export class Catalog {
   items: Snapshot['items'] = { pr: [], issue: [] };
-  private shards = new Map<string, DerivedShard>();
+  /** At least all the items that add to a total. */
+  counted: readonly Item[] = [];
+  problems: Snapshot['repoProblems'] = [];
+  private repos = new Map<Repository, RepoItems>();
+  private inputs: readonly unknown[] = [];
   private readonly derived = new Map<ItemKey, Item>();
   private listed: ReadonlyMap<ItemKey, Item> = this.derived;
 
@@ -47,101 +44,70 @@ export class Catalog {
     return this.derived.get(key);
   }
 
+  /** `changed` names the stored values that differ since the last call. */
   refresh(
     reader: Reader,
     servers: readonly Server[],
     settings: Settings,
     now: number,
+    changed: readonly string[] | 'any',
   ) {
     const rules = JSON.stringify(RULES.map(key => settings[key]));
-    const next = new Map<string, DerivedShard>();
-    const built: DerivedShard[] = [];
+    const inputs = keepIfSame(this.inputs, [rules, ...servers]);
+    const holds = ({ keys, staleAt }: RepoItems) =>
+      inputs === this.inputs &&
+      staleAt > now &&
+      changed !== 'any' &&
+      !changed.some(key => keys.has(key));
+
+    const next = new Map<Repository, RepoItems>();
+    const fresh: RepoItems[] = [];
     for (const server of servers) {
       const me = meOn(server, settings);
       for (const repo of reposOf(reader, server.id)) {
-        const labels = reader.get(labelsSlot(repo));
-        const baselines = reader.get(baselinesSlot(repo));
-        const context = { server, me, repo, labels, settings, now };
-        for (const range of reader.get(rows.index(repo))) {
-          const slot = rows.shard(repo, range);
-          const stored = reader.get(slot);
-          const marked = reader.get(marks.shard(repo, range));
-          const inputs = [
-            stored,
-            marked,
-            rules,
-            server,
-            repo,
-            labels,
-            baselines,
-          ];
-          let shard = this.shards.get(slot.key);
-          if (
-            !shard ||
-            shard.staleAt <= now ||
-            keepIfSame(shard.inputs, inputs) === inputs
-          ) {
-            shard = { inputs, ...this.build(reader, stored, marked, context) };
-            built.push(shard);
-          }
-          next.set(slot.key, shard);
+        let items = this.repos.get(repo);
+        if (!items || !holds(items)) {
+          const context = { server, me, repo, settings, now };
+          items = deriveRepo(reader, context, rules, items);
+          fresh.push(items);
         }
+        next.set(repo, items);
       }
     }
-    if (built.length > 0 || next.size !== this.shards.size) {
-      this.replaceShards(next, built);
+    this.inputs = inputs;
+    if (fresh.length > 0 || next.size !== this.repos.size) {
+      this.replaceRepos(next, fresh);
       this.list(servers);
     }
   }
 
-  private build(
-    reader: Reader,
-    stored: Row[],
-    marked: Mark[],
-    context: RepoContext,
-  ) {
-    const items: Item[] = [];
-    let staleAt = Infinity;
-    for (const row of stored) {
-      const mark = marked.find(({ number }) => number === row.number);
-      const line = readLineOf(reader, context.repo, row);
-      const item = deriveItem(row, mark, line, context);
-      if (!item) continue;
-      const earlier = this.derived.get(item.key);
-      items.push(earlier && isEqual(earlier, item) ? earlier : item);
-      if (typeof item.snoozedUntil === 'number')
-        staleAt = Math.min(staleAt, item.snoozedUntil);
-    }
-    return { items, staleAt };
-  }
-
-  private replaceShards(
-    next: Map<string, DerivedShard>,
-    built: DerivedShard[],
-  ) {
-    for (const [key, shard] of this.shards) {
-      if (next.get(key) !== shard)
-        shard.items.forEach(item => this.derived.delete(item.key));
-    }
-    for (const { items } of built)
-      items.forEach(item => this.derived.set(item.key, item));
-    this.shards = next;
+  private replaceRepos(next: Map<Repository, RepoItems>, fresh: RepoItems[]) {
+    this.repos.forEach((items, repo) => {
+      if (next.get(repo) !== items)
+        bothKinds(items).forEach(({ key }) => this.derived.delete(key));
+    });
+    for (const items of fresh)
+      bothKinds(items).forEach(item => this.derived.set(item.key, item));
+    this.repos = next;
+    this.problems = [...next].flatMap(([repo, { problem }]) =>
+      problem ? [{ repo, problem }] : [],
+    );
   }
 
   private list(servers: readonly Server[]) {
-    let all = [...this.shards.values()].flatMap(({ items }) => items);
-    this.listed = this.derived;
-    if (servers.some(server => accountsBeside(server, servers).length > 0)) {
-      all = withoutCopies(all);
-      this.listed = new Map(all.map(item => [item.key, item]));
+    const repos = [...this.repos.values()];
+    const hasCopies = servers.some(one => accountsBeside(one, servers).length);
+    function joined(part: 'pr' | 'issue' | 'counted') {
+      const all = ([] as Item[]).concat(...repos.map(items => items[part]));
+      return hasCopies ? withoutCopies(all) : all;
     }
-    const [pr = [], issue = []] = KINDS.map(kind =>
-      keepIfSame(
-        this.items[kind],
-        all.filter(({ row }) => row.kind === kind),
-      ),
-    );
+    const pr = keepIfSame(this.items.pr, joined('pr'));
+    const issue = keepIfSame(this.items.issue, joined('issue'));
     if (pr !== this.items.pr || issue !== this.items.issue)
       this.items = { pr, issue };
+    this.counted = hasCopies ? bothKinds(this.items) : joined('counted');
+    this.listed = hasCopies
+      ? new Map(this.counted.map(item => [item.key, item]))
+      : this.derived;
   }
 }

@@ -1,6 +1,5 @@
 import { present } from '../model/collections';
 import { feedsOf, isMerelyFound, type Repository } from '../model/repository';
-import type { Snapshot } from '../model/snapshot';
 import { positionOf } from '../store/positions';
 import { queue } from '../store/queue';
 import type { Reader } from '../store/slot';
@@ -11,14 +10,8 @@ export const isShown = (reader: Reader, repo: Repository) =>
   (repo.origin !== 'unwatched' && !isMerelyFound(repo)) ||
   !rows.isEmpty(reader, repo);
 
-export const problemsIn = (
-  reader: Reader,
-  repos: readonly Repository[],
-): Snapshot['repoProblems'] =>
-  repos.flatMap(repo => {
-    const [problem] = present([
-      ...feedsOf(repo).map(feed => positionOf(reader, feed).problem),
-      ...queue.all(reader, repo).map(entry => entry.problem),
-    ]);
-    return problem ? [{ repo, problem }] : [];
-  });
+export const problemIn = (reader: Reader, repo: Repository) =>
+  present([
+    ...feedsOf(repo).map(feed => positionOf(reader, feed).problem),
+    ...queue.all(reader, repo).map(entry => entry.problem),
+  ])[0];

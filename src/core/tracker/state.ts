@@ -7,14 +7,13 @@ import type { Clock, Storage } from '../ports';
 import { damageSlot } from '../store/damage';
 import {
   allRepos,
-  reposOf,
   serversSlot,
   settingsSlot,
   statusSlot,
 } from '../store/slots';
 import { Store } from '../store/store';
 import { Catalog } from './catalog';
-import { isShown, problemsIn } from './repositories';
+import { isShown } from './repositories';
 import { totalsOf } from './totals';
 
 type Activity = Pick<Snapshot, 'phase' | 'syncing' | 'progress' | 'syncWanted'>;
@@ -41,10 +40,12 @@ export class State {
   private parsed = { stored: {}, settings: withDefaults({}) };
   private latest: Snapshot | undefined;
   private stale = true;
+  /** The stored values that have changed since the latest snapshot. */
+  private changed: string[] | 'any' = 'any';
 
   constructor(storage: Storage, now: Clock) {
     this.now = now;
-    this.store = new Store(storage, () => this.invalidate());
+    this.store = new Store(storage, keys => this.invalidate(keys));
   }
 
   settings() {
@@ -83,7 +84,7 @@ export class State {
     this.activity = { ...this.activity, ...activity };
     if (activity.syncing !== undefined)
       this.syncStartedAt = activity.syncing ? this.now() : undefined;
-    if (activity.phase) return this.invalidate();
+    if (activity.phase) return this.invalidate('any');
     this.latest &&= { ...this.latest, ...activity };
     this.listeners.forEach(listener => listener());
   }
@@ -92,7 +93,12 @@ export class State {
     this.report({ syncWanted: this.activity.syncWanted + 1 });
   }
 
-  invalidate() {
+  /** With no keys, only time has passed. */
+  invalidate(keys: string[] | 'any' = []) {
+    this.changed =
+      keys === 'any' || this.changed === 'any'
+        ? 'any'
+        : this.changed.concat(keys);
     this.stale = true;
     this.listeners.forEach(listener => listener());
   }
@@ -116,11 +122,11 @@ export class State {
     const settings = this.settings();
     const servers = store.get(serversSlot);
     const enabled = servers.filter(server => server.enabled);
-    const synced = enabled.flatMap(({ id }) => reposOf(store, id));
     const statuses = servers.map(
       ({ id }) => [id, store.get(statusSlot(id))] as const,
     );
-    catalog.refresh(store, enabled, settings, this.now());
+    catalog.refresh(store, enabled, settings, this.now(), this.changed);
+    this.changed = [];
     return {
       ...this.activity,
       damage: store.get(damageSlot),
@@ -131,12 +137,9 @@ export class State {
         latest?.repositories ?? [],
         allRepos(store).filter(repo => isShown(store, repo)),
       ),
-      repoProblems: keepIfEqual(
-        latest?.repoProblems,
-        problemsIn(store, synced),
-      ),
+      repoProblems: keepIfEqual(latest?.repoProblems, catalog.problems),
       items: catalog.items,
-      totals: keepIfEqual(latest?.totals, totalsOf(catalog.items, settings)),
+      totals: keepIfEqual(latest?.totals, totalsOf(catalog.counted, settings)),
     };
   }
 }
