@@ -27,10 +27,10 @@ describe('Kotlin', () => {
     ],
     ['EntryPoint.load,', APPLICATION, '.loadReactNative', '.load'],
     [
-      'summary.GlancePackage,',
-      APPLICATION,
-      '.SummaryPackage',
-      '.GlancePackage',
+      'summary.GlanceModule,',
+      `${APP}/java/dev/prtracker/app/AppPackage.kt`,
+      '.SummaryModule',
+      '.GlanceModule',
     ],
     [
       'rnscreens.RNScreensFragmentFactory,',

@@ -15,10 +15,15 @@ jest.mock('@react-native-clipboard/clipboard', () =>
   require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
 );
 
-// The app's own native module has no stand-in, and its browser twin does nothing.
+// The app's own summary module has no stand-in, and its browser twin does nothing.
 jest.mock('../../src/platform/surfaces', () =>
   require('../../src/platform/surfaces.web'),
 );
+
+// A test presses a key by calling the listener that `onKey` was last given.
+jest.mock('../../src/platform/specs/NativeKeys', () => ({
+  NativeKeys: { setKeys: jest.fn(), onKey: jest.fn(() => ({ remove() {} })) },
+}));
 
 // This library ships no stand-in.
 jest.mock('react-native-background-fetch', () => ({

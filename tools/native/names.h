@@ -15,6 +15,8 @@
 @interface NSArray : NSObject
 + (id)arrayWithObjects:(const id *)objects count:(unsigned long)count;
 @end
+@interface NSDictionary : NSObject
+@end
 @interface NSError : NSObject
 @property NSString *localizedDescription;
 @end
@@ -32,9 +34,15 @@ typedef void (^RCTPromiseRejectBlock)(NSString *, NSString *, NSError *);
 @end
 @protocol NativeSummarySpec
 @end
+@protocol NativeKeysSpec
+@end
+@interface NativeKeysSpecBase : NSObject
+- (void)emitOnKey:(NSDictionary *)value;
+@end
 
 namespace facebook::react {
 struct TurboModule;
+struct NativeKeysSpecJSI;
 struct NativeSummarySpecJSI;
 struct ObjCTurboModule {
   struct InitParams {};

@@ -23,6 +23,8 @@ export interface ViewEvent {
 export interface ModuleOutline {
   constants?: Props;
   methods: string[];
+  /** The event emitters of a TurboModule. None of them ever fires. */
+  emitters?: string[];
   /** Any other method does nothing. */
   ignoresTheRest?: boolean;
 }

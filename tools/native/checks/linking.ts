@@ -95,13 +95,16 @@ function* compareWithSpec(files: Files, generated: Files) {
     }
   }
 
-  const spec = generated.text(
-    'android/app/build/generated/source/codegen/java/com/facebook/fbreact/specs/NativeSummarySpec.java',
-  );
-  const kotlin = joined('android/app/**/SummaryModule.kt');
-  for (const method of captures(spec, /public abstract \w+ (\w+)\(/g)) {
-    if (!kotlin.includes(`override fun ${method}(`)) {
-      yield `The Android module lacks ${method}`;
+  const specs = files.find('src/platform/specs/*.ts').join();
+  for (const module of captures(specs, /Native(\w+)\.ts/g)) {
+    const spec = generated.text(
+      `android/app/build/generated/source/codegen/java/com/facebook/fbreact/specs/Native${module}Spec.java`,
+    );
+    const kotlin = joined(`android/app/**/${module}Module.kt`);
+    for (const method of captures(spec, /public abstract \w+ (\w+)\(/g)) {
+      if (!kotlin.includes(`override fun ${method}(`)) {
+        yield `The Android module lacks ${method}`;
+      }
     }
   }
 }

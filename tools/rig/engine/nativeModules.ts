@@ -42,12 +42,15 @@ function call(module: string, method: string, given: unknown[]) {
 }
 
 function moduleFrom(outline: ModuleOutline, name: string) {
-  const { constants = {}, methods, ignoresTheRest } = outline;
+  const { constants = {}, methods, emitters = [], ignoresTheRest } = outline;
   const module = {
     ...constants,
     getConstants: () => constants,
     addListener: noop,
     removeListeners: noop,
+    ...Object.fromEntries(
+      emitters.map(emitter => [emitter, () => ({ remove: noop })]),
+    ),
     ...Object.fromEntries(
       methods.map(method => [
         method,

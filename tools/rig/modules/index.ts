@@ -3,6 +3,7 @@ import { animated } from './animated';
 import { asyncStorage } from './asyncStorage';
 import { backgroundFetch } from './backgroundFetch';
 import { keychain } from './keychain';
+import { keys } from './keys';
 import type { NativeModule, ToJavaScript } from './nativeModule';
 import { netInfo } from './netInfo';
 import { networking } from './networking';
@@ -19,6 +20,7 @@ export const nativeModules = (
   js: ToJavaScript,
 ): Record<string, NativeModule> => ({
   ...systemModules(phone, js),
+  Keys: keys,
   Summary: summary(phone),
   // Its name in 1.0.1, which the benchmark runs too.
   Glance: summary(phone),
