@@ -74,7 +74,7 @@ for (const width of [820, 1280]) {
     await page.setViewportSize(sized(width));
     addPulls(github, 3)[0].comment('other', 'Hello');
     await app.connect();
-    await expect(page.getByText('Nothing open')).toBeVisible();
+    await expect(page.getByTestId('turn-summary')).toBeVisible();
     await expect(unread(app, 1)).toHaveText('1');
 
     await open(app, 2);
@@ -88,7 +88,7 @@ for (const width of [820, 1280]) {
     await app.expectAccessible();
 
     await app.button('Close item').click();
-    await expect(page.getByText('Nothing open')).toBeVisible();
+    await expect(page.getByTestId('turn-summary')).toBeVisible();
     await expect(unread(app, 1)).toHaveText('1');
   });
 }
@@ -224,6 +224,26 @@ test.describe('in a wide window', () => {
       );
     }
     await expect(app.button('Next unread')).toBeDisabled();
+  });
+
+  test('the list folds away and comes back as it was', async ({
+    app,
+    page,
+    github,
+  }) => {
+    addPulls(github, 30);
+    await app.connect();
+    const list = page.getByTestId('item-list');
+    await list.evaluate(element => element.scrollBy(0, 300));
+    await open(app, 7);
+    await app.button('Hide the list').click();
+    await expect(app.row('acme/app#7')).toHaveCount(0);
+    expect((await detailOf(page).boundingBox()).width).toBe(1000);
+    await app.expectAccessible();
+
+    await app.button('Show the list').click();
+    await expect(app.row('acme/app#7')).toBeVisible();
+    expect(await scrollTop(list)).toBe(300);
   });
 
   test('Next goes on from where a read item left the Unread view', async ({

@@ -1,10 +1,13 @@
 import { neighbours } from '../../src/app/split/neighbours';
 
-/** One letter an item; a capital is unread, and M is muted too. */
+/** One letter an item; a capital is unread, M is muted too, s is snoozed and z is Done. */
 const list = (letters: string) =>
   [...letters].map(letter => ({
     key: letter.toLowerCase(),
-    badgeCount: letter === letter.toUpperCase() && letter !== 'M' ? 1 : 0,
+    unreadCount: letter === letter.toUpperCase() ? 1 : 0,
+    muted: letter === 'M',
+    snoozedUntil: letter === 's' ? 'reply' : null,
+    done: letter === 'z',
   }));
 
 test.each([
@@ -30,4 +33,29 @@ test.each([
   expect([previous, next, nextUnread].map(key => key ?? '-').join(' ')).toBe(
     expected,
   );
+});
+
+test('Next unread also leads to an item that is only unseen', () => {
+  const order = list('cde');
+  order[2].unseen = true;
+  expect(neighbours('c', order, order).nextUnread).toBe('e');
+});
+
+test('with no item chosen, the steps start at the top', () => {
+  expect(neighbours(null, list('aB'), list('aB'))).toMatchObject({
+    listed: false,
+    previous: undefined,
+    next: 'a',
+    nextUnread: 'b',
+  });
+});
+
+test.each([
+  ['goes down the list', 'bcd', 'c', 'd'],
+  ['skips what is Done, muted or snoozed', 'czMsd', 'c', 'd'],
+  ['skips the rest of a selection', 'cdef', 'cde', 'f'],
+  ['does not return to what was passed over', 'abcz', 'c', undefined],
+])('triage %s', (_, letters, leaving, expected) => {
+  const { nextToTriage } = neighbours('c', list(letters), list(letters));
+  expect(nextToTriage([...leaving])).toBe(expected);
 });

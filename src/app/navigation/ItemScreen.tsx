@@ -1,4 +1,5 @@
 import { ItemDetail } from '../../features/item';
+import { useShortcuts } from '../../shared/keys';
 import {
   OpenItemContext,
   visitTo,
@@ -10,6 +11,7 @@ import { useShowList } from './useShowList';
 export function ItemScreen({ navigation, route }: ScreenProps<'Item'>) {
   const { visit } = route.params;
   const showList = useShowList();
+  useShortcuts({ close: navigation.goBack });
   return (
     <OpenItemContext
       value={key => navigation.push('Item', { visit: visitTo(key) })}

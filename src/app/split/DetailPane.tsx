@@ -1,36 +1,49 @@
-import type { Item } from '../../core/model/item';
-import { ItemDetail } from '../../features/item';
-import { useTranslation } from '../../i18n';
+import { useRef, type ReactNode } from 'react';
+import { ItemDetail, type ItemScrolling } from '../../features/item';
+import { useShortcuts } from '../../shared/keys';
 import { OpenItemContext, visitTo, type Visit } from '../../shared/navigation';
-import { CrashBoundary, Page, StateCard } from '../../shared/ui';
+import { CrashBoundary, Page } from '../../shared/ui';
 import { useShowList } from '../navigation/useShowList';
 import { Layer } from './Layer';
 import { fitsTwoPanes } from './paneWidths';
-import { Stepper } from './Stepper';
+import { TurnSummary } from './TurnSummary';
 
 interface Props {
   windowWidth: number;
   trail: Visit[];
-  order: readonly Item[];
+  /** Goes along the bottom, except under an item reached through a link. */
+  bar: ReactNode;
   onChange: (trail: Visit[]) => void;
 }
 
+/** Under a screenful, so that the last lines stay in view. */
+const PAGE = 0.85;
+
 /** The open item, and over it those reached through links, so that Back finds each as it was left. */
-export function DetailPane({ windowWidth, trail, order, onChange }: Props) {
-  const { t } = useTranslation();
+export function DetailPane({ windowWidth, trail, bar, onChange }: Props) {
   const twoPanes = fitsTwoPanes(windowWidth);
   const showList = useShowList();
+  const inFront = useRef<ItemScrolling>(null);
+  useShortcuts(
+    trail.length > 0
+      ? {
+          pageDown: () => inFront.current?.scrollBy(PAGE),
+          pageUp: () => inFront.current?.scrollBy(-PAGE),
+          top: () => inFront.current?.toTop(),
+          end: () => inFront.current?.toEnd(),
+        }
+      : {},
+  );
 
   if (trail.length === 0) {
     return (
       twoPanes && (
-        <Page layout="centred">
-          <StateCard
-            icon="chat-bubble"
-            title={t('shell.noItem.title')}
-            message={t('shell.noItem.message')}
-          />
-        </Page>
+        <>
+          <Page layout="centred">
+            <TurnSummary />
+          </Page>
+          {bar}
+        </>
       )
     );
   }
@@ -50,12 +63,13 @@ export function DetailPane({ windowWidth, trail, order, onChange }: Props) {
               <ItemDetail
                 visit={visit}
                 exit={!twoPanes ? 'back' : depth > 0 ? 'return' : 'close'}
+                scrollRef={visit === trail.at(-1) ? inFront : undefined}
                 onExit={leave}
                 onFilter={kind => showList(kind, twoPanes ? trail : [])}
               />
             </CrashBoundary>
           </OpenItemContext>
-          {depth === 0 && <Stepper visit={visit} order={order} />}
+          {depth === 0 && bar}
         </>
       )}
     </Layer>

@@ -11,18 +11,20 @@ interface Props {
   width: number;
   list: ReactNode;
   detail: ReactNode;
-  detailOpen: boolean;
+  /** The list is folded away, or in one pane covered by an item. */
+  listHidden: boolean;
 }
 
 /**
  * Side by side in a wide window, and the detail over the list in a narrow one.
- * Both are one tree with other styles, so a resize unmounts nothing.
+ * Both are one tree with other styles, so a resize or a fold unmounts nothing.
  */
-export function SplitView({ width, list, detail, detailOpen }: Props) {
+export function SplitView({ width, list, detail, listHidden }: Props) {
   const styles = useStyles();
   const tracker = useTracker();
   const attempt = useAttempt();
   const twoPanes = fitsTwoPanes(width);
+  const sideBySide = twoPanes && !listHidden;
   const saved = useSnapshot(({ settings }) => settings.splitRatio);
   const [unsaved, setUnsaved] = useState<number | null>(null);
   const ratio = usableRatio(unsaved ?? saved, width);
@@ -38,19 +40,19 @@ export function SplitView({ width, list, detail, detailOpen }: Props) {
   // A provider in each pane gives it only the insets that it touches.
   return (
     <View style={styles.window}>
-      <Coverable covered={detailOpen && !twoPanes} style={{ width: listWidth }}>
+      <Coverable covered={listHidden} style={{ width: listWidth }}>
         <SafeAreaProvider>{list}</SafeAreaProvider>
       </Coverable>
       <View
         style={
-          twoPanes
+          sideBySide
             ? styles.beside
-            : [StyleSheet.absoluteFill, !detailOpen && styles.absent]
+            : [StyleSheet.absoluteFill, !listHidden && styles.absent]
         }
       >
         <SafeAreaProvider>{detail}</SafeAreaProvider>
       </View>
-      {twoPanes && (
+      {sideBySide && (
         <Divider
           ratio={ratio}
           windowWidth={width}

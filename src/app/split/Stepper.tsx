@@ -1,11 +1,10 @@
-import { useMemo, useState } from 'react';
-import { SafeAreaView } from 'react-native-safe-area-context';
-import type { Item } from '../../core/model/item';
-import { useTranslation } from '../../i18n';
-import { useOpenItem, type Visit } from '../../shared/navigation';
-import { radius, space, stylesHook } from '../../shared/theme';
+import { useSyncExternalStore } from 'react';
+import { StyleSheet } from 'react-native';
+import { t } from '../../i18n';
+import { useOpenItem } from '../../shared/navigation';
+import { radius, space } from '../../shared/theme';
 import { Icon, Text, Touchable } from '../../shared/ui';
-import { neighbours } from './neighbours';
+import type { ListCursor } from './ListCursor';
 
 const STEPS = [
   { name: 'previous', icon: 'keyboard-arrow-up' },
@@ -14,62 +13,34 @@ const STEPS = [
 ] as const;
 
 interface Props {
-  visit: Visit;
-  order: readonly Item[];
+  cursor: ListCursor;
 }
 
 /** Walks through the list without going back to it. */
-export function Stepper({ visit, order }: Props) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const open = useOpenItem();
-  const [opening, setOpening] = useState({ visit, order });
-  if (opening.visit.id !== visit.id) {
-    setOpening({ visit, order });
-  }
-  const targets = useMemo(
-    () => neighbours(visit.key, opening.order, order),
-    [visit.key, opening.order, order],
-  );
+export function Stepper({ cursor }: Props) {
+  return STEPS.map(step => <Step key={step.name} {...step} cursor={cursor} />);
+}
 
+function Step({ name, icon, cursor }: Props & (typeof STEPS)[number]) {
+  const open = useOpenItem();
+  const target = () => cursor.neighbours()[name];
+  const possible = useSyncExternalStore(cursor.subscribe, () => !!target());
+  const tone = name === 'nextUnread' && possible ? 'accent' : 'text';
+  const go = () => {
+    const key = target();
+    if (key) open(key);
+  };
   return (
-    <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.bar}>
-      {STEPS.map(({ name, icon }) => {
-        const target = targets[name];
-        const tone = name === 'nextUnread' && target ? 'accent' : 'text';
-        return (
-          <Touchable
-            key={name}
-            disabled={!target}
-            repeatable
-            onPress={() => target && open(target)}
-            style={styles.step}
-          >
-            <Icon name={icon} tone={tone} />
-            <Text
-              variant="tab"
-              tone={tone}
-              numberOfLines={1}
-              style={styles.label}
-            >
-              {t(`shell.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </SafeAreaView>
+    <Touchable disabled={!possible} repeatable onPress={go} style={styles.step}>
+      <Icon name={icon} tone={tone} />
+      <Text variant="tab" tone={tone} numberOfLines={1} style={styles.label}>
+        {t(`shell.${name}`)}
+      </Text>
+    </Touchable>
   );
 }
 
-const useStyles = stylesHook(({ colors }) => ({
-  bar: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    padding: 2,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-  },
+const styles = StyleSheet.create({
   step: {
     flexDirection: 'row',
     flexGrow: 1,
@@ -81,4 +52,4 @@ const useStyles = stylesHook(({ colors }) => ({
     borderRadius: radius.md,
   },
   label: { flexShrink: 1 },
-}));
+});

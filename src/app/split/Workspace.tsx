@@ -1,19 +1,25 @@
 import { useCallback, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import type { Item, ItemKey } from '../../core/model/item';
 import { ListsTabs } from '../../features/lists/screens/ListsTabs';
+import { SetAsideContext } from '../../shared/item';
+import { useShortcuts } from '../../shared/keys';
 import {
   OpenItemContext,
   OpenItemKeyContext,
   ReportOrderContext,
-  visitTo,
   type ScreenProps,
   type Visit,
 } from '../../shared/navigation';
 import { CrashBoundary } from '../../shared/ui';
+import { KeyListener } from '../keys/KeyListener';
+import { ShortcutsSheet } from '../keys/ShortcutsSheet';
 import { DetailPane } from './DetailPane';
+import { ItemShortcuts } from './ItemShortcuts';
+import { PaneBar } from './PaneBar';
+import { fitsTwoPanes } from './paneWidths';
 import { SplitView } from './SplitView';
+import { Stepper } from './Stepper';
+import { useChosenItem } from './useChosenItem';
 
 const NO_TRAIL: Visit[] = [];
 
@@ -27,40 +33,63 @@ const lists = (
 /** The lists and the open item. */
 export function Workspace({ navigation, route }: ScreenProps<'Home'>) {
   const trail = route.params?.trail ?? NO_TRAIL;
-  // Measured, because the window's own size can lag behind an iPad's split.
-  const { width } = useSafeAreaFrame();
-  const [order, setOrder] = useState<readonly Item[]>([]);
   const setTrail = useCallback(
     (next: Visit[]) => navigation.replaceParams({ trail: next }),
     [navigation],
   );
-  const open = useCallback(
-    (key: ItemKey) => {
-      Keyboard.dismiss();
-      setTrail([visitTo(key)]);
-    },
-    [setTrail],
+  const isOpen = trail.length > 0;
+  // Measured, because the window's own size can lag behind an iPad's split.
+  const { width } = useSafeAreaFrame();
+  const twoPanes = fitsTwoPanes(width);
+  const { cursor, key, item, open, goOn } = useChosenItem(
+    trail,
+    setTrail,
+    twoPanes,
   );
+  const [folded, setFolded] = useState(false);
+  const [helping, setHelping] = useState(false);
+  const listHidden = twoPanes ? folded : isOpen;
 
+  const fold = () => setFolded(!folded);
+  const help = () => setHelping(true);
+  const showList = twoPanes ? fold : () => open(null);
+  useShortcuts({
+    help,
+    fold: twoPanes ? fold : undefined,
+    showList: listHidden ? showList : undefined,
+  });
+
+  const bar = (
+    <PaneBar twoPanes={twoPanes} folded={folded} onFold={fold} onHelp={help}>
+      {isOpen && <Stepper cursor={cursor} />}
+    </PaneBar>
+  );
   return (
     <OpenItemContext value={open}>
-      <OpenItemKeyContext value={trail.at(-1)?.key ?? null}>
-        <ReportOrderContext value={setOrder}>
-          <SplitView
-            width={width}
-            list={lists}
-            detail={
-              <DetailPane
-                windowWidth={width}
-                trail={trail}
-                order={order}
-                onChange={setTrail}
-              />
-            }
-            detailOpen={trail.length > 0}
-          />
+      <OpenItemKeyContext value={key}>
+        <ReportOrderContext value={cursor.setOrder}>
+          <SetAsideContext value={goOn}>
+            <SplitView
+              width={width}
+              list={lists}
+              listHidden={listHidden}
+              detail={
+                <DetailPane
+                  windowWidth={width}
+                  trail={trail}
+                  bar={bar}
+                  onChange={setTrail}
+                />
+              }
+            />
+          </SetAsideContext>
         </ReportOrderContext>
       </OpenItemKeyContext>
+      <SetAsideContext value={keys => goOn(keys, true)}>
+        <ItemShortcuts chosen={item} />
+      </SetAsideContext>
+      <KeyListener />
+      <ShortcutsSheet visible={helping} onClose={() => setHelping(false)} />
     </OpenItemContext>
   );
 }

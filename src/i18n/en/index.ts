@@ -7,6 +7,7 @@ import { filter } from './filter';
 import { summary } from './summary';
 import { health } from './health';
 import { item } from './item';
+import { keys } from './keys';
 import { lists } from './lists';
 import { markdown } from './markdown';
 import { onboarding } from './onboarding';
@@ -19,6 +20,7 @@ import { shell } from './shell';
 export const en = {
   common,
   shell,
+  keys,
   lists,
   filter,
   data,

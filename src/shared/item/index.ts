@@ -8,6 +8,8 @@ export { arrangeLabels, labelKey } from './labelLayout';
 export { stateFact, turnLooks } from './facts';
 export { FactText, StateText, TurnText } from './FactText';
 export { SnoozeSheet } from './SnoozeSheet';
+export { SetAsideContext, useOnSetAside, type OnSetAside } from './setAside';
+export { snoozeTime } from './snoozeTimes';
 export { dateTime, relativeTime } from './time';
 export { useItemActions } from './useItemActions';
 export { useItemLinks } from './useItemLinks';

@@ -9,6 +9,7 @@ import { useAttempt, useTracker } from '../tracker';
 import { useToast } from '../ui';
 import { withoutOwner } from './facts';
 import type { LabelFilter } from './LabelChip';
+import { useOnSetAside } from './setAside';
 import { snoozeText } from './snoozeText';
 
 type Undo = () => Promise<unknown>;
@@ -20,6 +21,7 @@ export function useItemActions() {
   const attempt = useAttempt();
   const toast = useToast();
   const updateList = useUpdateList();
+  const onSetAside = useOnSetAside();
 
   return useMemo(() => {
     const { items } = tracker;
@@ -32,6 +34,12 @@ export function useItemActions() {
           }),
         ),
       );
+
+    /** Lets the screen go on to the next item, and come back on Undo. */
+    function setAside(keys: Keys, on: boolean, saving: Promise<Undo>) {
+      const comeBack = on ? onSetAside(keys) : undefined;
+      return saving.then(undo => () => undo().then(comeBack));
+    }
 
     /** "Muted: app #12", or "Muted: 3 items". */
     function naming(keys: Keys, result: string) {
@@ -52,7 +60,7 @@ export function useItemActions() {
         ),
       setDone: (keys: Keys, done: boolean) =>
         offerUndo(
-          items.setDone(keys, done),
+          setAside(keys, done, items.setDone(keys, done)),
           naming(keys, t(`lists.results.${done ? 'done' : 'notDone'}`)),
         ),
       setStarred: (keys: Keys, starred: boolean) =>
@@ -62,12 +70,12 @@ export function useItemActions() {
         ),
       setMuted: (keys: Keys, muted: boolean) =>
         offerUndo(
-          items.setMuted(keys, muted),
+          setAside(keys, muted, items.setMuted(keys, muted)),
           naming(keys, t(`lists.results.${muted ? 'muted' : 'unmuted'}`)),
         ),
       snooze: (keys: Keys, until: SnoozeEnd | null) =>
         offerUndo(
-          items.snooze(keys, until),
+          setAside(keys, until !== null, items.snooze(keys, until)),
           naming(
             keys,
             until === null
@@ -92,5 +100,5 @@ export function useItemActions() {
         );
       },
     };
-  }, [tracker, attempt, toast, updateList]);
+  }, [tracker, attempt, toast, updateList, onSetAside]);
 }

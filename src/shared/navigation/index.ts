@@ -1,4 +1,8 @@
-export { ReportOrderContext, useReportOrder } from './listOrder';
+export {
+  ReportOrderContext,
+  useReportOrder,
+  type ListOrder,
+} from './listOrder';
 export {
   OpenItemContext,
   OpenItemKeyContext,

@@ -1,18 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useContext, useLayoutEffect } from 'react';
 import type { Item } from '../../core/model/item';
 
-export const ReportOrderContext = createContext<
-  (items: readonly Item[]) => void
->(() => {});
+/** What a list shows, top to bottom. A function, because most orders are never asked for. */
+export type ListOrder = () => readonly Item[];
 
-/** Tells Previous and Next what the focused list shows, top to bottom. */
-export function useReportOrder(items: readonly Item[]) {
+export const ReportOrderContext = createContext<(order: ListOrder) => void>(
+  () => {},
+);
+
+/** Gives Previous and Next the order of the list in front. */
+export function useReportOrder(order: ListOrder) {
   const report = useContext(ReportOrderContext);
   const focused = useIsFocused();
-  useEffect(() => {
-    if (focused) {
-      report(items);
-    }
-  }, [focused, items, report]);
+  useLayoutEffect(() => {
+    if (focused) report(order);
+  }, [focused, order, report]);
 }

@@ -7,5 +7,5 @@ export const OpenItemKeyContext = createContext<ItemKey | null>(null);
 /** Opens an item beside the lists, or on top of any other page so that Back returns there. */
 export const useOpenItem = () => useContext(OpenItemContext);
 
-/** The item in the detail pane, whose row is marked. */
+/** The item whose row is marked: the one in the detail pane, or else the one that the keys are on. */
 export const useOpenItemKey = () => useContext(OpenItemKeyContext);

@@ -96,10 +96,8 @@ export function useToastAction() {
   const action = useContext(ToastContext)?.action;
   const setToast = useContext(SetToastContext);
   return () => {
-    if (action) {
-      setToast?.(undefined);
-      action.onPress();
-    }
+    if (action) setToast?.(undefined);
+    return action?.onPress();
   };
 }
 

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
+import { useShortcuts } from '../keys';
 import { fonts, size, space, stylesHook } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -19,6 +20,7 @@ export interface TopBarProps {
 export function TopBar({ title, subtitle, onBack, left, right }: TopBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  useShortcuts({ close: onBack });
   const [leftWidth, setLeftWidth] = useState(0);
   const [rightWidth, setRightWidth] = useState(0);
   // A spacer on the narrower side centres the title, and gives way to a long one.

@@ -14,7 +14,7 @@ export { acceptTap } from './doubleTap';
 export { Icon, IconTile, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { LinkRow, type RowProps } from './LinkRow';
-export { closeSheets } from './openSheets';
+export { closeSheets, isSheetOpen } from './openSheets';
 export { Page } from './Page';
 export { Pill } from './Pill';
 export { ProgressBar } from './ProgressBar';

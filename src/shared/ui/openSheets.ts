@@ -5,6 +5,8 @@ const closers = new Set<() => void>();
 /** Closes every open sheet and prompt, as Cancel would. */
 export const closeSheets = () => closers.forEach(close => close());
 
+export const isSheetOpen = () => closers.size > 0;
+
 export function useClosable(visible: boolean, onClose: () => void) {
   useEffect(() => {
     if (!visible) return undefined;

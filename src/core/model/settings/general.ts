@@ -5,6 +5,9 @@ export const generalSettings = {
   language: oneOf(['system', 'en', 'zh'], 'system'),
   /** The share of a wide window that the lists take. */
   splitRatio: setting(z.number().min(0).max(1), 0.42),
+  /** After Done, Mute or Snooze. `auto` is in two panes, or by key. */
+  goToNext: oneOf(['auto', 'always', 'never'], 'auto'),
+  keyboardShortcuts: toggle(true),
   syncIntervalMin: between(5, 60, 15),
   backgroundSync: toggle(true),
   backgroundWifiOnly: toggle(false),

@@ -9,6 +9,7 @@ import { SampleRow } from '../components/SampleRow';
 import { SectionsCard } from '../components/SectionsCard';
 import { SwipesCard } from '../components/SwipesCard';
 import { ThemeCard } from '../components/ThemeCard';
+import { TriageCard } from '../components/TriageCard';
 
 const switchCards = [
   {
@@ -117,6 +118,7 @@ export function DisplayScreen({ navigation }: ScreenProps<'Display'>) {
           </SectionCard>
         ))}
         <SwipesCard />
+        <TriageCard />
         <SectionsCard />
       </ScrollView>
     </Page>

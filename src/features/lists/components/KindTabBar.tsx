@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import { KINDS } from '../../../core/model/item';
 import { useTranslation } from '../../../i18n';
+import { useShortcuts } from '../../../shared/keys';
 import { radius, space, stylesHook } from '../../../shared/theme';
 import { useSnapshot } from '../../../shared/tracker';
 import { CountBadge, Icon, Text, Touchable } from '../../../shared/ui';
@@ -17,6 +18,11 @@ export function KindTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { unread, turns } = useSnapshot(({ totals }) => totals);
   const counted = useCountsReady();
+  useShortcuts({
+    pulls: () => navigation.navigate('pr'),
+    issues: () => navigation.navigate('issue'),
+    otherTab: () => navigation.navigate(state.index === 0 ? 'issue' : 'pr'),
+  });
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {KINDS.map((kind, index) => {

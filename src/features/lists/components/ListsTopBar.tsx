@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Item } from '../../../core/model/item';
 import { useTranslation } from '../../../i18n';
+import { useShortcuts } from '../../../shared/keys';
 import { useRootNavigation } from '../../../shared/navigation';
 import { useSync } from '../../../shared/sync';
 import { useSnapshot } from '../../../shared/tracker';
@@ -22,6 +23,12 @@ export function ListsTopBar({ listed }: { listed: () => readonly Item[] }) {
   const selected = useSelection();
   const setSelection = useSetSelection();
   const [only, second] = servers;
+  useShortcuts({
+    // The next key does not wait for the sync.
+    refresh() {
+      void refresh();
+    },
+  });
 
   if (selected) {
     return (

@@ -1,18 +1,19 @@
-import { useDeferredValue, useMemo } from 'react';
+import { once } from 'es-toolkit/function';
+import { useMemo } from 'react';
 import type { ListEntry } from '../../../core/query';
 import { useReportOrder } from '../../../shared/navigation';
 import { itemsOf } from '../hooks/useShownItems';
 
-/** Gives Previous and Next their order. That walks the whole list, so it waits until a keystroke has been drawn. */
+function orderOf(entries: readonly ListEntry[]) {
+  const [first] = entries;
+  // Only under labels is an item listed more than once.
+  return first?.type === 'header' && first.by === 'label'
+    ? [...new Set(itemsOf(entries))]
+    : itemsOf(entries);
+}
+
+/** A component of its own, so that a change of tab does not draw the list again. */
 export function OrderReport({ entries }: { entries: readonly ListEntry[] }) {
-  const drawn = useDeferredValue(entries);
-  const order = useMemo(() => {
-    const [first] = drawn;
-    // Only under labels is an item listed more than once.
-    return first?.type === 'header' && first.by === 'label'
-      ? [...new Set(itemsOf(drawn))]
-      : itemsOf(drawn);
-  }, [drawn]);
-  useReportOrder(order);
+  useReportOrder(useMemo(() => once(() => orderOf(entries)), [entries]));
   return null;
 }

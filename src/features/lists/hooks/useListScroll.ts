@@ -11,6 +11,38 @@ interface Cues {
   openKey: ItemKey | null;
 }
 
+/** Clears the header that sticks to the top, and shows that another row follows. */
+const MARGIN = 56;
+
+/** Scrolls no further than it takes to show the whole of an item's row. */
+function keepInView(
+  list: FlashListRef<ListEntry>,
+  entries: Cues['entries'],
+  key: ItemKey,
+) {
+  const isItem = (entry: ListEntry) =>
+    entry.type === 'item' && entry.item.key === key;
+  if (!list.getLayout(0)) return;
+  // Grouped by label, an item can have several rows.
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  const inView = entries.slice(startIndex, endIndex + 1).findIndex(isItem);
+  const index = inView >= 0 ? startIndex + inView : entries.findIndex(isItem);
+  const row = index >= 0 && list.getLayout(index);
+  if (!row) return;
+
+  const offset = list.getAbsoluteLastScrollOffset();
+  const { height } = list.getWindowSize();
+  const wanted = Math.min(
+    row.y - MARGIN,
+    Math.max(offset, row.y + row.height + MARGIN - height),
+  );
+  // The place of a row that far off is only an estimate, which `scrollToIndex` corrects.
+  if (Math.abs(wanted - offset) > height)
+    void list.scrollToIndex({ index, viewPosition: 0.5 });
+  else if (Math.max(wanted, 0) !== offset)
+    list.scrollToOffset({ offset: Math.max(wanted, 0), animated: false });
+}
+
 /** The list's ref, and the few times that it scrolls by itself. */
 export function useListScroll({ entries, token, openKey }: Cues) {
   const list = useRef<FlashListRef<ListEntry>>(null);
@@ -21,15 +53,7 @@ export function useListScroll({ entries, token, openKey }: Cues) {
   }, [token]);
 
   const reveal = useEffectEvent((key: ItemKey) => {
-    const isOpen = (entry: ListEntry) =>
-      entry.type === 'item' && entry.item.key === key;
-    const index = entries.findIndex(isOpen);
-    if (list.current && index >= 0) {
-      const { startIndex, endIndex } = list.current.computeVisibleIndices();
-      if (!entries.slice(startIndex, endIndex + 1).some(isOpen)) {
-        list.current.scrollToIndex({ index, viewPosition: 0.5 });
-      }
-    }
+    if (list.current) keepInView(list.current, entries, key);
   });
   useEffect(() => {
     if (openKey) {

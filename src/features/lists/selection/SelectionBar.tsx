@@ -5,10 +5,11 @@ import { present } from '../../../core/model/collections';
 import type { ItemKey } from '../../../core/model/item';
 import { SWIPE_ACTIONS } from '../../../core/model/settings/display';
 import { t } from '../../../i18n';
+import { useShortcuts } from '../../../shared/keys';
 import { stylesHook } from '../../../shared/theme';
 import { useSnapshot, useTracker } from '../../../shared/tracker';
 import { ActionButton } from '../rows/ActionButton';
-import { actionOn } from '../rows/rowActions';
+import { actionOn, type RowAction } from '../rows/rowActions';
 import { useRowCommands } from '../rows/RowCommands';
 import { useSetSelection } from './Selection';
 
@@ -26,6 +27,19 @@ export function SelectionBar({ keys }: { keys: ReadonlySet<ItemKey> }) {
   const { run } = useRowCommands();
   const setSelection = useSetSelection();
   const items = useItems(keys);
+
+  const onAll = (action: RowAction) => () =>
+    items.length > 0 && run(action, items);
+  useShortcuts({
+    close: () => setSelection(null),
+    done: onAll('done'),
+    read: onAll('read'),
+    unread: onAll('unread'),
+    mute: onAll(actionOn(items, 'mute')),
+    snooze: onAll('snooze'),
+    snoozeUntil: onAll('snooze'),
+    star: onAll(actionOn(items, 'star')),
+  });
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
