@@ -32,6 +32,15 @@ test('a whole day is quiet from midnight to midnight', () => {
   ).toEqual([false, true, true, false]);
 });
 
+test('All day adds the day to its night, and takes nothing from the next morning', () => {
+  const settings = onlyOn(0, 22 * 60, 7 * 60);
+  settings.quietWeek[0].allDay = true;
+  const times = ['09T23:59', '10T00:00', '10T12:00', '11T06:59', '11T07:00'];
+  expect(
+    times.map(time => isQuiet(settings, new Date(`2027-01-${time}`).getTime())),
+  ).toEqual([false, true, true, true, false]);
+});
+
 test('a notification tells the night’s CI result, not the evening’s', async () => {
   const { h, mine } = await scene();
   mine.check('build', 'FAILURE');

@@ -22,7 +22,7 @@ test.each([
     happen(item);
     let tap;
     h.storage.beforeWrite = async written => {
-      if (tap || !written.some(key => key.includes('/notices/'))) return;
+      if (tap || !written.some(key => key.includes('/alerts/'))) return;
       tap = h.tracker.items.markRead(keys(item));
       await new Promise(setImmediate);
     };
@@ -46,7 +46,7 @@ describe.each(SILENCING)('%s in quiet hours', (_, silence) => {
       await h.sync();
       return h.notifier
         .takeSounds()
-        .map(({ news }) => news[0].events.map(({ event }) => event));
+        .map(({ news }) => news[0].events.map(({ type }) => type));
     }
     return { h, mine, undo, morning };
   }

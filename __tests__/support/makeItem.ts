@@ -2,7 +2,7 @@ import { GITHUB_COM } from '../../src/core/github/hosts';
 import { meOn } from '../../src/core/model/me';
 import { isActive } from '../../src/core/model/rules';
 import { withDefaults } from '../../src/core/model/settings';
-import { deriveItem } from '../../src/core/tracker/derive';
+import { deriveItem } from '../../src/core/model/derive';
 
 const settings = withDefaults({});
 

@@ -10,7 +10,12 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import { Linking } from 'react-native';
-import { EVENTS, isUrgent, type Alert, type Delivery } from '../core/alerts';
+import {
+  ALERT_TYPES,
+  isUrgent,
+  type Alert,
+  type Delivery,
+} from '../core/alerts';
 import { repoKey } from '../core/model/repository';
 import { t } from '../i18n';
 import { GENERAL, isAndroid, literal, look, TAP } from './notifeeLook';
@@ -18,7 +23,11 @@ import { arrange, displayedAlerts, post, withdraw } from './notifeeTray';
 import { BUTTONS, type DeviceNotifier } from './notifierTypes';
 import { wordsFor } from './notifierWords';
 
-const ITEM_CATEGORY = 'item';
+/** Android shows three buttons at most. Done also marks an item read, so it takes that place where it is the user's turn. */
+const BUTTON_SETS = {
+  item: ['markRead', 'mute', 'snooze'],
+  turn: ['done', 'mute', 'snooze'],
+} as const;
 
 /** Android shows every notification of a group whose summary is to do the alerting without sound. */
 const SILENT = {
@@ -26,8 +35,8 @@ const SILENT = {
   groupAlertBehavior: AndroidGroupAlertBehavior.SUMMARY,
 };
 
-const buttons = () =>
-  BUTTONS.map(id => ({ id, title: t(`alerts.buttons.${id}`) }));
+const buttons = (set: keyof typeof BUTTON_SETS) =>
+  BUTTON_SETS[set].map(id => ({ id, title: t(`alerts.buttons.${id}`) }));
 
 let preparedIn: string | undefined;
 
@@ -36,10 +45,10 @@ async function prepare() {
   const language = t(`alerts.channels.${GENERAL}`);
   if (preparedIn === language) return;
   const channels = [
-    ...EVENTS.map(id => ({
+    ...ALERT_TYPES.map(id => ({
       id,
       name: t(`alerts.events.${id}`),
-      urgent: isUrgent(id),
+      urgent: isUrgent({ type: id }),
     })),
     ...(['summary', 'digest', 'token', GENERAL] as const).map(id => ({
       id,
@@ -55,7 +64,8 @@ async function prepare() {
     })),
   );
   await notifee.setNotificationCategories([
-    { id: ITEM_CATEGORY, actions: buttons() },
+    { id: 'item', actions: buttons('item') },
+    { id: 'turn', actions: buttons('turn') },
   ]);
   preparedIn = language;
 }
@@ -69,6 +79,7 @@ function build(
   const repo = alert.kind === 'item' ? alert.item.repo : undefined;
   const thread = repo ? repoKey(repo) : id;
   const channel = alert.kind === 'item' ? alert.lead : alert.kind;
+  const set = alert.kind === 'item' && alert.item.turn ? 'turn' : 'item';
   return {
     id,
     title: literal(title),
@@ -88,7 +99,7 @@ function build(
       style: { type: AndroidStyle.BIGTEXT, text: literal(body) },
       actions:
         repo &&
-        buttons().map(button => ({
+        buttons(set).map(button => ({
           title: button.title,
           pressAction: { id: button.id },
         })),
@@ -96,7 +107,7 @@ function build(
     },
     ios: {
       threadId: thread,
-      ...(repo && { categoryId: ITEM_CATEGORY }),
+      ...(repo && { categoryId: set }),
       ...(audible && { sound: 'default' }),
       interruptionLevel: audible ? 'active' : 'passive',
       foregroundPresentationOptions: {
@@ -141,7 +152,7 @@ export const notifier: DeviceNotifier = {
 
   async blockedEvents() {
     const channels = await notifee.getChannels();
-    return EVENTS.filter(event =>
+    return ALERT_TYPES.filter(event =>
       channels.some(({ id, blocked }) => id === event && blocked),
     );
   },

@@ -1,12 +1,12 @@
-import type { Notifier } from '../core/alerts';
+import type { Notifier, Rollup } from '../core/alerts';
 import type { ItemKey } from '../core/model/item';
 
-export const BUTTONS = ['markRead', 'mute', 'snooze'] as const;
+export const BUTTONS = ['done', 'markRead', 'mute', 'snooze'] as const;
 export type Button = (typeof BUTTONS)[number];
 
 export interface PressHandlers {
   /** `tap` is the same each time that one press is reported. */
-  onTap(key: ItemKey, tap?: string): void;
+  onTap(target: ItemKey | Rollup, tap?: string): void;
   onButton(button: Button, key: ItemKey): Promise<unknown>;
 }
 

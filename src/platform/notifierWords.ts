@@ -1,57 +1,58 @@
-import { EVENTS, NAMED_IN_ROLLUP, type Alert, type News } from '../core/alerts';
-import { sourceOf, type EventType, type ItemEvent } from '../core/model/event';
+import {
+  NAMED_IN_ROLLUP,
+  type Alert,
+  type News,
+  type Rollup,
+} from '../core/alerts';
 import { referenceOf, type ItemKey } from '../core/model/item';
+import { serverName } from '../core/model/server';
+import { withEmoji } from '../core/text';
 import { t } from '../i18n';
+import { describeAlerts } from '../i18n/describeAlerts';
 
 /** A notification as plain text. */
 export interface Words {
   title: string;
   subtitle?: string;
   body: string;
-  /** The item that a tap opens. */
-  opens?: ItemKey;
+  /** The item, or the list, that a tap opens. */
+  opens?: ItemKey | Rollup;
 }
 
-function people(changes: readonly ItemEvent[]) {
-  const logins = [...new Set(changes.map(({ actor }) => actor ?? 'ghost'))];
-  const [first = '', second = ''] = logins;
-  if (logins.length === 1) return first;
-  return logins.length === 2
-    ? t('alerts.people.two', { first, second })
-    : t('alerts.people.many', { first, second, count: logins.length - 2 });
-}
+const whatHappened = ({ item, events, concealed }: News) =>
+  describeAlerts(events, concealed ? undefined : item.row.pull?.ci);
 
-function clause(event: EventType, changes: readonly ItemEvent[]) {
-  if (event === 'status') {
-    return t(
-      `alerts.ci.${changes.at(-1)?.ci === 'success' ? 'passed' : 'failed'}`,
-    );
-  }
-  const who = people(changes);
-  return event === 'comment'
-    ? t('alerts.comments', { count: changes.length, who })
-    : t(`alerts.did.${event}`, { who });
-}
-
-/** Who did what: "2 comments from ana and bo, CI failed". */
-function happenings(events: readonly ItemEvent[]) {
-  const of = (event: EventType) =>
-    events.filter(change => change.type === event);
-  const mentions = new Set(of('mention').map(sourceOf));
-  const allMention = of('comment').every(({ id }) => mentions.has(id));
-  return EVENTS.filter(event =>
-    event === 'comment' ? !allMention : of(event).length > 0,
-  )
-    .map(event => clause(event, of(event)))
-    .join(t('alerts.separator'));
-}
-
-function itemWords({ item, events, concealed, excerpt }: News): Words {
+function itemWords(news: News): Words {
+  const { item, concealed, excerpt } = news;
   return {
-    title: concealed ? t(`alerts.untitled.${item.row.kind}`) : item.row.title,
+    title: concealed
+      ? t(`alerts.untitled.${item.row.kind}`)
+      : withEmoji(item.row.title),
     subtitle: referenceOf(item),
-    body: excerpt ? `${happenings(events)}\n${excerpt}` : happenings(events),
+    body: excerpt ? `${whatHappened(news)}\n${excerpt}` : whatHappened(news),
     opens: item.key,
+  };
+}
+
+function rollupWords({
+  kind,
+  news,
+  earlier,
+}: Extract<Alert, { kind: Rollup }>): Words {
+  const lines: string[] = news.slice(0, NAMED_IN_ROLLUP).map(one =>
+    t('alerts.rollup.line', {
+      ref: referenceOf(one.item),
+      what: whatHappened(one),
+    }),
+  );
+  const rest = news.length - lines.length;
+  if (rest > 0) lines.push(t('alerts.rollup.rest', { count: rest }));
+  if (earlier.length > 0)
+    lines.push(t('alerts.rollup.earlier', { count: earlier.length }));
+  return {
+    title: t(`alerts.rollup.${kind}`, { count: news.length }),
+    body: lines.join('\n'),
+    opens: news.length + earlier.length === 1 ? news[0]?.item.key : kind,
   };
 }
 
@@ -60,28 +61,12 @@ export function wordsFor(alert: Alert): Words {
     case 'item':
       return itemWords(alert);
     case 'summary':
-    case 'digest': {
-      const { kind, news } = alert;
-      const lines: string[] = news
-        .slice(0, NAMED_IN_ROLLUP)
-        .map(({ item, events }) =>
-          t('alerts.rollup.line', {
-            ref: referenceOf(item),
-            what: happenings(events),
-          }),
-        );
-      const rest = news.length - lines.length;
-      if (rest > 0) lines.push(t('alerts.rollup.rest', { count: rest }));
-      return {
-        title: t(`alerts.rollup.${kind}`, { count: news.length }),
-        body: lines.join('\n'),
-        opens: news.length === 1 ? news[0]?.item.key : undefined,
-      };
-    }
+    case 'digest':
+      return rollupWords(alert);
     case 'token':
       return {
         title: t('alerts.token.title'),
-        body: t('alerts.token.body', { server: alert.server.label }),
+        body: t('alerts.token.body', { server: serverName(alert.server) }),
       };
     case 'test':
       return { title: t('alerts.test.title'), body: t('alerts.test.body') };

@@ -1,9 +1,11 @@
 import {
   NavigationContainer,
+  StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentProps, type ComponentType } from 'react';
+import { isRollup } from '../../core/alerts';
 import { QuickStartScreen } from '../../features/onboarding/screens/QuickStartScreen';
 import { ResetButton } from '../../features/settings/components/Reset';
 import { PrivacyScreen } from '../../features/settings/screens/PrivacyScreen';
@@ -11,7 +13,7 @@ import { t, useTranslation } from '../../i18n';
 import { OpenItemContext, type Routes } from '../../shared/navigation';
 import { useSyncTriggers } from '../../shared/sync';
 import { useSnapshot } from '../../shared/tracker';
-import { CrashBoundary } from '../../shared/ui';
+import { closeSheets, CrashBoundary } from '../../shared/ui';
 import { screens } from './screens';
 import { useItemOpener } from './useItemOpener';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -34,7 +36,12 @@ export function ScreenStack() {
   const container = useNavigationContainerRef<Routes>();
   const theme = useNavigationTheme();
   const openItem = useItemOpener(container);
-  useOpenRequests(loaded && mounted, openItem);
+  useOpenRequests(loaded && mounted, target => {
+    closeSheets();
+    if (isRollup(target))
+      container.dispatch(StackActions.push('Rollup', { kind: target }));
+    else openItem(target);
+  });
   useSyncTriggers();
 
   return (

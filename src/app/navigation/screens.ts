@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { AlertHistoryScreen } from '../../features/alerts/screens/AlertHistoryScreen';
 import { NotificationsScreen } from '../../features/alerts/screens/NotificationsScreen';
+import { RollupScreen } from '../../features/alerts/screens/RollupScreen';
 import { DisplayScreen } from '../../features/display/screens/DisplayScreen';
 import { LabelsScreen } from '../../features/display/screens/LabelsScreen';
 import { SyncHealthScreen } from '../../features/health/screens/SyncHealthScreen';
@@ -36,4 +37,5 @@ export const screens = {
   SavedViews: () => SavedViewsScreen,
   Notifications: () => NotificationsScreen,
   AlertHistory: () => AlertHistoryScreen,
+  Rollup: () => RollupScreen,
 } satisfies { [Name in keyof Routes]?: () => ComponentType<ScreenProps<Name>> };

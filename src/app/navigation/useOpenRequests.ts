@@ -1,8 +1,11 @@
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
-import type { ItemKey } from '../../core/model/item';
 import { parseLink } from '../../core/model/link';
-import { onOpenRequest, requestOpen } from '../services/openRequests';
+import {
+  onOpenRequest,
+  requestOpen,
+  type OpenTarget,
+} from '../services/openRequests';
 
 /** Android can report the link that started the app twice: as the launch, and as an event. */
 const ECHO_MS = 1500;
@@ -19,7 +22,10 @@ function linkFollower() {
 }
 
 /** Notification taps and links share one route. A request waits there until the app is ready for it. */
-export function useOpenRequests(ready: boolean, open: (key: ItemKey) => void) {
+export function useOpenRequests(
+  ready: boolean,
+  open: (target: OpenTarget) => void,
+) {
   useEffect(() => {
     const follow = linkFollower();
     void Linking.getInitialURL().then(follow);

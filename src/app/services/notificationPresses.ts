@@ -6,6 +6,7 @@ import { requestOpen } from './openRequests';
 import { tracker } from './tracker';
 
 const actions: Record<Button, (keys: ItemKey[]) => Promise<unknown>> = {
+  done: keys => tracker.items.setDone(keys, true),
   markRead: keys => tracker.items.markRead(keys),
   mute: keys => tracker.items.setMuted(keys, true),
   snooze: keys => tracker.items.snooze(keys, tracker.now() + HOUR_MS),

@@ -1,58 +1,65 @@
-import type { EventType, ItemEvent } from '../model/event';
+import { minBy, sortBy } from 'es-toolkit/array';
+import type { AlertEvent } from '../model/alertState';
+import type { EventType } from '../model/event';
+import type { Item } from '../model/item';
 import type { SettingKey } from '../model/settings';
 
-/** Each event's setting, weightiest event first. */
+/** Each event's setting, the most important event first. */
 export const EVENT_SETTINGS = {
   mention: 'alertMention',
   reviewRequest: 'alertReviewRequest',
   assignment: 'alertAssignment',
   changesRequested: 'alertChangesRequested',
   newCommits: 'alertNewCommits',
+  status: 'alertStatus',
   conflict: 'alertConflict',
   dequeued: 'alertDequeued',
   readyToMerge: 'alertReadyToMerge',
-  approval: 'alertApproval',
-  ready: 'alertReady',
-  newItem: 'alertNewItem',
-  moved: 'alertNewItem',
-  comment: 'alertComment',
-  status: 'alertStatus',
   merge: 'alertMerge',
   close: 'alertClose',
   reopen: 'alertReopen',
+  approval: 'alertApproval',
+  ready: 'alertReady',
+  moved: 'alertNewItem',
+  newItem: 'alertNewItem',
+  comment: 'alertComment',
 } as const satisfies Record<EventType, SettingKey>;
 
-export const EVENTS = Object.keys(EVENT_SETTINGS) as EventType[];
+export type AlertType = AlertEvent['type'];
 
-export const isUrgent = (event: EventType) =>
-  event === 'mention' || event === 'reviewRequest';
+export const ALERT_TYPES = [
+  ...Object.keys(EVENT_SETTINGS),
+  'view',
+] as AlertType[];
 
-export const leadOf = (changes: readonly ItemEvent[]) =>
-  EVENTS.find(event => changes.some(change => change.type === event)) ??
-  'comment';
+export const isUrgent = ({ type }: { type: AlertType }) =>
+  type === 'mention' || type === 'reviewRequest';
 
-interface Ranked {
-  item: { involved: boolean };
-  events: readonly ItemEvent[];
-}
+export const isCiPassed = (event: AlertEvent) =>
+  event.type === 'status' && event.ci === 'success';
 
-/** Mentions and review requests first, then what involves the user, then the newest. */
-export function byWeight<T extends Ranked>(list: readonly T[]): T[] {
-  return list
-    .map(entry => ({
-      entry,
-      urgent: Number(entry.events.some(({ type }) => isUrgent(type))),
-      involved: Number(entry.item.involved),
-      at: entry.events.reduce((latest, { at }) => Math.max(latest, at), 0),
-    }))
-    .sort(
-      (a, b) => b.urgent - a.urgent || b.involved - a.involved || b.at - a.at,
-    )
-    .map(({ entry }) => entry);
-}
+/** Lower is more important. CI that passed asks nothing of anyone, so it comes last. */
+export const rankOf = (event: AlertEvent) =>
+  isCiPassed(event) ? ALERT_TYPES.length : ALERT_TYPES.indexOf(event.type);
+
+export const leadOf = (events: readonly AlertEvent[]) =>
+  minBy(events, rankOf)?.type ?? 'comment';
+
+/** Mentions and review requests first, then the user's turn, then what involves them, then the newest. */
+export const byImportance = <
+  T extends { item: Item; events: readonly AlertEvent[] },
+>(
+  list: readonly T[],
+) =>
+  sortBy(list, [
+    ({ events }) => !events.some(isUrgent),
+    ({ item }) => item.turn === null,
+    ({ item }) => !item.involved,
+    ({ events }) => -(events.at(-1)?.at ?? 0),
+  ]);
 
 /** Joins lists of events, oldest first and each once. */
-export const joinEvents = (...lists: (readonly ItemEvent[] | undefined)[]) =>
+export const joinEvents = (...lists: (readonly AlertEvent[] | undefined)[]) =>
   [
     ...new Map(
       lists.flatMap(list => list ?? []).map(one => [one.id, one]),

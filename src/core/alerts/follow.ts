@@ -1,18 +1,16 @@
 import { isWithin } from '../model/time';
 import type { TrackerState } from '../store/trackerState';
-import { Burst } from './burst';
+import { soundsSlot } from './burst';
+import { deliveriesSlot } from './deliveries';
 import { withExcerpt } from './excerpt';
-import { historySlot } from './history';
+import { historySlots } from './historyPages';
 import { TEST_ID, type Notifier } from './notifier';
-import { postingsSlot } from './postings';
-import {
-  forgetMendedTokens,
-  plannedPosts,
-  versionOf,
-  type Post,
-} from './posts';
+import { plannedPosts, type Post } from './posts';
 import { isQuiet } from './quietHours';
-import { triage } from './triage';
+import { roundsSlot } from './rollups';
+import { routeAlerts } from './route';
+import { forgetMendedTokens } from './tokens';
+import { versionOf } from './version';
 
 /** The system may take a moment to list what was just posted, which must not pass for dismissed. */
 const LISTING_DELAY_MS = 5_000;
@@ -20,14 +18,15 @@ const LISTING_DELAY_MS = 5_000;
 /** Keeps the notifications and the icon's badge in step with the saved state. */
 export function followAlerts(tracker: TrackerState, notifier: Notifier) {
   const { store } = tracker;
-  const burst = new Burst(tracker);
   const postedAt = new Map<string, number>();
 
   async function send({ id, alert }: Post, audible: boolean) {
     const version = versionOf(alert, tracker.snapshot().settings);
-    await notifier.notify(id, alert, { audible, version });
+    await notifier.notify(id, await withExcerpt(store, alert), {
+      audible,
+      version,
+    });
     postedAt.set(id, tracker.now());
-    if (audible) burst.add(id);
   }
 
   /** Saved as "posting" before it can sound, one at a time: a kill then costs at most one sound, and repeats none. */
@@ -39,13 +38,16 @@ export function followAlerts(tracker: TrackerState, notifier: Notifier) {
   }
 
   async function pass() {
+    const serverIds = tracker.snapshot().servers.map(({ id }) => id);
     const [showing, permission, blocked] = await Promise.all([
       notifier.showing(),
       notifier.permission(),
       notifier.blockedEvents(),
       store.load([
-        postingsSlot,
-        ...tracker.snapshot().servers.map(historySlot),
+        deliveriesSlot,
+        roundsSlot,
+        ...serverIds.map(soundsSlot),
+        ...serverIds.flatMap(historySlots),
       ]),
     ]);
     for (const [id, at] of postedAt) {
@@ -54,12 +56,11 @@ export function followAlerts(tracker: TrackerState, notifier: Notifier) {
     const present = new Set([...showing.keys(), ...postedAt.keys()]);
     const permitted = permission === 'granted';
     const quiet = isQuiet(tracker.snapshot().settings, tracker.now());
-    burst.endWithSync();
 
     await store.update(draft => {
       const isShowing = (id: string) => present.has(id);
-      triage(draft, tracker, { quiet, permitted, blocked, burst, isShowing });
-      forgetMendedTokens(draft, tracker);
+      routeAlerts(draft, tracker, { quiet, permitted, blocked, isShowing });
+      forgetMendedTokens(draft, tracker.snapshot());
     });
 
     const { posts, untouched } = plannedPosts(tracker);
@@ -73,13 +74,9 @@ export function followAlerts(tracker: TrackerState, notifier: Notifier) {
     stale.forEach(id => postedAt.delete(id));
     if (!permitted) return;
 
-    for (const planned of posts) {
-      const post = {
-        ...planned,
-        alert: await withExcerpt(store, planned.alert),
-      };
+    for (const post of posts) {
       if (post.state !== 'shown') {
-        // Triage lets an item be due in quiet hours only if it may sound then.
+        // An item is due in quiet hours only if it may sound then.
         const waits =
           quiet && post.state === 'due' && post.alert.kind !== 'item';
         if (!waits) await deliver(post);

@@ -1,5 +1,5 @@
 import { partition } from 'es-toolkit/array';
-import type { ItemEvent } from '../model/event';
+import type { AlertEvent } from '../model/alertState';
 import type { Identity, Item } from '../model/item';
 import { activeSnooze, isUnread } from '../model/mark';
 import type { RepoRef } from '../model/repository';
@@ -20,7 +20,7 @@ export function withdrawHeld(draft: Draft, { repo, row }: Item, now: number) {
   });
   const [held, withdrawn] = partition(
     all,
-    one => active && isUnread(one, line),
+    one => active && one.type !== 'view' && isUnread(one, line),
   );
   alertStates.patch(draft, repo, row, { held });
   return withdrawn;
@@ -31,7 +31,7 @@ export function restoreHeld(
   draft: Draft,
   repo: RepoRef,
   item: Identity,
-  withdrawn: ItemEvent[],
+  withdrawn: AlertEvent[],
 ) {
   const held = joinEvents(withdrawn, alertStates.get(draft, repo, item)?.held);
   alertStates.patch(draft, repo, item, { held });

@@ -1,27 +1,37 @@
-import type { EventType, ItemEvent } from '../model/event';
+import type { AlertEvent } from '../model/alertState';
 import type { Item } from '../model/item';
 import type { Server } from '../model/server';
+import type { AlertType } from './events';
+import type { Rollup } from './rollups';
 
 /** What happened to one item. */
 export interface News {
   item: Item;
   /** Oldest first. */
-  events: readonly ItemEvent[];
-  /** The start of the latest mention, or else of the latest text. */
+  events: readonly AlertEvent[];
+  /** The start of the most important text, and of those the latest. */
   excerpt?: string;
   /** Its title and text must not leave the app. */
   concealed: boolean;
 }
 
-/** One notification for many items: the rest of a burst, or what quiet hours held. */
-export type Rollup = 'summary' | 'digest';
+interface ItemAlert extends News {
+  kind: 'item';
+  /** The most important of the new events. */
+  lead: AlertType;
+}
+
+interface RollupAlert {
+  kind: Rollup;
+  /** The items that it last sounded for, the most important first. */
+  news: readonly News[];
+  /** Those still unread from the times before. */
+  earlier: readonly News[];
+}
 
 export type Alert =
-  | ({
-      kind: 'item';
-      /** The weightiest of what is new. */ lead: EventType;
-    } & News)
-  | { kind: Rollup; /** Weightiest first. */ news: readonly News[] }
+  | ItemAlert
+  | RollupAlert
   | { kind: 'token'; server: Server }
   | { kind: 'test' };
 
@@ -45,7 +55,7 @@ export interface Notifier {
   permission(): Promise<Permission>;
   requestPermission(): Promise<void>;
   /** Events that are switched off in the system's own settings. */
-  blockedEvents(): Promise<EventType[]>;
+  blockedEvents(): Promise<AlertType[]>;
 }
 
 export const TEST_ID = 'test';

@@ -21,6 +21,7 @@ export function isQuiet(
   const covers = (days: number) => {
     const span = quietWeek[(today.getDay() + days + 7) % 7];
     if (!span) return false;
+    if (span.allDay && days === 0) return true;
     const lastDay = span.to > span.from ? days : days + 1;
     return local(days, span.from) <= now && now < local(lastDay, span.to);
   };

@@ -1,44 +1,74 @@
 import { isWritten, type ItemEvent } from '../model/event';
-import type { Item } from '../model/item';
-import { actorOf, meOn } from '../model/me';
-import { repoKey } from '../model/repository';
+import type { Authored, Item } from '../model/item';
+import { actorOf, isByMe, type Me } from '../model/me';
 import type { Settings } from '../model/settings';
-import { EVENT_SETTINGS } from './events';
+import { EVENT_SETTINGS, isCiPassed } from './events';
 import { alertsForAll } from './reach';
+import { isAboutMe } from './relevance';
 
-/** Why a change does not alert. */
+/** Why an event does not alert. */
 export type Rule =
   | 'muted'
   | 'snoozed'
   | 'repoSilenced'
   | 'ignoredAuthor'
+  | 'teamOff'
   | 'eventOff'
   | 'notInvolved'
+  | 'notAboutMe'
+  | 'bot'
   | 'read'
+  | 'onScreen'
   | 'noPermission'
   | 'blockedBySystem';
 
-/** Gives the first of the user's own rules that holds an event back, if any does. */
-export function userRules(settings: Settings) {
-  const silenced = new Set(settings.silencedRepos);
+/** The rule that silences all of an item's events, if one does. */
+export function itemRule({ muted, snoozedUntil, repo }: Item): Rule | null {
+  if (muted) return 'muted';
+  if (snoozedUntil !== null) return 'snoozed';
+  return repo.alerts === 'nothing' ? 'repoSilenced' : null;
+}
 
-  return (item: Item) => {
-    const { repo, server } = item;
-    const me = meOn(server, settings);
-    const unread = new Set(item.unread.map(({ id, at }) => `${id} ${at}`));
+/**
+ * The author whom an event is as loud as. Bots assign, ask and merge for people, so what is not
+ * written follows the item's author, until the user joins in.
+ */
+function authorOf(event: ItemEvent, { row }: Item, me: Me): Authored | null {
+  if (isWritten(event)) return actorOf(event);
+  const asks = event.type === 'reviewRequest' || event.type === 'assignment';
+  return !isByMe(row, me) && (asks || !row.participated) ? row : null;
+}
 
-    return (event: ItemEvent): Rule | null => {
-      const reach = settings[EVENT_SETTINGS[event.type]];
-      if (item.muted) return 'muted';
-      if (item.snoozedUntil !== null) return 'snoozed';
-      if (silenced.has(repoKey(repo))) return 'repoSilenced';
-      // Ignoring an author hides what they write. A bot that merges or assigns still alerts.
-      if (isWritten(event) && me.ignores(actorOf(event)))
-        return 'ignoredAuthor';
-      if (reach === false || reach === 'off') return 'eventOff';
-      if (!item.involved && !alertsForAll(event.type, repo, settings, me.login))
-        return 'notInvolved';
-      return unread.has(`${event.id} ${event.at}`) ? null : 'read';
-    };
-  };
+function isSwitchedOff(event: ItemEvent, settings: Settings) {
+  const chosen = settings[EVENT_SETTINGS[event.type]];
+  return (
+    chosen === false ||
+    chosen === 'off' ||
+    (isCiPassed(event) && !settings.alertCiPassed)
+  );
+}
+
+function reachRule(event: ItemEvent, item: Item, me: Me, settings: Settings) {
+  const reach = alertsForAll(event.type, item.repo, settings, me.login);
+  // A draft that asks for the user's review is announced once, when it is ready.
+  const isEarly = reach === 'ownRepos' && item.asked && item.row.pull?.draft;
+  if (reach && !isEarly) return null;
+  if (!item.involved) return 'notInvolved';
+  return isAboutMe(event, item, me) ? null : 'notAboutMe';
+}
+
+/** The first of the user's settings that silences an event, if one does. */
+export function eventRule(
+  event: ItemEvent,
+  item: Item,
+  me: Me,
+  settings: Settings,
+): Rule | null {
+  const author = authorOf(event, item, me);
+  if (author && me.ignores(author)) return 'ignoredAuthor';
+  if (event.team && !me.teams.includes(event.team)) return 'teamOff';
+  if (isSwitchedOff(event, settings)) return 'eventOff';
+  const namesMe = event.type === 'mention' && !event.team;
+  const isSilentBot = author?.bot && !settings.alertBots && !namesMe;
+  return reachRule(event, item, me, settings) ?? (isSilentBot ? 'bot' : null);
 }

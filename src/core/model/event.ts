@@ -40,6 +40,8 @@ export interface ItemEvent {
   /** The team that was asked or mentioned, as `org/team`. Absent where it was the user. */
   team?: string;
   ci?: CiState;
+  /** When its text was last edited. */
+  editedAt?: number;
   /** The user's own comment or review follows it. */
   answered?: true;
 }

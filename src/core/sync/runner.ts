@@ -1,3 +1,4 @@
+import { endBurst } from '../alerts/burst';
 import { kindOf, ongoing } from '../model/problem';
 import { isPaused, type Server } from '../model/server';
 import type { Snapshot, SyncProgress } from '../model/snapshot';
@@ -66,12 +67,7 @@ export class Runner {
     const startedAt = now();
     const opened: Connection[] = [];
     const outcomes = await whenReady().then(
-      () => {
-        const enabled = store.get(serversSlot).filter(server => server.enabled);
-        return Promise.all(
-          enabled.map(server => this.runServer(server, request, opened)),
-        );
-      },
+      () => this.runServers(request, opened),
       (error: unknown) => [kindOf(error)],
     );
     const run: SyncRun = {
@@ -85,6 +81,20 @@ export class Runner {
     // A full disk is already in the outcome.
     await Promise.allSettled([logRun(store, run)]);
     return run;
+  }
+
+  private async runServers(request: SyncRequest, opened: Connection[]) {
+    const { store } = this.host;
+    const enabled = store.get(serversSlot).filter(server => server.enabled);
+    const outcomes = await Promise.all(
+      enabled.map(server => this.runServer(server, request, opened)),
+    );
+    // Servers share a burst, so it lasts until the slowest has finished.
+    const finished = enabled.filter((_, index) => outcomes[index] === 'done');
+    await Promise.allSettled([
+      store.update(draft => finished.forEach(({ id }) => endBurst(draft, id))),
+    ]);
+    return outcomes;
   }
 
   private async runServer(

@@ -5,7 +5,7 @@ import type { Problem } from '../model/problem';
 import type { Reader } from '../store/slot';
 import { baselinesSlot, labelsSlot } from '../store/slots';
 import { marks, readLineOf, rows } from '../store/tables';
-import { deriveItem, type RepoContext } from './derive';
+import { deriveItem, type RepoContext } from '../model/derive';
 import { problemIn } from './repositories';
 
 interface ShardItems {

@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit/array';
-import { historySlot } from '../alerts/history';
+import { historySlots } from '../alerts/historyPages';
 import { Client } from '../github/client';
 import { hostOf } from '../github/hosts';
 import { readAccount } from '../github/rest';
@@ -57,7 +57,7 @@ function forgetToken(draft: Draft, before: Server, after: Server) {
   restartSearches(draft, id);
   if (before.apiBase === after.apiBase)
     return merge(draft, status, { lastSyncAt });
-  draft.set(historySlot(after), []);
+  historySlots(id).forEach(page => draft.set(page, []));
   serverSyncSlots(id).forEach(slot => draft.set<unknown>(slot, slot.empty));
   reposOf(draft, id).forEach(repo => detachFromHost(draft, repo));
 }

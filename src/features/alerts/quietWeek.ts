@@ -2,10 +2,6 @@ import moment from 'moment';
 import type { QuietSpan } from '../../core/model/settings/alerts';
 import { t } from '../../i18n';
 
-export const ALL_DAY: QuietSpan = { from: 0, to: 0 };
-
-export const isAllDay = ({ from, to }: QuietSpan) => from === 0 && to === 0;
-
 /** Monday first; the numbers are those of `Date.getDay`. */
 export const WEEK = [1, 2, 3, 4, 5, 6, 0];
 
@@ -17,12 +13,12 @@ export const minutesOf = (time: Date) =>
 
 export function spanText(span: QuietSpan | null | undefined) {
   if (!span) return t('alerts.quiet.none');
-  if (isAllDay(span)) return t('alerts.quiet.allDay');
-  return t(
-    span.to > span.from ? 'alerts.quiet.span' : 'alerts.quiet.overnight',
-    {
-      from: moment(timeAt(span.from)).format('LT'),
-      to: moment(timeAt(span.to)).format('LT'),
-    },
-  );
+  const from = moment(timeAt(span.from)).format('LT');
+  const to = moment(timeAt(span.to)).format('LT');
+  const overnight = span.to <= span.from;
+  if (!span.allDay)
+    return t(`alerts.quiet.${overnight ? 'overnight' : 'span'}`, { from, to });
+  return overnight && span.to > 0
+    ? t('alerts.quiet.allDayUntil', { to })
+    : t('alerts.quiet.allDay');
 }

@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { Rollup } from '../../core/alerts';
 import type { Kind } from '../../core/model/item';
 import type { Visit } from './visit';
 
@@ -27,6 +28,7 @@ export type Routes = {
   SavedViews: undefined;
   Notifications: undefined;
   AlertHistory: undefined;
+  Rollup: { kind: Rollup };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<

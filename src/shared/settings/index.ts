@@ -1,3 +1,4 @@
+export * from './RepoAlertsChoice';
 export * from './SettingChoice';
 export * from './SettingNumber';
 export * from './SettingSwitch';

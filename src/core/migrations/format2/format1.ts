@@ -1,4 +1,4 @@
-import type { EventsByStage } from '../../model/alertState';
+import type { Stage } from '../../model/alertState';
 import type { EventType } from '../../model/event';
 import type {
   Authored,
@@ -48,7 +48,7 @@ export interface OldChange {
 }
 
 export interface OldNotice
-  extends Identity, Partial<Record<keyof EventsByStage, OldChange[]>> {
+  extends Identity, Partial<Record<Stage, OldChange[]>> {
   /** The times of the events after its feed's `heardThrough` that were already found. */
   heard?: Record<string, number>;
   /** Kept while the row was being fetched again. */

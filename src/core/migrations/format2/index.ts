@@ -4,6 +4,7 @@ import { repoKey } from '../../model/repository';
 import type { Server } from '../../model/server';
 import { isObject, isString, listOf } from '../../store/shapes';
 import { convert, removal, type Migration, type StoredData } from '../part';
+import { alertDeliveries, alertHistory, quietDays } from './alerts';
 import { repository } from './repository';
 import { views } from './views';
 
@@ -43,6 +44,7 @@ export const toFormat2: Migration = async (data, now) => {
       convert(`s/${serverId}/status`, (old: { ciTurn: number }) =>
         omit(old, ['ciTurn']),
       ),
+      alertHistory(serverId),
       ...orNone(repoIds[index])
         .map(id => ({ serverId, id }))
         .map(ref => repository(ref, me, silenced.includes(repoKey(ref)), now)),
@@ -52,6 +54,8 @@ export const toFormat2: Migration = async (data, now) => {
     removal('first-repos'),
     ...ofServers,
     views,
+    alertDeliveries,
+    quietDays,
     convert('settings', old =>
       isObject(old) ? omit(old, ['silencedRepos']) : old,
     ),

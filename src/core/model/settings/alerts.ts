@@ -7,7 +7,12 @@ const minuteOfDay = z
   .int()
   .min(0)
   .lt(24 * 60);
-const quietSpan = z.object({ from: minuteOfDay, to: minuteOfDay });
+const quietSpan = z.object({
+  from: minuteOfDay,
+  to: minuteOfDay,
+  /** The rest of the day is quiet too. A span that runs into the next day still does. */
+  allDay: z.literal(true).optional(),
+});
 
 /** Minutes after local midnight. Unless `to` is the later one, it falls on the next day. */
 export type QuietSpan = z.infer<typeof quietSpan>;
@@ -31,6 +36,11 @@ export const alertSettings = {
   alertStatus: reach(),
   alertApproval: reach(),
   alertChangesRequested: reach(),
+  /** Off, a status change alerts only when CI turns red. */
+  alertCiPassed: toggle(true),
+  /** Every new item alerts in the repositories that the user owns or added by hand. */
+  alertOwnRepos: toggle(true),
+  alertBots: toggle(false),
 
   quietHours: toggle(false),
   /** The span that begins on each weekday, Sunday first. */
@@ -46,8 +56,6 @@ export const alertSettings = {
   replyMarksRead: toggle(true),
   ignoredAuthors: names(),
   ignoreBots: toggle(false),
-  /** Keys of the repositories that count but never alert. */
-  silencedRepos: names(),
   /** Ids of the servers whose titles and text show only inside the app. */
   privateServers: names(),
 };

@@ -19,6 +19,7 @@ const eventOf = (text: Text, type: EventType, id = text.id): ItemEvent => ({
   at: text.at,
   actor: text.author,
   bot: text.bot,
+  editedAt: text.editedAt,
 });
 
 /** Each reviewer's last review with a verdict, or else their last. The author's own are replies. */

@@ -13,6 +13,7 @@ import { compareRows } from '../compare/news';
 import { nextMark } from '../compare/nextMark';
 import { withStatus, type PullStatus } from '../compare/polledEvents';
 import type { Connection } from '../connection';
+import { viewsEntered } from './views';
 
 /** What a fetch or a poll found out about an item. */
 export interface RowUpdate extends PullStatus {
@@ -49,9 +50,10 @@ export function withoutOldEvents(
 /** Compares a row with the one before it, and saves it together with its mark and its alerts. */
 export function saveRow(
   draft: Draft,
-  { settings, now, changed }: Connection,
+  connection: Connection,
   { repo, previous, since, ...update }: RowUpdate,
 ) {
+  const { settings, now, changed } = connection;
   const me = meOn(serverOf(draft, repo.serverId), settings);
   const { kind, createdAt, updatedAt, events } = update.row;
   const mark = marks.get(draft, repo, update.row);
@@ -73,12 +75,12 @@ export function saveRow(
   const line = mark?.read ?? {
     after: baseline ?? previous?.updatedAt ?? Math.min(since, updatedAt),
   };
-  const { read, ...choices } = nextMark(
-    mark ?? {},
-    line,
-    { previous, row, news, since },
-    { me, now: now(), replyMarksRead: settings.replyMarksRead },
-  );
+  const comparison = { previous, row, news, since };
+  const { read, ...choices } = nextMark(mark ?? {}, line, comparison, {
+    me,
+    now: now(),
+    replyMarksRead: settings.replyMarksRead,
+  });
   const unmoved = read === line && baseline !== undefined;
   marks.patch(draft, repo, row, unmoved ? choices : { ...choices, read });
 
@@ -86,8 +88,9 @@ export function saveRow(
   rows.put(draft, repo, withoutOldEvents(row, read, me, undoable));
   writeCheckList(draft, repo.serverId, row, update.ci);
   if (!sameJson(rows.get(draft, repo, row), previous)) changed.add(row.id);
-  if (news.length > 0) {
+  const found = [...news, ...viewsEntered(draft, connection, repo, comparison)];
+  if (found.length > 0) {
     const { pending = [] } = alertStates.get(draft, repo, row) ?? {};
-    alertStates.patch(draft, repo, row, { pending: [...pending, ...news] });
+    alertStates.patch(draft, repo, row, { pending: [...pending, ...found] });
   }
 }

@@ -6,21 +6,14 @@ import { useTranslation } from '../../../i18n';
 import { space } from '../../../shared/theme';
 import { useAttempt, useSetting, useTracker } from '../../../shared/tracker';
 import { Button, DateTimeField, Pill, Sheet, Text } from '../../../shared/ui';
-import {
-  ALL_DAY,
-  isAllDay,
-  minutesOf,
-  spanText,
-  timeAt,
-  WEEK,
-} from '../quietWeek';
+import { minutesOf, spanText, timeAt, WEEK } from '../quietWeek';
 
 const MODES = ['setTimes', 'allDay', 'none'] as const;
 const ENDS = ['from', 'to'] as const;
 
 function modeOf(span: QuietSpan | null | undefined): (typeof MODES)[number] {
   if (!span) return 'none';
-  return isAllDay(span) ? 'allDay' : 'setTimes';
+  return span.allDay ? 'allDay' : 'setTimes';
 }
 
 interface Props {
@@ -37,20 +30,22 @@ export function QuietDaySheet({ day, visible, onClose }: Props) {
   const saved = week[day];
   const [mode, setMode] = useState(modeOf(saved));
   const [{ from, to }, setTimes] = useState<Partial<QuietSpan>>(
-    saved && !isAllDay(saved) ? saved : NIGHT,
+    saved && saved.from !== saved.to ? saved : NIGHT,
   );
   const [days, setDays] = useState([day]);
 
   const times = { from, to };
   const typed =
     from === undefined || to === undefined ? undefined : { from, to };
-  const span = { setTimes: typed, allDay: ALL_DAY, none: null }[mode];
+  const incomplete = mode === 'setTimes' && !typed;
 
   async function save() {
-    if (span === undefined) return;
-    const quietWeek = week.map((old, each) =>
-      days.includes(each) ? span : old,
-    );
+    const quietWeek = week.map((old, each) => {
+      if (!days.includes(each)) return old;
+      // The day keeps its night, or the next morning would become loud.
+      const allDay: QuietSpan = { from: 0, to: 0, ...old, allDay: true };
+      return { setTimes: typed ?? old, allDay, none: null }[mode];
+    });
     await tracker.updateSettings({ quietWeek });
     onClose();
   }
@@ -63,7 +58,7 @@ export function QuietDaySheet({ day, visible, onClose }: Props) {
       footer={
         <Button
           label={t('common.save')}
-          disabled={span === undefined || days.length === 0}
+          disabled={incomplete || days.length === 0}
           onPress={() => attempt(save())}
         />
       }

@@ -1,6 +1,6 @@
 import { useAttempt, useSetting, useTracker } from '../../../shared/tracker';
 
-type ListKey = 'ignoredAuthors' | 'silencedRepos' | 'privateServers';
+type ListKey = 'ignoredAuthors' | 'privateServers';
 
 /** A setting that is a set of names. Each edit starts from what is saved, so quick taps lose none. */
 export function useNameList(key: ListKey) {

@@ -3,14 +3,17 @@ import { FlatList } from 'react-native';
 import type { HistoryEntry } from '../../../core/alerts';
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../shared/navigation';
+import { useTracker } from '../../../shared/tracker';
 import { Page, Segments, StateCard } from '../../../shared/ui';
+import { FewerSheet } from '../components/FewerSheet';
 import { HistoryRow } from '../components/HistoryRow';
 import { useHistory } from '../hooks/useHistory';
+import { remediesFor, type Remedy } from '../remedies';
 
 const FILTERS = ['all', 'alerted', 'held'] as const;
 
 const filterOf = ({ outcome }: HistoryEntry) =>
-  outcome === 'alerted' || outcome === 'summary' ? 'alerted' : 'held';
+  ['alerted', 'summary', 'digest'].includes(outcome) ? 'alerted' : 'held';
 
 export function AlertHistoryScreen({
   navigation,
@@ -32,6 +35,13 @@ function History() {
   const { t } = useTranslation();
   const { status, retry, entries } = useHistory();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const tracker = useTracker();
+  const [fewer, setFewer] = useState({
+    visible: false,
+    remedies: [] as Remedy[],
+  });
+  const offerFewer = (entry: HistoryEntry) =>
+    setFewer({ visible: true, remedies: remediesFor(tracker, entry) });
 
   if (status === 'pending')
     return <StateCard kind="loading" title={t('common.loading')} />;
@@ -71,10 +81,19 @@ function History() {
       <FlatList
         data={under(filter)}
         keyExtractor={(_, index) => String(index)}
-        renderItem={({ item }) => <HistoryRow entry={item} />}
+        renderItem={({ item }) => (
+          <HistoryRow
+            entry={item}
+            onFewer={filterOf(item) === 'alerted' ? offerFewer : undefined}
+          />
+        )}
         ListEmptyComponent={
           <StateCard icon="history" title={t('alerts.history.noneSuch')} />
         }
+      />
+      <FewerSheet
+        {...fewer}
+        onClose={() => setFewer({ ...fewer, visible: false })}
       />
     </>
   );

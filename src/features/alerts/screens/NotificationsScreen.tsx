@@ -1,14 +1,16 @@
 import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../shared/navigation';
-import { SettingChoice } from '../../../shared/settings';
+import { SettingChoice, SettingSwitch } from '../../../shared/settings';
 import { LinkRow, Page, SectionCard } from '../../../shared/ui';
 import { EventCards } from '../components/EventCards';
 import { IgnoredAuthorsCard } from '../components/IgnoredAuthorsCard';
 import { PermissionBanner } from '../components/PermissionBanner';
+import { PresetsCard } from '../components/PresetsCard';
 import { PrivateServersCard } from '../components/PrivateServersCard';
 import { QuietHoursCard } from '../components/QuietHoursCard';
-import { SilencedReposCard } from '../components/SilencedReposCard';
+import { ReposCard } from '../components/ReposCard';
 import { TestNotificationRow } from '../components/TestNotificationRow';
+import { ViewsCard } from '../components/ViewsCard';
 
 export function NotificationsScreen({
   navigation,
@@ -17,6 +19,10 @@ export function NotificationsScreen({
   return (
     <Page title={t('alerts.title')} onBack={navigation.goBack}>
       <PermissionBanner />
+      <PresetsCard />
+      <EventCards />
+      <ReposCard />
+      <ViewsCard />
       <SectionCard>
         <SettingChoice
           setting="badgeSource"
@@ -29,6 +35,12 @@ export function NotificationsScreen({
             off: t('common.off'),
           }}
         />
+        <SettingSwitch
+          setting="replyMarksRead"
+          icon="done-all"
+          label={t('alerts.replyMarksRead.label')}
+          help={t('alerts.replyMarksRead.help')}
+        />
         <LinkRow
           icon="history"
           label={t('alerts.history.title')}
@@ -36,10 +48,8 @@ export function NotificationsScreen({
         />
         <TestNotificationRow />
       </SectionCard>
-      <EventCards />
       <QuietHoursCard />
       <IgnoredAuthorsCard />
-      <SilencedReposCard />
       <PrivateServersCard />
     </Page>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { Repository } from '../../../core/model/repository';
 import { useTranslation } from '../../../i18n';
+import { RepoAlertsChoice } from '../../../shared/settings';
 import { useAttempt, useTracker } from '../../../shared/tracker';
 import { ConfirmPrompt, Sheet, SheetOption } from '../../../shared/ui';
 import { VisibilityPicker } from './VisibilityPicker';
@@ -46,6 +47,7 @@ export function RepositorySheet({ repo, visible, onClose }: Props) {
             attempt(repos.setVisibility([repo], kind, visibility))
           }
         />
+        <RepoAlertsChoice repo={repo} />
       </Sheet>
       <ConfirmPrompt
         danger

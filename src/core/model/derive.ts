@@ -1,9 +1,9 @@
-import { present } from '../model/collections';
-import { isComment, isPolled, makesUnseen } from '../model/event';
-import { itemKey, type Item, type Label, type Row } from '../model/item';
-import { activeSnooze, type Mark, type ReadLine } from '../model/mark';
-import { actorOf, isByMe, type Me } from '../model/me';
-import { visibilityOf, type Repository } from '../model/repository';
+import { present } from './collections';
+import { isComment, isPolled, makesUnseen } from './event';
+import { itemKey, type Item, type Label, type Row } from './item';
+import { activeSnooze, type Mark, type ReadLine } from './mark';
+import { actorOf, isByMe, type Me } from './me';
+import { visibilityOf, type Repository } from './repository';
 import {
   concernsMe,
   involvesMe,
@@ -13,11 +13,11 @@ import {
   sectionOf,
   unreadEvents,
   whoIsAsked,
-} from '../model/rules';
-import { covers, scopeOf } from '../model/scope';
-import type { Server } from '../model/server';
-import type { Settings } from '../model/settings';
-import { reasonsOf, waitOf } from '../model/turn';
+} from './rules';
+import { covers, scopeOf } from './scope';
+import type { Server } from './server';
+import type { Settings } from './settings';
+import { reasonsOf, waitOf } from './turn';
 
 export interface RepoContext {
   server: Server;
