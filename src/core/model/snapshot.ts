@@ -42,6 +42,8 @@ export interface Snapshot {
   repoProblems: readonly { repo: Repository; problem: Problem }[];
   /** Listed items of enabled servers, in no set order. */
   items: Readonly<Record<Kind, readonly Item[]>>;
+  /** Muted and snoozed items that have not been fetched again since Clear cache. They have no titles. */
+  awaited: () => readonly Item[];
   totals: Totals;
   /** True until a sync has saved and posted its alerts. */
   syncing: boolean;

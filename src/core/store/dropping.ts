@@ -103,6 +103,7 @@ export function dropRepoCache(draft: Draft, repo: Repository) {
       row =>
         row.updatedAt > (watermark ?? 0) - OVERLAP_MS ||
         row.pull?.ci?.state === 'pending' ||
+        marks.get(draft, repo, row)?.snoozedUntil ||
         (queue.get(draft, repo, row) ?? alertStates.get(draft, repo, row)),
     );
     if (watermark !== undefined)

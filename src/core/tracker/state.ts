@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit/function';
 import pLimit from 'p-limit';
 import { keepIfSame, sameJson } from '../model/collections';
 import type { ItemKey } from '../model/item';
@@ -12,6 +13,7 @@ import {
   statusSlot,
 } from '../store/slots';
 import { Store } from '../store/store';
+import { awaitedItems } from './awaited';
 import { Catalog } from './catalog';
 import { isShown } from './repositories';
 import { totalsOf } from './totals';
@@ -139,6 +141,7 @@ export class State {
       ),
       repoProblems: keepIfEqual(latest?.repoProblems, catalog.problems),
       items: catalog.items,
+      awaited: once(() => awaitedItems(store, enabled, settings, this.now())),
       totals: keepIfEqual(latest?.totals, totalsOf(catalog.counted, settings)),
     };
   }

@@ -93,6 +93,7 @@ export const settings = {
       text: 'Deleting a server removes its token and its data from this device. Do that before you uninstall the app, because iOS keeps keychain entries. You can also revoke a token on its server at any time.',
     },
   },
+  awaited: 'Comes back with the next sync.',
   onItem: '{{action}}: {{title}}',
   Snoozed: {
     restore: 'End snooze',

@@ -94,6 +94,7 @@ export const settings: Translated<typeof english> = {
       text: '删除服务器会从此设备上移除它的令牌和数据。iOS 在卸载应用后仍会保留钥匙串条目，因此请先删除服务器再卸载。你也可以随时在服务器上撤销令牌。',
     },
   },
+  awaited: '下次同步后会重新显示。',
   onItem: '{{action}}：{{title}}',
   Snoozed: {
     restore: '结束推迟',

@@ -1,19 +1,23 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
 import { View } from 'react-native';
-import type { Item, ItemKey } from '../../../core/model/item';
-import type { Snapshot } from '../../../core/model/snapshot';
+import { referenceOf, type Item, type ItemKey } from '../../../core/model/item';
 import { useTranslation } from '../../../i18n';
 import { ItemRow } from '../../../shared/item';
 import { useOpenItem, useRootNavigation } from '../../../shared/navigation';
 import { space, stylesHook } from '../../../shared/theme';
-import { useSnapshot } from '../../../shared/tracker';
-import { Button, Page, StateCard, type IconName } from '../../../shared/ui';
+import {
+  Button,
+  Page,
+  StateCard,
+  Text,
+  type IconName,
+} from '../../../shared/ui';
+import { useKnownItems, type KnownItems } from '../quietItems';
 
 interface Props {
   page: 'Snoozed' | 'Muted';
   icon: IconName;
-  select: (items: Snapshot['items']) => Item[];
+  select: (known: KnownItems) => Item[];
   onRestore: (key: ItemKey) => void;
 }
 
@@ -23,8 +27,8 @@ export function QuietList({ page, icon, select, onRestore }: Props) {
   const styles = useStyles();
   const navigation = useRootNavigation();
   const openItem = useOpenItem();
-  const all = useSnapshot(snapshot => snapshot.items);
-  const items = useMemo(() => select(all), [select, all]);
+  const known = useKnownItems();
+  const items = select(known);
   const action = t(`settings.${page}.restore`);
 
   return (
@@ -47,14 +51,23 @@ export function QuietList({ page, icon, select, onRestore }: Props) {
           renderItem={({ item }) => (
             <View style={styles.line}>
               <View style={styles.item}>
-                <ItemRow item={item} onPress={openItem} />
+                {known.awaited().includes(item) ? (
+                  <View style={styles.awaited}>
+                    <Text>{referenceOf(item)}</Text>
+                    <Text variant="caption" tone="quiet">
+                      {t('settings.awaited')}
+                    </Text>
+                  </View>
+                ) : (
+                  <ItemRow item={item} onPress={openItem} />
+                )}
               </View>
               <Button
                 variant="bare"
                 label={action}
                 aria-label={t('settings.onItem', {
                   action,
-                  title: item.row.title,
+                  title: item.row.title || referenceOf(item),
                 })}
                 onPress={() => onRestore(item.key)}
                 style={styles.restore}
@@ -77,5 +90,6 @@ const useStyles = stylesHook(({ colors }) => ({
     backgroundColor: colors.card,
   },
   item: { flex: 1 },
+  awaited: { padding: space.md },
   restore: { maxWidth: '28%' },
 }));

@@ -7,7 +7,7 @@ import { Chip, LinkRow, Page, SectionCard } from '../../../shared/ui';
 import { ClearCacheRow } from '../components/ClearCacheRow';
 import { PageLink } from '../components/PageLink';
 import { ResetRow } from '../components/Reset';
-import { mutedItems, snoozedItems } from '../quietItems';
+import { mutedItems, snoozedItems, useKnownItems } from '../quietItems';
 import { VERSION } from '../version';
 
 export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>) {
@@ -21,7 +21,7 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>) {
   );
   const repositories = useSnapshot(snapshot => snapshot.repositories.length);
   const minutes = useSnapshot(snapshot => snapshot.settings.syncIntervalMin);
-  const items = useSnapshot(snapshot => snapshot.items);
+  const items = useKnownItems();
   const refused = useNotificationPermission() === 'denied';
 
   return (
