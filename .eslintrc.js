@@ -21,6 +21,7 @@ const coreOrder = [
   'alerts',
   'sync',
   'summary',
+  'transfer',
   'migrations',
   'tracker',
 ];

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/settings';
 
 const INTERVAL = 'Sync interval (minutes)';
@@ -164,6 +165,42 @@ test('Clear cache keeps every choice, and the same counts come back', async ({
   expect(alerts.posted).toHaveLength(alerted);
   await settings.open('SyncSettings');
   await expect(settings.switch('Wi-Fi only')).toBeChecked();
+});
+
+test('exported choices come back after Reset, and a cut-off file is refused', async ({
+  app,
+  page,
+  settings,
+}) => {
+  await silenceTwo(app, page);
+  await settings.open();
+  const downloading = page.waitForEvent('download');
+  await page.getByRole('button', { name: /^Export choices/ }).click();
+  const file = await readFile(await (await downloading).path());
+  await app.button('Reset PR Tracker').click();
+  await settings.answer('Remove everything');
+
+  async function choose(buffer) {
+    const choosing = page.waitForEvent('filechooser');
+    await page
+      .getByTestId('quick-start')
+      .getByRole('button', { name: 'Import choices' })
+      .click();
+    await (
+      await choosing
+    ).setFiles({ name: 'choices.json', mimeType: 'application/json', buffer });
+  }
+  await choose(file.subarray(0, 200));
+  await expect(page.getByRole('dialog')).toContainText('cut off');
+  await settings.answer('OK');
+  await choose(file);
+  await expect(page.getByRole('dialog')).toContainText('github.com (me)');
+  await settings.answer('Import');
+
+  await page.getByRole('button', { name: /token/i }).click();
+  await app.field('Token').fill('ghp_fake');
+  await app.button('Save').click();
+  await expect(app.row('acme/app#3')).toContainText('Muted');
 });
 
 test('the language switches at once and is remembered', async ({

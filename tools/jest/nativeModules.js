@@ -26,6 +26,7 @@ jest.mock('../../src/platform/specs/NativeKeys', () => ({
 }));
 
 // This library ships no stand-in.
+// Stand-ins of our own.
 jest.mock('react-native-background-fetch', () => ({
   NETWORK_TYPE_ANY: 1,
   STATUS_RESTRICTED: 0,
@@ -36,4 +37,10 @@ jest.mock('react-native-background-fetch', () => ({
   stop: jest.fn(async () => true),
   finish: jest.fn(),
   registerHeadlessTask: jest.fn(),
+}));
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({})) }));
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: error => 'code' in error,
 }));

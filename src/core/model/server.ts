@@ -24,7 +24,8 @@ export interface Server extends Bases {
 }
 
 /** How every screen and message names a server. Two accounts on one host share a label, so it holds the login. */
-export const serverName = ({ label, login }: Server) => `${label} (${login})`;
+export const serverName = ({ label, login }: Pick<Server, 'label' | 'login'>) =>
+  `${label} (${login})`;
 
 export type Bucket = 'rest' | 'graphql';
 
@@ -60,3 +61,7 @@ export const LONGEST_PAUSE_MS = 3_600_000;
 /** A pause that ends too far ahead was recorded under a wrong device clock. */
 export const isPaused = (until: number | null | undefined, now: number) =>
   typeof until === 'number' && until > now && until - now <= LONGEST_PAUSE_MS;
+
+/** For a server, or for the reference to a token. */
+export const newId = (now: number) =>
+  now.toString(36) + Math.random().toString(36).slice(2, 6);

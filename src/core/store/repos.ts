@@ -14,7 +14,7 @@ import { marks } from './tables';
 
 type Origin = 'watched' | 'added' | 'found';
 
-function putRepo(draft: Draft, repo: Repository) {
+export function putRepo(draft: Draft, repo: Repository) {
   const ids = repoIdsSlot(repo.serverId);
   if (!draft.get(ids).includes(repo.id))
     draft.set(ids, [...draft.get(ids), repo.id]);
@@ -35,11 +35,14 @@ function moveRepo(draft: Draft, from: Repository, to: Repository) {
   }
 }
 
+/** Stands for the id of a repository that is `unconfirmed`. */
+export const idByName = (fullName: string) => `name:${fullName}`;
+
 /** Leaves a repository known by its name alone, until the server's new host tells its id. */
 export const detachFromHost = (draft: Draft, repo: Repository) =>
   moveRepo(draft, repo, {
     ...repo,
-    id: `name:${repo.fullName}`,
+    id: idByName(repo.fullName),
     databaseId: undefined,
     missing: null,
     unconfirmed: true,

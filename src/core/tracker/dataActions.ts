@@ -4,6 +4,9 @@ import { dropRepoCache } from '../store/dropping';
 import { withRoom } from '../store/room';
 import { allRepos, SERVERS_PREFIX, serversSlot } from '../store/slots';
 import { textPrefix } from '../store/texts';
+import { exportChoices } from '../transfer/export';
+import type { Choices } from '../transfer/file';
+import { importChoices } from '../transfer/import';
 import type { Core } from './core';
 import { sweep } from './opening';
 
@@ -12,7 +15,7 @@ const REPOS_PER_WRITE = 50;
 
 /** What the user can do about the stored data as a whole. `reopen` loads it anew. */
 export function dataActions(
-  { state, store, secrets, connections, serverLock, act }: Core,
+  { state, store, secrets, connections, serverLock, act, whenReady, now }: Core,
   reopen: () => Promise<void>,
 ) {
   const serverIds = () => store.get(serversSlot).map(({ id }) => id);
@@ -53,6 +56,17 @@ export function dataActions(
       });
       await state.publish();
     },
+
+    exportChoices: () => whenReady().then(() => exportChoices(store)),
+
+    /** It is saved whole or not at all. */
+    importChoices: (choices: Choices) =>
+      act(async () => {
+        await serverLock(() =>
+          store.update(draft => importChoices(draft, choices, now())),
+        );
+        state.wantSync();
+      }),
 
     dismissDamage: () => store.remove([damageSlot.key]),
   };

@@ -4,7 +4,7 @@ import { Client } from '../github/client';
 import { hostOf } from '../github/hosts';
 import { readAccount } from '../github/rest';
 import { TrackerError } from '../model/problem';
-import type { Bases, Server } from '../model/server';
+import { newId, type Bases, type Server } from '../model/server';
 import { restartSearches, serverSyncSlots } from '../store/positions';
 import { detachFromHost } from '../store/repos';
 import { withRoom } from '../store/room';
@@ -82,9 +82,6 @@ export function serverActions({
   act,
   whenReady,
 }: Core) {
-  const newId = () =>
-    now().toString(36) + Math.random().toString(36).slice(2, 6);
-
   /** Without a token, the stored one of the given server is sent. */
   async function verify(input: {
     bases: Bases;
@@ -123,7 +120,7 @@ export function serverActions({
     enabled,
   }: ServerInput & { token: string }) =>
     change(async () => {
-      const id = newId();
+      const id = newId(now());
       const server: Server = {
         id,
         label: label.trim() || hostOf(bases),
@@ -131,7 +128,7 @@ export function serverActions({
         ...(await verify({ bases, token })),
         teams: [],
         teamsOff: [],
-        tokenRef: `${id}.${newId()}`,
+        tokenRef: `${id}.${newId(now())}`,
         enabled,
         tokenRejected: false,
       };
@@ -144,7 +141,7 @@ export function serverActions({
 
   /** Choices belong to an account, so another starts as a new server. Only Hide titles goes along, to fail closed. */
   function replaceAccount(draft: Draft, server: Server) {
-    const id = newId();
+    const id = newId(now());
     dropServer(draft, server.id, [{ ...server, id, teams: [], teamsOff: [] }]);
     const { privateServers } = state.settings();
     if (privateServers.includes(server.id))
@@ -173,7 +170,7 @@ export function serverActions({
       const other = moved
         ? account.login !== before.login
         : account.userId !== before.userId;
-      const tokenRef = `${id}.${newId()}`;
+      const tokenRef = `${id}.${newId(now())}`;
       const after = {
         ...before,
         ...plain,

@@ -1,6 +1,35 @@
 export const data = {
   title: 'Your data',
   help: 'It is kept on this device only.',
+  close: 'OK',
+  export: {
+    label: 'Export choices',
+    help: 'One file for your next device. It holds no tokens.',
+    failed: 'Could not share the file. Free some storage and try again.',
+  },
+  import: {
+    label: 'Import choices',
+    title: 'Import these choices?',
+    message:
+      'Servers, repositories, saved views, mutes and stars are added to yours, and the file’s settings apply. A server that is new here will ask for its token.',
+    repositories_one: '{{count}} repository',
+    repositories_other: '{{count}} repositories',
+    confirm: 'Import',
+    done: 'Choices imported',
+    refused: 'Nothing was imported',
+    faults: {
+      notChoices:
+        'This is not a file of PR Tracker choices. Choose the one that “$t(data.export.label)” made.',
+      cutOff:
+        'The file is cut off, or is no longer valid JSON. Export it again.',
+      newer:
+        'A newer version of PR Tracker made this file. Update the app, then import it.',
+      badValue:
+        'A value in the file is missing or not allowed: {{where}}. Correct it, or export the file again.',
+      unreadable:
+        'The file could not be opened. Save it on this device and try again.',
+    },
+  },
   reset: {
     label: 'Reset PR Tracker',
     title: 'Reset PR Tracker?',
@@ -11,7 +40,6 @@ export const data = {
   damage: {
     title: 'Some saved choices could not be read',
     message: 'Everything else is as you left it.',
-    close: 'OK',
     settings: 'Your settings and saved views are back at their defaults.',
     setting: 'Check your settings under {{page}}: “{{name}}” was damaged.',
     privateServers:

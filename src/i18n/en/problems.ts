@@ -3,7 +3,7 @@ export const problems = {
   timeout: 'Cannot reach server',
   notGitHub: 'Cannot reach server',
   tokenRejected: 'Token invalid or expired',
-  tokenMissing: 'The token is no longer on this device. Enter it again.',
+  tokenMissing: 'The token is not on this device. Enter it again.',
   keychain:
     'The keychain is locked or unavailable. Unlock the device and try again.',
   rateLimited: 'Paused by the server’s rate limit',

@@ -78,7 +78,7 @@ export const settings = {
     },
     stored: {
       title: 'Kept on this device',
-      text: 'Pull requests, issues, comments, your marks and your settings are kept in the app’s own storage. They are left out of backups.',
+      text: 'Pull requests, issues, comments, your marks and your settings are kept in the app’s own storage. They are left out of backups. An exported file names your servers, accounts and repositories, holds no token, and goes only where you send it.',
     },
     contacted: {
       title: 'Who is contacted',
@@ -90,7 +90,7 @@ export const settings = {
     },
     deleting: {
       title: 'Deleting your data',
-      text: 'Deleting a server removes its token and its data from this device. Do that before you uninstall the app, because iOS keeps keychain entries. You can also revoke a token on its server at any time.',
+      text: 'Deleting a server removes its token and its data from this device, and Reset removes all of them. Do that before you uninstall the app, because iOS keeps keychain entries. You can also revoke a token on its server at any time.',
     },
   },
   awaited: 'Comes back with the next sync.',

@@ -4,6 +4,30 @@ import type { Translated } from '../translated';
 export const data: Translated<typeof english> = {
   title: '你的数据',
   help: '只保存在此设备上。',
+  close: '知道了',
+  export: {
+    label: '导出配置',
+    help: '生成一个文件，供新设备使用。其中不含令牌。',
+    failed: '无法分享文件。请清理存储空间后重试。',
+  },
+  import: {
+    label: '导入配置',
+    title: '导入这些配置？',
+    message:
+      '服务器、仓库、已保存的视图、静音和星标会加入现有内容，并采用文件中的设置。新加入的服务器需要输入令牌。',
+    repositories_other: '{{count}} 个仓库',
+    confirm: '导入',
+    done: '配置已导入',
+    refused: '未导入任何内容',
+    faults: {
+      notChoices:
+        '这不是 PR Tracker 的配置文件。请选择由“$t(data.export.label)”生成的文件。',
+      cutOff: '文件不完整，或已不是有效的 JSON。请重新导出。',
+      newer: '此文件由更新版本的 PR Tracker 生成。请先更新应用再导入。',
+      badValue: '文件中有缺失或无效的值：{{where}}。请更正，或重新导出。',
+      unreadable: '无法打开文件。请先将它保存到此设备，然后重试。',
+    },
+  },
   reset: {
     label: '重置 PR Tracker',
     title: '重置 PR Tracker？',
@@ -14,7 +38,6 @@ export const data: Translated<typeof english> = {
   damage: {
     title: '部分已保存的选择无法读取',
     message: '其余内容保持原样。',
-    close: '知道了',
     settings: '你的设置和已保存的视图已恢复为默认值。',
     setting: '请检查“{{page}}”中的设置：“{{name}}”已损坏。',
     privateServers:

@@ -6,7 +6,7 @@ export const problems: Translated<typeof english> = {
   timeout: '无法连接服务器',
   notGitHub: '无法连接服务器',
   tokenRejected: '令牌无效或已过期',
-  tokenMissing: '此设备上已没有该令牌，请重新输入。',
+  tokenMissing: '此设备上没有该令牌，请重新输入。',
   keychain: '钥匙串已锁定或不可用，请解锁设备后重试。',
   rateLimited: '因服务器的速率限制而暂停',
   refused: '令牌无权读取此内容',

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
+import { useImport } from '../../../shared/choices/useImport';
 import type { ScreenProps } from '../../../shared/navigation';
 import {
   FailureBanner,
@@ -18,6 +19,7 @@ export function QuickStartScreen({ navigation }: ScreenProps<'QuickStart'>) {
   const { t } = useTranslation();
   const tracker = useTracker();
   const { form, failure, submit } = useServerForm();
+  const importing = useImport();
   const connect = submit(input => tracker.servers.add(input));
 
   return (
@@ -51,6 +53,8 @@ export function QuickStartScreen({ navigation }: ScreenProps<'QuickStart'>) {
           />
         </Step>
       </Card>
+      <Button variant="bare" style={styles.policy} {...importing.control} />
+      {importing.prompt}
       <Text variant="caption" tone="quiet" style={styles.note}>
         {t('onboarding.privacy')}
       </Text>

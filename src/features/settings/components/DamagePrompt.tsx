@@ -21,7 +21,7 @@ export function DamagePrompt() {
       visible={visible}
       title={t('data.damage.title')}
       message={t('data.damage.message')}
-      closeLabel={t('data.damage.close')}
+      closeLabel={t('data.close')}
       onClose={() => {
         setVisible(false);
         void attempt(tracker.dismissDamage());

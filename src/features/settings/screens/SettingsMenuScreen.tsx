@@ -7,6 +7,7 @@ import { Chip, LinkRow, Page, SectionCard } from '../../../shared/ui';
 import { ClearCacheRow } from '../components/ClearCacheRow';
 import { PageLink } from '../components/PageLink';
 import { ResetRow } from '../components/Reset';
+import { ExportRow, ImportRow } from '../components/TransferRows';
 import { mutedItems, snoozedItems, useKnownItems } from '../quietItems';
 import { VERSION } from '../version';
 
@@ -89,6 +90,8 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>) {
         />
       </SectionCard>
       <SectionCard icon="archive" title={t('data.title')} help={t('data.help')}>
+        <ExportRow />
+        <ImportRow />
         <ClearCacheRow />
         <ResetRow />
       </SectionCard>
