@@ -1,4 +1,5 @@
 import { present } from '../model/collections';
+import { deriveItem } from '../model/derive';
 import { meOn } from '../model/me';
 import { isActive } from '../model/rules';
 import type { Server } from '../model/server';
@@ -7,7 +8,6 @@ import { queue } from '../store/queue';
 import type { Reader } from '../store/slot';
 import { reposOf, serverOf } from '../store/slots';
 import { marks, readLineOf } from '../store/tables';
-import { deriveItem } from './derive';
 
 /** The muted and snoozed items whose rows were dropped, as far as the queue knows them. */
 export const awaitedItems = (
