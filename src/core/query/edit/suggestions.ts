@@ -78,8 +78,10 @@ function namedBy({ text, negated, quoted }: Word, valuesOf: ValuesOf) {
   if (quoted || word.length < 2) return [];
   const fits = (part: string) =>
     word.length < SHORTEST_START ? part === word : part.startsWith(word);
-  const isNamed = ({ name, count }: CountedValue) =>
-    !!count && [nameKey(name), ...nameKey(name).split(/[ :/]+/)].some(fits);
+  const isNamed = ({ name, count }: CountedValue) => {
+    const whole = nameKey(name);
+    return !!count && whole.includes(word) && [whole, ...whole.split(/[ :/]+/)].some(fits);
+  };
   return NAMING_KEYS.flatMap(key =>
     valuesOf(key)
       .filter(isNamed)

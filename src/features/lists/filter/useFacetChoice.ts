@@ -30,7 +30,7 @@ export function useFacetChoice({ kind, controls }: ListView, facet: Facet) {
     return {
       query: state.query,
       choice: readChoice(state.query, facet),
-      items: withoutHidden(inView.items, staying, terms),
+      items: withoutHidden(inView.unsorted, staying, terms),
       filter: filterOf(rest, context),
     };
   });

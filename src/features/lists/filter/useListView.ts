@@ -25,7 +25,7 @@ export function useListView(kind: Kind) {
 
   const inView = useViewItems(state, context);
   const { view, layout } = inView;
-  const typed = useTypedFilter(state.query, inView.items, context);
+  const typed = useTypedFilter(state.query, inView.unsorted, context);
   const { matches, searching } = useMatches(inView.items, typed.filter);
 
   const asked = JSON.stringify([view.id, view.query, state.query.trim()]);

@@ -36,5 +36,5 @@ export function useViewItems(
     () => sorterOf(view.id)(matches, layout),
     [sorterOf, view.id, matches, layout],
   );
-  return { view, filter, layout, items, searching };
+  return { view, filter, layout, items, unsorted: matches, searching };
 }
