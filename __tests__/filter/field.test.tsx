@@ -88,6 +88,15 @@ test('comments are searched again when their sync option changes', async () => {
   expect(screen.getByText(/^Comments are not synced/)).toBeTruthy();
 });
 
+test('a section is moved in Settings', async () => {
+  await press('Move Participated up');
+  expect(h.tracker.snapshot().settings.sectionOrder.slice(0, 3)).toEqual([
+    'participated',
+    'mine',
+    'mentioned',
+  ]);
+});
+
 test('a hidden section leaves the badge, and a filter says what it hides', async () => {
   expect(h.badge()).toBe(4);
   await press('Others', 'switch');

@@ -43,8 +43,8 @@ export function Segments<Value extends string>({
     .reduce((sum, option) => sum + (widths[option.value] ?? 0), 0);
 
   useEffect(() => {
-    scroller.current?.scrollTo({ x: Math.max(0, x - 2 * size.touch) });
-  }, [x]);
+    scroller.current?.scrollTo({ x: Math.max(0, x - size.touch) });
+  }, [x, width]);
 
   return (
     <View style={styles.rule}>

@@ -6,10 +6,10 @@ import { termsOf } from '../parse';
 import {
   KEYS,
   printTerm,
-  type Key,
+  type QueryKey,
   type Qualifier,
   type Term,
-  type Word,
+  type WordTerm,
 } from '../parse/syntax';
 import { tokenize, type Piece } from '../parse/tokens';
 import type { CountedValue } from './tally';
@@ -30,7 +30,7 @@ export interface Completion {
   settled: Term[] | null;
 }
 
-type ValuesOf = (key: Key) => readonly CountedValue[];
+type ValuesOf = (key: QueryKey) => readonly CountedValue[];
 
 const MOST_KEYS = 8;
 const MOST_VALUES = 12;
@@ -73,14 +73,18 @@ function valuesFor(term: Qualifier, earlier: string[], valuesOf: ValuesOf) {
 }
 
 /** The people, repositories and labels that a plain word names. */
-function namedBy({ text, negated, quoted }: Word, valuesOf: ValuesOf) {
+function namedBy({ text, negated, quoted }: WordTerm, valuesOf: ValuesOf) {
   const word = nameKey(text).replace(/^@/, '');
   if (quoted || word.length < 2) return [];
   const fits = (part: string) =>
     word.length < SHORTEST_START ? part === word : part.startsWith(word);
   const isNamed = ({ name, count }: CountedValue) => {
     const whole = nameKey(name);
-    return !!count && whole.includes(word) && [whole, ...whole.split(/[ :/]+/)].some(fits);
+    return (
+      !!count &&
+      whole.includes(word) &&
+      [whole, ...whole.split(/[ :/]+/)].some(fits)
+    );
   };
   return NAMING_KEYS.flatMap(key =>
     valuesOf(key)

@@ -4,7 +4,7 @@ import { examplesOf } from '../filter/faults';
 import { KEY_RULES } from '../filter/keys';
 import { ME } from '../filter/valueTests';
 import { compareText, nameKey } from '../fold';
-import type { Key } from '../parse/syntax';
+import type { QueryKey } from '../parse/syntax';
 import { escapeName } from '../wildcards';
 
 export interface CountedValue {
@@ -17,7 +17,7 @@ export interface CountedValue {
 }
 
 /** A key's values: those it always offers, then the items' own, commonest first. Equal names are one. */
-export function tally(items: readonly Item[], key: Key): CountedValue[] {
+export function tally(items: readonly Item[], key: QueryKey): CountedValue[] {
   const examples = examplesOf(key);
   const namesOf = key !== 'in' && key !== 'sort' && KEY_RULES[key].namesOf;
   if (!namesOf)

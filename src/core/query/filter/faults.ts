@@ -1,4 +1,4 @@
-import type { Key } from '../parse/syntax';
+import type { QueryKey } from '../parse/syntax';
 import { SORT_EXAMPLES } from '../sort';
 import { KEY_RULES } from './keys';
 import type { KeyRule } from './valueTests';
@@ -8,9 +8,9 @@ import { PLACES } from './words';
 export type QueryFault =
   | { kind: 'unknownKey' | 'noTitle' | 'noValue'; key: string }
   | { kind: 'noComments' | 'notMe' }
-  | { kind: KeyRule['expects']; key: Key; value: string };
+  | { kind: KeyRule['expects']; key: QueryKey; value: string };
 
-export function examplesOf(key: Key): readonly string[] {
+export function examplesOf(key: QueryKey): readonly string[] {
   if (key === 'in') return PLACES;
   return key === 'sort' ? SORT_EXAMPLES : KEY_RULES[key].examples;
 }

@@ -4,7 +4,7 @@ import { hostOf } from '../../github/hosts';
 import { ITEM_STATES, KINDS, SECTIONS, type Item } from '../../model/item';
 import { awaitedReviews, reviewersWho, TURNS } from '../../model/turn';
 import { fold } from '../fold';
-import type { Key, Qualifier } from '../parse/syntax';
+import type { QueryKey, Qualifier } from '../parse/syntax';
 import {
   askedDirectly,
   askedPeople,
@@ -44,7 +44,7 @@ function reviewState({ row: { pull } }: Item) {
 }
 
 /** What each key means. `in:` and `sort:` are not here, because they say nothing about an item. */
-export const KEY_RULES: Record<Exclude<Key, 'in' | 'sort'>, KeyRule> = {
+export const KEY_RULES: Record<Exclude<QueryKey, 'in' | 'sort'>, KeyRule> = {
   repo: names(
     item => [item.repo.fullName],
     name => [name, withoutOwner(name)],
@@ -129,7 +129,7 @@ export const KEY_RULES: Record<Exclude<Key, 'in' | 'sort'>, KeyRule> = {
 };
 
 /** The key that a term is about: GitHub's `is:open` is about the state, and `user:` about the owner. */
-export function subjectOf({ key, values }: Qualifier): Key {
+export function subjectOf({ key, values }: Qualifier): QueryKey {
   const isState = (value: string) => Object.hasOwn(STATES, fold(value));
   if (key === 'is' && values.length > 0 && values.every(isState))
     return 'state';
@@ -137,7 +137,7 @@ export function subjectOf({ key, values }: Qualifier): Key {
 }
 
 /** Repeating one of these means either value: an item has one of each, and GitHub reads `involves:` so too. */
-export const EITHER_IF_REPEATED: readonly Key[] = [
+export const EITHER_IF_REPEATED: readonly QueryKey[] = [
   'repo',
   'org',
   'server',

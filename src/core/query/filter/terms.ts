@@ -3,14 +3,14 @@ import { normalLogin } from '../../model/me';
 import { fold } from '../fold';
 import { referencesOf, refersTo } from '../parse/references';
 import { isMeantAsKey } from '../parse/strayKeys';
-import type { Key, Qualifier, Word } from '../parse/syntax';
+import type { QueryKey, Qualifier, WordTerm } from '../parse/syntax';
 import { readSort } from '../sort';
 import type { QueryFault } from './faults';
 import { KEY_RULES } from './keys';
 import { anyOf, type ItemTest } from './logic';
 import type { Sought } from './textSearch';
 import { ME } from './valueTests';
-import { PLACES, textTest, titleTest, type Place } from './words';
+import { PLACES, textTest, titleTest, type TextPlace } from './words';
 
 export interface FilterContext {
   now: number;
@@ -29,11 +29,11 @@ export interface Meaning {
 // Not `std::vector` or `https://`.
 const KEY_LIKE = /^([a-z][a-z-]*):(?![:/])(.?)/;
 /** Titles begin with these too, as in "Draft: new login", so with no value they are text. */
-const TITLE_PREFIXES: readonly Key[] = ['draft', 'review'];
+const TITLE_PREFIXES: readonly QueryKey[] = ['draft', 'review'];
 
 function readText(
   text: string,
-  places: readonly Place[],
+  places: readonly TextPlace[],
   { items }: FilterContext,
   unlessInTitle?: QueryFault,
 ): Meaning {
@@ -47,8 +47,8 @@ function readText(
 }
 
 export function readWord(
-  word: Word,
-  places: readonly Place[],
+  word: WordTerm,
+  places: readonly TextPlace[],
   context: FilterContext,
 ): Meaning {
   const text = fold(word.text);
@@ -72,7 +72,7 @@ const isSomeoneElse = (value: string, items: readonly Item[] = []) =>
 
 export function readQualifier(
   { key, values }: Qualifier,
-  places: readonly Place[],
+  places: readonly TextPlace[],
   context: FilterContext,
 ): Meaning {
   if (values.length === 0) {

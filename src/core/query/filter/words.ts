@@ -4,10 +4,10 @@ import { qualifiersIn, type Term } from '../parse/syntax';
 import { anyOf, type ItemTest } from './logic';
 
 export const PLACES = ['title', 'body', 'comments'] as const;
-export type Place = (typeof PLACES)[number];
+export type TextPlace = (typeof PLACES)[number];
 
 /** Where the words of a query are looked for. */
-export function placesOf(terms: readonly Term[]): Place[] {
+export function placesOf(terms: readonly Term[]): TextPlace[] {
   const named = (negated: boolean) => {
     const values = qualifiersIn(terms)
       .filter(term => term.key === 'in' && term.negated === negated)
@@ -28,7 +28,7 @@ export function titleTest(text: string) {
   return (item: Item) => holdsText(titleOf(item));
 }
 
-export const textTest = (text: string, places: readonly Place[]) =>
+export const textTest = (text: string, places: readonly TextPlace[]) =>
   anyOf(
     places.map((place): ItemTest =>
       place === 'title'

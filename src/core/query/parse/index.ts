@@ -1,6 +1,6 @@
 import { fold } from '../fold';
 import { referencesOf } from './references';
-import { isCompound, type Key, type Term, type Word } from './syntax';
+import { isCompound, type QueryKey, type Term, type WordTerm } from './syntax';
 import { tokenize, type Piece } from './tokens';
 
 /** A term or a bracketed group, as the terms that must all hold. */
@@ -31,7 +31,7 @@ function or(left: Operand, right: Operand): Operand {
   return [{ key: null, negated: false, join: 'OR', terms }];
 }
 
-const isText = (piece: Piece): piece is Word =>
+const isText = (piece: Piece): piece is WordTerm =>
   typeof piece !== 'string' && !piece.key;
 
 /** In brackets that hold only prose, as a title's `(closes #12)` does, a number is text too. */
@@ -70,7 +70,7 @@ function takeGroup(rest: Piece[]): Operand {
   return operands.flat();
 }
 
-const lists = (term: Term, key: Key, value: string) =>
+const lists = (term: Term, key: QueryKey, value: string) =>
   term.key === key && term.values.map(fold).includes(value);
 
 /** GitHub's own list of closed pull requests, `is:pr is:closed`, holds the merged ones too. */

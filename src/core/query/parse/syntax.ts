@@ -39,16 +39,16 @@ export const KEYS = [
   'in',
   'sort',
 ] as const;
-export type Key = (typeof KEYS)[number];
+export type QueryKey = (typeof KEYS)[number];
 
 /** `label:bug,docs`. Any one of the values will do. */
 export interface Qualifier {
-  key: Key;
+  key: QueryKey;
   negated: boolean;
   values: string[];
 }
 
-export interface Word {
+export interface WordTerm {
   key: null;
   negated: boolean;
   text: string;
@@ -64,7 +64,7 @@ export interface Compound {
   terms: Term[];
 }
 
-export type Term = Qualifier | Word | Compound;
+export type Term = Qualifier | WordTerm | Compound;
 
 export const isWord = (term: Term) => 'text' in term;
 export const isCompound = (term: Term) => 'terms' in term;

@@ -10,14 +10,15 @@ import {
   printValues,
   QUOTES,
   type Qualifier,
-  type Word,
+  type WordTerm,
 } from './syntax';
 
 const OPERATORS = ['AND', 'OR', 'NOT'] as const;
 
-export type Piece = Qualifier | Word | (typeof OPERATORS)[number] | '(' | ')';
+export type Piece =
+  Qualifier | WordTerm | (typeof OPERATORS)[number] | '(' | ')';
 
-export interface Token {
+export interface QueryToken {
   piece: Piece;
   start: number;
   end: number;
@@ -89,7 +90,7 @@ const unquote = (text: string) =>
 function read(
   match: RegExpExecArray,
   valuePattern: RegExp,
-): Pick<Token, 'piece' | 'awaitsValue'> {
+): Pick<QueryToken, 'piece' | 'awaitsValue'> {
   const [, operator, open, close, minus, name, list = '', phrase, word = ''] =
     match;
   if (operator) {
@@ -117,12 +118,12 @@ function read(
 }
 
 /** No text is refused: an open quote runs to the end, and an unknown key is a word. */
-export function tokenize(typed: string): Token[] {
+export function tokenize(typed: string): QueryToken[] {
   const text = typed.replace(INVISIBLE, '');
   const removed = Array.from(typed.matchAll(INVISIBLE), ({ index }) => index);
   const placeOf = (at: number) =>
     removed.reduce((place, index) => (index <= place ? place + 1 : place), at);
-  const tokens: Token[] = [];
+  const tokens: QueryToken[] = [];
   for (let at = 0, depth = 0; ;) {
     const { token, values } = depth ? INSIDE : OUTSIDE;
     token.lastIndex = at;

@@ -75,6 +75,7 @@ const useStyles = stylesHook(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    minHeight: 64,
     paddingLeft: space.gutter,
     paddingRight: space.xs,
     borderBottomWidth: 1,

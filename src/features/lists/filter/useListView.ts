@@ -30,7 +30,9 @@ export function useListView(kind: Kind) {
 
   const asked = JSON.stringify([view.id, view.query, state.query.trim()]);
   const [revealedFor, setRevealedFor] = useState('');
-  const revealed = revealedFor === asked;
+  const revealKey = `${asked} ${hidden.join()}`;
+  const revealed = revealedFor === revealKey;
+  if (revealedFor && !revealed) setRevealedFor('');
   const shown = useMemo(() => {
     const terms = [...inView.filter.terms, ...typed.filter.terms];
     return revealed ? matches : withoutHidden(matches, hidden, terms);
@@ -68,7 +70,7 @@ export function useListView(kind: Kind) {
     sortField: layout.field,
     grouping: layout.grouping,
 
-    showHidden: () => setRevealedFor(asked),
+    showHidden: () => setRevealedFor(revealKey),
     openView: (id: string) => update(kind, last => withView(last, id)),
     /** Empties the field, or if that narrows nothing, opens All. */
     clear: () =>
