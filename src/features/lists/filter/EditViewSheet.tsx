@@ -4,11 +4,11 @@ import {
 } from '../../../core/model/settings/views';
 import { ALL_VIEW, placeView, putView, removeView } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
+import { viewName } from '../../../i18n/viewName';
 import { Button, Sheet, useToast } from '../../../shared/ui';
 import { useSavedViews } from './useSavedViews';
 import { useViewForm } from './useViewForm';
 import { ViewAlertsSwitch, ViewField } from './ViewFields';
-import { viewName } from './wording';
 
 interface Props {
   view: SavedView;

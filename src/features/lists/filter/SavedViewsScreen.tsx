@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import type { SavedView } from '../../../core/model/settings/views';
 import { placeView, putView, viewsToRestore } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
+import { viewName } from '../../../i18n/viewName';
 import type { ScreenProps } from '../../../shared/navigation';
 import { space, stylesHook } from '../../../shared/theme';
 import {
@@ -15,7 +16,7 @@ import {
 import { EditViewSheet } from './EditViewSheet';
 import { useSavedViews } from './useSavedViews';
 import { useSubjectSheet } from './useSubjectSheet';
-import { viewName, viewSummary } from './wording';
+import { viewSummary } from './wording';
 
 export function SavedViewsScreen({ navigation }: ScreenProps<'SavedViews'>) {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import type { Kind } from '../../../core/model/item';
 import { withView } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
+import { viewName } from '../../../i18n/viewName';
 import { useUpdateList } from '../../../shared/listState';
 import { stylesHook } from '../../../shared/theme';
 import { useSnapshot } from '../../../shared/tracker';
@@ -9,7 +10,6 @@ import { IconButton, Segments } from '../../../shared/ui';
 import { SaveViewSheet } from './SaveViewSheet';
 import { useSubjectSheet } from './useSubjectSheet';
 import { useViewCounts } from './useViewCounts';
-import { viewName } from './wording';
 
 interface Props {
   kind: Kind;

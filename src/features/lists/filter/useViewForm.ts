@@ -8,7 +8,8 @@ import {
 } from '../../../core/model/settings/views';
 import { filterOf, fold, parse } from '../../../core/query';
 import { t } from '../../../i18n';
-import { faultText, viewName } from './wording';
+import { viewName } from '../../../i18n/viewName';
+import { faultText } from './wording';
 
 export const viewNamed = (views: readonly SavedView[], name: string) =>
   views.find(view => fold(viewName(view)) === fold(name.trim()));

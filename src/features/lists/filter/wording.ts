@@ -1,10 +1,6 @@
 import { compact } from 'es-toolkit/array';
 import { ITEM_STATES, SECTIONS } from '../../../core/model/item';
-import {
-  SUPPLIED_VIEWS,
-  type Layout,
-  type SavedView,
-} from '../../../core/model/settings/views';
+import type { Layout, SavedView } from '../../../core/model/settings/views';
 import { TURNS } from '../../../core/model/turn';
 import {
   examplesOf,
@@ -81,11 +77,6 @@ export const sortText = ({ field, ascending }: Layout): string =>
     field: t(`filter.sort.fields.${field}`),
     order: t(`filter.sort.orders.${field}.${ascending ? 'up' : 'down'}`),
   });
-
-export function viewName({ id, name }: SavedView): string {
-  const supplied = SUPPLIED_VIEWS.find(view => view.id === id);
-  return supplied && !name ? t(`filter.views.supplied.${supplied.id}`) : name;
-}
 
 export const layoutText = (layout: Layout) =>
   compact([
