@@ -1,7 +1,7 @@
 import { expect, test } from './support';
 import { expectListed, MINUTE } from './support/list';
 
-test('with nothing watched, the lists say what to do', async ({
+test('with nothing watched, the lists say what to do, with no warning', async ({
   app,
   page,
 }) => {
@@ -9,17 +9,37 @@ test('with nothing watched, the lists say what to do', async ({
   await expect(
     page.getByText('Nothing here — add repositories in Settings.'),
   ).toBeVisible();
-  await expect(page.getByTestId('notice')).toContainText(
-    'You watch no repositories',
-  );
+  await expect(page.getByTestId('notice')).toHaveCount(0);
   await app.expectAccessible();
 
-  await app.button('Dismiss').click();
-  await expect(page.getByTestId('notice')).toHaveCount(0);
   await app.button('Choose repositories').click();
   await expect(
     page.getByRole('heading', { name: 'Repositories', exact: true }),
   ).toBeVisible();
+});
+
+test('unreadable teams lead to the token’s settings, and are said once', async ({
+  app,
+  page,
+  github,
+  network,
+}) => {
+  github.addToken('ghp_fake', { teams: false });
+  await app.connect();
+  await expect(page.getByTestId('notice')).toContainText(
+    'Cannot read your teams',
+  );
+  await app.expectAccessible();
+  await app.button('Token settings').click();
+  await expect
+    .poll(() => network.blocked)
+    .toEqual(['https://github.com/settings/tokens']);
+
+  await app.button('Dismiss').click();
+  await expect(page.getByTestId('notice')).toHaveCount(0);
+  await app.open();
+  await app.sync();
+  await expect(page.getByTestId('notice')).toHaveCount(0);
 });
 
 test('the first sync shows its progress, not the empty state', async ({

@@ -1,13 +1,20 @@
-import { noticesOf } from '../../src/features/lists/notices/noticesOf';
+import { parseHost } from '../../src/core/github/hosts';
+import {
+  messageOf,
+  noticesOf,
+} from '../../src/features/lists/notices/noticesOf';
+import { createHarness, DAY, HOUR } from '../support/harness';
 import { makeItem } from '../support/makeItem';
 
 const now = Date.UTC(2027, 0, 6, 12);
-const HOUR = 3_600_000;
 const { server, repo } = makeItem();
 const failing = kind => ({ lastError: { kind, since: now - 2 * HOUR } });
 
+const shown = sources =>
+  noticesOf(sources).map(notice => ({ ...notice, message: messageOf(notice) }));
+
 const notices = (status, sources = {}) =>
-  noticesOf({
+  shown({
     servers: [server],
     statuses: {
       [server.id]: {
@@ -34,13 +41,32 @@ test('only the failing server is named, with the age of its data or of its probl
   expect(notices(failing('timeout'), { servers })).toMatchObject([
     {
       title: 'Cannot reach server',
-      message: 'github.com · Last synced 3 hours ago',
-      fix: 'retry',
+      message: 'github.com (me) · Last synced 3 hours ago',
+      fixes: ['retry'],
     },
   ]);
   expect(notices({ ...failing('moved'), lastSyncAt: null })).toMatchObject([
-    { message: 'github.com · Started 2 hours ago', fix: 'server' },
+    { message: 'github.com (me) · Started 2 hours ago' },
   ]);
+});
+
+test('two accounts on one host are told apart', () => {
+  const expired = { ...server, tokenRejected: true };
+  const servers = [expired, { ...expired, id: 'other', login: 'ada' }];
+  expect(
+    notices({ lastSyncAt: null }, { servers }).map(({ message }) => message),
+  ).toEqual(['github.com (me)', 'github.com (ada)']);
+});
+
+test.each([
+  ['notGitHub', 'github.com', 'retry'],
+  ['notGitHub', 'git.acme.test', 'retry'],
+  ['moved', 'github.com', 'retry'],
+  ['moved', 'git.acme.test', 'server'],
+  ['serverError', 'git.acme.test', 'retry'],
+])('%s on %s leads to %s', (kind, host, fix) => {
+  const servers = [{ ...server, ...parseHost(host) }];
+  expect(notices(failing(kind), { servers })).toMatchObject([{ fixes: [fix] }]);
 });
 
 test('offline, only what a connection would not mend is said', () => {
@@ -50,7 +76,7 @@ test('offline, only what a connection would not mend is said', () => {
       {},
       { online: false, servers: [{ ...server, tokenRejected: true }] },
     ),
-  ).toMatchObject([{ fix: 'token' }]);
+  ).toMatchObject([{ fixes: ['token'] }]);
 });
 
 test('a pause is shown until it ends', () => {
@@ -63,11 +89,11 @@ test('the four gaps in a watch list have four messages, each with a way on', () 
     watchListGap => notices({ watchListGap }),
   );
   expect(new Set(all.map(({ message }) => message)).size).toBe(4);
-  expect(all.map(({ fix }) => fix)).toEqual([
-    'repositories',
-    'repositories',
-    'token',
-    'watchList',
+  expect(all.map(({ fixes }) => fixes)).toEqual([
+    ['repositories'],
+    ['tokenSettings', 'repositories'],
+    ['token'],
+    ['tokenSettings', 'checkAgain'],
   ]);
 });
 
@@ -85,13 +111,93 @@ test('repositories that fail alike share a notice', () => {
     }),
   );
   expect(notices({}, { repoProblems }).map(({ message }) => message)).toEqual([
-    'acme/r0, acme/r1, acme/r2 +2 · Started 5 hours ago',
-    'acme/r5 · Started 6 hours ago',
+    'github.com (me) · acme/r0, acme/r1, acme/r2 +2 · Started 5 hours ago',
+    'github.com (me) · acme/r5 · Started 6 hours ago',
   ]);
 });
 
 test('a disabled server’s old problem is not shown, but having none enabled is', () => {
   expect(
     notices(failing('timeout'), { servers: [{ ...server, enabled: false }] }),
-  ).toMatchObject([{ fix: 'servers' }]);
+  ).toMatchObject([{ fixes: ['servers'] }]);
+});
+
+describe('after a sync', () => {
+  let h, app;
+  beforeEach(() => {
+    h = createHarness();
+    app = h.github.addRepo('acme/app', { private: true });
+    app.openPull({ by: 'me' });
+    app.openIssue();
+  });
+  const current = () =>
+    shown({ ...h.tracker.snapshot(), now: h.clock.now(), online: true });
+
+  test('someone who watches nothing gets no notice', async () => {
+    app.watched = false;
+    await h.connect();
+    expect([h.items().length, current()]).toEqual([1, []]);
+  });
+
+  test('a failing search shows its server, reason and age until it works', async () => {
+    h.github.failAlways(502, { operation: 'Search' });
+    await h.connect();
+    h.clock.advance(2 * HOUR);
+    await h.sync();
+    expect(current()).toMatchObject([
+      {
+        title: 'Cannot search for your items',
+        message: expect.stringContaining(
+          'github.com (me) · The server had an error · Started 2 hours ago',
+        ),
+        fixes: ['retry'],
+      },
+    ]);
+
+    h.github.clearFaults();
+    await h.sync();
+    expect(current()).toEqual([]);
+  });
+
+  test('unreadable teams keep one notice, so that it stays dismissed', async () => {
+    h.github.addToken('ghp_fake', { teams: false });
+    await h.connect();
+    const first = current();
+    expect(first).toMatchObject([
+      { title: 'Cannot read your teams', dismissible: true },
+    ]);
+    h.clock.advance(2 * DAY);
+    await h.sync();
+    expect(current()).toEqual(first);
+
+    h.github.addToken('ghp_fake', {});
+    await h.sync({ watchList: true });
+    expect(current()).toEqual([]);
+  });
+
+  test.each([
+    [
+      /IP allow list/,
+      'retry',
+      on => (h.github.ipAllowLists = on ? ['acme'] : []),
+    ],
+    [
+      /Issues permission/,
+      'tokenSettings',
+      on => h.github.addToken('ghp_fake', { scopes: null, issues: !on }),
+    ],
+  ])(
+    '%s leads to %s, and goes at the next refresh once mended',
+    async (title, fix, refuse) => {
+      refuse(true);
+      await h.connect();
+      expect(current()).toMatchObject([
+        { title: expect.stringMatching(title), fixes: [fix, 'repositories'] },
+      ]);
+
+      refuse(false);
+      await h.sync();
+      expect([h.items().length, current()]).toEqual([2, []]);
+    },
+  );
 });

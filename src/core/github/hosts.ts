@@ -9,11 +9,12 @@ export const GITHUB_COM: Bases = {
 
 export type HostFault = 'empty' | 'insecure' | 'credentials' | 'invalid';
 
-const SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
+export const SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
 const HOST_NAME = /^(?:[a-z\d_-]+(?:\.[a-z\d_-]+)*|\[[\da-f:]+\])$/;
 const WRAPPING = /^[\s"'`“”‘’<\u200b]+|[\s"'`“”‘’>\u200b]+$/g;
 
-const unwrap = (text: string) => text.replace(WRAPPING, '');
+/** Drops the spaces, quotes and brackets around what was pasted. */
+export const unwrap = (text: string) => text.replace(WRAPPING, '');
 
 /** Takes a host or any web or API address on it, as people paste them. */
 export function parseHost(text: string): Bases | HostFault {
@@ -42,8 +43,11 @@ export function parseHost(text: string): Bases | HostFault {
 
 export const hostOf = ({ webBase }: Bases) => webBase.replace(SCHEME, '');
 
-export const tokenPageUrl = ({ webBase }: Bases) =>
-  `${webBase}/settings/tokens/new?scopes=repo&description=PR%20Tracker`;
+export const tokenSettingsUrl = ({ webBase }: Bases) =>
+  `${webBase}/settings/tokens`;
+
+export const newTokenUrl = (bases: Bases) =>
+  `${tokenSettingsUrl(bases)}/new?scopes=repo&description=PR%20Tracker`;
 
 /** Null if there is nothing that could go in a header. */
 export function parseToken(text: string) {
@@ -51,23 +55,6 @@ export function parseToken(text: string) {
     unwrap(text).replace(/^(?:authorization:\s*)?(?:bearer|token)\s+/i, ''),
   );
   return /^[\x21-\x7e]+$/.test(token) ? token : null;
-}
-
-/** Reads `owner/name` from itself, or from a web or clone address on the given server. */
-export function parseRepoName(text: string, bases: Bases) {
-  const typed = unwrap(text)
-    .replace(/^(?:ssh:\/\/)?git@([^:/]+)[:/]/, '$1/')
-    .replace(SCHEME, '')
-    .replace(/[?#].*$/, '')
-    .replace(/\s*\/\s*/g, '/');
-  const parts = typed.split('/').filter(Boolean);
-  const host = parseHost(parts[0] ?? '');
-  const onServer = typeof host !== 'string' && host.webBase === bases.webBase;
-  const [owner = '', repo = ''] = parts.slice(onServer ? 1 : 0);
-  const name = repo.replace(/\.git$/, '');
-  return /^[\w-]+$/.test(owner) && /^[\w.-]+$/.test(name)
-    ? { owner, name }
-    : null;
 }
 
 export const sameOrigin = (a: string, b: string) =>

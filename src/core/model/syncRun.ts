@@ -29,4 +29,6 @@ export interface SyncRun {
   changes: number;
   /** The first server's problem, if any had one. */
   outcome: 'done' | ProblemKind;
+  /** Each server's problem, by its id. */
+  problems?: Record<string, ProblemKind>;
 }

@@ -1,4 +1,5 @@
 import { endBurst } from '../alerts/burst';
+import { unlessEmpty } from '../model/collections';
 import { kindOf, ongoing } from '../model/problem';
 import { isPaused, type Server } from '../model/server';
 import type { Snapshot, SyncProgress } from '../model/snapshot';
@@ -66,9 +67,9 @@ export class Runner {
     const { store, now, whenReady } = this.host;
     const startedAt = now();
     const opened: Connection[] = [];
-    const outcomes = await whenReady().then(
+    const result = await whenReady().then(
       () => this.runServers(request, opened),
-      (error: unknown) => [kindOf(error)],
+      (error: unknown) => ({ outcome: kindOf(error) }),
     );
     const run: SyncRun = {
       trigger: request.trigger,
@@ -76,14 +77,17 @@ export class Runner {
       durationMs: now() - startedAt,
       requests: opened.reduce((sum, { client }) => sum + client.requests, 0),
       changes: opened.reduce((sum, { changed }) => sum + changed.size, 0),
-      outcome: outcomes.find(outcome => outcome !== 'done') ?? 'done',
+      ...result,
     };
     // A full disk is already in the outcome.
     await Promise.allSettled([logRun(store, run)]);
     return run;
   }
 
-  private async runServers(request: SyncRequest, opened: Connection[]) {
+  private async runServers(
+    request: SyncRequest,
+    opened: Connection[],
+  ): Promise<Pick<SyncRun, 'outcome' | 'problems'>> {
     const { store } = this.host;
     const enabled = store.get(serversSlot).filter(server => server.enabled);
     const outcomes = await Promise.all(
@@ -94,7 +98,16 @@ export class Runner {
     await Promise.allSettled([
       store.update(draft => finished.forEach(({ id }) => endBurst(draft, id))),
     ]);
-    return outcomes;
+    const problems = enabled.flatMap(({ id }, index) => {
+      const outcome = outcomes[index] ?? 'done';
+      // A server that was deleted meanwhile leaves nothing behind.
+      const failed = outcome !== 'done' && findServer(store, id);
+      return failed ? [[id, outcome] as const] : [];
+    });
+    return {
+      outcome: outcomes.find(outcome => outcome !== 'done') ?? 'done',
+      problems: unlessEmpty(Object.fromEntries(problems)),
+    };
   }
 
   private async runServer(

@@ -1,4 +1,4 @@
-import { parseRepoName } from '../github/hosts';
+import { locateRepo } from '../github/repoAddress';
 import { findRepo } from '../github/repos';
 import { KINDS, type Kind } from '../model/item';
 import { TrackerError } from '../model/problem';
@@ -62,24 +62,25 @@ export function repoActions({ state, store, act, connections, now }: Core) {
       if (shown.includes(true)) state.wantSync();
     },
 
-    /** Takes `owner/name` or an address. A repository that was wholly hidden is shown again. */
-    add: (serverId: string, text: string) =>
+    /** Takes `owner/name` or an address. Whatever of the repository was hidden is shown again. */
+    add: (serverId: string, text: string, signal?: AbortSignal) =>
       act(async () => {
         const server = findServer(store, serverId);
-        const name = server && parseRepoName(text, server);
-        if (!name) throw new TrackerError('badRepositoryName');
+        const place = server && locateRepo(text, [server]);
+        if (!place?.servers.length) throw new TrackerError('badRepositoryName');
         const repo = await connections.open(
           serverId,
-          {},
+          { signal },
           async ({ client, save, settings }) => {
-            const facts = await findRepo(client, `${name.owner}/${name.name}`);
+            const facts = await findRepo(client, place.fullName);
             return save(draft => {
               const adopt = repoAdopter(draft, serverId, settings, now());
               const known = adopt(facts, 'found');
               const added =
                 known.origin === 'watched' ? known : adopt(facts, 'added');
-              if (KINDS.every(kind => added.visibility[kind] === 'hidden')) {
-                KINDS.forEach(kind => show(draft, added, kind, 'all'));
+              for (const kind of KINDS) {
+                if (added.visibility[kind] === 'hidden')
+                  show(draft, added, kind, 'all');
               }
               const status = statusSlot(serverId);
               if (draft.get(status).watchListGap === 'empty')

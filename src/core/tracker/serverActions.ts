@@ -28,6 +28,8 @@ interface ServerInput {
   bases: Bases;
   label: string;
   enabled: boolean;
+  /** Stops the wait for the server's answer, and so the save. */
+  signal?: AbortSignal;
 }
 
 function refuseDuplicate(reader: Reader, { id, apiBase, userId }: Server) {
@@ -87,12 +89,14 @@ export function serverActions({
     bases: Bases;
     token?: string;
     serverId?: string;
+    signal?: AbortSignal;
   }) {
     await whenReady();
     const token =
       input.token ??
       (await readToken(secrets, serverOf(store, input.serverId ?? '')));
-    return readAccount(new Client({ bases: input.bases, token, now, adapter }));
+    const { bases, signal } = input;
+    return readAccount(new Client({ bases, token, now, adapter, signal }));
   }
 
   /** Each token gets a reference of its own, so that a kill cannot pair a token with the wrong host. */
@@ -118,6 +122,7 @@ export function serverActions({
     token,
     label,
     enabled,
+    signal,
   }: ServerInput & { token: string }) =>
     change(async () => {
       const id = newId(now());
@@ -125,7 +130,7 @@ export function serverActions({
         id,
         label: label.trim() || hostOf(bases),
         ...pickBases(bases),
-        ...(await verify({ bases, token })),
+        ...(await verify({ bases, token, signal })),
         teams: [],
         teamsOff: [],
         tokenRef: `${id}.${newId(now())}`,
@@ -151,7 +156,13 @@ export function serverActions({
   /** Saves nothing, and gives the login, if the token is another account's and that was not allowed. */
   const update = (
     id: string,
-    { bases, token: typed, label, enabled }: ServerInput & { token?: string },
+    {
+      bases,
+      token: typed,
+      label,
+      enabled,
+      signal,
+    }: ServerInput & { token?: string },
     { allowOtherAccount = false } = {},
   ) =>
     change(async () => {
@@ -166,7 +177,7 @@ export function serverActions({
         return null;
       }
       const token = typed ?? (await readToken(secrets, before));
-      const account = await verify({ bases, token });
+      const account = await verify({ bases, token, signal });
       const other = moved
         ? account.login !== before.login
         : account.userId !== before.userId;

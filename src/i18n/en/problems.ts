@@ -17,7 +17,7 @@ export const problems = {
   sso: 'Single sign-on: authorise the token for this organisation',
   notFound: 'Not found, or not visible to this token',
   moved: 'The server redirects to another address. Check its host.',
-  serverError: 'The server had an error. The next sync tries again.',
+  serverError: 'The server had an error',
   badReply: 'The server’s answer could not be read',
   tooLarge: 'The server’s answer is too large',
   itemTooLarge:

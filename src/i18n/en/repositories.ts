@@ -14,8 +14,15 @@ export const repositories = {
     archived: 'Archived',
     fork: 'Fork',
     missing: 'Not found',
+    notWatched: 'Not watched',
   },
-  none: 'No repositories yet. Watch some on the server, or add one by name.',
+  notWatched: {
+    found:
+      'You do not watch it, but items that involve you are found here. All lists the rest too.',
+    searchOff:
+      'You do not watch it. Mine & participated needs the sync option “Items that involve me, anywhere”.',
+  },
+  none: 'No repositories yet. They appear here when you watch or add one, or when an item involves you.',
   noMatch: {
     title: 'No repository matches',
     message: 'If you do not watch it, you can still add it by name.',
@@ -33,11 +40,12 @@ export const repositories = {
     name: 'Name or address',
     help: 'owner/name, or paste a link to any of its pages.',
     badName: 'Enter owner/name, or paste an address on one of your servers.',
-    noServer: 'Enable a server first.',
+    disabled: '{{server}} is disabled. Enable it under Servers first.',
     notFound:
-      'No such repository on {{host}}. Check the name, and that your token may read it.',
+      'No such repository on {{server}}. Check the name, and that your token may read it.',
     confirm: 'Add',
     done: 'Added {{name}}',
+    known: '{{name}} is already in your list',
   },
   remove: {
     open: 'Remove repository',

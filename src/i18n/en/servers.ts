@@ -2,6 +2,7 @@ export const servers = {
   title: 'Servers',
   add: 'Add server',
   edit: 'Edit server',
+  about: '{{server}}: {{text}}',
   form: {
     type: 'Server type',
     github: 'GitHub',
@@ -35,31 +36,38 @@ export const servers = {
     unreachableHelp:
       'Check the address and your network. A company server may need its VPN or certificate.',
     notGitHubHelp:
-      'Something else answered, such as a login page. Check the address, your VPN, and that this device trusts the server’s certificate.',
+      'Something else answered, such as a Wi-Fi login page. Sign in there, or check the address, your VPN and the server’s certificate.',
+    serverErrorHelp: 'It may be busy or restarting. Nothing was saved.',
   },
   status: {
     disabled: 'Disabled',
     lastSynced: 'Last synced {{time}}',
     neverSynced: 'Not synced yet',
-    paused: 'Paused until {{time}} by the rate limit',
+    pausedUntil: 'Paused until {{time}} by the rate limit',
+    restPausedUntil:
+      'Watch list and teams paused until {{time}} by the rate limit. Items still sync.',
     needsToken: 'Paste a new token below. All your choices are kept.',
+  },
+  teams: {
+    title: 'Teams',
+    help: 'Review requests and mentions for a team that is on count as yours. A switch takes effect at once.',
   },
   test: 'Test',
   testPassed: 'Signed in as {{login}}',
   newHost: {
     title: 'Send your token to another host?',
     message:
-      'The saved token is for {{from}}. Go on only if you trust {{to}} with it.',
+      'The saved token is for {{from}}. Go on only if you trust {{to}} with it. Once saved, everything syncs afresh, and your choices carry over where the names match.',
     confirm: 'Send token',
   },
   otherAccount: {
     title: 'Switch to another account?',
     message:
-      'This token belongs to {{to}}, not {{from}}. What was synced for {{from}} will be dropped.',
+      'This token belongs to {{to}}, not {{from}}. It starts afresh: the items, repository choices, read marks, mutes, snoozes and stars of {{from}} will be removed from this device.',
     confirm: 'Switch account',
   },
   remove: {
-    title: 'Delete {{label}}?',
+    title: 'Delete {{server}}?',
     message:
       'Its token, repositories, items, alerts and read marks will be removed from this device. Nothing changes on the server.',
   },

@@ -10,6 +10,7 @@ import { item } from './item';
 import { keys } from './keys';
 import { lists } from './lists';
 import { markdown } from './markdown';
+import { notices } from './notices';
 import { onboarding } from './onboarding';
 import { problems } from './problems';
 import { repositories } from './repositories';
@@ -22,6 +23,7 @@ export const zh = {
   shell,
   keys,
   lists,
+  notices,
   filter,
   data,
   display,

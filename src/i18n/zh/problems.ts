@@ -16,7 +16,7 @@ export const problems: Translated<typeof english> = {
   sso: '单点登录：请为此组织授权该令牌',
   notFound: '未找到，或此令牌无权查看',
   moved: '服务器跳转到了其他地址，请检查主机。',
-  serverError: '服务器出错，下次同步时将重试。',
+  serverError: '服务器出错',
   badReply: '无法读取服务器的响应',
   tooLarge: '服务器的响应过大',
   itemTooLarge: '有条目的评论或文字过多，无法同步，请在网站上阅读。',

@@ -16,8 +16,15 @@ export const repositories: Translated<typeof english> = {
     archived: '已归档',
     fork: '复刻',
     missing: '未找到',
+    notWatched: '未关注',
   },
-  none: '还没有仓库。请在服务器上关注一些仓库，或按名称添加。',
+  notWatched: {
+    found:
+      '你没有关注它，但这里与你相关的条目仍能找到。选择“全部”可列出其余条目。',
+    searchOff:
+      '你没有关注它。“我的和参与的”需要开启同步选项“任何位置与我相关的条目”。',
+  },
+  none: '还没有仓库。你关注或添加的仓库，以及有条目与你相关的仓库，都会显示在这里。',
   noMatch: {
     title: '没有匹配的仓库',
     message: '即使没有关注，也可以按名称添加。',
@@ -34,10 +41,11 @@ export const repositories: Translated<typeof english> = {
     name: '名称或地址',
     help: '输入 owner/name，或粘贴该仓库任意页面的链接。',
     badName: '请输入 owner/name，或粘贴你的某个服务器上的地址。',
-    noServer: '请先启用一个服务器。',
-    notFound: '{{host}} 上没有这个仓库。请检查名称，并确认令牌有权读取。',
+    disabled: '{{server}} 已停用，请先在“服务器”中启用。',
+    notFound: '{{server}} 上没有这个仓库。请检查名称，并确认令牌有权读取。',
     confirm: '添加',
     done: '已添加 {{name}}',
+    known: '{{name}} 已在列表中',
   },
   remove: {
     open: '移除仓库',

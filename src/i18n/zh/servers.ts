@@ -5,6 +5,7 @@ export const servers: Translated<typeof english> = {
   title: '服务器',
   add: '添加服务器',
   edit: '编辑服务器',
+  about: '{{server}}：{{text}}',
   form: {
     type: '服务器类型',
     github: 'GitHub',
@@ -36,30 +37,38 @@ export const servers: Translated<typeof english> = {
     unreachable: '无法连接服务器',
     unreachableHelp: '请检查地址和网络。公司服务器可能需要 VPN 或证书。',
     notGitHubHelp:
-      '收到的是登录页等其他响应。请检查地址和 VPN，并确认此设备信任该服务器的证书。',
+      '收到的是 Wi-Fi 登录页等其他响应。请先登录该网络，或检查地址、VPN 和服务器的证书。',
+    serverErrorHelp: '服务器可能正忙或正在重启。未保存任何内容。',
   },
   status: {
     disabled: '已停用',
     lastSynced: '上次同步：{{time}}',
     neverSynced: '尚未同步',
-    paused: '受速率限制，暂停至 {{time}}',
+    pausedUntil: '受速率限制，暂停至 {{time}}',
+    restPausedUntil:
+      '受速率限制，关注列表和团队暂停更新至 {{time}}。条目照常同步。',
     needsToken: '请在下方粘贴新令牌。你的所有选择都会保留。',
+  },
+  teams: {
+    title: '团队',
+    help: '发给已开启团队的审查请求和提及视同发给你。开关立即生效。',
   },
   test: '测试',
   testPassed: '已登录为 {{login}}',
   newHost: {
     title: '将令牌发送到另一台主机？',
-    message: '已保存的令牌属于 {{from}}。请仅在信任 {{to}} 时继续。',
+    message:
+      '已保存的令牌属于 {{from}}。请仅在信任 {{to}} 时继续。保存后将重新同步全部内容，名称一致的仓库和条目会沿用你的选择。',
     confirm: '发送令牌',
   },
   otherAccount: {
     title: '切换到另一个账号？',
     message:
-      '此令牌属于 {{to}}，而不是 {{from}}。已为 {{from}} 同步的内容将被清除。',
+      '此令牌属于 {{to}}，而不是 {{from}}。新账号将从头开始：{{from}} 的条目、仓库选择、已读标记、静音、推迟和星标将从此设备移除。',
     confirm: '切换账号',
   },
   remove: {
-    title: '删除 {{label}}？',
+    title: '删除 {{server}}？',
     message:
       '它的令牌、仓库、条目、提醒和已读标记将从此设备移除。服务器上的内容不受影响。',
   },

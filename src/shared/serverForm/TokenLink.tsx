@@ -1,4 +1,4 @@
-import { tokenPageUrl } from '../../core/github/hosts';
+import { newTokenUrl } from '../../core/github/hosts';
 import { useTranslation } from '../../i18n';
 import { useOpenOnWeb } from '../navigation';
 import { Button, Text } from '../ui';
@@ -16,7 +16,7 @@ export function TokenLink({ form }: { form: ServerForm }) {
       form.trigger('host', { shouldFocus: true });
     } else {
       form.clearErrors('host');
-      openOnWeb(tokenPageUrl(bases));
+      openOnWeb(newTokenUrl(bases));
     }
   }
 

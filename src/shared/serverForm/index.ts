@@ -1,6 +1,5 @@
 export * from './FailureBanner';
 export * from './HostFields';
-export type { ServerInput } from './schema';
 export * from './ServerTextField';
 export * from './TokenField';
 export * from './TokenLink';

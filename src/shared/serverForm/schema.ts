@@ -19,7 +19,7 @@ const typed = z.object({
 });
 
 export type ServerValues = z.input<typeof typed>;
-export type ServerInput = z.output<ReturnType<typeof serverSchema>>;
+export type ValidValues = z.output<ReturnType<typeof serverSchema>>;
 
 export const basesOf = ({ type, host }: Pick<ServerValues, 'type' | 'host'>) =>
   type === 'github' ? GITHUB_COM : parseHost(host);

@@ -4,14 +4,17 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { kindOf, type ProblemKind } from '../../core/model/problem';
 import type { Server } from '../../core/model/server';
+import { useCancel } from '../tracker';
 import {
   serverSchema,
   valuesOf,
-  type ServerInput,
   type ServerValues,
+  type ValidValues,
 } from './schema';
 
-export type ServerForm = UseFormReturn<ServerValues, unknown, ServerInput>;
+export type ServerForm = UseFormReturn<ServerValues, unknown, ValidValues>;
+export type ServerInput = ValidValues & { signal: AbortSignal };
+type Act = (input: ServerInput) => Promise<unknown>;
 
 /** Without a server, the form adds one. `needsToken`: the saved token is lost or rejected. */
 export function useServerForm(server?: Server, needsToken = false) {
@@ -21,8 +24,12 @@ export function useServerForm(server?: Server, needsToken = false) {
       serverSchema(({ enabled }) => !!server && !(needsToken && enabled)),
     ),
   });
-  const [failure, setFailure] = useState<ProblemKind | null>(null);
+  const [failure, setFailure] = useState<{
+    kind: ProblemKind;
+    act: Act;
+  } | null>(null);
   const running = useRef(false);
+  const { start, cancel } = useCancel();
 
   const { subscribe } = form;
   useEffect(
@@ -34,25 +41,29 @@ export function useServerForm(server?: Server, needsToken = false) {
     [subscribe],
   );
 
-  /** Runs `act` on valid input, one at a time. What was typed stays, whatever happens. */
-  const submit =
-    (act: (input: ServerInput) => Promise<unknown>) => async () => {
-      if (running.current) {
-        return;
-      }
-      running.current = true;
-      setFailure(null);
-      try {
-        await form.handleSubmit(input => {
-          Keyboard.dismiss();
-          return act(input);
-        })();
-      } catch (error) {
-        setFailure(kindOf(error));
-      } finally {
-        running.current = false;
-      }
-    };
+  async function run(act: Act) {
+    if (running.current) {
+      return;
+    }
+    running.current = true;
+    setFailure(null);
+    const signal = start();
+    await form
+      .handleSubmit(values => {
+        Keyboard.dismiss();
+        return act({ ...values, signal });
+      })()
+      .catch((error: unknown) => {
+        if (!signal.aborted) setFailure({ kind: kindOf(error), act });
+      });
+    running.current = false;
+  }
 
-  return { form, failure, submit };
+  return {
+    form,
+    failure: failure && { kind: failure.kind, retry: () => run(failure.act) },
+    /** Gives a handler that runs `act` on valid input, one at a time. What was typed stays, whatever happens. */
+    submit: (act: Act) => () => run(act),
+    cancel,
+  };
 }

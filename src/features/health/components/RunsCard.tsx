@@ -5,7 +5,11 @@ import { useTranslation } from '../../../i18n';
 import { dateTime, useNow } from '../../../shared/item';
 import { useDeviceQuery } from '../../../shared/sync';
 import { space, stylesHook } from '../../../shared/theme';
-import { problemText, useSnapshot, useTracker } from '../../../shared/tracker';
+import {
+  runProblemText,
+  useSnapshot,
+  useTracker,
+} from '../../../shared/tracker';
 import { Banner, Icon, LinkRow, SectionCard, Text } from '../../../shared/ui';
 import { keepEndingEarly } from '../endingEarly';
 
@@ -57,6 +61,7 @@ function RunRow({ run }: { run: SyncRun }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow();
+  const servers = useSnapshot(snapshot => snapshot.servers);
   const { trigger, startedAt, durationMs, requests, changes, outcome } = run;
   const done = outcome === 'done';
   const interrupted = outcome === 'stopped' || outcome === 'rateLimited';
@@ -82,7 +87,7 @@ function RunRow({ run }: { run: SyncRun }) {
         </Text>
         {!done && (
           <Text variant="meta" tone={tone}>
-            {problemText(outcome)}
+            {runProblemText(run, servers)}
           </Text>
         )}
       </View>

@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { repoKey, type Repository } from '../../../core/model/repository';
+import { View } from 'react-native';
+import type { Repository } from '../../../core/model/repository';
+import { serverName } from '../../../core/model/server';
 import { useTranslation } from '../../../i18n';
 import { useAttempt, useSnapshot, useTracker } from '../../../shared/tracker';
 import { ConfirmPrompt, Text } from '../../../shared/ui';
@@ -11,6 +13,7 @@ export function MissingPrompt() {
   const tracker = useTracker();
   const attempt = useAttempt();
   const focused = useIsFocused();
+  const servers = useSnapshot(snapshot => snapshot.servers);
   const repositories = useSnapshot(snapshot => snapshot.repositories);
   const syncing = useSnapshot(snapshot => snapshot.syncing);
   const missing = useMemo(
@@ -33,19 +36,31 @@ export function MissingPrompt() {
   return (
     <ConfirmPrompt
       visible={focused && !answered && named.length > 0 && missing.length > 0}
-      title={t('lists.missing.title', { count: named.length })}
-      message={t('lists.missing.help')}
-      closeLabel={t('lists.missing.keep')}
+      title={t('notices.missing.title', { count: named.length })}
+      message={t('notices.missing.help')}
+      closeLabel={t('notices.missing.keep')}
       confirmLabel={t('common.remove')}
       danger
       onClose={() => answer(tracker.repos.keepMissing(named))}
       onConfirm={() => answer(tracker.repos.remove(named))}
     >
-      {named.map(repo => (
-        <Text key={repoKey(repo)} variant="label">
-          {repo.fullName}
-        </Text>
-      ))}
+      {servers.map(server => {
+        const own = named.filter(repo => repo.serverId === server.id);
+        return (
+          own.length > 0 && (
+            <View key={server.id}>
+              <Text variant="meta" tone="quiet">
+                {serverName(server)}
+              </Text>
+              {own.map(repo => (
+                <Text key={repo.id} variant="label">
+                  {repo.fullName}
+                </Text>
+              ))}
+            </View>
+          )
+        );
+      })}
     </ConfirmPrompt>
   );
 }

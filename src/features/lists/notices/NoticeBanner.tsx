@@ -1,7 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../i18n';
+import { space } from '../../../shared/theme';
 import { Banner, Text, Touchable } from '../../../shared/ui';
-import type { Fix, Notice } from './noticesOf';
+import type { Fix, Notice } from './notice';
+import { messageOf } from './noticesOf';
 
 interface Props {
   notice: Notice;
@@ -9,38 +11,38 @@ interface Props {
   onDismiss: () => void;
 }
 
-export function NoticeBanner({
-  notice: { title, message, tone, fix, dismissible },
-  onFix,
-  onDismiss,
-}: Props) {
+export function NoticeBanner({ notice, onFix, onDismiss }: Props) {
   const { t } = useTranslation();
-  const action = fix && {
-    label: t(`lists.trouble.fix.${fix}`),
+  const { title, tone, fixes, dismissible } = notice;
+  const actions = fixes.map(fix => ({
+    label: t(`notices.fix.${fix}`),
     onPress: () => onFix(fix),
-  };
-  const banner = { testID: 'notice', title, message, tone };
+  }));
+  const banner = { testID: 'notice', title, message: messageOf(notice), tone };
   if (!dismissible) {
-    return <Banner {...banner} action={action} />;
+    return <Banner {...banner} action={actions[0]} />;
   }
-  // Two buttons side by side would squeeze the words, so the action goes below them.
+  // Several buttons at the side would squeeze the words, so the actions go below them.
   return (
     <Banner {...banner} onDismiss={onDismiss}>
-      {action && (
-        <Touchable
-          feedback="shrink"
-          onPress={action.onPress}
-          style={styles.below}
-        >
-          <Text variant="tab" tone={tone}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <View style={styles.below}>
+        {actions.map(({ label, onPress }) => (
+          <Touchable key={label} feedback="shrink" onPress={onPress}>
+            <Text variant="tab" tone={tone}>
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
     </Banner>
   );
 }
 
 const styles = StyleSheet.create({
-  below: { alignSelf: 'flex-start', marginVertical: -10 },
+  below: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.lg,
+    marginVertical: -10,
+  },
 });

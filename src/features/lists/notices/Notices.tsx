@@ -1,23 +1,23 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
+import { serverName } from '../../../core/model/server';
 import { useTranslation } from '../../../i18n';
 import { useNow } from '../../../shared/item';
-import { useRootNavigation } from '../../../shared/navigation';
 import { useSync } from '../../../shared/sync';
 import { space, stylesHook } from '../../../shared/theme';
 import { useSetting, useSnapshot } from '../../../shared/tracker';
 import { Banner, Sheet, ToastClearance } from '../../../shared/ui';
-import { useRefresh } from '../hooks/useRefresh';
+import type { Notice } from './notice';
 import { NoticeBanner } from './NoticeBanner';
-import { noticesOf, type Fix, type Notice } from './noticesOf';
+import { noticesOf } from './noticesOf';
+import { useFixes } from './useFixes';
 
 /** One banner at most: several notices merge into one that opens a sheet. */
 export function Notices() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useRootNavigation();
-  const { syncNow, online } = useSync();
-  const refresh = useRefresh();
+  const { online } = useSync();
+  const fixes = useFixes();
   const [dismissed, setDismissed] = useSetting('dismissedNotes');
   const [listing, setListing] = useState(false);
   const all = noticesOf({
@@ -34,14 +34,6 @@ export function Notices() {
     setListing(false);
   }
 
-  const fixes: Record<Fix, (serverId?: string) => void> = {
-    retry: refresh,
-    watchList: () => syncNow('pull', { watchList: true }),
-    token: serverId => navigation.navigate('ServerEdit', { serverId }),
-    server: serverId => navigation.navigate('ServerEdit', { serverId }),
-    servers: () => navigation.navigate('Servers'),
-    repositories: () => navigation.navigate('Repositories'),
-  };
   // Dismissals of notices that have since ended are forgotten.
   const dismiss = (chosen: string) =>
     setDismissed(
@@ -57,11 +49,11 @@ export function Notices() {
       onDismiss={() => dismiss(notice.id)}
       onFix={fix => {
         setListing(false);
-        fixes[fix](notice.serverId);
+        fixes[fix](notice.server);
       }}
     />
   );
-  const summary = t('lists.trouble.many', { count: notices.length });
+  const summary = t('notices.many', { count: notices.length });
 
   return (
     <>
@@ -72,10 +64,16 @@ export function Notices() {
               <Banner
                 testID="notices"
                 title={summary}
-                message={first.title}
+                message={
+                  first.server &&
+                  t('servers.about', {
+                    server: serverName(first.server),
+                    text: first.title,
+                  })
+                }
                 tone={first.tone}
                 action={{
-                  label: t('lists.trouble.details'),
+                  label: t('notices.details'),
                   onPress: () => setListing(true),
                 }}
               />

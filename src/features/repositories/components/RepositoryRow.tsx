@@ -2,11 +2,15 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { KINDS } from '../../../core/model/item';
 import type { ProblemKind } from '../../../core/model/problem';
-import type { Repository } from '../../../core/model/repository';
+import {
+  isWatchedOrAdded,
+  type Repository,
+} from '../../../core/model/repository';
 import { useTranslation } from '../../../i18n';
 import { space, stylesHook } from '../../../shared/theme';
 import { problemText } from '../../../shared/tracker';
 import { Chip, Icon, Text, Touchable } from '../../../shared/ui';
+import { useVisibility } from '../useVisibility';
 
 interface Props {
   repo: Repository;
@@ -17,7 +21,8 @@ interface Props {
 function Row({ repo, problem, onPress }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const hidden = KINDS.every(kind => repo.visibility[kind] === 'hidden');
+  const visibility = useVisibility(repo);
+  const hidden = KINDS.every(kind => visibility[kind] === 'hidden');
   return (
     <Touchable
       testID={`repo:${repo.fullName}`}
@@ -47,12 +52,15 @@ function Row({ repo, problem, onPress }: Props) {
           {repo.origin === 'added' && (
             <Chip label={t('repositories.marks.added')} />
           )}
+          {!isWatchedOrAdded(repo) && (
+            <Chip label={t('repositories.marks.notWatched')} />
+          )}
         </View>
         <Text variant="caption" tone="quiet">
           {KINDS.map(kind =>
             t('repositories.summary', {
               kind: t(`lists.kinds.${kind}`),
-              visibility: t(`repositories.visibility.${repo.visibility[kind]}`),
+              visibility: t(`repositories.visibility.${visibility[kind]}`),
             }),
           ).join(' · ')}
         </Text>

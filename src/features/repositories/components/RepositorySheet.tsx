@@ -1,9 +1,13 @@
 import { useState } from 'react';
-import type { Repository } from '../../../core/model/repository';
+import {
+  isWatchedOrAdded,
+  type Repository,
+} from '../../../core/model/repository';
 import { useTranslation } from '../../../i18n';
 import { RepoAlertsChoice } from '../../../shared/settings';
-import { useAttempt, useTracker } from '../../../shared/tracker';
+import { useAttempt, useSnapshot, useTracker } from '../../../shared/tracker';
 import { ConfirmPrompt, Sheet, SheetOption } from '../../../shared/ui';
+import { useVisibility } from '../useVisibility';
 import { VisibilityPicker } from './VisibilityPicker';
 
 interface Props {
@@ -17,6 +21,13 @@ export function RepositorySheet({ repo, visible, onClose }: Props) {
   const { repos } = useTracker();
   const attempt = useAttempt();
   const [removing, setRemoving] = useState(false);
+  const shown = useVisibility(repo);
+  const searchOn = useSnapshot(({ settings }) => settings.syncInvolved);
+  const note = isWatchedOrAdded(repo)
+    ? undefined
+    : searchOn
+      ? 'found'
+      : 'searchOff';
   // A watched one would only come back; it is hidden instead.
   const removable = repo.origin === 'added' || repo.missing !== null;
 
@@ -25,6 +36,7 @@ export function RepositorySheet({ repo, visible, onClose }: Props) {
       <Sheet
         visible={visible}
         title={repo.fullName}
+        message={note && t(`repositories.notWatched.${note}`)}
         closeLabel={t('common.done')}
         onClose={onClose}
         footer={
@@ -42,7 +54,8 @@ export function RepositorySheet({ repo, visible, onClose }: Props) {
         }
       >
         <VisibilityPicker
-          value={repo.visibility}
+          value={shown}
+          unavailable={note === 'searchOff' ? 'mine' : undefined}
           onPick={(kind, visibility) =>
             attempt(repos.setVisibility([repo], kind, visibility))
           }

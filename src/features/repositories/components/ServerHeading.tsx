@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { Server } from '../../../core/model/server';
+import { serverName, type Server } from '../../../core/model/server';
 import { useTranslation } from '../../../i18n';
 import { space, stylesHook } from '../../../shared/theme';
 import { useSnapshot } from '../../../shared/tracker';
@@ -19,7 +19,7 @@ export function ServerHeading({ server, count }: Props) {
     <View style={styles.heading}>
       <View style={styles.line}>
         <Text role="heading" aria-level={2} variant="tab" style={styles.name}>
-          {`${server.label} · ${server.login}`}
+          {serverName(server)}
         </Text>
         {!server.enabled && <Chip label={t('servers.status.disabled')} />}
         <Text variant="meta" tone="quiet">
@@ -29,8 +29,8 @@ export function ServerHeading({ server, count }: Props) {
       {gap && (
         <Banner
           tone="warning"
-          title={t(`lists.gaps.${gap}.title`)}
-          message={t(`lists.gaps.${gap}.help`)}
+          title={t(`notices.gaps.${gap}.title`)}
+          message={t(`notices.gaps.${gap}.help`)}
         />
       )}
       {!gap && count === 0 && (

@@ -9,10 +9,11 @@ export type Picked = Partial<Record<Kind, Visibility>>;
 
 interface Props {
   value: Picked;
+  unavailable?: Visibility;
   onPick: (kind: Kind, visibility: Visibility) => void;
 }
 
-export function VisibilityPicker({ value, onPick }: Props) {
+export function VisibilityPicker({ value, unavailable, onPick }: Props) {
   const { t } = useTranslation();
   return KINDS.map(kind => (
     <View key={kind} style={styles.kind}>
@@ -32,6 +33,7 @@ export function VisibilityPicker({ value, onPick }: Props) {
             // Phones do not speak the name of a group.
             accessibilityHint={t(`lists.kinds.${kind}`)}
             selected={value[kind] === visibility}
+            disabled={visibility === unavailable}
             onPress={() => onPick(kind, visibility)}
             style={styles.choice}
           />

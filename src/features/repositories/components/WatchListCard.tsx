@@ -1,10 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { serverName } from '../../../core/model/server';
+import type { Snapshot } from '../../../core/model/snapshot';
+import type { SyncRun } from '../../../core/model/syncRun';
 import { useTranslation } from '../../../i18n';
 import { SettingSwitch } from '../../../shared/settings';
 import { useSync } from '../../../shared/sync';
 import { space } from '../../../shared/theme';
-import { problemText, useSnapshot, useTracker } from '../../../shared/tracker';
+import {
+  runProblemText,
+  useSnapshot,
+  useTracker,
+} from '../../../shared/tracker';
 import { LinkRow, SectionCard, Spinner, useToast } from '../../../shared/ui';
 
 export function WatchListCard() {
@@ -17,24 +24,31 @@ export function WatchListCard() {
   );
   const [refreshing, setRefreshing] = useState(false);
 
+  function failureText(run: SyncRun, { servers, statuses }: Snapshot) {
+    if (run.outcome !== 'done') return runProblemText(run, servers);
+    const text = t('notices.gaps.refused.title');
+    return servers
+      .filter(
+        ({ id, enabled }) =>
+          enabled && statuses[id]?.watchListGap === 'refused',
+      )
+      .map(server => t('servers.about', { server: serverName(server), text }))
+      .join('\n');
+  }
+
   async function refresh() {
     if (refreshing) {
       return;
     }
     setRefreshing(true);
-    const { outcome } = await syncNow('pull', { watchList: true });
+    const run = await syncNow('pull', { watchList: true });
     setRefreshing(false);
-    const { servers, statuses } = tracker.snapshot();
-    const refused = servers.some(
-      ({ id, enabled }) => enabled && statuses[id]?.watchListGap === 'refused',
+    const failure = failureText(run, tracker.snapshot());
+    toast(
+      failure
+        ? { message: failure, tone: 'danger' }
+        : { message: t('repositories.refreshed') },
     );
-    if (outcome !== 'done') {
-      toast({ message: problemText(outcome), tone: 'danger' });
-    } else if (refused) {
-      toast({ message: t('lists.gaps.refused.title'), tone: 'danger' });
-    } else {
-      toast({ message: t('repositories.refreshed') });
-    }
   }
 
   return (

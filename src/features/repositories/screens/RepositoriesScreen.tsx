@@ -4,13 +4,7 @@ import { useTranslation } from '../../../i18n';
 import type { ScreenProps } from '../../../shared/navigation';
 import { space, stylesHook } from '../../../shared/theme';
 import { useSnapshot } from '../../../shared/tracker';
-import {
-  IconButton,
-  Page,
-  SearchField,
-  StateCard,
-  useToast,
-} from '../../../shared/ui';
+import { IconButton, Page, SearchField, StateCard } from '../../../shared/ui';
 import { AddRepositorySheet } from '../components/AddRepositorySheet';
 import { BulkBar } from '../components/BulkBar';
 import { RepositoryList } from '../components/RepositoryList';
@@ -21,7 +15,6 @@ export function RepositoriesScreen({
 }: ScreenProps<'Repositories'>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const toast = useToast();
   const repositories = useSnapshot(snapshot => snapshot.repositories);
   const [text, setText] = useState('');
   const [adding, setAdding] = useState(false);
@@ -60,14 +53,7 @@ export function RepositoriesScreen({
           />
         }
       />
-      <AddRepositorySheet
-        visible={adding}
-        onClose={() => setAdding(false)}
-        onAdded={({ fullName }) => {
-          setAdding(false);
-          toast({ message: t('repositories.add.done', { name: fullName }) });
-        }}
-      />
+      <AddRepositorySheet visible={adding} onClose={() => setAdding(false)} />
     </Page>
   );
 }

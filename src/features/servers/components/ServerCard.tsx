@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { hostOf } from '../../../core/github/hosts';
-import { isPaused, type Server } from '../../../core/model/server';
+import { isPaused, serverName, type Server } from '../../../core/model/server';
 import { useTranslation } from '../../../i18n';
 import { dateTime, relativeTime, useNow } from '../../../shared/item';
 import { radius, space, stylesHook } from '../../../shared/theme';
@@ -13,13 +13,14 @@ interface Props {
   onPress: () => void;
 }
 
+const PAUSES = ['pausedUntil', 'restPausedUntil'] as const;
+
 export function ServerCard({ server, onPress }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow();
   const status = useSnapshot(({ statuses }) => statuses[server.id]);
-  const pausedUntil =
-    status && isPaused(status.pausedUntil, now) && status.pausedUntil;
+  const pause = PAUSES.find(field => isPaused(status?.[field], now));
   const error = tokenProblem(server, status) ?? status?.lastError?.kind;
   const host = hostOf(server);
 
@@ -31,10 +32,12 @@ export function ServerCard({ server, onPress }: Props) {
     >
       <IconTile name="dns" tone={server.enabled ? 'accent' : 'quiet'} />
       <View style={styles.words}>
-        <Text variant="title">{server.label}</Text>
-        <Text variant="meta" tone="quiet">
-          {host === server.label ? server.login : `${server.login} · ${host}`}
-        </Text>
+        <Text variant="title">{serverName(server)}</Text>
+        {host !== server.label && (
+          <Text variant="meta" tone="quiet">
+            {host}
+          </Text>
+        )}
         <Text variant="caption" tone="quiet">
           {status?.lastSyncAt
             ? t('servers.status.lastSynced', {
@@ -42,9 +45,11 @@ export function ServerCard({ server, onPress }: Props) {
               })
             : t('servers.status.neverSynced')}
         </Text>
-        {!!pausedUntil && (
+        {pause && (
           <Text variant="meta" tone="warning">
-            {t('servers.status.paused', { time: dateTime(pausedUntil, now) })}
+            {t(`servers.status.${pause}`, {
+              time: dateTime(status?.[pause] ?? now, now),
+            })}
           </Text>
         )}
         {error && (

@@ -1,6 +1,6 @@
 import { Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type { Server } from '../../../core/model/server';
+import { serverName, type Server } from '../../../core/model/server';
 import { useTranslation } from '../../../i18n';
 import { useRootNavigation } from '../../../shared/navigation';
 import {
@@ -23,6 +23,7 @@ import {
 } from '../../../shared/ui';
 import { useServerEditor } from '../hooks/useServerEditor';
 import { tokenProblem } from '../tokenProblem';
+import { TeamsCard } from './TeamsCard';
 
 export function ServerEditor({ server }: { server: Server | undefined }) {
   const { t } = useTranslation();
@@ -38,7 +39,7 @@ export function ServerEditor({ server }: { server: Server | undefined }) {
   return (
     <Page
       title={t(server ? 'servers.edit' : 'servers.add')}
-      subtitle={server?.login}
+      subtitle={server && serverName(server)}
       onBack={navigation.goBack}
       footer={
         <>
@@ -99,7 +100,10 @@ export function ServerEditor({ server }: { server: Server | undefined }) {
             />
           )}
         />
-        {server && (
+      </SectionCard>
+      {server && <TeamsCard server={server} />}
+      {server && (
+        <SectionCard>
           <LinkRow
             danger
             icon="delete"
@@ -107,8 +111,8 @@ export function ServerEditor({ server }: { server: Server | undefined }) {
             label={t('common.delete')}
             onPress={() => remove(server)}
           />
-        )}
-      </SectionCard>
+        </SectionCard>
+      )}
       {prompt}
     </Page>
   );

@@ -4,13 +4,21 @@ import { useTranslation } from '../../../i18n';
 import { useRootNavigation } from '../../../shared/navigation';
 import type { Ask } from './useQuestion';
 
-/** Asks before any way of leaving loses what was typed. Returns the way to leave once it is saved. */
-export function useDiscardGuard(dirty: boolean, ask: Ask) {
+/**
+ * Asks before any way of leaving loses what was typed. Returns the way to leave once it is saved.
+ * The question says that nothing has been saved, so a save that is under way is cancelled first.
+ */
+export function useDiscardGuard(
+  dirty: boolean,
+  ask: Ask,
+  cancelSave: () => void,
+) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const saved = useRef(false);
 
   usePreventRemove(dirty, async ({ data }) => {
+    cancelSave();
     const mayLeave =
       saved.current ||
       (await ask({
@@ -27,7 +35,7 @@ export function useDiscardGuard(dirty: boolean, ask: Ask) {
 
   return () => {
     saved.current = true;
-    // A slow save can end after the user has gone elsewhere.
+    // A tapped notification can cover the screen during a slow save.
     if (navigation.isFocused()) {
       navigation.goBack();
     }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { hostOf } from '../../../core/github/hosts';
-import type { Server } from '../../../core/model/server';
+import { serverName, type Server } from '../../../core/model/server';
 import { useTranslation } from '../../../i18n';
 import { useServerForm, type ServerInput } from '../../../shared/serverForm';
 import { useAttempt, useTracker } from '../../../shared/tracker';
@@ -17,9 +17,9 @@ export function useServerEditor(
   const tracker = useTracker();
   const attempt = useAttempt();
   const toast = useToast();
-  const { form, failure, submit } = useServerForm(server, needsToken);
+  const { form, failure, submit, cancel } = useServerForm(server, needsToken);
   const { ask, prompt } = useQuestion();
-  const leave = useDiscardGuard(form.formState.isDirty, ask);
+  const leave = useDiscardGuard(form.formState.isDirty, ask, cancel);
   const [action, setAction] = useState<'test' | 'save' | null>(null);
 
   /** Wraps an action that would send the saved token wherever the form points. */
@@ -46,10 +46,12 @@ export function useServerEditor(
       }
     });
 
-  const test = guarded('test', async ({ bases, token }) => {
-    const { login } = await tracker.servers.verify(
-      server && !token ? { bases, serverId: server.id } : { bases, token },
-    );
+  const test = guarded('test', async input => {
+    const { login } = await tracker.servers.verify({
+      ...input,
+      token: input.token || undefined,
+      serverId: server?.id,
+    });
     toast({ message: t('servers.testPassed', { login }) });
   });
 
@@ -80,15 +82,16 @@ export function useServerEditor(
     }
   });
 
-  async function remove({ id, label }: Server) {
+  async function remove(saved: Server) {
     const sure = await ask({
-      title: t('servers.remove.title', { label }),
+      title: t('servers.remove.title', { server: serverName(saved) }),
       message: t('servers.remove.message'),
       confirmLabel: t('common.delete'),
       danger: true,
     });
     if (sure) {
-      await attempt(tracker.servers.remove(id));
+      cancel();
+      await attempt(tracker.servers.remove(saved.id));
     }
   }
 
