@@ -23,6 +23,11 @@ export function ServerCard({ server, onPress }: Props) {
   const pause = PAUSES.find(field => isPaused(status?.[field], now));
   const error = tokenProblem(server, status) ?? status?.lastError?.kind;
   const host = hostOf(server);
+  const count = useSnapshot(
+    ({ repositories }) =>
+      repositories.filter(repo => repo.serverId === server.id).length,
+  );
+  const holds = t('repositories.count', { count });
 
   return (
     <Touchable
@@ -33,11 +38,9 @@ export function ServerCard({ server, onPress }: Props) {
       <IconTile name="dns" tone={server.enabled ? 'accent' : 'quiet'} />
       <View style={styles.words}>
         <Text variant="title">{serverName(server)}</Text>
-        {host !== server.label && (
-          <Text variant="meta" tone="quiet">
-            {host}
-          </Text>
-        )}
+        <Text variant="meta" tone="quiet">
+          {host === server.label ? holds : `${host} · ${holds}`}
+        </Text>
         <Text variant="caption" tone="quiet">
           {status?.lastSyncAt
             ? t('servers.status.lastSynced', {
