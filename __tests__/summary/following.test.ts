@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { entryPicker } from '../../src/core/summary/searchEntries';
+import { summarizer } from '../../src/core/summary/summary';
 import { t } from '../../src/i18n';
 import { makeItem } from '../support/makeItem';
 
@@ -9,6 +10,7 @@ const facts = fc.record({
     title: fc.constantFrom('a', 'b'),
     state: fc.constantFrom('open', 'open', 'closed'),
     updatedAt: fc.nat(5),
+    author: fc.constantFrom('me', 'other'),
   }),
   unreadCount: fc.nat(3),
   muted: fc.constantFrom(false, false, false, true),
@@ -26,15 +28,19 @@ function edited(items, [place, to]) {
   return items.with(at, makeItem({ ...to, row: { ...to.row, id, number } }));
 }
 
-const start = () => {
-  const pick = entryPicker(Infinity, t);
+const picking = limit => () => {
+  const pick = entryPicker(limit, t);
   return snapshot => {
     const { sums, on } = pick(snapshot);
     return { sums, entries: on({ has: () => true }) };
   };
 };
 
-test('a search index of every item is the same after any changes as after a restart', () => {
+test.each([
+  ['the summary', () => summarizer(t)],
+  ['a search index of every item', picking(Infinity)],
+  ['a search index of four items', picking(4)],
+])('%s is the same after any changes as after a restart', (_, start) => {
   fc.assert(
     fc.property(
       fc.array(facts, { maxLength: 50, size: 'max' }),
@@ -49,6 +55,7 @@ test('a search index of every item is the same after any changes as after a rest
               pr: all.filter(({ row }) => row.kind === 'pr'),
               issue: all.filter(({ row }) => row.kind === 'issue'),
             },
+            totals: { unread: { pr: 0, issue: 0 }, turns: { pr: 0, issue: 0 } },
             settings: { privateServers },
           };
           expect(follow(snapshot)).toEqual(start()(snapshot));

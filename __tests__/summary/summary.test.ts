@@ -1,4 +1,4 @@
-import { summarize } from '../../src/core/summary/summary';
+import { summarizer } from '../../src/core/summary/summary';
 import { SECTIONS } from '../../src/core/model/item';
 import { parseLink } from '../../src/core/model/link';
 import { setLanguage, t } from '../../src/i18n';
@@ -222,17 +222,14 @@ describe('the summary', () => {
           ci: 'failure',
         }),
       );
-      const summary = summarize(
-        {
-          items: { pr, issue: [] },
-          totals: {
-            unread: { pr: 9999 * pr.length, issue: 0 },
-            turns: { pr: pr.length, issue: 0 },
-          },
-          settings: { privateServers: [] },
+      const summary = summarizer(t)({
+        items: { pr, issue: [] },
+        totals: {
+          unread: { pr: 9999 * pr.length, issue: 0 },
+          turns: { pr: pr.length, issue: 0 },
         },
-        t,
-      );
+        settings: { privateServers: [] },
+      });
       expect(Buffer.byteLength(JSON.stringify(summary))).toBeLessThan(32_000);
       expect(summary.attentionNote).toBe('19980 more on your phone');
       expect(summary.latest[0].title).toBe(`a${character.repeat(98)}…`);

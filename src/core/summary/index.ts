@@ -4,7 +4,7 @@ import { updatePinned } from './pinned';
 import type { Surfaces, Translate } from './ports';
 import { updateSearch } from './search';
 import { entryPicker } from './searchEntries';
-import { summarize } from './summary';
+import { summarizer } from './summary';
 
 /** Keeps the widget, the watch and system search in step with the lists. */
 export function followSummary(
@@ -35,8 +35,9 @@ export function followSummary(
     t('summary.locale'),
   ];
 
+  const summarize = summarizer(t);
   follow(listed, async snapshot => {
-    const summary = summarize(snapshot, t);
+    const summary = summarize(snapshot);
     const json = snapshot.servers.length > 0 ? JSON.stringify(summary) : '';
     if (json !== (await surfaces.readSummary())) {
       await surfaces.writeSummary(json);

@@ -1,5 +1,6 @@
 import type { Item } from '../model/item';
 import { isActive } from '../model/rules';
+import type { ItemChanges } from './itemChanges';
 
 type Before = (a: Item, b: Item) => boolean;
 
@@ -26,7 +27,7 @@ export const mostRelevant: Before = (a, b) => {
 };
 
 /** The first few in order, for about one comparison an item. */
-export function firstOf(items: readonly Item[], limit: number, before: Before) {
+function firstOf(items: readonly Item[], limit: number, before: Before) {
   const first: Item[] = [];
   for (const item of items) {
     const last = first[limit - 1];
@@ -36,4 +37,23 @@ export function firstOf(items: readonly Item[], limit: number, before: Before) {
     first.splice(limit);
   }
   return first;
+}
+
+/** Keeps the first few items, and goes through them all only when a change may have let another in. */
+export function topItems(
+  limit: number,
+  before: Before,
+  qualifies: (item: Item) => boolean = () => true,
+) {
+  let first: readonly Item[] = [];
+  const among = (items: readonly Item[]) =>
+    firstOf(items.filter(qualifies), limit, before);
+  return ({ gone, come, all }: ItemChanges) => {
+    // Every other item comes after this one.
+    const cutoff = first[limit - 1];
+    first = among(first.filter(item => !gone.has(item)).concat(come));
+    const last = first[limit - 1];
+    if (cutoff && (!last || before(cutoff, last))) first = among(all());
+    return first;
+  };
 }

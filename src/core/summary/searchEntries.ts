@@ -1,11 +1,11 @@
-import { memoize } from 'es-toolkit/function';
-import { difference } from '../model/difference';
 import { referenceOf, itemKey, type Item } from '../model/item';
 import { linkTo } from '../model/link';
+import { memoize } from 'es-toolkit/function';
 import type { Snapshot } from '../model/snapshot';
+import { itemChanges } from './itemChanges';
 import { titler, type Titler } from './naming';
 import type { SearchEntry, Translate } from './ports';
-import { firstOf, mostRelevant } from './ranking';
+import { topItems, mostRelevant } from './ranking';
 import { emptySums, PAGES, type SentEntry } from './sentEntries';
 
 /** An entry that system search should hold. */
@@ -61,11 +61,13 @@ function add(sums: number[], { page, fingerprint }: Wanted, sign: 1 | -1) {
   sums[page] = (sums[page] ?? 0) + sign * fingerprint;
 }
 
-type Picker = (items: readonly Item[], titleOf: Titler) => Picked;
+type Picker = (items: Snapshot['items'], titleOf: Titler) => Picked;
 
 function mostRelevantItems(limit: number): Picker {
+  const changesIn = itemChanges();
+  const first = topItems(limit, mostRelevant);
   return (items, titleOf) => {
-    const wanted = firstOf(items, limit, mostRelevant).map((item, rank) =>
+    const wanted = first(changesIn(items)).map((item, rank) =>
       want(item, titleOf(item), rank),
     );
     const sums = emptySums();
@@ -74,25 +76,26 @@ function mostRelevantItems(limit: number): Picker {
   };
 }
 
-/** An index that takes everything does its own ranking. Only changed items are hashed: 20,000 titles take Hermes over 70 ms. */
+/** An index that takes everything does its own ranking. */
 function everyItem(): Picker {
-  let earlier: readonly Item[] = [];
+  const changesIn = itemChanges();
   const sums = emptySums();
   return (items, titleOf) => {
-    const { gone, come } = difference(earlier, items);
-    earlier = items;
+    const { gone, come, all } = changesIn(items);
     const wanted = (item: Item) => want(item, titleOf(item), 0);
     gone.forEach(item => add(sums, wanted(item), -1));
     come.forEach(item => add(sums, wanted(item), 1));
     return {
       sums,
       on: pages =>
-        items.filter(item => pages.has(pageOf(hashKey(item)))).map(wanted),
+        all()
+          .filter(item => pages.has(pageOf(hashKey(item))))
+          .map(wanted),
     };
   };
 }
 
-/** Gives the entries for each snapshot in turn. */
+/** Gives the entries for each snapshot in turn, and hashes only the items that changed. */
 export function entryPicker(limit: number, t: Translate) {
   let current: { wording: string; pick: Picker } | undefined;
   return ({ items, settings: { privateServers } }: Snapshot) => {
@@ -101,10 +104,7 @@ export function entryPicker(limit: number, t: Translate) {
       const pick = limit === Infinity ? everyItem() : mostRelevantItems(limit);
       current = { wording, pick };
     }
-    return current.pick(
-      items.pr.concat(items.issue),
-      titler(privateServers, t),
-    );
+    return current.pick(items, titler(privateServers, t));
   };
 }
 
