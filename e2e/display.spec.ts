@@ -98,7 +98,8 @@ for (const scale of [1, 2]) {
         parts
           .filter(part => {
             const { left, right, width } = part.getBoundingClientRect();
-            return left < 0 || right > 320 || width < 6;
+            const isSqueezed = width < 6 && part.scrollWidth > part.clientWidth;
+            return left < 0 || right > 320 || width === 0 || isSqueezed;
           })
           .map(part => part.textContent),
       );

@@ -63,7 +63,7 @@ test('a double tap is one action, with a working Undo', async ({
     await target.hover();
     const { x, y, width, height } = await target.boundingBox();
     // The page's clock stands still, so that a slow machine cannot pull the taps apart.
-    await page.clock.pauseAt((await page.evaluate(Date.now)) + 2000);
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
     for (let taps = 0; taps < 2; taps++) {
       await page.mouse.click(x + width / 2, y + height / 2);
       await page.clock.runFor(300);

@@ -41,7 +41,8 @@ test('6. a hidden repository’s items leave the lists and the search', async ({
   const asked = JSON.stringify(
     github.requests.map(({ url, variables }) => [url, variables]),
   );
-  expect(asked).toContain('acme/app');
+  expect(asked).toContain(kept.id);
   expect(asked).not.toContain('acme/noisy');
   expect(asked).not.toContain(noisy.id);
+  expect(asked).not.toContain(pull.id);
 });

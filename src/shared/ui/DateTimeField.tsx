@@ -4,6 +4,7 @@ import {
 } from '../../platform/dateTime';
 import { stylesHook, useTheme } from '../theme';
 import { Card } from './Card';
+import { forgetTap } from './doubleTap';
 import { Field, type FieldProps } from './Field';
 
 type Props = FieldProps & Omit<DateTimePickerProps, 'look'>;
@@ -24,7 +25,10 @@ export function DateTimeField({
           label={field.label}
           mode={mode}
           value={value}
-          onChange={onChange}
+          onChange={date => {
+            forgetTap();
+            onChange(date);
+          }}
           minimum={minimum}
           look={{ scheme, ink: colors.text, accent: colors.accent }}
         />

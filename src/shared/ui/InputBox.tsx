@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { fonts, radius, size, space, stylesHook, useTheme } from '../theme';
+import { forgetTap } from './doubleTap';
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -50,6 +51,7 @@ export function InputBox({
         keyboardAppearance={scheme}
         placeholderTextColor={colors.quiet}
         style={styles.input}
+        onChange={forgetTap}
         onFocus={event => {
           setFocused(true);
           onFocus?.(event);

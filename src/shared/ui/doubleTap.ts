@@ -6,6 +6,11 @@ const DOUBLE_TAP_DISTANCE = 16;
 
 let last: { x: number; y: number; time: number } | undefined;
 
+/** Two taps with typing between them are not a double tap. */
+export function forgetTap() {
+  last = undefined;
+}
+
 /**
  * Whether a tap should act. The second half of a double tap should not: it would take the first
  * back, or land on whatever the first has put under the finger.
@@ -14,7 +19,7 @@ export function acceptTap(event?: GestureResponderEvent, repeatable = false) {
   const { pageX: x = 0, pageY: y = 0, timestamp } = event?.nativeEvent ?? {};
   // A keyboard or a screen reader presses at no place.
   if (!event || (x === 0 && y === 0)) return true;
-  // The event's own time, because the first tap may have kept the thread busy. A browser's click has only the second.
+  // Not the clock, because the first tap may have kept the thread busy. A browser's click has only `timeStamp`.
   const time = timestamp ?? event.timeStamp;
   const isSecond =
     last !== undefined &&
