@@ -110,3 +110,18 @@ test('a read row has neither count nor dot', async () => {
   await showRow({});
   expect(screen.queryByTestId(/unread-count|unseen-dot/)).toBeNull();
 });
+
+test.each([
+  ['me', /CI passed/],
+  ['ana', /ana assigned you/],
+])(
+  'on a pull request by %s, the last event told is %s',
+  async (author, told) => {
+    const events = [
+      { id: 'a', type: 'assignment', actor: 'ana', at: NOW - DAY },
+      { id: 'b', type: 'status', ci: 'success', at: NOW - HOUR },
+    ];
+    await showRow({ row: { author, assignees: ['me'], events } });
+    shows(told);
+  },
+);

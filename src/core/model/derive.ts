@@ -92,7 +92,7 @@ export function deriveItem(
     involved && active && !repo.isArchived ? turnOf(row, me, done) : NO_TURN;
   const lastEvent = row.events.findLast(
     event =>
-      (involved || !isPolled(event)) &&
+      (isByMe(row, me) || !isPolled(event)) &&
       (concernsMe(event, me) || isByMe(actorOf(event), me)),
   );
   return {

@@ -31,6 +31,9 @@ interface Props extends Omit<ViewProps, 'children' | 'hitSlop'> {
   unnamed?: boolean;
 }
 
+/** With less room than this, as at large text sizes, one line would cut off the last event. */
+const CRAMPED = 280;
+
 export function ItemRow({
   item,
   onPress,
@@ -103,7 +106,7 @@ export function ItemRow({
       ) : (
         <View style={styles.body}>
           <RowHeading item={item} show={show} />
-          <RowMeta item={item} show={show} />
+          <RowMeta item={item} show={show} lines={room < CRAMPED ? 2 : 1} />
           <RowDetails item={item} show={show} />
           <RowFooter
             item={item}

@@ -39,12 +39,15 @@ export function RowFooter({ item, facts, show, room, onLabel }: Props) {
   if (!wait && !ci && !labelled && facts.length + reviews.length === 0)
     return null;
 
-  const free =
-    room -
-    widthOf(reviews) -
-    (ci ? ICON_WIDTH : 0) -
-    (wait ? widthOf([waitFact(wait, item.row, wait.since + DAY_MS)]) : 0);
-  const allFit = widthOf(facts) + (labelled ? LEAST_LABELS_WIDTH : 0) <= free;
+  const progressWidth = widthOf(reviews) + (ci ? ICON_WIDTH : 0);
+  const labelsWidth = labelled ? LEAST_LABELS_WIDTH : 0;
+  // Labels, reviews and CI go on to a line of their own if they cannot have this much.
+  const restWidth = labelsWidth + progressWidth;
+  const waitWidth = wait
+    ? widthOf([waitFact(wait, item.row, wait.since + DAY_MS)])
+    : 0;
+  const free = room - progressWidth - waitWidth;
+  const allFit = widthOf(facts) + labelsWidth <= free;
   // Short of room, only the first keeps its words.
   const worded = allFit ? facts : facts.slice(0, wait ? 0 : 1);
   const brief = facts.slice(worded.length);
@@ -59,16 +62,18 @@ export function RowFooter({ item, facts, show, room, onLabel }: Props) {
       {brief.map((fact, place) => (
         <FactIcon key={place} {...fact} />
       ))}
-      {labelled && (
-        <RowLabels
-          item={item}
-          show={show}
-          room={free - widthOf(worded) - brief.length * ICON_WIDTH}
-          onFilter={onLabel}
-          style={styles.labels}
-        />
-      )}
-      <View style={styles.progress}>
+      <View
+        style={[styles.rest, { flexBasis: `${(restWidth / room) * 100}%` }]}
+      >
+        {labelled && (
+          <RowLabels
+            item={item}
+            show={show}
+            room={free - widthOf(worded) - brief.length * ICON_WIDTH}
+            onFilter={onLabel}
+            style={styles.labels}
+          />
+        )}
         {reviews.map((fact, place) => (
           <FactText key={place} {...fact} />
         ))}
@@ -88,11 +93,13 @@ const styles = StyleSheet.create({
     minHeight: 18,
     marginTop: 4,
   },
-  labels: { flexGrow: 1, flexBasis: LEAST_LABELS_WIDTH },
-  progress: {
+  rest: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-end',
+    flexGrow: 1,
+    flexShrink: 1,
     gap: space.xs,
-    marginLeft: 'auto',
   },
+  labels: { flexGrow: 1 },
 });

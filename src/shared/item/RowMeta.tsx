@@ -30,8 +30,14 @@ const describe = (event: ItemEvent, { row, server }: Item) =>
     { ci: row.pull?.ci, login: server.login },
   );
 
+interface Props {
+  item: Item;
+  show: RowSettings;
+  lines?: number;
+}
+
 /** "app #12 by bo · ana assigned you · 2 h". The author goes unsaid where that is the user, or the one who acted. */
-export function RowMeta({ item, show }: { item: Item; show: RowSettings }) {
+export function RowMeta({ item, show, lines = 1 }: Props) {
   const { row, server } = item;
   const last = show.showLastEvent && !show.compactRows && item.lastEvent;
   const author = show.showAuthor && row.author;
@@ -48,7 +54,7 @@ export function RowMeta({ item, show }: { item: Item; show: RowSettings }) {
       <Text
         variant="caption"
         tone="quiet"
-        numberOfLines={1}
+        numberOfLines={lines}
         style={styles.words}
       >
         {words}
@@ -91,7 +97,12 @@ function RowTime({ at, created, relative, prefix }: TimeProps) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexShrink: 1, marginTop: 1 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    flexShrink: 1,
+    marginTop: 1,
+  },
   words: { flexShrink: 1 },
   time: { flexShrink: 0, maxWidth: '60%' },
 });

@@ -54,6 +54,8 @@ export function rowFacts(item: Item, show: RowSettings, underSection: boolean) {
 
 /** A draft that nobody has been asked to review waits for no one yet. */
 export const shownWait = ({ waiting, row }: Item, show: RowSettings) =>
-  show.showWaiting && !(row.pull?.draft && waiting?.who.length === 0)
+  show.showWaiting &&
+  !show.compactRows &&
+  !(row.pull?.draft && waiting?.who.length === 0)
     ? waiting
     : null;
