@@ -68,10 +68,14 @@ test.each(['acme/other', 'me/own'])(
   },
 );
 
-test('on a pull request that I only commented on, replies and the merge alert, and CI and verdicts do not', async () => {
+test('on a pull request that I only commented on, replies and the merge alert, and CI, verdicts and the queue do not', async () => {
   const s = await after(({ theirs }) => theirs.comment('me', 'Why?'));
   s.theirs.check('build', 'FAILURE');
   s.theirs.review('ana', 'APPROVED');
+  expect(await hear(s)).toEqual([]);
+  s.theirs.enqueue();
+  await s.h.sync();
+  s.theirs.dequeue();
   expect(await hear(s)).toEqual([]);
   s.theirs.comment('other', 'Because');
   s.theirs.merge('other');
@@ -83,6 +87,21 @@ test('CI alerts on a pull request that is assigned to me', async () => {
   s.theirs.check('build', 'FAILURE');
   expect(await hear(s)).toEqual(['#2: status failure']);
 });
+
+test.each([
+  ['', 'other', 1],
+  ['', 'ana', 0],
+  ['One doubt', 'ana', 1],
+])(
+  'after I approve with “%s”, a comment by %s gives %d sounds',
+  async (body, by, sounds) => {
+    const s = await after(({ theirs }) =>
+      theirs.review('me', 'APPROVED', { body }),
+    );
+    s.theirs.comment(by, 'One more thing');
+    expect([(await hear(s)).length, s.h.badge()]).toEqual([sounds, 1]);
+  },
+);
 
 test.each([
   ['merge', []],

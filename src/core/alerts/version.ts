@@ -17,7 +17,8 @@ function gistOf({ item, events, concealed }: News) {
     events.at(-1)?.id,
     largest(events.map(one => (one.type === 'comment' && one.editedAt) || 0)),
     events.filter(({ type }) => type !== 'comment'),
-    events.some(({ type }) => type === 'status') && [failing, cancelled],
+    events.some(({ type }) => type === 'status') &&
+      (concealed || [failing, cancelled]),
   ];
 }
 
