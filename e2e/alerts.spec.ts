@@ -11,7 +11,7 @@ test.beforeEach(({ github }) => {
     .openIssue({ title: 'The install guide is out of date' });
 });
 
-test('a comment alerts by itself at the interval, and a tap opens the item', async ({
+test('a comment alerts by itself at the interval, and a tap closes a sheet and opens the item', async ({
   app,
   page,
   github,
@@ -34,7 +34,10 @@ test('a comment alerts by itself at the interval, and a tap opens the item', asy
     ]);
   await expect.poll(() => alerts.badge).toBe(1);
 
+  await app.button('Sort').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
   await alerts.tap(alerts.posted[0]);
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByTestId('item-detail')).toContainText('Looks good');
   await expect.poll(() => [alerts.badge, alerts.showing]).toEqual([0, []]);
   await app.open();
@@ -59,12 +62,16 @@ test('rules set on the page hold alerts back, and the history says which', async
   await app
     .field('Login to ignore')
     .fill(' @Renovate[bot], https://github.com/ci-helper ');
-  await app.button('Ignore').click();
+  await app.field('Login to ignore').press('Enter');
   await expect(app.button('Stop ignoring ci-helper')).toBeVisible();
-  await app.button('Choose repositories').click();
-  await page.getByRole('checkbox', { name: 'acme/docs' }).click();
+  await app.button('Choose a repository').click();
+  await app.button('acme/docs').click();
+  await page.getByRole('radio', { name: 'Nothing' }).click();
+  await app.screenshot('repository-alerts');
   await settings.answer('Done');
-  await expect(app.button('Turn alerts on for acme/docs')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /acme\/docs.*Nothing/ }),
+  ).toBeVisible();
   await page.getByRole('switch').last().scrollIntoViewIfNeeded();
   await app.screenshot('notifications-rules');
   await app.expectAccessible();
@@ -87,9 +94,16 @@ test('rules set on the page hold alerts back, and the history says which', async
   await expect(entry('ana mentioned you')).toContainText('Alerted');
   await expect(entry('renovate commented')).toContainText('Author is ignored');
   await expect(entry('bo merged it')).toContainText('Does not involve you');
-  await expect(entry('cy commented')).toContainText('Repository is silenced');
+  await expect(entry('cy commented')).toContainText(
+    'Repository is set to Nothing',
+  );
   await app.screenshot('alert-history');
   await app.expectAccessible();
+  await app.button('Fewer like this').click();
+  await expect(app.button('Turn off “Mention”')).toBeVisible();
+  await app.screenshot('fewer-like-this');
+  await app.button('Mute this item').click();
+  await expect.poll(() => alerts.showing).toEqual([]);
   await page.getByRole('tab', { name: /^Held back/ }).click();
   await expect(page.getByTestId('history-entry')).toHaveCount(3);
   await entry('cy commented').click();
@@ -99,7 +113,7 @@ test('rules set on the page hold alerts back, and the history says which', async
 test.describe('quiet hours', () => {
   test.use({ timezoneId: 'UTC' });
 
-  test('end in one digest', async ({
+  test('end in one digest, and a tap lists its items', async ({
     app,
     page,
     github,
@@ -125,7 +139,7 @@ test.describe('quiet hours', () => {
 
     await clock.advance(MINUTE);
     [1, 2].forEach(number =>
-      github.findRepo('acme/app').item(number).comment('ana', 'Hello'),
+      github.findRepo('acme/app').item(number).comment('ana', 'Hello @me'),
     );
     await app.sync();
     await expect.poll(() => alerts.badge).toBe(2);
@@ -134,6 +148,11 @@ test.describe('quiet hours', () => {
     await expect
       .poll(() => alerts.posted)
       .toMatchObject([{ title: '2 items changed during quiet hours' }]);
+    await alerts.tap(alerts.posted[0]);
+    await expect(
+      page.getByTestId('page:Rollup').getByTestId(/^row:/),
+    ).toHaveCount(2);
+    await app.screenshot('digest');
   });
 });
 

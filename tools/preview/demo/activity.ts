@@ -125,6 +125,16 @@ const openPull: Action = (github, writer) => {
   runChecks(pull, 'IN_PROGRESS');
 };
 
+const askMyTeam = onPull(
+  (pull, me) =>
+    pull.repo.fullName.startsWith('wayfare/') &&
+    pull.author !== me &&
+    !pull.author?.endsWith('[bot]') &&
+    isGreen(pull) &&
+    pull.reviewRequests.length + pull.reviews.length === 0,
+  pull => pull.requestReview('wayfare/apps', pull.author),
+);
+
 /** These come first, once each: the items that were waiting move on. */
 const OPENING = [
   markReady,
@@ -133,6 +143,7 @@ const OPENING = [
   causeConflict,
   dropFromQueue,
   autoMerge,
+  askMyTeam,
 ];
 
 const ROUND = [
