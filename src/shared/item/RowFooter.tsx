@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: space.xs,
   },
-  labels: { flexGrow: 1 },
+  labels: { flexGrow: 1, flexBasis: 0 },
 });
