@@ -79,6 +79,18 @@ test('offline, only what a connection would not mend is said', () => {
   ).toMatchObject([{ fixes: ['token'] }]);
 });
 
+test('a server that does not sync comes before another’s failing search', () => {
+  const servers = [server, { ...server, id: 'other' }];
+  const statuses = {
+    [server.id]: { searchProblem: { kind: 'serverError', since: now } },
+    other: failing('timeout'),
+  };
+  expect(notices({}, { servers, statuses }).map(({ title }) => title)).toEqual([
+    'Cannot reach server',
+    'Cannot search for your items',
+  ]);
+});
+
 test('a pause is shown until it ends', () => {
   expect(notices({ pausedUntil: now + 1000 })[0].title).toMatch(/paused until/);
   expect(notices({ pausedUntil: now - 1000 })).toEqual([]);

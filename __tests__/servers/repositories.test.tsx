@@ -123,6 +123,14 @@ describe('Add repository', () => {
   });
 });
 
+test('Refresh watchlist does not claim success while REST is paused', async () => {
+  h.github.quota('core').remaining = 50;
+  await h.connect();
+  await showRepositories();
+  await press('Refresh watchlist');
+  expect(await screen.findByText(/\(me\): Paused by/)).toBeTruthy();
+});
+
 describe('with two accounts on one host, the expired one is named', () => {
   const message = 'github.com (ada): Token invalid or expired';
   beforeEach(async () => {

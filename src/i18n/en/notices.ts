@@ -17,7 +17,7 @@ export const notices = {
   },
   search: {
     title: 'Cannot search for your items',
-    help: 'Those in repositories that you do not watch may be missing.',
+    help: 'Those in unwatched repositories may be missing.',
   },
   teams: {
     title: 'Cannot read your teams',

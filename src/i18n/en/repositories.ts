@@ -18,7 +18,7 @@ export const repositories = {
   },
   notWatched: {
     found:
-      'You do not watch it, but items that involve you are found here. All lists the rest too.',
+      'You do not watch it, but items that involve you are found here. Choose All to list the rest too.',
     searchOff:
       'You do not watch it. Mine & participated needs the sync option “Items that involve me, anywhere”.',
   },

@@ -49,7 +49,5 @@ export function FailureBanner({ failure }: Props) {
   const action = NEEDS_OTHER_INPUT.includes(kind)
     ? undefined
     : { label: t('common.retry'), onPress: retry };
-  return (
-    <Banner tone="danger" icon="error" action={action} {...wording(kind)} />
-  );
+  return <Banner tone="danger" action={action} {...wording(kind)} />;
 }

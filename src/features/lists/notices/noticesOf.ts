@@ -1,8 +1,11 @@
+import { sortBy } from 'es-toolkit/array';
 import { serverName } from '../../../core/model/server';
 import { t } from '../../../i18n';
 import type { Notice, Sources } from './notice';
 import { repositoryNotices } from './repositoryNotices';
 import { serverNotices } from './serverNotices';
+
+const TONES: Notice['tone'][] = ['danger', 'warning', 'accent'];
 
 /** All that keeps the lists from being whole and fresh, the gravest first. */
 export function noticesOf(sources: Sources): Notice[] {
@@ -16,9 +19,10 @@ export function noticesOf(sources: Sources): Notice[] {
       find(server, sources).map(notice => ({ ...notice, server })),
     ),
   );
-  return (['danger', 'warning', 'accent'] as const).flatMap(tone =>
-    notices.filter(notice => notice.tone === tone),
-  );
+  return sortBy(notices, [
+    ({ tone }) => TONES.indexOf(tone),
+    ({ dismissible }) => Number(!!dismissible),
+  ]);
 }
 
 /** What stands under a notice's title. It starts with the server. */

@@ -1,18 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { serverName } from '../../../core/model/server';
-import type { Snapshot } from '../../../core/model/snapshot';
-import type { SyncRun } from '../../../core/model/syncRun';
 import { useTranslation } from '../../../i18n';
 import { SettingSwitch } from '../../../shared/settings';
 import { useSync } from '../../../shared/sync';
 import { space } from '../../../shared/theme';
-import {
-  runProblemText,
-  useSnapshot,
-  useTracker,
-} from '../../../shared/tracker';
+import { useSnapshot, useTracker } from '../../../shared/tracker';
 import { LinkRow, SectionCard, Spinner, useToast } from '../../../shared/ui';
+import { refreshFailure } from '../refreshFailure';
 
 export function WatchListCard() {
   const { t } = useTranslation();
@@ -24,18 +18,6 @@ export function WatchListCard() {
   );
   const [refreshing, setRefreshing] = useState(false);
 
-  function failureText(run: SyncRun, { servers, statuses }: Snapshot) {
-    if (run.outcome !== 'done') return runProblemText(run, servers);
-    const text = t('notices.gaps.refused.title');
-    return servers
-      .filter(
-        ({ id, enabled }) =>
-          enabled && statuses[id]?.watchListGap === 'refused',
-      )
-      .map(server => t('servers.about', { server: serverName(server), text }))
-      .join('\n');
-  }
-
   async function refresh() {
     if (refreshing) {
       return;
@@ -43,7 +25,7 @@ export function WatchListCard() {
     setRefreshing(true);
     const run = await syncNow('pull', { watchList: true });
     setRefreshing(false);
-    const failure = failureText(run, tracker.snapshot());
+    const failure = refreshFailure(run, tracker.snapshot());
     toast(
       failure
         ? { message: failure, tone: 'danger' }
