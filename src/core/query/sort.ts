@@ -33,11 +33,11 @@ const compareTies = (a: Item, b: Item) =>
   b.row.number - a.row.number ||
   compareText(a.key, b.key);
 
-function compare(a: Keyed, b: Keyed, ascending: boolean) {
+const comparing = (ascending: boolean) => (a: Keyed, b: Keyed) => {
   if (a.key === b.key) return compareTies(a.item, b.item);
   if (a.key === null || b.key === null) return a.key === null ? 1 : -1;
   return a.key < b.key === ascending ? -1 : 1;
-}
+};
 
 const keyedBy = (field: SortField) => (item: Item) => ({
   item,
@@ -48,7 +48,7 @@ type Keyed = ReturnType<ReturnType<typeof keyedBy>>;
 export const sortItems = (items: readonly Item[], { field, ascending }: Sort) =>
   items
     .map(keyedBy(field))
-    .sort((a, b) => compare(a, b, ascending))
+    .sort(comparing(ascending))
     .map(({ item }) => item);
 
 /** Where an item belongs among sorted ones. */
@@ -58,12 +58,12 @@ export function placeAmong(
   { field, ascending }: Sort,
 ) {
   const keyed = keyedBy(field);
+  const compare = comparing(ascending);
   const placed = keyed(item);
   let [low, high] = [0, sorted.length];
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    if (compare(keyed(sorted[middle]!), placed, ascending) < 0)
-      low = middle + 1;
+    if (compare(keyed(sorted[middle]!), placed) < 0) low = middle + 1;
     else high = middle;
   }
   return low;

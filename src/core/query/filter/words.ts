@@ -1,4 +1,4 @@
-import type { Item } from '../../model/item';
+import type { Item, Row } from '../../model/item';
 import { fold, holds } from '../fold';
 import { qualifiersIn, type Term } from '../parse/syntax';
 import { anyOf, type ItemTest } from './logic';
@@ -21,7 +21,14 @@ export function placesOf(terms: readonly Term[]): TextPlace[] {
   return places.length > 0 ? places : ['title'];
 }
 
-const titleOf = ({ row }: Item) => fold(row.title);
+/** Folding 10,000 titles afresh would add about 30 ms to each keystroke. */
+const foldedTitles = new WeakMap<Row, string>();
+
+function titleOf({ row }: Item) {
+  let title = foldedTitles.get(row);
+  if (title === undefined) foldedTitles.set(row, (title = fold(row.title)));
+  return title;
+}
 
 export function titleTest(text: string) {
   const holdsText = holds(text);

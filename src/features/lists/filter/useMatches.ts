@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import type { Item, Kind } from '../../../core/model/item';
 import {
   filterItems,
@@ -49,8 +49,10 @@ export function useMatchesOfEach(
   useEffect(() => {
     if (!undecided) return;
     const stop = new AbortController();
+    // As a transition, drawing the new matches gives way to a keystroke.
+    const show = () => startTransition(() => setRounds(count => count + 1));
     search.readRound(undecided, tracker.items.texts, stop.signal).then(
-      () => !stop.signal.aborted && setRounds(count => count + 1),
+      () => !stop.signal.aborted && show(),
       () => {
         setFailed(search);
         toast({ message: t('filter.textUnreadable'), tone: 'danger' });
