@@ -25,6 +25,11 @@ function peopleIn(events: readonly ItemEvent[]): string {
     : t('alerts.people.many', { first, second, count: logins.length - 2 });
 }
 
+export const describeAlert = (event: AlertEvent, ci?: Ci): string =>
+  event.type === 'view'
+    ? t('alerts.entered', { name: viewName(event.view) })
+    : describeEvent(event, { ci });
+
 /** What one person did, less what goes without saying: the comment that holds a mention, or the opening that came with a request. */
 function actionsOf(events: ItemEvent[]) {
   const told = events.filter(one => !isComment(one)).map(sourceOf);
@@ -59,10 +64,7 @@ export function describeAlerts(events: readonly AlertEvent[], ci?: Ci) {
   const others = ranked
     .filter(event => !isByPerson(event))
     .map(event => ({
-      text:
-        event.type === 'view'
-          ? t('alerts.entered', { name: viewName(event.view) })
-          : describeEvent(event, { ci }),
+      text: describeAlert(event, ci),
       rank: rankOf(event),
     }));
   return sortBy([...deeds, ...others], ['rank'])

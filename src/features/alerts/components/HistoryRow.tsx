@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { HistoryEntry, Outcome } from '../../../core/alerts';
 import { useTranslation } from '../../../i18n';
-import { describeAlerts } from '../../../i18n/describeAlerts';
+import { describeAlert } from '../../../i18n/describeAlerts';
 import { useTimeText, withEmoji } from '../../../shared/item';
 import { useOpenItem } from '../../../shared/navigation';
 import { space, stylesHook, type Tone } from '../../../shared/theme';
@@ -65,7 +65,7 @@ export function HistoryRow({ entry, onFewer }: Props) {
         <Text variant="label" numberOfLines={2}>
           {withEmoji(title)}
         </Text>
-        <Text variant="caption">{describeAlerts([event], ci)}</Text>
+        <Text variant="caption">{describeAlert(event, ci)}</Text>
       </Touchable>
       <View style={[styles.line, styles.outcome]}>
         <Chip label={t(`alerts.outcomes.${outcome}`)} {...looks[outcome]} />
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   },
   ref: { flex: 1 },
   words: { gap: 3, paddingTop: space.gutter, paddingHorizontal: space.gutter },
-  outcome: { minHeight: 40, paddingLeft: space.gutter },
+  outcome: { minHeight: 40, alignContent: 'center', paddingLeft: space.gutter },
 });
 
 const useStyles = stylesHook(({ colors }) => ({
