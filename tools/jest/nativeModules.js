@@ -25,7 +25,6 @@ jest.mock('../../src/platform/specs/NativeKeys', () => ({
   NativeKeys: { setKeys: jest.fn(), onKey: jest.fn(() => ({ remove() {} })) },
 }));
 
-// This library ships no stand-in.
 // Stand-ins of our own.
 jest.mock('react-native-background-fetch', () => ({
   NETWORK_TYPE_ANY: 1,

@@ -3,6 +3,7 @@ import { followSummary } from '../../core/summary';
 import { createTracker } from '../../core/tracker';
 import { setLanguage, t } from '../../i18n';
 import { surfaces } from '../../platform/surfaces';
+import { letDraw } from '../../platform/drawing';
 import { systemLanguage } from '../../platform/locale';
 import { notifier } from '../../platform/notifier';
 import { secrets } from '../../platform/secrets';
@@ -13,6 +14,7 @@ export const tracker = createTracker({
   storage,
   secrets,
   now: () => Date.now(),
+  letDraw,
 });
 
 // First, because the followers after it write words even when no screen is mounted.

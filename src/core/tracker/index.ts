@@ -30,6 +30,8 @@ interface Ports {
   secrets: Secrets;
   now: Clock;
   adapter?: AxiosAdapter;
+  /** Awaited between the first rows and the rest. */
+  letDraw?: () => Promise<void>;
 }
 
 type SettingsPatch = Partial<Settings>;
@@ -40,7 +42,13 @@ const needsMoreData = (before: Settings, after: Settings) =>
   !coversAll(scopeOf(before), scopeOf(after));
 
 /** The whole app without its screens. There is one, shared by the screens and the background task. */
-export function createTracker({ storage, secrets, now, adapter }: Ports) {
+export function createTracker({
+  storage,
+  secrets,
+  now,
+  adapter,
+  letDraw,
+}: Ports) {
   const state = new State(storage, now);
   const { store } = state;
   const connections = createConnections(store, secrets, now, adapter);
@@ -50,7 +58,7 @@ export function createTracker({ storage, secrets, now, adapter }: Ports) {
   let opening: Promise<void> | undefined;
 
   const load = () =>
-    (opening ??= openStore(state, now()).catch(() => {
+    (opening ??= openStore(state, now(), letDraw).catch(() => {
       opening = undefined;
       state.report({ phase: 'unreadable' });
     }));
