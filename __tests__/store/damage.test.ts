@@ -116,9 +116,10 @@ test('a server is lost only if its copy is too, and then nothing of it stays', a
 test('damage to what release 1 stored is reported or refetched likewise', async () => {
   const { h, w, recorded } = await leftByRelease1('inUse');
   for (const key of h.storage.values.keys())
-    if (/\/rows\/.*1\/0$|\/marks\/.*1\/12$/.test(key))
+    if (/\/rows\/.*1\/0$|\/marks\/.*1\/12$|\/repos$/.test(key))
       h.storage.values.set(key, '[{');
   await h.tracker.open();
+  expect(h.item(w.answered).section).toBe('participated');
   await h.sync();
 
   expect(told(h)).toMatchObject([{ choice: 'marks' }]);

@@ -50,6 +50,7 @@ describe('a device in use', () => {
     w.building.check('build', 'FAILURE');
     w.answered.comment('ada', 'One more thing');
     w.read.assign('me');
+    w.silenced.comment('ada', 'Psst');
     w.app.openIssue({ number: 900, body: 'For @me' });
     await h.sync();
 

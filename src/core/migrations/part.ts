@@ -7,16 +7,20 @@ export interface StoredData {
     keys: readonly string[],
     damaged?: NoInfer<T>,
   ): Promise<(T | undefined)[]>;
+  /** What follows the prefix in each key that has it. */
+  keysUnder(prefix: string): Promise<string[]>;
   set(key: string, value: unknown): void;
   remove(key: string): void;
 }
+
+export type OldData = Pick<StoredData, 'read' | 'keysUnder'>;
 
 /** A piece of a migration. Its changes are saved together and exactly once. If it throws, none is. */
 export type MigrationPart = (data: StoredData) => Promise<void>;
 
 /** Lists the parts that lead from one format to the next. Asked again half-way, it must list the same. */
 export type Migration = (
-  data: Pick<StoredData, 'read'>,
+  data: OldData,
   now: number,
 ) => Promise<MigrationPart[]>;
 

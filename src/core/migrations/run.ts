@@ -5,7 +5,7 @@ import { slot, type Draft } from '../store/slot';
 import { formatSlot } from '../store/slots';
 import type { Store } from '../store/store';
 import { isTextKey } from '../store/texts';
-import type { MigrationPart, StoredData } from './part';
+import type { MigrationPart, OldData } from './part';
 
 /** How many stored texts give way each time that a write finds no room. */
 const TEXTS_PER_TRY = 200;
@@ -18,7 +18,8 @@ const progressSlot = (format: number) =>
     objectWith({ done: isNumber, removed: listOf(isString) }),
   );
 
-export const readerOf = (store: Store): Pick<StoredData, 'read'> => ({
+export const readerOf = (store: Store): OldData => ({
+  keysUnder: prefix => store.keysUnder(prefix),
   read: async <T>(keys: readonly string[], damaged?: T) =>
     (await store.read(keys)).map(text =>
       text === null ? undefined : ((parseJson(text) as T) ?? damaged),

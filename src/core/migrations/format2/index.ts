@@ -3,12 +3,10 @@ import { unfilteredMe } from '../../model/me';
 import { repoKey } from '../../model/repository';
 import type { Server } from '../../model/server';
 import { isObject, isString, listOf } from '../../store/shapes';
-import { convert, removal, type Migration, type StoredData } from '../part';
+import { convert, removal, type Migration, type OldData } from '../part';
 import { alertDeliveries, alertHistory, quietDays } from './alerts';
 import { repository } from './repository';
 import { views } from './views';
-
-type OldData = Pick<StoredData, 'read'>;
 
 const withTeams = (server: Server): Server => ({
   ...server,
@@ -24,6 +22,14 @@ async function readServers(data: OldData) {
   return Array.isArray(servers) ? servers.filter(isObject) : [];
 }
 
+/** If the list is damaged, the stored repositories stand in for it. */
+async function readRepoIds(data: OldData, serverId: string) {
+  const [ids = []] = await data.read([`s/${serverId}/kept/repos`], null);
+  return listOf(isString)(ids)
+    ? (ids as string[])
+    : (await data.keysUnder(`s/${serverId}/kept/repo/`)).sort();
+}
+
 export const isFormat1 = async (data: OldData) =>
   (await readServers(data)).some(({ teams }) => !teams);
 
@@ -32,8 +38,8 @@ export const toFormat2: Migration = async (data, now) => {
   const servers = await readServers(data);
   const [settings] = await data.read<{ silencedRepos?: unknown }>(['settings']);
   const silenced = orNone(settings?.silencedRepos);
-  const repoIds = await data.read(
-    servers.map(({ id }) => `s/${id}/kept/repos`),
+  const repoIds = await Promise.all(
+    servers.map(({ id }) => readRepoIds(data, id)),
   );
 
   const ofServers = servers.flatMap((server, index) => {
@@ -45,7 +51,7 @@ export const toFormat2: Migration = async (data, now) => {
         omit(old, ['ciTurn']),
       ),
       alertHistory(serverId),
-      ...orNone(repoIds[index])
+      ...(repoIds[index] ?? [])
         .map(id => ({ serverId, id }))
         .map(ref => repository(ref, me, silenced.includes(repoKey(ref)), now)),
     ];
