@@ -89,6 +89,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await connectToBusyWorld({ app, github, clock });
       await audit(app, 'pull requests');
       for (const name of ['Sort', 'Repo', 'Label', 'Author', 'State']) {
+        await app.field('Filter').focus();
         await auditSheet(app, page, app.button(name));
       }
       await app.field('Filter').fill('is:nonsense nothing');
@@ -126,7 +127,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
         Repositories: ['acme/old', 'Set all', 'Add repository'],
         Display: ['Title lines'],
         SavedViews: ['Edit '],
-        Notifications: ['New comment', 'Choose repositories'],
+        Notifications: ['New comment', 'Choose a repository'],
       };
 
       await settings.open();
@@ -182,6 +183,7 @@ test('the main job can be done with the keyboard alone', async ({
   await keyboard.type('ghp_fake\n');
   await expect.poll(() => alerts.badge).toBe(1);
 
+  await tabTo(app.field('Filter'));
   await tabTo(app.button('State'));
   await keyboard.press('Tab');
   await expect(page.getByTestId('view:all')).toBeFocused();
