@@ -75,3 +75,107 @@ test('what happened while a repository was hidden is silent, though search was r
 
   expect([h.item(issue).unreadCount, h.heard()]).toEqual([1, []]);
 });
+
+test('a mention made while a repository was hidden does not bring back its history', async () => {
+  const issue = repo.openIssue().comment('other', 'Old').item;
+  await h.connect();
+  await show('issue', 'hidden');
+  issue.comment('other', 'Hi @me');
+  await h.sync();
+  await show('issue', 'all');
+  await h.sync();
+
+  expect(h.item(issue).unreadCount).toBe(1);
+});
+
+describe('a snooze until someone replies ends', () => {
+  async function snoozed(issue) {
+    await h.connect();
+    await h.sync();
+    await h.tracker.items.snooze([h.item(issue).key], 'reply');
+    return issue;
+  }
+
+  test('though the reply comes with a reopening', async () => {
+    const issue = await snoozed(repo.openIssue().close());
+    issue.reopen().comment();
+    await h.sync();
+
+    expect(h.item(issue).snoozedUntil).toBeNull();
+  });
+
+  test('though the cache was cleared', async () => {
+    repo.openIssue();
+    const issue = await snoozed(h.github.ago(HOUR, () => repo.openIssue()));
+    await h.tracker.clearCache();
+    issue.comment();
+    await h.sync();
+
+    expect(h.item(issue).snoozedUntil).toBeNull();
+  });
+});
+
+test('a reply to my review without text alerts, though search was late with both', async () => {
+  repo.watched = false;
+  const pull = h.github.ago(HOUR, () => repo.openPull());
+  h.github.searchLag = HOUR / 2;
+  await h.connect();
+  pull.review('me', 'COMMENTED');
+  pull.comment();
+  await h.sync();
+  h.clock.advance(HOUR);
+  await h.sync();
+
+  expect(h.heard()).toEqual(['#1: comment other']);
+});
+
+test('a request to my team on my own pull request is no request to me', async () => {
+  h.github.addTeam('acme/core', { members: ['me'] });
+  const pull = repo.openPull({ by: 'me' });
+  await h.connect();
+  pull.requestReview('acme/core');
+  await h.sync();
+
+  expect(h.item(pull)).toMatchObject({
+    turn: null,
+    unseen: false,
+    waiting: { on: 'reviewers', who: ['acme/core'] },
+  });
+  expect(h.heard()).toEqual([]);
+});
+
+test('a conflict alerts in the sync that finds a new team', async () => {
+  const pull = repo.openPull({ by: 'me' });
+  await h.connect();
+  h.github.addTeam('acme/core', { members: ['me'] });
+  pull.conflict();
+  await h.sync({ watchList: true });
+
+  expect(h.heard()).toEqual(['#1: conflict']);
+});
+
+test('my review does not answer a push in its own second', async () => {
+  const pull = repo.openPull();
+  await h.connect();
+  pull.review('me', 'CHANGES_REQUESTED');
+  pull.push();
+  await h.sync();
+
+  expect(h.heard()).toEqual(['#1: newCommits other']);
+});
+
+test('refused searches for many teams leave a background run time for the rest', async () => {
+  for (let index = 0; index < 30; index++)
+    h.github.addTeam(`acme/team${index}`, { members: ['me'] });
+  const issue = repo.openIssue();
+  await h.connect();
+  await h.sync();
+  Object.assign(h.github, { searchRefused: true, slow: h.clock.advance });
+  issue.assign('me');
+  await h.tracker.sync({
+    trigger: 'background',
+    deadline: h.clock.time + 25_000,
+  });
+
+  expect(h.heard()).toEqual(['#1: assignment other']);
+});

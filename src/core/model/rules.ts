@@ -39,11 +39,14 @@ export function partOf(event: ItemEvent, row: Row): Part {
 export const isAssigned = (row: Row, { login }: Me) =>
   row.assignees?.includes(login) === true;
 
-/** The user's login, or else one of their teams, if it is asked to review. */
-export function whoIsAsked({ pull }: Row, me: Me) {
-  const requested = pull?.requested;
-  return requested && namesOf(me).find(name => requested.includes(name));
+/** Those of the user's login and teams that are asked to review. Nobody reviews their own pull request for a team. */
+export function askedNames(row: Row, me: Me) {
+  const requested = row.pull?.requested;
+  if (!requested || isByMe(row, me)) return [];
+  return namesOf(me).filter(name => requested.includes(name));
 }
+
+export const whoIsAsked = (row: Row, me: Me) => askedNames(row, me).at(0);
 
 export const isMentioned = (row: Row, me: Me) =>
   row.events.some(event => event.type === 'mention' && concernsMe(event, me));

@@ -2,8 +2,8 @@ import type { Action, Fetched } from '../../github/toItem';
 import { present } from '../../model/collections';
 import { eventId, type ActionType, type ItemEvent } from '../../model/event';
 import type { Authored, Row } from '../../model/item';
-import { isByMe, namesOf, type Me } from '../../model/me';
-import { isAssigned } from '../../model/rules';
+import { isByMe, type Me } from '../../model/me';
+import { askedNames, isAssigned } from '../../model/rules';
 import { covers } from '../../model/scope';
 import { OVERLAP_MS } from '../../model/time';
 import { hasNewCommits } from '../../model/turn';
@@ -94,7 +94,7 @@ export function actionEvents(
   }
 
   function newCommits(): ItemEvent {
-    const id = eventId(row.pull?.myReview?.id, 'commits');
+    const id = eventId('newCommits', row.pull?.myReview?.id);
     const known = earlier('newCommits');
     return known?.id === id
       ? known
@@ -111,10 +111,8 @@ export function actionEvents(
       ending(row.state === 'merged' ? 'merge' : 'close'),
     ]);
 
-  const { draft, inMergeQueue, requested = [] } = row.pull ?? {};
-  const asked = draft
-    ? []
-    : namesOf(me).filter(name => requested.includes(name));
+  const { draft, inMergeQueue } = row.pull ?? {};
+  const asked = draft ? [] : askedNames(row, me);
   return present([
     ...lasting,
     eventFor('reopen', previous && previous.state !== 'open'),

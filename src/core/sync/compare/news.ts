@@ -17,7 +17,9 @@ export const involvedSince = (row: Row, me: Me) =>
     event =>
       isByMe(actorOf(event), me) ||
       (INVOLVING.includes(event.type) && concernsMe(event, me)),
-  )?.at ?? Infinity;
+  )?.at ??
+  row.myReply?.at ??
+  Infinity;
 
 export const earliestNews = ({
   since = Infinity,

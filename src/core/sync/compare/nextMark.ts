@@ -10,6 +10,7 @@ import {
 } from '../../model/mark';
 import { actorOf, isByMe, type Me } from '../../model/me';
 import { concernsMe } from '../../model/rules';
+import { covers } from '../../model/scope';
 import { DAY_MS } from '../../model/time';
 import { reasonsOf } from '../../model/turn';
 import { involvedSince } from './news';
@@ -32,8 +33,12 @@ interface Viewpoint {
 }
 
 /** For an item that is new to this device, gives a test that overrules the read line, or else is undefined. */
-function firstSight({ row, news, since }: Comparison, { me, now }: Viewpoint) {
-  const waits = row.state === 'open' && involvedSince(row, me) <= since;
+function firstSight(
+  line: ReadLine,
+  { row, news }: Comparison,
+  { me, now }: Viewpoint,
+) {
+  const waits = row.state === 'open' && involvedSince(row, me) <= line.after;
   // A closed item may have been here before, and read, with a mark that has gone since.
   const wasClosed =
     row.state !== 'open' || news.some(({ type }) => type === 'reopen');
@@ -52,7 +57,8 @@ function nextLine(
   viewpoint: Viewpoint,
 ) {
   const { previous, row, news } = comparison;
-  const overrule = previous || isOwn ? null : firstSight(comparison, viewpoint);
+  const overrule =
+    previous || isOwn ? null : firstSight(line, comparison, viewpoint);
   const known = new Set(previous?.events.map(({ id }) => id));
   const fresh = new Set(news);
 
@@ -81,10 +87,10 @@ function endsSnooze(mark: Partial<Mark>, comparison: Comparison, me: Me) {
   const news = comparison.news.filter(event => concernsMe(event, me));
   if (!mark.muted && news.some(({ type }) => type === 'mention')) return true;
   if (typeof mark.snoozedUntil !== 'string') return false;
-  if (row.state !== previous?.state) return row.state !== 'open';
+  if (row.state !== 'open' && row.state !== previous?.state) return true;
   if (mark.snoozedUntil === 'reply')
     return news.some(one => !one.bot && (isComment(one) || isVerdict(one)));
-  const isPending = ({ pull }: Row) => pull?.ci?.state === 'pending';
+  const isPending = (one?: Row) => one?.pull?.ci?.state === 'pending';
   return (
     (isPending(previous) && !isPending(row)) ||
     news.some(({ type }) => type === 'status')
@@ -104,7 +110,9 @@ export function nextMark(
   const replied =
     previous &&
     row.myReply?.id !== previous.myReply?.id &&
-    (row.myReply?.at ?? 0) >= previous.updatedAt;
+    // Only a row that had the comments can tell that one in its last second is new.
+    (row.myReply?.at ?? 0) >
+      previous.updatedAt - Number(covers(previous.scope, 'comments'));
   const hasNewReason = () =>
     reasonsOf(row, me).some(({ events }) =>
       events.some(event => isUnread(event, read)),

@@ -58,11 +58,13 @@ function statesOf(row: Row, me: Me): Omit<ItemEvent, 'at'>[] {
 }
 
 /** Whether a row could have shown this type of event. If not, finding it now is no change. */
-function couldShow({ scope, pull }: Row, { type }: Pick<ItemEvent, 'type'>) {
+function couldShow(row: Row, { type }: Pick<ItemEvent, 'type'>, me: Me) {
+  const { scope, pull } = row;
   if (type === 'status')
     return covers(scope, 'statuses') && pull?.ci && !pull.ci.denied;
   return (
-    covers(scope, 'basics') && (type === 'conflict' || covers(scope, 'reviews'))
+    isByMe(row, me) &&
+    (type === 'conflict' ? scope !== 0 : covers(scope, 'reviews'))
   );
 }
 
@@ -94,7 +96,7 @@ export function withStatus(
   );
   const added = states
     .filter(({ id }) => !held.includes(id) && !kept.some(one => one.id === id))
-    .filter(state => before && couldShow(before, state))
+    .filter(state => before && couldShow(before, state, me))
     .map(state => ({ ...state, at: now }));
   return { ...next, events: [...kept, ...added] };
 }

@@ -113,6 +113,8 @@ export async function searchMine(
         if (caughtUp) merge(draft, slot, { searchedAt: connection.openedAt });
       });
       await afterRequest();
+      // More refusals would only use up a short run.
+      if (group.every(({ terms }) => failed.get(terms) === 'refused')) return;
     }
   }
 
