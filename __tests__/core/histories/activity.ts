@@ -56,6 +56,13 @@ export const ACTIVITY = {
   hideComment: onComment(comment => comment.hide()),
   open: (_, item, n) => openItem(item.repo, n),
   deleteItem: (_, item) => item.world.items.length > 1 && item.delete(),
+  transfer(_, item, n) {
+    const target = pick(item.world.repos, n);
+    // The fake leaves out when a text was edited.
+    const isPlain = [item, ...item.replies].every(post => !post.lastEditedAt);
+    if (target !== item.repo && isOpen(item) && isPlain)
+      item.transfer?.(target, pick(PEOPLE, n));
+  },
   label: (_, item) => item.label('bug'),
   closeOrReopen: (_, item, n) =>
     item[isOpen(item) ? 'close' : 'reopen'](pick(PEOPLE, n)),
@@ -108,6 +115,10 @@ export const ACTIVITY = {
     pull[n % 4 ? 'check' : 'status'](n % 5 ? 'build' : 'lint', state);
   }),
 
+  joinOrLeaveTeam(_, { world }) {
+    const team = world.teams.find(({ name }) => name === 'acme/web');
+    team.members = team.members.includes('me') ? ['third'] : ['third', 'me'];
+  },
   refuseSearch: (_, { world }) => (world.searchRefused = !world.searchRefused),
   singleSignOn(scene, { repo }) {
     if (repo.watched) return;

@@ -1,5 +1,5 @@
 /** Which alerts must come, and which must not. An event is `due` if it must be told, and undefined if it may be. */
-import { same } from './checks';
+import { newsIn, same } from './checks';
 import { nameOf, POLLED } from './events';
 import { commentsOf, mentions, roleIn, verdictsOf, whoIsAsked } from './facts';
 import { all, any, perhaps } from './maybe';
@@ -9,15 +9,27 @@ const isBotTalk = ({ type, actor, team }) =>
   isBot(actor) && (type === 'comment' || (type === 'mention' && !!team));
 
 /** What "Involving me" lets through. */
-function isAboutMe(model, item, { type }) {
+function isAboutMe(model, item, { type, actor }) {
   const { login } = model;
   const role = roleIn(item, { login, teams: [] });
   if (type === 'mention') return true;
-  if (/status|approval|changesRequested/.test(type)) return role === 'mine';
+  if (/status|approval|changesRequested|dequeued/.test(type))
+    return role === 'mine';
   const approved = verdictsOf(item).some(
     ({ author, state }) => author === login && state === 'APPROVED',
   );
-  if (type === 'merge' && approved) return perhaps(!model.settings.syncReviews);
+  const isAside =
+    type === 'comment' &&
+    actor !== item.author &&
+    whoIsAsked(item, model.me()).length === 0 &&
+    !commentsOf(item).some(({ author }) => author === login);
+  if (
+    role !== 'mine' &&
+    approved &&
+    model.settings.syncReviews &&
+    (type === 'merge' || isAside)
+  )
+    return false;
   const alone = { login, teams: [] };
   const talksToMe =
     role === 'participated' ||
@@ -33,7 +45,11 @@ function isAboutMe(model, item, { type }) {
 function isLoud(model, item, event) {
   const { type } = event;
   const { alertNewItem, alertComment } = model.settings;
-  const reach = { newItem: alertNewItem, comment: alertComment }[type];
+  const reach = {
+    newItem: alertNewItem,
+    moved: alertNewItem,
+    comment: alertComment,
+  }[type];
 
   return all(
     model.isActive(item),
@@ -41,11 +57,8 @@ function isLoud(model, item, event) {
     model.isListed(item) || perhaps(model.isVisible(item)),
     model.isKept(item) || undefined,
     model.isUnread(event),
-    any(
-      reach === 'all',
-      isAboutMe(model, item, event) || perhaps(model.involves(item)),
-    ),
-    !isBotTalk(event) || undefined,
+    any(reach === 'all', isAboutMe(model, item, event)),
+    !isBotTalk(event),
   );
 }
 
@@ -58,8 +71,6 @@ export function applyRules(model) {
   }
 }
 
-export const newsIn = post => post.news ?? (post.item ? [post] : []);
-
 /** Notes that an event was told. False if it had been before. */
 function tell(model, item, event) {
   const copy = model.copy(item);
@@ -70,11 +81,13 @@ function tell(model, item, event) {
   );
   const told = events.findLast(one => one.toldAs === toldAs);
   if (told) return told !== events.at(-1) && !POLLED.includes(event.type);
-  const match = events.findLast(one => !one.toldAs && one.due !== false);
+  const match = events.findLast(
+    one => !one.toldAs && (one.due !== false || one.toldEarlier),
+  );
   if (!match)
     same(`${item.ref} ${name}`, null, `a wrong alert for ${model.login}`);
   match.toldAs = toldAs;
-  return true;
+  return !(match.toldEarlier && match.id);
 }
 
 /** Nothing was told since the last call that should not be, and no sound came without something new. */
@@ -110,7 +123,9 @@ export function holdBack(model, earlier) {
 export function checkNoneMissing(model) {
   for (const item of model.github.items) {
     const arrived = model.events(item).filter(event => event.arrived);
-    const missing = arrived.filter(({ due, toldAs }) => due && !toldAs);
+    const missing = arrived.filter(
+      one => one.due && !one.toldAs && !one.toldEarlier,
+    );
     same(
       missing.map(({ key }) => key),
       [],

@@ -13,6 +13,9 @@ export function same(actual, expected, what) {
     assert.deepEqual(...texts.map(text => JSON.parse(text)));
 }
 
+export const newsIn = post =>
+  post.item ? [post] : [...(post.news ?? []), ...(post.earlier ?? [])];
+
 /** Where a choice may have gone either way, the model takes the app's answer, which must hold from then on. */
 export function learnMarks(h, model) {
   for (const [item, mark] of model.marks) {
@@ -123,7 +126,7 @@ export function checkTotals({ h, models }) {
   same([h.badge(), h.notifier.badge], [counted.size, counted.size], 'badge');
 
   const stale = [...h.notifier.tray.values()]
-    .flatMap(post => post.news ?? (post.item ? [post] : []))
+    .flatMap(newsIn)
     .flatMap(({ item, events }) => {
       const model = models.find(({ id }) => id === item.server.id);
       if (model.github.repos.some(repo => repo.ssoHidden)) return [];

@@ -21,7 +21,13 @@ function read(model, item, listed, saved) {
     const isPlain = event.type === 'comment' && model.settings.syncComments;
     const had =
       event.arrived ?? (isPlain ? shown?.includes(event.name) : undefined);
-    event.unread = when(all(saved, had), false, event.unread);
+    // What the app could not see, but is older than what it showed, may be read with that.
+    const isUnclear = event.cut || (!event.arrived && event.silent !== false);
+    event.unread = when(
+      all(saved, isUnclear ? undefined : had),
+      false,
+      event.unread,
+    );
   }
 }
 

@@ -109,6 +109,7 @@ function fromTimeline(item, me) {
   return [
     item.assignees.includes(me.login) &&
       event('assignment', last('Assigned', me.login)),
+    event('moved', last('Transferred')),
     item.state === 'MERGED' && event('merge', last('Merged'), ending),
     item.state === 'CLOSED' && event('close', last('Closed'), ending),
     ...(isOpen(item)
@@ -135,7 +136,8 @@ function undated(item, me, { syncStatuses }) {
       actor: item.author,
       option: 'syncReviews',
     },
-    (ci === 'failure' || (ci === 'success' && !hasConflict(item))) && {
+    (ci === 'failure' || ci === 'success') && {
+      untested: ci === 'success' && hasConflict(item),
       type: 'status',
       ci,
       instance: item.head.serial,

@@ -23,7 +23,9 @@ export const mentions = (post, me) =>
   post.author !== me.login && namesOf(me).includes(MENTIONS[post.body]);
 
 export const whoIsAsked = (item, me) =>
-  namesOf(me).filter(name => item.reviewRequests?.includes(name));
+  namesOf(me).filter(
+    name => item.author !== me.login && item.reviewRequests?.includes(name),
+  );
 
 const isMine = (item, { login }) =>
   item.author === login || item.assignees.includes(login);

@@ -12,7 +12,7 @@ export function followMark(model, item, seen, arrivals) {
         .map(event => all(event.news, model.concerns(event))),
     );
   const isPending = model.ci(item) === 'pending';
-  const closes = all(!isOpen(item), copy.wasOpen);
+  const closes = all(!isOpen(item), copy.state && copy.state !== item.state);
   const ends = {
     reply: any(
       closes,
@@ -54,6 +54,6 @@ export function followMark(model, item, seen, arrivals) {
   );
   mark.until = when(all(seen, wakes), null, mark.until);
   mark.done = when(all(seen, hasNewReason), false, mark.done);
-  copy.wasOpen = when(seen, isOpen(item), copy.wasOpen);
+  copy.state = when(seen, item.state, copy.state);
   copy.wasPending = when(seen, isPending, copy.wasPending);
 }

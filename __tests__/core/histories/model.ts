@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit';
 import { DAY } from '../../support/harness';
 import { ciOf, isOpen, kindOf, namesMe, roleIn } from './facts';
 import { all, any, not, perhaps } from './maybe';
@@ -5,7 +6,7 @@ import { all, any, not, perhaps } from './maybe';
 export const WEEK = 7 * DAY;
 
 const MAKES_UNSEEN =
-  /newItem|assignment|reviewRequest|approval|changesRequested|merge|close|reopen/;
+  /newItem|moved|assignment|reviewRequest|approval|changesRequested|merge|close|reopen/;
 
 const lookUp = (map, key, initial) =>
   map.get(key) ?? map.set(key, initial()).get(key);
@@ -16,6 +17,8 @@ export class Model {
   marks = new Map();
   copies = new Map();
   teamsOff = new Set();
+  /** A team that I have left counts until the app next reads the teams. */
+  teamsLastRead = [];
   /** Whether the last sync searched. */
   searching = false;
   /** The last search was between these times. */
@@ -58,7 +61,7 @@ export class Model {
 
   everyTeam = () => ({
     login: this.login,
-    teams: this.github.teamsOf(this.login),
+    teams: union(this.github.teamsOf(this.login), this.teamsLastRead),
   });
   me = () => ({
     login: this.login,

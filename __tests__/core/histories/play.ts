@@ -1,5 +1,5 @@
 import { DAY, HOUR } from '../../support/harness';
-import { ACTIVITY, pick } from './activity';
+import { ACTIVITY } from './activity';
 import {
   applyRules,
   checkNoneMissing,
@@ -8,18 +8,13 @@ import {
 } from './alertModel';
 import { checkLists, checkTotals, learnMarks, same } from './checks';
 import { CHOICES } from './choices';
-import { connect, formOf, setScene } from './scene';
+import { aim, connect, formOf, setScene } from './scene';
 import { noteFindable, seeItem, seeSync } from './sight';
 import { disarm, TROUBLES } from './troubles';
+import { upgrade } from './upgrade';
 
 const RUN_LIMIT = 25_000;
 const MOST_RUNS = 30;
-
-/** The account and the item that a step is about. */
-function aim({ models }, { account = 0, target = 0 }) {
-  const model = pick(models, account);
-  return [model, pick(model.github.items, target)];
-}
 
 /** Runs some work of the app's through its trouble, and starts the app again if that killed it. */
 async function endure(scene, step, work) {
@@ -74,14 +69,18 @@ function interleave(scene, step, nth, kind) {
   return () => left < 0;
 }
 
-/** The app says that it is doing without the watch list or the teams. */
+/** The app reads the teams daily, and neither them nor the watch list while REST calls are paused. */
 const lacksRest = ({ h, models }) =>
-  models.some(model => {
-    const { restPausedUntil, teamsProblem } = h.status(model);
-    return restPausedUntil > model.now() || teamsProblem;
+  models.some((model, index) => {
+    const { teams } = h.tracker.snapshot().servers[index];
+    const { restPausedUntil, teamsAt } = h.status(model);
+    const isBehind =
+      (teamsAt || teams.length > 0) &&
+      teams.join() !== model.github.teamsOf(model.login).sort().join();
+    return restPausedUntil > model.now() || isBehind;
   });
 
-/** True if it was whole: it ran to its end, and nothing disturbed it. */
+/** Gives 'whole' if it ran to its end and nothing disturbed it, or else its outcome. */
 async function sync(scene, step) {
   const { h, models, worlds } = scene;
   const { n = 0, trouble, meanwhile, cut, daily, background } = step;
@@ -97,7 +96,12 @@ async function sync(scene, step) {
     meanwhile && !trouble
       ? interleave(scene, meanwhile, n % 6, kind)
       : undefined;
-  const lacked = lacksRest(scene);
+  kind.lacksRest = lacksRest(scene);
+  h.tracker
+    .snapshot()
+    .servers.forEach(
+      ({ teams }, index) => (models[index].teamsLastRead = teams),
+    );
   let run;
   const { troubled } = await endure(scene, step, async () => {
     run = await h.tracker.sync(
@@ -106,16 +110,14 @@ async function sync(scene, step) {
         : { trigger: 'pull' },
     );
   });
+  kind.lacksRest ||=
+    lacksRest(scene) || models.some(one => !h.status(one).teamsAt);
   const whole =
-    !troubled &&
-    !disturbed?.() &&
-    !lacked &&
-    !lacksRest(scene) &&
-    run.outcome === 'done';
+    !troubled && !disturbed?.() && !kind.lacksRest && run.outcome === 'done';
   models.forEach(model =>
     seeSync(model, { ...kind, whole: whole || undefined }),
   );
-  if (!whole) return false;
+  if (!whole) return run?.outcome;
   for (const model of models) {
     learnMarks(h, model);
     checkLists(h, model, kind);
@@ -124,7 +126,7 @@ async function sync(scene, step) {
   checkPosts(scene);
   models.forEach(checkNoneMissing);
   checkTotals(scene);
-  return true;
+  return 'whole';
 }
 
 const pasteToken = ({ h }, model) =>
@@ -146,7 +148,7 @@ async function mend(scene) {
 async function settle(scene) {
   scene.h.clock.advance(2 * DAY);
   if (lacksRest(scene)) await sync(scene, {});
-  same(await sync(scene, { daily: true }), true, 'a whole sync');
+  same(await sync(scene, { daily: true }), 'whole', 'the daily sync');
 }
 
 export const APP_STEPS = {
@@ -154,7 +156,11 @@ export const APP_STEPS = {
   settle,
   /** Each run is too short for the slow server, but must get further than the last. */
   async backgroundRuns(scene) {
-    for (let runs = 1; !(await sync(scene, { background: true })); runs++)
+    for (
+      let runs = 1;
+      (await sync(scene, { background: true })) === 'stopped';
+      runs++
+    )
       same(runs < MOST_RUNS, true, 'background runs come to an end');
   },
   restart: (scene, step) => endure(scene, step, () => scene.device.launch()),
@@ -169,9 +175,9 @@ export const APP_STEPS = {
     endure(scene, step, () => pasteToken(scene, aim(scene, step)[0])),
 };
 
-export async function play({ steps, firstSync, pace, ...plan }) {
-  const scene = setScene(plan);
-  await connect(scene, plan);
+export async function play({ steps, firstSync, pace, past, ...plan }) {
+  const scene = setScene({ ...plan, ...past });
+  await (past ? upgrade(scene, past, plan) : connect(scene, plan));
   afterStep(scene);
   for (const step of [{ name: 'sync', ...firstSync }, ...steps]) {
     const { name } = step;

@@ -41,19 +41,18 @@ const stepOf = name => ({
   n: fc.nat(59),
 });
 
-const activity = stepOf(
-  weighted(ACTIVITY, {
-    comment: 6,
-    mention: 3,
-    edit: 2,
-    closeOrReopen: 2,
-    assign: 2,
-    ci: 4,
-    review: 4,
-    requestReview: 3,
-    wait: 5,
-  }),
-);
+const WEIGHTS = {
+  comment: 6,
+  mention: 3,
+  edit: 2,
+  closeOrReopen: 2,
+  assign: 2,
+  ci: 4,
+  review: 4,
+  requestReview: 3,
+  wait: 5,
+};
+const activity = stepOf(weighted(ACTIVITY, WEIGHTS));
 const choice = stepOf(
   weighted(CHOICES, {
     read: 3,
@@ -96,7 +95,7 @@ const habits = sometimes(
   ),
 );
 
-const withHabits = ([{ steps, ...rest }, names]) => ({
+const withHabits = ({ steps, ...rest }, names) => ({
   ...rest,
   steps: steps.map((one, index) =>
     names && !(one.name in APP_STEPS)
@@ -105,13 +104,17 @@ const withHabits = ([{ steps, ...rest }, names]) => ({
   ),
 });
 
-const plan = fc.record({
+const world = {
   items: fc.array(fc.tuple(fc.nat(2), fc.nat(59)), {
     minLength: 1,
     maxLength: 6,
   }),
   quietRepos: fc.constantFrom(0, 0, 0, 9),
-  second: fc.constantFrom(undefined, undefined, 'server', 'account'),
+  second: fc.constantFrom(null, null, 'server', 'account'),
+};
+
+const plan = fc.record({
+  ...world,
   server: fc.record({
     searchLag: fc.constantFrom(0, 0, 5 * MINUTE, 3 * HOUR),
     searchCap: fc.constantFrom(1000, 1000, 12),
@@ -130,11 +133,66 @@ const plan = fc.record({
   steps: fc.array(step, { maxLength: 50, size: 'max' }),
 });
 
-export const history = fc.tuple(plan, habits).map(withHabits);
+const pastSteps = (names, maxLength) =>
+  fc.array(fc.record(stepOf(names)), { maxLength, size: 'max' });
+const pastActivity = weighted(ACTIVITY, {
+  ...WEIGHTS,
+  flood: 0,
+  skew: 0,
+  hideComment: 0,
+  singleSignOn: 0,
+  refuseSearch: 0,
+});
+const lastSync = fc.record({ name: fc.constant('sync'), killedAt: fc.nat(60) });
+const only = name => fc.constant({ name });
+
+/** What release 1 lives through before an upgrade. It ends in its first sync, or some time after a whole one. */
+const past = fc.record({
+  ...world,
+  quietRepos: fc.constant(0),
+  steps: fc
+    .oneof(
+      { weight: 1, arbitrary: fc.tuple(lastSync) },
+      {
+        weight: 5,
+        arbitrary: fc.tuple(
+          only('sync'),
+          pastSteps(
+            fc.oneof(
+              pastActivity,
+              pastActivity,
+              fc.constantFrom('sync', 'read', 'markUnread', 'mute', 'snooze'),
+            ),
+            20,
+          ),
+          only('sync'),
+          pastSteps(pastActivity, 4),
+          fc.oneof(fc.constant([]), lastSync, only('clearCache')),
+        ),
+      },
+    )
+    .map(parts => parts.flat()),
+});
+
+export const samplePasts = (seed, numRuns) =>
+  fc.sample(past, { seed, numRuns, unbiased: true });
+
+const history = pasts =>
+  fc
+    .tuple(plan, habits, sometimes(5, fc.nat(pasts.length - 1)))
+    .map(([each, names, index]) => ({
+      ...withHabits(each, names),
+      past: index,
+    }));
 
 /** Rejects with the seed and the shortest failing history that it can find. */
-export const playHistories = options =>
-  fc.assert(fc.asyncProperty(history, play), {
-    unbiased: true,
-    ...options,
-  });
+export const playHistories = (pasts, options) =>
+  fc.assert(
+    fc.asyncProperty(history(pasts), each =>
+      play({ ...each, past: pasts[each.past] }),
+    ),
+    {
+      unbiased: true,
+      ...options,
+    },
+  );

@@ -71,6 +71,12 @@ export function setScene(plan) {
   return scene;
 }
 
+/** The account and the item that a step is about. */
+export function aim({ models }, { account = 0, target = 0 }) {
+  const model = pick(models, account);
+  return [model, pick(model.github.items, target)];
+}
+
 /** What the user types into the server's form. */
 export const formOf = ({ host, token }) => ({
   bases: parseHost(host),

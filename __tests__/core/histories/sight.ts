@@ -61,9 +61,13 @@ function historyRule(model, item) {
   const [early, late] = [0, 1].map(end => involvedSince(model, item, end));
   const { from, to } = model.searched;
   const precedes = at => either(at <= from, at <= to);
+  const moved = model.events(item).find(({ type }) => type === 'moved');
+  // Only the timeline tells of a move, and that is read where it matters.
+  const seenToMove = (model.involves(item) && !moved?.cut) || undefined;
   const isHistory = at =>
     any(
       first,
+      all(at < moved?.at, seenToMove),
       all(
         not(listed),
         searched,
@@ -72,18 +76,22 @@ function historyRule(model, item) {
             ? at < model.firstSearchFrom || undefined
             : false,
           all(either(at < early, at < late), precedes(at)),
-          perhaps(precedes(at + 2 * DAY)),
+          perhaps(all(precedes(at), at + 2 * DAY <= Math.max(to, model.now()))),
         ),
       ),
     );
   return ({ type, at = item.createdAt, answered }) => ({
     history: isHistory(at),
-    waits: all(
-      type === 'comment' && isOpen(item) && at > model.now() - WEEK,
-      roleIn(item, model.me()) !== 'others',
-      either(isHistory(early), isHistory(late)),
-      not(answered),
-    ),
+    // Marks do not follow an issue to another repository.
+    waits:
+      at < moved?.at
+        ? undefined
+        : all(
+            type === 'comment' && isOpen(item) && at > model.now() - WEEK,
+            roleIn(item, model.me()) !== 'others',
+            either(isHistory(early), isHistory(late)),
+            not(answered),
+          ),
   });
 }
 
@@ -98,13 +106,16 @@ function updateEvents(model, item, seen) {
   }
   for (const event of now) {
     const earlier = copy.lapsed.findLast(({ key }) => key === event.key);
-    const isBack = earlier && (earlier.missed || !POLLED.includes(event.type));
+    const isBack =
+      (earlier && (earlier.missed || !POLLED.includes(event.type))) ||
+      (/^(ready|dequeued|reviewRequest)$/.test(event.type) &&
+        event.at <= copy.closedAt);
     const initial = isBack
       ? {
           silent: undefined,
           arrived: undefined,
           unread: undefined,
-          cut: earlier.cut || event.inTimeline,
+          cut: earlier?.cut || event.inTimeline,
         }
       : { silent: false, arrived: false, unread: true, due: false };
     copy.events.set(
@@ -112,6 +123,7 @@ function updateEvents(model, item, seen) {
       Object.assign(copy.events.get(event.key) ?? initial, event),
     );
   }
+  copy.closedAt = item.closedAt ?? copy.closedAt;
   if (seen) copy.lapsed.forEach(event => (event.missed = false));
 }
 
@@ -121,6 +133,8 @@ export function seeItem(model, item, sync) {
   const seen = all(sync.whole, reaches(model, item, sync));
   updateEvents(model, item, seen);
 
+  for (const event of model.events(item))
+    event.cut ||= sync.cut && event.inTimeline && !event.arrived;
   const rule = historyRule(model, item);
   const isOn = option => !model.isHidden(feed) && (settings[option] ?? true);
   const returns = all(model.isFollowed(feed), not(feed.live));
@@ -132,6 +146,11 @@ export function seeItem(model, item, sync) {
       .events(item)
       .flatMap(one => (one.arrived && copy.kept ? one.name : [])),
   );
+  // Only a search that works can tell when a hidden item came to involve me.
+  const lags = model.github.searchLag > 0 || model.github.searchRefused;
+  const passedOver = model.isHidden(feed)
+    ? all(sync.whole, copy.involved || !lags || undefined)
+    : seen;
   const arrivals = [];
   for (const event of model.events(item)) {
     const { option, at } = event;
@@ -139,8 +158,14 @@ export function seeItem(model, item, sync) {
     const skipped = polled && sync.background && !model.involves(item);
     const arrives = all(seen, isOn(option), !skipped || undefined);
     if (event.arrived !== true) {
-      event.silent = any(event.silent, all(sync.whole, !isOn(option)));
-      event.cut ||= sync.cut && event.inTimeline;
+      event.silent = any(
+        event.silent,
+        all(passedOver, !isOn(option)),
+        perhaps(
+          Boolean(sync.lacksRest && (event.team || at <= copy.updatedAt)),
+        ),
+      );
+
       event.undatable ||= event.editedIn && !hadText.has(event.editedIn);
       event.lastReply ??= lastReply;
     }
@@ -155,6 +180,8 @@ export function seeItem(model, item, sync) {
     const old = all(not(copy.known), any(history, tied));
     event.unread = when(all(seen, old), waits, event.unread);
     event.silent = any(event.silent, all(seen, old));
+    if (event.silent && !event.arrived && tied !== false)
+      event.unread = perhaps(event.unread);
     if (arrives !== false && event.arrived !== true) {
       const doubt = any(
         returns,
@@ -164,7 +191,7 @@ export function seeItem(model, item, sync) {
       );
       const news = event.undatable
         ? undefined
-        : all(not(event.silent), not(perhaps(doubt)));
+        : all(not(event.silent), not(perhaps(doubt)), !event.untested);
       if (event.type !== 'comment')
         event.unread = event.undatable
           ? undefined
@@ -192,6 +219,7 @@ export function seeItem(model, item, sync) {
     );
   }
   copy.current = seen;
+  copy.updatedAt = item.updatedAt;
   copy.kept = when(seen, model.isKept(item), copy.kept);
   copy.known = any(copy.known, all(seen, model.isKept(item)));
   copy.involved = when(seen, model.involves(item), copy.involved);
