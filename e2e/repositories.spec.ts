@@ -75,13 +75,19 @@ test('Refresh watchlist finds new repositories, hidden while auto-add is off', a
   github.addRepo('acme/app');
   await app.connect();
   await settings.open('Repositories');
+  // A press during a refresh does nothing, so each waits for its end.
+  async function refresh() {
+    await app.button('Refresh watchlist').click();
+    await expect(page.getByTestId('toast')).toHaveText('Watchlist refreshed');
+    await page.getByTestId('toast').getByRole('button').click();
+  }
   github.addRepo('acme/fork', { fork: true });
-  await app.button('Refresh watchlist').click();
+  await refresh();
   await expect(settings.repo('acme/fork')).toContainText(/Fork.*Issues: All/);
 
   await settings.switch('Add new repositories automatically').click();
   github.addRepo('acme/old', { archived: true });
-  await app.button('Refresh watchlist').click();
+  await refresh();
   await expect(settings.repo('acme/old')).toContainText(
     /Archived.*Issues: Hidden/,
   );

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RunsCard } from '../../src/features/health/components/RunsCard';
 import { RepositoriesScreen } from '../../src/features/repositories/screens/RepositoriesScreen';
+import { wordsFor } from '../../src/platform/notifierWords';
 import { createHarness } from '../support/harness';
 import { holdAnswers, press, settle, show, type } from './show';
 
@@ -144,6 +145,12 @@ describe('with two accounts on one host, the expired one is named', () => {
     await showRepositories();
     await press('Refresh watchlist');
     expect(await screen.findByText(message)).toBeTruthy();
+  });
+
+  test('in its alert', async () => {
+    await h.sync();
+    const [alert] = h.notifier.takeSounds();
+    expect(wordsFor(alert).body).toContain('github.com (ada)');
   });
 
   test('in Sync health', async () => {
