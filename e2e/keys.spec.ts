@@ -133,4 +133,8 @@ test('Space scrolls the item after a click, and presses a button that was given 
 
   await detailOf(page).getByRole('button', { name: 'Done' }).press('Space');
   await expectOpen(page, 2);
+
+  await expect(app.button('Undo')).toBeVisible();
+  await page.keyboard.press('Shift+B');
+  await expect(page.getByRole('button', { name: /^1 hour/ })).toBeFocused();
 });

@@ -246,6 +246,31 @@ test.describe('in a wide window', () => {
     expect(await scrollTop(list)).toBe(300);
   });
 
+  test('a change of language keeps the tab, the item and its row in view', async ({
+    app,
+    page,
+    github,
+  }) => {
+    const repo = github.addRepo('acme/app');
+    for (let number = 1; number <= 30; number++)
+      github.ago(number * 3_600_000, () => {
+        const issue = repo.openIssue({ by: 'me', title: `Change ${number}` });
+        if (number === 25) issue.comment('other', 'Hello');
+      });
+    await app.connect();
+    await page.keyboard.type('tn');
+    await expect(app.row('acme/app#25')).toBeInViewport();
+
+    await app.button('Settings').click();
+    await page.getByRole('button', { name: /Language/ }).click();
+    await page.getByRole('radio', { name: '简体中文' }).click();
+    await app.button('返回').click();
+    await expect(titleOf(page, 'Change 25')).toBeVisible();
+    await expect(app.row('acme/app#25')).toBeInViewport();
+    await page.keyboard.press('j');
+    await expect(titleOf(page, 'Change 26')).toBeVisible();
+  });
+
   test('Next goes on from where a read item left the Unread view', async ({
     app,
     page,

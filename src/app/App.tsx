@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { DamagePrompt } from '../features/settings/components/DamagePrompt';
 import { useSnapshot } from '../shared/tracker';
 import { ScreenStack } from './navigation/ScreenStack';
+import { TrailProvider } from './navigation/Trail';
 import { Providers } from './providers/Providers';
 import { tracker } from './services/tracker';
 import { StartPage } from './StartPage';
@@ -24,7 +25,9 @@ function Content() {
   );
   return phase === 'firstRows' || phase === 'ready' ? (
     <>
-      <ScreenStack />
+      <TrailProvider>
+        <ScreenStack />
+      </TrailProvider>
       {damaged && <DamagePrompt />}
     </>
   ) : (

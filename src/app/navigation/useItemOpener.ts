@@ -8,11 +8,13 @@ import { t } from '../../i18n';
 import { visitTo, type Routes } from '../../shared/navigation';
 import { useTracker } from '../../shared/tracker';
 import { useToast } from '../../shared/ui';
+import { useSetTrail } from './Trail';
 
 /** Opens an item from wherever the user is. Any page but the lists stays beneath it, with what was typed there. */
 export function useItemOpener(container: NavigationContainerRef<Routes>) {
   const tracker = useTracker();
   const toast = useToast();
+  const setTrail = useSetTrail();
   return useCallback(
     (key: ItemKey) => {
       if (!tracker.item(key)) {
@@ -22,13 +24,13 @@ export function useItemOpener(container: NavigationContainerRef<Routes>) {
       const visit = visitTo(key);
       const top = container.getRootState()?.routes.at(-1);
       if (top?.name === 'Home') {
-        container.navigate('Home', { trail: [visit] });
+        setTrail([visit]);
       } else if (top?.name === 'Item') {
         container.navigate('Item', { visit });
       } else {
         container.dispatch(StackActions.push('Item', { visit }));
       }
     },
-    [container, tracker, toast],
+    [container, tracker, toast, setTrail],
   );
 }

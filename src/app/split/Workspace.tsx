@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ListsTabs } from '../../features/lists/screens/ListsTabs';
 import { SetAsideContext } from '../../shared/item';
@@ -7,12 +7,11 @@ import {
   OpenItemContext,
   OpenItemKeyContext,
   ReportOrderContext,
-  type ScreenProps,
-  type Visit,
 } from '../../shared/navigation';
 import { CrashBoundary } from '../../shared/ui';
 import { KeyListener } from '../keys/KeyListener';
 import { ShortcutsSheet } from '../keys/ShortcutsSheet';
+import { useSetTrail, useTrail } from '../navigation/Trail';
 import { DetailPane } from './DetailPane';
 import { ItemShortcuts } from './ItemShortcuts';
 import { PaneBar } from './PaneBar';
@@ -20,8 +19,6 @@ import { fitsTwoPanes } from './paneWidths';
 import { SplitView } from './SplitView';
 import { Stepper } from './Stepper';
 import { useChosenItem } from './useChosenItem';
-
-const NO_TRAIL: Visit[] = [];
 
 // One element, so that opening an item or dragging the divider does not render the lists again.
 const lists = (
@@ -31,12 +28,9 @@ const lists = (
 );
 
 /** The lists and the open item. */
-export function Workspace({ navigation, route }: ScreenProps<'Home'>) {
-  const trail = route.params?.trail ?? NO_TRAIL;
-  const setTrail = useCallback(
-    (next: Visit[]) => navigation.replaceParams({ trail: next }),
-    [navigation],
-  );
+export function Workspace() {
+  const trail = useTrail();
+  const setTrail = useSetTrail();
   const isOpen = trail.length > 0;
   // Measured, because the window's own size can lag behind an iPad's split.
   const { width } = useSafeAreaFrame();

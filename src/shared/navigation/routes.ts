@@ -10,8 +10,8 @@ import type { Visit } from './visit';
 export type Routes = {
   QuickStart: undefined;
   Privacy: undefined;
-  /** The trail is the open item, then those reached through its links. `screen` picks the tab. */
-  Home: { trail: Visit[]; screen?: Kind } | undefined;
+  /** `screen` picks the tab. */
+  Home: { screen: Kind } | undefined;
   /** An item opened from a page other than the lists. */
   Item: { visit: Visit };
   Settings: undefined;

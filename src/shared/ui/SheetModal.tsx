@@ -99,7 +99,6 @@ export function SheetModal({
       <SheetParent value={turn.asParent}>
         <KeyboardAvoidingView behavior="padding" style={styles.stage}>
           <View style={[styles.stage, styles.inset, clearance]}>
-            {turn.inFront && <CurrentToast />}
             <View
               style={styles.panel}
               testID={testID}
@@ -127,6 +126,7 @@ export function SheetModal({
                 onPress={onClose}
               />
             </View>
+            {turn.inFront && <CurrentToast />}
           </View>
         </KeyboardAvoidingView>
       </SheetParent>
@@ -138,7 +138,14 @@ const useStyles = stylesHook(({ colors }) => ({
   modal: { margin: 0 },
   scrim: { flex: 1, backgroundColor: colors.scrim },
   stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  inset: { alignItems: 'center', gap: space.sm, padding: space.sm },
+  // Reversed, so that the keyboard's focus starts in the sheet and not on the Undo of a toast above it.
+  inset: {
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-start',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.sm,
+  },
   panel: {
     flexShrink: 1,
     width: '100%',

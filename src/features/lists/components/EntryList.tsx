@@ -53,7 +53,12 @@ export function EntryList({ view, unnamed }: Props) {
     touching: touching || swipedId !== null,
   });
   const waiting = entries !== view.entries;
-  const list = useListScroll({ entries, token: view.token, openKey });
+  const { list, revealOpenRow } = useListScroll({
+    entries,
+    token: view.token,
+    openKey,
+    width,
+  });
   const reportVisible = useShownItems(view.kind, entries);
   const headerIndices = useMemo(
     () =>
@@ -85,7 +90,6 @@ export function EntryList({ view, unnamed }: Props) {
         <ListRow
           id={entry.key}
           item={entry.item}
-          current={entry.item.key === openKey}
           checked={selected?.has(entry.item.key)}
           underSection={underSection}
           room={room}
@@ -130,6 +134,7 @@ export function EntryList({ view, unnamed }: Props) {
           // Not `keyboardDismissMode`, which in a browser also ends typing when a new filter scrolls to the top.
           onScrollBeginDrag={Keyboard.dismiss}
           keyboardShouldPersistTaps="handled"
+          onLoad={revealOpenRow}
           onViewableItemsChanged={reportVisible}
           onScroll={({ nativeEvent }) => {
             setScrolled(nativeEvent.contentOffset.y > 1);

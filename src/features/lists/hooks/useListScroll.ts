@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { ItemKey } from '../../../core/model/item';
 import type { ListEntry } from '../../../core/query';
 
@@ -9,6 +9,8 @@ interface Cues {
   /** Changes with the filter, the sort or the view. */
   token: string;
   openKey: ItemKey | null;
+  /** At another width the rows have other heights. */
+  width: number;
 }
 
 /** Clears the header that sticks to the top, and shows that another row follows. */
@@ -44,7 +46,7 @@ function keepInView(
 }
 
 /** The list's ref, and the few times that it scrolls by itself. */
-export function useListScroll({ entries, token, openKey }: Cues) {
+export function useListScroll({ entries, token, openKey, width }: Cues) {
   const list = useRef<FlashListRef<ListEntry>>(null);
   useScrollToTop(list);
 
@@ -52,14 +54,16 @@ export function useListScroll({ entries, token, openKey }: Cues) {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [token]);
 
-  const reveal = useEffectEvent((key: ItemKey) => {
-    if (list.current) keepInView(list.current, entries, key);
-  });
+  const latest = useRef({ entries, openKey });
   useEffect(() => {
-    if (openKey) {
-      reveal(openKey);
-    }
-  }, [openKey]);
+    latest.current = { entries, openKey };
+  });
+  const revealOpenRow = useCallback(() => {
+    const now = latest.current;
+    if (list.current && now.openKey)
+      keepInView(list.current, now.entries, now.openKey);
+  }, []);
+  useEffect(revealOpenRow, [revealOpenRow, openKey, width]);
 
-  return list;
+  return { list, revealOpenRow };
 }

@@ -4,7 +4,7 @@ import type { Item } from '../../../core/model/item';
 import { t } from '../../../i18n';
 import { draggableSideways } from '../../../platform/lists';
 import { ItemRow } from '../../../shared/item';
-import { useOpenItem } from '../../../shared/navigation';
+import { useOpenItem, useOpenItemKey } from '../../../shared/navigation';
 import { stylesHook } from '../../../shared/theme';
 import { useSetSelection, withToggled } from '../selection/Selection';
 import { SwipeTray } from '../swipe/SwipeTray';
@@ -16,7 +16,6 @@ interface Props {
   /** The entry's key: grouped by label, one item can have several rows. */
   id: string;
   item: Item;
-  current: boolean;
   checked: boolean | undefined;
   underSection: boolean;
   room: number;
@@ -36,12 +35,14 @@ export const ListRow = memo(function ListRowContent({
   const setSelection = useSetSelection();
   const { run, showMenu, filterByLabel } = useRowCommands();
   const { item } = look;
+  const current = useOpenItemKey() === item.key;
 
   if (look.checked !== undefined) {
     return (
       <>
         <ItemRow
           {...look}
+          current={current}
           style={styles.row}
           onPress={key => setSelection(keys => withToggled(keys, key))}
         />
@@ -52,6 +53,7 @@ export const ListRow = memo(function ListRowContent({
     <>
       <ItemRow
         {...look}
+        current={current}
         style={styles.row}
         onStartShouldSetResponderCapture={() => swipe.touch({ id, item })}
         onPress={key => swipe.allowsTap() && openItem(key)}
@@ -71,6 +73,7 @@ export const ListRow = memo(function ListRowContent({
         <SwipeTray id={id} item={item} swipe={swipe}>
           <ItemRow
             {...look}
+            current={current}
             style={styles.row}
             unnamed
             tabIndex={-1}

@@ -5,7 +5,9 @@ import {
 import { useRef } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { KINDS, type Kind } from '../../../core/model/item';
+import type { Tracker } from '../../../core/tracker';
 import { stylesHook } from '../../../shared/theme';
+import { useTracker } from '../../../shared/tracker';
 import { KindList, type Matches } from '../components/KindList';
 import { KindTabBar } from '../components/KindTabBar';
 import { ListsTopBar } from '../components/ListsTopBar';
@@ -17,6 +19,8 @@ import { Selection, useSelection } from '../selection/Selection';
 import { SelectionBar } from '../selection/SelectionBar';
 
 const Tabs = createBottomTabNavigator<Record<Kind, undefined>>();
+/** A change of language mounts the tabs afresh. */
+const lastTabs = new WeakMap<Tracker, Kind>();
 
 // Notices come and go with a sync, so they sit below the list, where they push no row aside.
 function Foot(props: BottomTabBarProps) {
@@ -33,6 +37,7 @@ const renderFoot = (props: BottomTabBarProps) => <Foot {...props} />;
 
 export function ListsTabs() {
   const styles = useStyles();
+  const tracker = useTracker();
   const inFront = useRef<Matches>(null);
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.page}>
@@ -41,6 +46,10 @@ export function ListsTabs() {
           <ListsTopBar listed={() => inFront.current?.items() ?? []} />
           <OfflineBanner />
           <Tabs.Navigator
+            initialRouteName={lastTabs.get(tracker)}
+            screenListeners={({ route }) => ({
+              focus: () => lastTabs.set(tracker, route.name),
+            })}
             tabBar={renderFoot}
             screenOptions={{ headerShown: false, sceneStyle: styles.page }}
           >
