@@ -30,7 +30,7 @@ export interface ShadowNode {
 
 type Dispatch = (fiber: Fiber, name: string, payload: object) => void;
 
-export const mounted = new Map<number, Family>();
+export let mounted = new Map<number, Family>();
 let dispatch: Dispatch;
 let eventPriority = DEFAULT_PRIORITY;
 
@@ -44,7 +44,8 @@ function mount(node: ShadowNode, parent?: Family): ViewUpdate {
 }
 
 function commit(nodes: ShadowNode[]) {
-  mounted.clear();
+  // Hermes goes on counting the memory of a map that was cleared, which would read as a leak.
+  mounted = new Map();
   const children = nodes.map(node => mount(node));
   const moved = send<[number, Frame][]>({ type: 'commit', children });
   for (const [tag, frame] of moved) {
