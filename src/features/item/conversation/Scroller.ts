@@ -19,7 +19,7 @@ export class Scroller {
   private list: RowList | null = null;
   private width = 0;
   private isOpening = true;
-  /** The offset that the list is held at. */
+  /** The offset that the list is held at; NaN until that has been worked out. */
   private held: number | undefined;
   private settling: ReturnType<typeof setTimeout> | undefined;
 
@@ -28,7 +28,7 @@ export class Scroller {
     this.release();
     this.list = list;
     this.width = 0;
-    this.held = 0;
+    this.held = list?.props.initialScrollIndex ? NaN : 0;
   };
 
   setOpening(isOpening: boolean) {
@@ -85,9 +85,9 @@ export class Scroller {
   /** Another width wraps all text anew, and in a browser a page that is covered has none. */
   onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     const hasChanged = layout.width !== this.width;
+    const isStarting = this.place === 'start' && this.held !== undefined;
     this.width = layout.width;
-    if (hasChanged && this.width > 0 && this.place !== 'start')
-      this.goTo(this.place);
+    if (hasChanged && this.width > 0 && !isStarting) this.goTo(this.place);
   };
 
   onTouch = () => {
