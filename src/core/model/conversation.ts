@@ -87,5 +87,4 @@ export interface Conversation extends Description {
   extras: Extras | null;
   /** The item's unread events as they were when this was read. */
   unread: readonly ItemEvent[];
-  unreadIds: ReadonlySet<string>;
 }

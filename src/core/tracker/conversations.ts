@@ -1,6 +1,5 @@
 import { uniqBy } from 'es-toolkit/array';
 import type { Comment, Conversation, ItemLink } from '../model/conversation';
-import { isComment } from '../model/event';
 import { itemKey, webUrlOf, type Item, type ItemKey } from '../model/item';
 import type { Settings } from '../model/settings';
 import {
@@ -89,7 +88,6 @@ export function conversationReaders({ state, store, whenReady }: Core) {
         item.ci === null ? [] : current && checkList ? checkList.checks : null,
       extras,
       unread: item.unread,
-      unreadIds: new Set(item.unread.filter(isComment).map(({ id }) => id)),
     };
   }
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Item } from '../../../core/model/item';
 import { useTranslation } from '../../../i18n';
 import {
@@ -20,6 +20,9 @@ interface Props {
   onShowNewCommits: () => void;
 }
 
+/** With less room than this beside the actions, the facts take a line of their own. */
+const FACTS_WIDTH = 120;
+
 /** Stays in view with the item's state, why it needs the user, and what they can do about it. */
 export function Strip({ item, onMarkAllRead, onShowNewCommits }: Props) {
   const { t } = useTranslation();
@@ -27,15 +30,17 @@ export function Strip({ item, onMarkAllRead, onShowNewCommits }: Props) {
   const { setDone, setMuted, snooze } = useItemActions();
   const [snoozing, setSnoozing] = useState(false);
   const { key, done, muted, snoozedUntil, turn } = item;
+  const { fontScale } = useWindowDimensions();
+  const factsStyle = [styles.facts, { flexBasis: FACTS_WIDTH * fontScale }];
 
   return (
     <View testID="item-strip" style={styles.strip}>
       {turn === 'commits' ? (
-        <Touchable role="link" onPress={onShowNewCommits} style={styles.facts}>
+        <Touchable role="link" onPress={onShowNewCommits} style={factsStyle}>
           <Facts item={item} />
         </Touchable>
       ) : (
-        <View style={styles.facts}>
+        <View style={factsStyle}>
           <Facts item={item} />
         </View>
       )}
@@ -117,7 +122,6 @@ const useStyles = stylesHook(({ colors }) => ({
     flexWrap: 'wrap',
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 136,
     alignContent: 'center',
     justifyContent: 'flex-start',
     columnGap: space.sm,

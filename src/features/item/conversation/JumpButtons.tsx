@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../../i18n';
 import { radius, space, stylesHook } from '../../../shared/theme';
 import { IconButton } from '../../../shared/ui';
@@ -6,8 +7,10 @@ import type { Scroller } from './Scroller';
 
 export function JumpButtons({ scroller }: { scroller: Scroller }) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const marginBottom = useSafeAreaInsets().bottom;
   return (
-    <View style={useStyles().buttons}>
+    <View style={[styles.buttons, { marginBottom }]}>
       <IconButton
         icon="vertical-align-top"
         size={18}

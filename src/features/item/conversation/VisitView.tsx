@@ -6,14 +6,14 @@ import type { Item, Kind } from '../../../core/model/item';
 import { kindOf } from '../../../core/model/problem';
 import { useTranslation } from '../../../i18n';
 import { useOpenOnWeb, type Visit } from '../../../shared/navigation';
-import { space, stylesHook } from '../../../shared/theme';
+import { stylesHook } from '../../../shared/theme';
 import { problemText } from '../../../shared/tracker';
-import { Button } from '../../../shared/ui';
 import { NoticeLine } from '../components/NoticeLine';
 import { useVisit } from '../hooks/useVisit';
 import { useVisitState } from '../hooks/useVisitState';
 import { OpenedItemContext } from '../openedItem';
 import { comparisonUrl } from '../overview/comparison';
+import { ArrivalsButton } from './ArrivalsButton';
 import { ConversationList } from './ConversationList';
 import { newsText } from './news';
 import { RULE_KEY, toRows, type Folds } from './rows';
@@ -129,18 +129,15 @@ export function VisitView({
         </OpenedItemContext>
       )}
       {firstArrival && conversation && (
-        <View aria-live="polite" style={styles.dock}>
-          <Button
-            icon="arrow-downward"
-            label={t('item.arrivals', { count: arrivals.length })}
-            onPress={() => {
-              // A thread that the user closed may hold one of them.
-              setFolds(known => pickBy(known, open => open));
-              scroller.toRow(firstArrival);
-              void readArrivals();
-            }}
-          />
-        </View>
+        <ArrivalsButton
+          count={arrivals.length}
+          onPress={() => {
+            // A thread that the user closed may hold one of them.
+            setFolds(known => pickBy(known, open => open === true));
+            scroller.toRow(firstArrival);
+            void readArrivals();
+          }}
+        />
       )}
     </View>
   );
@@ -148,5 +145,4 @@ export function VisitView({
 
 const useStyles = stylesHook(({ colors }) => ({
   pane: { flex: 1, backgroundColor: colors.card },
-  dock: { position: 'absolute', bottom: space.sm, left: space.gutter },
 }));

@@ -60,7 +60,7 @@ export function Checks({ item, checks, loading }: Props) {
       {(folds || denied || !checks) && (
         <Line
           mark={
-            item.ci ? (
+            item.ci && !checks ? (
               <CiDot state={item.ci} testID="checks-dot" />
             ) : (
               <Icon name="checklist" size={17} />
