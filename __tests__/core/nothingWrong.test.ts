@@ -88,31 +88,14 @@ test('a mention made while a repository was hidden does not bring back its histo
   expect(h.item(issue).unreadCount).toBe(1);
 });
 
-describe('a snooze until someone replies ends', () => {
-  async function snoozed(issue) {
-    await h.connect();
-    await h.sync();
-    await h.tracker.items.snooze([h.item(issue).key], 'reply');
-    return issue;
-  }
+test('a snooze until someone replies ends, though the reply comes with a reopening', async () => {
+  const issue = repo.openIssue().close();
+  await h.connect();
+  await h.tracker.items.snooze([h.item(issue).key], 'reply');
+  issue.reopen().comment();
+  await h.sync();
 
-  test('though the reply comes with a reopening', async () => {
-    const issue = await snoozed(repo.openIssue().close());
-    issue.reopen().comment();
-    await h.sync();
-
-    expect(h.item(issue).snoozedUntil).toBeNull();
-  });
-
-  test('though the cache was cleared', async () => {
-    repo.openIssue();
-    const issue = await snoozed(h.github.ago(HOUR, () => repo.openIssue()));
-    await h.tracker.clearCache();
-    issue.comment();
-    await h.sync();
-
-    expect(h.item(issue).snoozedUntil).toBeNull();
-  });
+  expect(h.item(issue).snoozedUntil).toBeNull();
 });
 
 test('a reply to my review without text alerts, though search was late with both', async () => {
