@@ -162,3 +162,15 @@ test('refused searches for many teams leave a background run time for the rest',
 
   expect(h.heard()).toEqual(['#1: assignment other']);
 });
+
+test('an old reply of mine that is only now synced leaves an item marked unread', async () => {
+  const issue = repo.openIssue();
+  await h.tracker.updateSettings({ syncComments: false });
+  issue.comment('me');
+  await h.connect();
+  await h.tracker.items.markUnread([h.item(issue).key]);
+  await h.tracker.updateSettings({ syncComments: true });
+  await h.sync();
+
+  expect(h.item(issue).unreadCount).toBe(1);
+});

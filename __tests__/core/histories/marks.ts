@@ -43,7 +43,11 @@ export function followMark(model, item, seen, arrivals) {
   const replied = any(...replies.map(id => not(copy.replies?.includes(id))));
   if (model.settings.replyMarksRead)
     mark.flagged = when(
-      all(seen, replied, model.settings.syncComments || undefined),
+      all(
+        seen,
+        replied,
+        (model.settings.syncComments && copy.options.syncComments) || undefined,
+      ),
       false,
       mark.flagged,
     );

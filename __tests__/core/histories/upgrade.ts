@@ -68,16 +68,19 @@ export async function upgrade(scene, past, { settings }) {
   same(fingerprintOf(scene), past.fingerprint, 'the server as it was recorded');
 
   Object.assign(models[0].settings, chosen);
+  const wasCleared = past.steps.at(-1).name === 'clearCache';
   for (const model of models) {
     model.teamsOff.clear();
     for (const [item, { lapsed }] of model.copies) {
+      if (wasCleared && model.mark(item).flagged)
+        model.copy(item).options.syncComments = undefined;
       for (const event of [...lapsed, ...model.events(item)]) {
         const start = `${model.id}/${item.id} ${event.type} ${event.id ?? ''}`;
         event.toldEarlier = past.told.some(one => one.startsWith(start));
         if (!event.arrived || event.type === 'comment') continue;
         // Format 1 kept no timeline, and after Clear cache only the times of what it had told.
         event.arrived = undefined;
-        event.silent = past.steps.at(-1).name !== 'clearCache' || undefined;
+        event.silent = !wasCleared || undefined;
       }
     }
   }

@@ -109,10 +109,9 @@ export function nextMark(
   const read = nextLine(line, mark.read !== undefined, comparison, viewpoint);
   const replied =
     previous &&
+    covers(previous.scope, 'comments') &&
     row.myReply?.id !== previous.myReply?.id &&
-    // Only a row that had the comments can tell that one in its last second is new.
-    (row.myReply?.at ?? 0) >
-      previous.updatedAt - Number(covers(previous.scope, 'comments'));
+    (row.myReply?.at ?? 0) >= previous.updatedAt;
   const hasNewReason = () =>
     reasonsOf(row, me).some(({ events }) =>
       events.some(event => isUnread(event, read)),
