@@ -1,2 +1,2 @@
 /** As in package.json, which Metro would bundle whole. A test keeps the two equal. */
-export const VERSION = '1.0.1';
+export const VERSION = '2.0.0';
