@@ -174,3 +174,15 @@ test('an old reply of mine that is only now synced leaves an item marked unread'
 
   expect(h.item(issue).unreadCount).toBe(1);
 });
+
+test('a failure that was re-run stays green when its repository is hidden and shown', async () => {
+  const pull = repo.openPull({ by: 'me' });
+  pull.check('build', 'FAILURE').check('build', 'SUCCESS');
+  await h.connect();
+  for (const visibility of ['hidden', 'all']) {
+    await show('pr', visibility);
+    await h.sync();
+  }
+
+  expect(h.item(pull)).toMatchObject({ ci: 'success', turn: null });
+});

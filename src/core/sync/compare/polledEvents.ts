@@ -82,10 +82,8 @@ export function withStatus(
       ? { ...row, pull: { ...row.pull, ci: NO_CHECKS, verdicts: undefined } }
       : previous;
   const conflict = status.conflict ?? row.pull.conflict;
-  const earlier =
-    before && covers(before.scope, 'statuses') ? before.pull?.ci : undefined;
   const ci = covers(row.scope, 'statuses')
-    ? nextCi({ ...status, conflict }, earlier, now)
+    ? nextCi({ ...status, conflict }, before?.pull?.ci, now)
     : undefined;
   const next = { ...row, pull: { ...row.pull, conflict: flag(conflict), ci } };
 
