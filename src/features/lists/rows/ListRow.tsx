@@ -24,25 +24,29 @@ interface Props {
   swiped: boolean;
 }
 
-export const ListRow = memo(function ListRowContent({
+/** Every row hears that another item was opened, and only the two that it changes are drawn again. */
+export function ListRow(props: Props) {
+  const current = useOpenItemKey() === props.item.key;
+  return <Content {...props} current={current} />;
+}
+
+const Content = memo(function ListRowContent({
   id,
   swipe,
   swiped,
   ...look
-}: Props) {
+}: Props & { current: boolean }) {
   const styles = useStyles();
   const openItem = useOpenItem();
   const setSelection = useSetSelection();
   const { run, showMenu, filterByLabel } = useRowCommands();
   const { item } = look;
-  const current = useOpenItemKey() === item.key;
 
   if (look.checked !== undefined) {
     return (
       <>
         <ItemRow
           {...look}
-          current={current}
           style={styles.row}
           onPress={key => setSelection(keys => withToggled(keys, key))}
         />
@@ -53,7 +57,6 @@ export const ListRow = memo(function ListRowContent({
     <>
       <ItemRow
         {...look}
-        current={current}
         style={styles.row}
         onStartShouldSetResponderCapture={() => swipe.touch({ id, item })}
         onPress={key => swipe.allowsTap() && openItem(key)}
@@ -73,7 +76,6 @@ export const ListRow = memo(function ListRowContent({
         <SwipeTray id={id} item={item} swipe={swipe}>
           <ItemRow
             {...look}
-            current={current}
             style={styles.row}
             unnamed
             tabIndex={-1}
