@@ -11,7 +11,7 @@ jest.setTimeout(600_000);
 
 (hasMicromamba() ? describe : describe.skip)('with compilers', () => {
   it('finds each Gradle script that does not parse, and no other', () => {
-    edit('android/app/build.gradle', 'versionCode = 1', 'versionCode = = 1');
+    edit('android/app/build.gradle', 'versionCode =', 'versionCode = =');
     edit('android/settings.gradle', "':wear'", "':wear");
     edit('android/shared/shared.gradle', /}\n$/, '');
     expect(checkGradle(copy)).toEqual(
