@@ -204,3 +204,14 @@ test.each(['dropped', 'forbidden'])(
     expect(h.item(assigned).turn).toBe('assigned');
   },
 );
+
+test('no search starts at 1970, which GitHub has been seen to answer with nothing', async () => {
+  h.github.searchCap = 2;
+  for (const days of [1, 2, 3])
+    h.github.ago(days * DAY, () => lib.openPull({ by: 'me' }));
+  await h.connect();
+  await h.sync();
+
+  expect(numbers()).toEqual([1, 2, 3]);
+  expect(JSON.stringify(h.github.requests)).not.toContain('1970-');
+});

@@ -13,7 +13,7 @@ import { TrackerError, type ProblemKind } from '../model/problem';
 import type { Bases, Bucket } from '../model/server';
 import type { Clock } from '../ports';
 import { sameAddress, sameOrigin } from './hosts';
-import { RateGuard, type RateState } from './rate';
+import { RateGuard } from './rate';
 
 const TIMEOUT_MS = 20_000;
 /** Batches are sized to stay under this. */
@@ -26,8 +26,9 @@ export interface ClientOptions {
   token: string;
   now: Clock;
   adapter?: AxiosAdapter;
-  rate?: RateState;
-  /** Shared by all clients of one server, which then send one request at a time. */
+  /** Shared by the clients that are open on one server, so that a limit which one meets stops them all. */
+  rate?: RateGuard;
+  /** Likewise, so that they send one request at a time. */
   lock?: LimitFunction;
   signal?: AbortSignal;
   deadline?: number;
@@ -97,7 +98,7 @@ export class Client {
     this.bases = bases;
     this.options = options;
     this.lock = lock ?? pLimit(1);
-    this.rate = new RateGuard(options.now, rate);
+    this.rate = rate ?? new RateGuard(options.now);
     this.http = axios.create({
       adapter,
       headers: {
@@ -114,11 +115,12 @@ export class Client {
   }
 
   get(url: string, etag?: string) {
-    return this.send({ url, headers: etag ? { 'If-None-Match': etag } : {} });
+    const headers = etag ? { 'If-None-Match': etag } : {};
+    return this.lock(() => this.send({ url, headers }));
   }
 
   post(url: string, data: object) {
-    return this.send({ url, method: 'POST', data });
+    return this.lock(() => this.send({ url, method: 'POST', data }));
   }
 
   private async send(request: Request, confirmed = false): Promise<Reply> {
@@ -126,7 +128,7 @@ export class Client {
       throw new TrackerError('moved');
     }
     const bucket = request.url === this.bases.graphBase ? 'graphql' : 'rest';
-    const response = await this.lock(() => this.exchange(request, bucket));
+    const response = await this.exchange(request, bucket);
     const { status, data: text, headers } = response;
     const header = (name: string) => {
       const value: unknown = headers[name];
@@ -156,7 +158,7 @@ export class Client {
       const userUrl = `${this.bases.apiBase}/user`;
       if (request.url === userUrl) throw new TrackerError('tokenRejected');
       // A valid token gets a stray 401 now and then.
-      await this.get(userUrl);
+      await this.send({ url: userUrl });
       return this.send(request, true);
     }
     throw new TrackerError(problemOf(reply, text), `HTTP ${status}`);

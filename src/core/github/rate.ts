@@ -7,7 +7,7 @@ import {
 } from '../model/server';
 import type { Clock } from '../ports';
 
-export type RateState = Pick<
+type RateState = Pick<
   ServerStatus,
   'quota' | 'pausedUntil' | 'restPausedUntil' | 'backoffMs'
 >;

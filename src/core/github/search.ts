@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import { largest, present } from '../model/collections';
 import type { Identity } from '../model/item';
 import { TrackerError } from '../model/problem';
@@ -24,22 +25,26 @@ export interface Search extends PageRequest {
   from?: number;
 }
 
-/** The terms of the searches that together find all that involves the user. Each names a kind, which some tokens must. */
+/** The terms of the searches that together find all that involves the user. Each names a kind, as GitHub demands of some tokens. */
 export function searchTermsFor({ teams, teamsOff }: Server) {
-  const wanted = teams.filter(team => !teamsOff.includes(team));
-  const requests =
-    wanted.length === teams.length
-      ? ['review-requested:@me']
-      : [
-          'user-review-requested:@me',
-          ...wanted.map(team => `team-review-requested:${team}`),
-        ];
-  return [
+  const [off, on] = partition(teams, team => teamsOff.includes(team));
+  const exceptOff = off.map(team => ` -team-review-requested:${team}`).join('');
+  const main = [
     'is:pr involves:@me',
     'is:issue involves:@me',
-    ...['reviewed-by:@me', ...requests].map(terms => `is:pr ${terms}`),
-    ...wanted.flatMap(team => [`is:pr team:${team}`, `is:issue team:${team}`]),
+    'is:pr reviewed-by:@me',
+    `is:pr review-requested:@me${exceptOff}`,
   ];
+  const ofTeams = on.flatMap(team => [
+    `is:pr team:${team}`,
+    `is:issue team:${team}`,
+  ]);
+  // What is asked of a team that is off can also be asked of the user, or of another team.
+  if (off.length > 0) {
+    main.push('is:pr user-review-requested:@me');
+    ofTeams.push(...on.map(team => `is:pr team-review-requested:${team}`));
+  }
+  return { main, ofTeams };
 }
 
 /** GitHub gives 1,000 results at most, so a longer list goes on as a new search that ends at `until`. */
@@ -55,13 +60,17 @@ const decodeCursor = ({ cursor }: Search): SearchCursor =>
 const dateTime = (time: number) =>
   new Date(time).toISOString().replace(/\.\d+/, '');
 
+/** No range starts at 1970, a date that GitHub's lists have been seen to answer with nothing. */
+function updatedTerm(from = 0, until = 0) {
+  if (from <= 0) return until ? ` updated:<=${dateTime(until)}` : '';
+  const start = dateTime(from);
+  return ` updated:${until ? `${start}..${dateTime(until)}` : `>=${start}`}`;
+}
+
 function queryText(request: Search) {
-  const { terms, of, from = 0 } = request;
-  const { until } = decodeCursor(request);
-  const start = dateTime(Math.max(from, 0));
-  const range = until ? `${start}..${dateTime(until)}` : `>=${start}`;
-  const state = of === 'open' ? ' is:open' : '';
-  return `${terms}${state} archived:false sort:updated updated:${range}`;
+  const updated = updatedTerm(request.from, decodeCursor(request).until);
+  const state = request.of === 'open' ? ' is:open' : '';
+  return `${request.terms}${state} archived:false sort:updated${updated}`;
 }
 
 function toPage(request: Search, hits?: HitsFragment): ListPage<Hit> {

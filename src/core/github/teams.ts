@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { present, unlessEmpty } from '../model/collections';
-import { ignoring } from '../model/problem';
+import { ignoring, REFUSALS } from '../model/problem';
 import type { Client } from './client';
 import { readRestList, type RestPage } from './restList';
 import type { Fetched } from './toItem';
@@ -41,7 +41,7 @@ async function readRequestedTeams(client: Client, { repo, row }: Fetched) {
     .get(
       `${client.bases.apiBase}/repos/${owner}/${name}/pulls/${row.number}/requested_reviewers`,
     )
-    .catch(ignoring('refused', 'notFound', 'moved', 'sso', 'rateLimited'));
+    .catch(ignoring(...REFUSALS, 'moved', 'rateLimited'));
   const requested = requestedSchema.safeParse(reply?.body).data;
   return requested?.teams.map(team => `${owner}/${team.slug}`);
 }

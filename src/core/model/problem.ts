@@ -27,6 +27,14 @@ export type ProblemKind =
   | 'stopped'
   | 'unexpected';
 
+/** The ways in which GitHub keeps something from a valid token. */
+export const REFUSALS: ProblemKind[] = [
+  'refused',
+  'notFound',
+  'sso',
+  'ipAllowList',
+];
+
 export interface Problem {
   kind: ProblemKind;
   /** Device time at which it first occurred. */

@@ -102,12 +102,12 @@ export const searchProgressSlot = (serverId: string) =>
     }),
   );
 
-/** Where the probes go on after a run that ended early, and where the rotating share of the CI poll does. */
+/** Where the probes go on after a run that ended early, and where the next share of polled items and of teams' searches starts. */
 export const rotationSlot = (serverId: string) =>
   slot(
     `${cachePrefix(serverId)}rotation`,
-    { probed: 0, polled: 0 },
-    objectWith({ probed: isNumber, polled: isNumber }),
+    { probed: 0, polled: 0, searched: 0 },
+    objectWith({ probed: isNumber, polled: isNumber, searched: isNumber }),
   );
 
 export interface BatchSize {

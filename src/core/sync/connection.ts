@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 import { memoize } from 'es-toolkit/function';
 import pLimit from 'p-limit';
 import { Client } from '../github/client';
+import { RateGuard } from '../github/rate';
 import { kindOf, TrackerError } from '../model/problem';
 import { withDefaults, type Settings } from '../model/settings';
 import type { SyncRequest } from '../model/syncRun';
@@ -42,6 +43,7 @@ export function createConnections(
   const sharedBy = memoize((_serverId: string) => ({
     oneRequest: pLimit(1),
     exclusive: pLimit(1),
+    rate: new RateGuard(now),
     running: new Set<AbortController>(),
   }));
 
@@ -54,7 +56,10 @@ export function createConnections(
     const server = findServer(store, serverId);
     if (!server || outer?.aborted) throw new TrackerError('stopped');
     if (server.tokenRejected) throw new TrackerError('tokenRejected');
-    const { oneRequest, exclusive, running } = sharedBy(serverId);
+    const shared = sharedBy(serverId);
+    if (shared.running.size === 0)
+      shared.rate = new RateGuard(now, store.get(statusSlot(serverId)));
+    const { oneRequest, exclusive, rate, running } = shared;
     const controller = new AbortController();
     const { signal } = controller;
     const abort = () => controller.abort();
@@ -74,7 +79,7 @@ export function createConnections(
       client = new Client({
         bases: server,
         token: await readToken(secrets, server),
-        rate: store.get(statusSlot(serverId)),
+        rate,
         lock: oneRequest,
         now,
         adapter,
@@ -100,11 +105,12 @@ export function createConnections(
       }
       throw error;
     } finally {
+      if (client?.requests)
+        await Promise.allSettled([
+          save(draft => merge(draft, statusSlot(serverId), rate.state)),
+        ]);
       outer?.removeEventListener('abort', abort);
       running.delete(controller);
-      const rate = client?.requests ? client.rate.state : undefined;
-      if (rate && !signal.aborted)
-        await save(draft => merge(draft, statusSlot(serverId), rate));
     }
   }
 

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit/array';
 import type { Item, ItemKey } from '../model/item';
-import { ignoring } from '../model/problem';
+import { kindOf, TrackerError, type ProblemKind } from '../model/problem';
 import type { SyncProgress } from '../model/snapshot';
 import type { SyncRequest } from '../model/syncRun';
 import { DAY_MS, isWithin } from '../model/time';
@@ -30,6 +30,14 @@ export interface SyncObserver {
   report(progress: SyncProgress): void;
 }
 
+/** Failures of a REST list that say nothing of the server's other services. */
+const REST_FAULTS: ProblemKind[] = [
+  'serverError',
+  'badReply',
+  'moved',
+  'timeout',
+];
+
 const labelsOnScreen = ({ visible, item }: SyncObserver, serverId: string) =>
   uniq(
     [...visible()]
@@ -47,17 +55,20 @@ export async function syncServer(
   const fetchQueued = queueFetcher(connection, app.visible, app.postAlerts);
   const fetchMine = () => fetchQueued(PRIORITY.involvesMe);
   const teamsAt = () => store.get(statusSlot(serverId)).teamsAt;
+  let restFault: ProblemKind | undefined;
 
   async function catchUp(upTo: Priority) {
     await listChanges(connection);
     await fetchQueued(upTo);
   }
 
-  /** Items need no REST call, so a pause of those skips only this step. */
+  /** Items need no REST call, so a pause skips only this step, and a failure is thrown when the rest is done. */
   async function withRest(step: (connection: Connection) => Promise<void>) {
     await step(connection).catch(error => {
-      if (client.rate.isPaused('graphql')) throw error;
-      ignoring('rateLimited')(error);
+      const kind = kindOf(error);
+      if (kind === 'rateLimited' && !client.rate.isPaused('graphql')) return;
+      if (!REST_FAULTS.includes(kind) || !client.answered) throw error;
+      restFault = kind;
     });
   }
 
@@ -69,7 +80,7 @@ export async function syncServer(
   await save(draft => applyChoices(draft, serverId, settings));
   const { own, urgent, inTurn } = choosePolled(
     connection,
-    trigger === 'background' ? trigger : app.visible(),
+    trigger === 'background' ? null : app.visible(),
   );
 
   const unpolled = settings.syncInvolved
@@ -102,8 +113,10 @@ export async function syncServer(
   await fetchQueued(PRIORITY.housekeeping);
   await save(draft => dropExpired(draft, serverId, settings, now()));
 
-  if (resumeAt === 0) return;
-  await runProbes(connection, probes.slice(0, resumeAt));
-  await catchUp(PRIORITY.backlog);
-  await save(draft => merge(draft, rotationSlot(serverId), { probed: 0 }));
+  if (resumeAt > 0) {
+    await runProbes(connection, probes.slice(0, resumeAt));
+    await catchUp(PRIORITY.backlog);
+    await save(draft => merge(draft, rotationSlot(serverId), { probed: 0 }));
+  }
+  if (restFault) throw new TrackerError(restFault);
 }

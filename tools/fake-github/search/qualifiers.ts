@@ -89,6 +89,10 @@ const QUALIFIERS: Record<
 
 /** The test for one `name:value` term. It throws on a term that it does not know. */
 export function testFor(term: string, world: World): Test {
+  if (term.startsWith('-')) {
+    const test = testFor(term.slice(1), world);
+    return (entry, item) => !test(entry, item);
+  }
   const [, name = '', value = ''] = /^([^:]+):(.+)$/.exec(term) ?? [];
   return (
     QUALIFIERS[name]?.(value, world) ?? unsupported(`the search term ${term}`)

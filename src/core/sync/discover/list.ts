@@ -1,32 +1,24 @@
 import { groupBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import { listItems, type PageRequest } from '../../github/listing';
+import { listItems } from '../../github/listing';
 import { readRepos } from '../../github/repos';
 import { LIMITS } from '../../model/limits';
 import { feedsOf, isFollowed, type Feed } from '../../model/repository';
 import type { SyncProgress } from '../../model/snapshot';
-import { positionOf, type ListPosition } from '../../store/positions';
+import { positionOf } from '../../store/positions';
 import { repoSlot, reposOf } from '../../store/slots';
 import { rows } from '../../store/tables';
 import { inBatches } from '../batches';
 import type { Connection } from '../connection';
 import { noteFeedProblem } from '../save/problems';
-import { pageSaver, type ListPurpose } from './listPage';
-import { isFirstPage } from './walk';
+import { pageSaver } from './listPage';
+import { isFirstPage, nextPage, type ListPurpose } from './walk';
 
 /** Many feeds share a request for their first pages. A later page takes a request of its own. */
 const FIRST_PAGE = { change: 10, backlog: 30 };
 const LATER_PAGE = 100;
 /** The weight of one listed entry, where fetching a pull request is 1. Most lists do not fill their page. */
 const ENTRY_WEIGHTS = { pr: 0.15, issue: 0.05 };
-
-function nextPage(
-  { watermark, changes, backlog }: ListPosition,
-  purpose: ListPurpose,
-): PageRequest | undefined {
-  if (purpose === 'change') return changes && { ...changes, of: 'all' };
-  return backlog ?? (watermark === undefined ? { of: 'all' } : undefined);
-}
 
 /** Counting can be slow, so a feed is counted only if its item numbers are high enough to pass the limit. */
 async function refuseTooLarge(

@@ -12,9 +12,12 @@ import type { Connection } from '../connection';
 import { rereadPlanner } from '../freshness';
 import { noteFeedProblem } from '../save/problems';
 import { priorityOf } from '../staleRows';
-import { afterBacklog, afterChanges, needsFetching } from './walk';
-
-export type ListPurpose = 'change' | 'backlog';
+import {
+  afterBacklog,
+  afterChanges,
+  needsFetching,
+  type ListPurpose,
+} from './walk';
 
 /** The very first page of a feed sets its baseline. All that any first page shows is history. */
 function startFeed(draft: Draft, feed: Feed, newest: number) {

@@ -23,13 +23,19 @@ export interface Polled {
   row: Row;
 }
 
-/** The items whose CI, conflicts or changes no list would show, by how soon they are wanted. */
+/** Someone can have commented on thousands of open items. Search finds changes to the older ones. */
+const NEWEST_INVOLVING_ME = 100;
+
+const newestFirst = (a: Polled, b: Polled) => b.row.updatedAt - a.row.updatedAt;
+
+/** The items whose CI, conflicts or changes no list would show, by how soon they are wanted. `visible` is null in the background. */
 export function choosePolled(
   { store, serverId, settings, now }: Connection,
-  visible: ReadonlySet<ItemKey> | 'background',
+  visible: ReadonlySet<ItemKey> | null,
 ) {
   const me = meOn(serverOf(store, serverId), settings);
   const own: Polled[] = [];
+  const involvingMe: Polled[] = [];
   const urgent: Polled[] = [];
   const inTurn: Polled[] = [];
 
@@ -38,25 +44,29 @@ export function choosePolled(
     const isOpenPull = row.pull && row.state === 'open';
     const hasCi = isOpenPull && settings.syncStatuses;
     if (isOpenPull && isByMe(row, me)) return own;
-    if (involvesMe(row, me)) return (hasCi || !isFollowed(feed)) && urgent;
-    if (!hasCi || visibilityOf(feed, settings) !== 'all') return false;
-    if (visible === 'background') {
-      if (!alertsForAll('status', repo, settings, me.login)) return false;
-    } else if (visible.has(itemKey(serverId, row.id))) return urgent;
-    return isWithin(DAY_MS, row.pull?.ci?.pendingSince, now())
-      ? urgent
-      : inTurn;
+    const involved = involvesMe(row, me);
+    const isWanted = involved
+      ? hasCi || !isFollowed(feed)
+      : hasCi &&
+        visibilityOf(feed, settings) === 'all' &&
+        (visible || alertsForAll('status', repo, settings, me.login));
+    if (!isWanted) return undefined;
+    const isRunning = isWithin(DAY_MS, row.pull?.ci?.pendingSince, now());
+    if (isRunning || visible?.has(itemKey(serverId, row.id))) return urgent;
+    return involved ? involvingMe : inTurn;
   }
 
   for (const repo of reposOf(store, serverId)) {
     if (repo.missing || repo.isArchived) continue;
-    for (const row of rows.all(store, repo)) {
-      const place = placeOf(repo, row);
-      if (place) place.push({ repo, row });
-    }
+    for (const row of rows.all(store, repo))
+      placeOf(repo, row)?.push({ repo, row });
   }
-  own.sort((a, b) => b.row.updatedAt - a.row.updatedAt);
-  return { own, urgent, inTurn };
+  const newest = involvingMe.sort(newestFirst).splice(0, NEWEST_INVOLVING_ME);
+  return {
+    own: own.sort(newestFirst),
+    urgent: [...newest, ...urgent],
+    inTurn: [...involvingMe, ...inTurn],
+  };
 }
 
 export const pollRequest = (

@@ -10,6 +10,7 @@ import { inBatches } from '../batches';
 import type { Connection } from '../connection';
 import { noteFeedProblem } from '../save/problems';
 import { pollRequest, savePolled, type Polled } from './poll';
+import { nextShare } from './rotation';
 
 /** A request has one field for repositories, one for polled items and one for labels, so they travel side by side. */
 interface Probe {
@@ -20,14 +21,15 @@ interface Probe {
   next: number;
 }
 
-/** The others' CI takes the room that the requests have left, or if that is less than this, one request more. */
+/** Items that are polled in turn fill the room left in the requests. With less room than this, they get a request of their own. */
 const LEAST_POLLED_IN_TURN = 20;
 
 export async function planProbes(
-  { store, serverId, save }: Connection,
+  connection: Connection,
   { urgent, inTurn }: { urgent: Polled[]; inTurn: Polled[] },
   labelIds: readonly string[],
 ): Promise<Probe[]> {
+  const { store, serverId } = connection;
   const repos = reposOf(store, serverId)
     .filter(repo => !repo.isArchived)
     .map(repo =>
@@ -41,16 +43,9 @@ export async function planProbes(
     Math.max(repos.length, urgent.length) / IDS_PER_FIELD,
   );
   const room = requests * IDS_PER_FIELD - urgent.length;
-  const start = store.get(rotationSlot(serverId)).polled % (inTurn.length || 1);
-  const share = [...inTurn.slice(start), ...inTurn.slice(0, start)].slice(
-    0,
-    room < LEAST_POLLED_IN_TURN ? IDS_PER_FIELD : Math.min(room, IDS_PER_FIELD),
-  );
-  if (share.length < inTurn.length) {
-    await save(draft =>
-      merge(draft, rotationSlot(serverId), { polled: start + share.length }),
-    );
-  }
+  const size =
+    room < LEAST_POLLED_IN_TURN ? IDS_PER_FIELD : Math.min(room, IDS_PER_FIELD);
+  const share = await nextShare(connection, 'polled', inTurn, size);
 
   const polled = [...urgent, ...share];
   const length = Math.max(repos.length, polled.length, labelIds.length);

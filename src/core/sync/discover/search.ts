@@ -1,46 +1,41 @@
-import { chunk, partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array';
 import { search, searchTermsFor, type Search } from '../../github/search';
-import { kindOf, ongoing, type ProblemKind } from '../../model/problem';
+import {
+  kindOf,
+  ongoing,
+  REFUSALS,
+  type ProblemKind,
+} from '../../model/problem';
 import { DAY_MS, HOUR_MS, isWithin } from '../../model/time';
 import { searchProgressSlot, type ListPosition } from '../../store/positions';
 import { merge, type Draft } from '../../store/slot';
 import { serverOf, statusSlot } from '../../store/slots';
 import type { Connection } from '../connection';
 import { pollRequest, savePolled, type Polled } from './poll';
+import { nextShare } from './rotation';
 import { saveSearchPages } from './searchPages';
+import { nextPage, type ListPurpose } from './walk';
 
 /** How far the index may lag. What lags more is found when the searches start over, which they do daily. */
 const LAG_MS = HOUR_MS;
 const SEARCHES_PER_REQUEST = 8;
+/** Each team needs searches of its own. Those that do not fit take turns. */
+const SEARCHES_PER_SYNC = 2 * SEARCHES_PER_REQUEST;
 /** First pages are short, so that what is newest is fetched and announced at once. */
-const FIRST_PAGE = { ofChanges: 10, ofBacklog: 20 };
+const FIRST_PAGE = { change: 10, backlog: 20 };
 const HITS_PER_REQUEST = 100;
 /** More would delay the search that they travel with. */
 const POLLED_PER_REQUEST = 5;
 
 /** Failures that say nothing of the server's other services. */
-const SEARCH_FAULTS: ProblemKind[] = [
-  'refused',
-  'sso',
-  'ipAllowList',
-  'serverError',
-  'badReply',
-];
-
-const changesPage = (terms: string, { watermark }: ListPosition): Search => ({
-  terms,
-  of: 'all',
-  from: watermark === undefined ? undefined : watermark - LAG_MS,
-});
-
-function laterPage(terms: string, position: ListPosition): Search[] {
-  const { changes, backlog } = position;
-  if (changes) return [{ ...changesPage(terms, position), ...changes }];
-  return backlog ? [{ terms, ...backlog }] : [];
-}
+const SEARCH_FAULTS: ProblemKind[] = [...REFUSALS, 'serverError', 'badReply'];
 
 /** Forgets the searches that are no longer made, and starts the others over once a day. */
-function prepare(draft: Draft, { serverId, now }: Connection, all: string[]) {
+function tidyPositions(
+  draft: Draft,
+  { serverId, now }: Connection,
+  all: string[],
+) {
   const slot = searchProgressSlot(serverId);
   const { positions = {}, restartedAt } = draft.get(slot);
   const due = !isWithin(DAY_MS, restartedAt, now());
@@ -66,7 +61,8 @@ export async function searchMine(
   const { client, store, serverId, save, now } = connection;
   const slot = searchProgressSlot(serverId);
   const status = store.get(statusSlot(serverId));
-  const allTerms = searchTermsFor(serverOf(store, serverId));
+  const { main, ofTeams } = searchTermsFor(serverOf(store, serverId));
+  const allTerms = [...main, ...ofTeams];
   const positionFor = (terms: string) =>
     store.get(slot).positions?.[terms] ?? {};
   let unpolled = ownPulls;
@@ -98,36 +94,46 @@ export async function searchMine(
     }
   }
 
-  async function readAll(requests: Search[], first?: number) {
-    for (const group of chunk(requests, SEARCHES_PER_REQUEST)) {
-      await read(group, first ?? Math.floor(HITS_PER_REQUEST / group.length));
-      await save(draft => {
-        const [kind] = failed.values();
-        const searchProblem =
-          kind && ongoing(status.searchProblem, kind, now());
-        merge(draft, statusSlot(serverId), { searchProblem });
-        const caughtUp =
-          !kind &&
-          group.at(-1) === requests.at(-1) &&
-          allTerms.every(terms => !positionFor(terms).changes);
-        if (caughtUp) merge(draft, slot, { searchedAt: connection.openedAt });
-      });
-      await afterRequest();
-      // More refusals would only use up a short run.
-      if (group.every(({ terms }) => failed.get(terms) === 'refused')) return;
-    }
+  function changesOf(terms: string): Search {
+    const { watermark } = positionFor(terms);
+    return { terms, of: 'all', from: watermark && watermark - LAG_MS };
   }
 
-  await save(draft => prepare(draft, connection, allTerms));
-  await readAll(
-    allTerms.map(terms => changesPage(terms, positionFor(terms))),
-    store.get(slot).since ? FIRST_PAGE.ofChanges : FIRST_PAGE.ofBacklog,
-  );
-  for (;;) {
-    const requests = allTerms
-      .filter(terms => !failed.has(terms))
-      .flatMap(terms => laterPage(terms, positionFor(terms)));
-    if (requests.length === 0) return unpolled;
-    await readAll(requests);
+  const laterPages = (purpose: ListPurpose) =>
+    allTerms.flatMap((terms): Search[] => {
+      const page = nextPage(positionFor(terms), purpose);
+      if (!page || failed.has(terms)) return [];
+      return [
+        { terms, ...(purpose === 'change' && changesOf(terms)), ...page },
+      ];
+    });
+
+  await save(draft => tidyPositions(draft, connection, allTerms));
+  const room = SEARCHES_PER_SYNC - main.length;
+  const share = await nextShare(connection, 'searched', ofTeams, room);
+  const unasked = [...main, ...share].map(changesOf);
+  const first = FIRST_PAGE[store.get(slot).since ? 'change' : 'backlog'];
+  // When all of the main searches fail, trying the teams' would only use up a short run.
+  while (!main.every(terms => failed.has(terms))) {
+    const later = [...laterPages('change'), ...laterPages('backlog')];
+    const requests = later.slice(0, SEARCHES_PER_REQUEST);
+    if (unasked.length > 0)
+      await read(unasked.splice(0, SEARCHES_PER_REQUEST), first);
+    else if (requests.length > 0)
+      await read(requests, Math.floor(HITS_PER_REQUEST / requests.length));
+    else break;
+
+    await save(draft => {
+      const [kind] = failed.values();
+      const searchProblem = kind && ongoing(status.searchProblem, kind, now());
+      merge(draft, statusSlot(serverId), { searchProblem });
+      const caughtUp = allTerms
+        .map(positionFor)
+        .every(({ watermark, changes }) => watermark !== undefined && !changes);
+      if (caughtUp && !kind && unasked.length === 0)
+        merge(draft, slot, { searchedAt: connection.openedAt });
+    });
+    await afterRequest();
   }
+  return unpolled;
 }

@@ -1,6 +1,5 @@
 import type { ListPage } from '../../github/listing';
 import type { Hit, Search } from '../../github/search';
-import { largest } from '../../model/collections';
 import { visibilityOf } from '../../model/repository';
 import { retentionStart } from '../../model/rules';
 import { covers } from '../../model/scope';
@@ -14,6 +13,7 @@ import { repoAdopter } from '../../store/repos';
 import { merge, type Draft } from '../../store/slot';
 import { rows } from '../../store/tables';
 import type { Connection } from '../connection';
+import { leastServerTime } from '../freshness';
 import { afterBacklog, afterChanges, needsFetching } from './walk';
 
 function queueHits(draft: Draft, connection: Connection, hits: Hit[]) {
@@ -55,22 +55,27 @@ export function saveSearchPages(
 ) {
   const slot = searchProgressSlot(connection.serverId);
   const kept = retentionStart(connection.settings, connection.now());
-  const positions = { ...draft.get(slot).positions };
+  const { searchedAt, ...progress } = draft.get(slot);
+  const positions = { ...progress.positions };
+  let { since = kept } = progress;
   for (const { request, page } of pages) {
     const { terms, from, cursor } = request;
     const position = positions[terms] ?? {};
     // A first page of changes is read in every sync, also while an earlier walk is unfinished.
     if (from !== undefined && cursor !== position.changes?.cursor) continue;
+    let { newest = 0 } = page;
+    if (!searchedAt && position.watermark === undefined)
+      since = Math.max(since, newest);
+    // Hits that single sign-on hides have no times, so without the clock the same pages would be read in every sync.
+    if (page.next) newest = Math.max(newest, leastServerTime(connection));
     positions[terms] = {
       ...position,
       ...(from === undefined
-        ? afterBacklog(position, page, kept)
-        : afterChanges(position, page, from)),
+        ? afterBacklog(position, { ...page, newest }, kept)
+        : afterChanges(position, { ...page, newest }, from)),
     };
   }
-  const { since = kept, searchedAt } = draft.get(slot);
-  const newest = searchedAt ? [] : pages.map(({ page }) => page.newest ?? 0);
-  merge(draft, slot, { positions, since: largest(newest, since) });
+  merge(draft, slot, { positions, since });
   const hits = pages.flatMap(({ page }) => page.items);
   queueHits(draft, connection, hits);
 }

@@ -1,7 +1,12 @@
 import { uniq } from 'es-toolkit/array';
 import type { RestPage } from '../../github/restList';
 import { readMyTeams, type Team } from '../../github/teams';
-import { kindOf, ongoing, type ProblemKind } from '../../model/problem';
+import {
+  kindOf,
+  ongoing,
+  REFUSALS,
+  type ProblemKind,
+} from '../../model/problem';
 import { pagesOf } from '../../store/entryShapes';
 import { teamNamesSlot } from '../../store/positions';
 import { isString, listOf, objectWith } from '../../store/shapes';
@@ -22,7 +27,6 @@ export const teamPagesSlot = (serverId: string) =>
     pagesOf(listOf(objectWith({ id: isString, name: isString }))),
   );
 
-const REFUSALS: ProblemKind[] = ['refused', 'notFound', 'sso', 'ipAllowList'];
 const PASSING_FAULTS: ProblemKind[] = ['serverError', 'badReply'];
 
 function saveTeams(

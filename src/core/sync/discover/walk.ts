@@ -2,6 +2,16 @@ import type { Listed, ListPage, PageRequest } from '../../github/listing';
 import { flag, type Row } from '../../model/item';
 import type { ListPosition } from '../../store/positions';
 
+export type ListPurpose = 'change' | 'backlog';
+
+export function nextPage(
+  { watermark, changes, backlog }: ListPosition,
+  purpose: ListPurpose,
+): PageRequest | undefined {
+  if (purpose === 'change') return changes && { ...changes, of: 'all' };
+  return backlog ?? (watermark === undefined ? { of: 'all' } : undefined);
+}
+
 export const isFirstPage = ({ of, cursor }: PageRequest) =>
   of === 'all' && !cursor;
 

@@ -1,7 +1,7 @@
 import { findRepo, readRepos } from '../../github/repos';
 import { readWatchList } from '../../github/rest';
 import type { RestPage } from '../../github/restList';
-import { ignoring } from '../../model/problem';
+import { ignoring, REFUSALS } from '../../model/problem';
 import {
   isWatchedOrAdded,
   type RepoFacts,
@@ -17,6 +17,9 @@ import { cachePrefix, patchRepo, reposOf, statusSlot } from '../../store/slots';
 import { inBatches } from '../batches';
 import type { Connection } from '../connection';
 import { noteMissing } from '../save/problems';
+
+/** Pages are stored for their ETags, in one value, which all 100 that a list can have would take past a megabyte. */
+const STORED_PAGES = 30;
 
 export const watchPagesSlot = (serverId: string) =>
   slot<RestPage<RepoFacts>[]>(
@@ -50,7 +53,7 @@ const inspectAbsent = (connection: Connection, absent: Repository[]) =>
 async function confirmByName(connection: Connection, repo: Repository) {
   const { client, serverId, settings, now } = connection;
   const facts = await findRepo(client, repo.fullName).catch(
-    ignoring('notFound', 'refused', 'sso', 'ipAllowList'),
+    ignoring(...REFUSALS),
   );
   await connection.save(draft => {
     const adopt = repoAdopter(draft, serverId, settings, now());
@@ -73,10 +76,10 @@ export async function refreshWatchList(connection: Connection) {
   const pagesSlot = watchPagesSlot(serverId);
   await store.load([pagesSlot]);
   const list = await readWatchList(client, store.get(pagesSlot)).catch(
-    ignoring('refused', 'notFound', 'sso', 'ipAllowList'),
+    ignoring(...REFUSALS),
   );
   const watched = await save(draft => {
-    if (list) draft.set(pagesSlot, list.pages);
+    if (list) draft.set(pagesSlot, list.pages.slice(0, STORED_PAGES));
     const adopt = repoAdopter(draft, serverId, settings, now());
     const entries = list?.pages.flatMap(page => page.entries) ?? [];
     return new Set(entries.map(facts => adopt(facts, 'watched').id));
