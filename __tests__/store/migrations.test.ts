@@ -82,3 +82,15 @@ test('a damaged version is told from the data', async () => {
   await h.restart();
   expect(overview(h)).toEqual(inUse.shown);
 });
+
+test.each(['[]', '42', '{"cut'])(
+  'old settings of %s are reported, and hide titles',
+  async settings => {
+    const h = deviceWith({ storage: { ...inUse.storage, settings } });
+    await h.tracker.open();
+
+    const { damage, servers, settings: now } = h.tracker.snapshot();
+    expect(damage).toContainEqual({ choice: 'settings' });
+    expect(now.privateServers).toEqual(servers.map(({ id }) => id));
+  },
+);

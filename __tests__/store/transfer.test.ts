@@ -107,3 +107,14 @@ test('a file that a Windows editor has saved reads the same', async () => {
     readChoices(text),
   );
 });
+
+test('a file whose settings or servers are too large to store is refused', async () => {
+  const file = JSON.parse((await exported()).text);
+  const long = 'a'.repeat(2_000_000);
+  const faultWith = part => readChoices(JSON.stringify({ ...file, ...part }));
+
+  expect([
+    faultWith({ settings: { ignoredAuthors: [long] } }).where,
+    faultWith({ servers: [{ ...file.servers[0], label: long }] }).where,
+  ]).toEqual(['settings', 'servers']);
+});

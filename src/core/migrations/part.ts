@@ -1,3 +1,4 @@
+import { isObject } from '../store/shapes';
 import type { Draft, Slot } from '../store/slot';
 
 /** Stored JSON by key. It reads what earlier parts saved, and not this part's own changes. */
@@ -31,6 +32,10 @@ export const convert =
     const [old] = await data.read<Old>([key]);
     if (old !== undefined) data.set(key, toNew(old));
   };
+
+/** Leaves settings that are no object as they are, so that loading reports them. */
+export const convertSettings = <Old>(toNew: (old: Old) => unknown) =>
+  convert('settings', (old: Old) => (isObject(old) ? toNew(old) : old));
 
 export const removal =
   (key: string): MigrationPart =>

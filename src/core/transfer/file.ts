@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit/object';
+import { mapValues, omit } from 'es-toolkit/object';
 import { z } from 'zod';
 import { parseHost } from '../github/hosts';
 import { KINDS } from '../model/item';
@@ -10,6 +10,10 @@ export const FILE_HEADER = { app: 'pr-tracker', version: 1 } as const;
 
 /** Far above the choices for 5,000 repositories. */
 export const LARGEST_FILE_BYTES = 5_000_000;
+
+/** The settings are stored as one value, and so are the servers. Android cannot read a value back past a few megabytes. */
+const fitsInOneValue = (value: unknown) =>
+  JSON.stringify(value).length < 250_000;
 
 const nodeId = z.string().regex(/^[\w+/=-]{1,200}$/);
 
@@ -53,8 +57,11 @@ const server = z.object({
 const file = z.object({
   settings: z
     .object(mapValues(settingsTable, ({ schema }) => schema))
-    .partial() as z.ZodType<Partial<Settings>, Partial<Settings>>,
-  servers: z.array(server),
+    .partial()
+    .refine(fitsInOneValue) as z.ZodType<Partial<Settings>, Partial<Settings>>,
+  servers: z
+    .array(server)
+    .refine(all => fitsInOneValue(all.map(one => omit(one, ['repositories'])))),
 });
 
 const header = z.object({

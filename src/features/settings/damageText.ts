@@ -1,16 +1,7 @@
 import type { Damage } from '../../core/model/damage';
 import { repoKey, type Repository } from '../../core/model/repository';
-import { alertSettings } from '../../core/model/settings/alerts';
-import { displaySettings } from '../../core/model/settings/display';
-import { viewSettings } from '../../core/model/settings/views';
 import { t } from '../../i18n';
-
-function pageOf(setting: string) {
-  if (setting in alertSettings) return t('settings.pages.Notifications');
-  if (setting in displaySettings || setting in viewSettings)
-    return t('settings.lists.title');
-  return t(`settings.${setting === 'language' ? 'app' : 'sources'}.title`);
-}
+import { settingName } from './settingName';
 
 /** Says what was lost. */
 export function damageText(
@@ -24,7 +15,7 @@ export function damageText(
   if (choice === 'setting')
     return name === 'privateServers'
       ? t('data.damage.privateServers')
-      : t('data.damage.setting', { name, page: pageOf(name) });
+      : t('data.damage.setting', { name: settingName(name) });
   const repo = repositories.find(one => repoKey(one) === name);
   // Until a sync has read a lost name again, the id stands in for it.
   const isNamed = repo && repo.fullName !== repo.id;

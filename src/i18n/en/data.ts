@@ -41,7 +41,10 @@ export const data = {
     title: 'Some saved choices could not be read',
     message: 'Everything else is as you left it.',
     settings: 'Your settings and saved views are back at their defaults.',
-    setting: 'Check your settings under {{page}}: “{{name}}” was damaged.',
+    setting: 'Check the setting “{{name}}”, which was damaged.',
+    dismissedNotes: 'Dismissed notices',
+    prList: 'Filter and sorting of pull requests',
+    issueList: 'Filter and sorting of issues',
     privateServers:
       '“$t(alerts.privacy.title)” is now on for every server, to be safe. Change it in Settings, under $t(settings.pages.Notifications).',
     savedView: 'The saved view “{{name}}” is lost.',

@@ -39,7 +39,10 @@ export const data: Translated<typeof english> = {
     title: '部分已保存的选择无法读取',
     message: '其余内容保持原样。',
     settings: '你的设置和已保存的视图已恢复为默认值。',
-    setting: '请检查“{{page}}”中的设置：“{{name}}”已损坏。',
+    setting: '设置“{{name}}”已损坏，请检查。',
+    dismissedNotes: '已关闭的提示',
+    prList: '拉取请求的筛选和排序',
+    issueList: '议题的筛选和排序',
     privateServers:
       '为安全起见，已为所有服务器开启“$t(alerts.privacy.title)”。可在“设置”的“$t(settings.pages.Notifications)”中更改。',
     savedView: '已保存的视图“{{name}}”已丢失。',

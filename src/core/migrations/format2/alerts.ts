@@ -1,7 +1,7 @@
 import { appendHistory, type HistoryEntry } from '../../alerts/historyPages';
 import type { EventType, ItemEvent } from '../../model/event';
 import type { Settings } from '../../model/settings';
-import { convert, emptyDraft, type MigrationPart } from '../part';
+import { convertSettings, emptyDraft, type MigrationPart } from '../part';
 
 type OldHistoryEntry = Omit<HistoryEntry, 'event' | 'ci'> &
   Pick<ItemEvent, 'actor' | 'ci'> & { event: EventType };
@@ -37,7 +37,7 @@ export const alertDeliveries: MigrationPart = async data => {
 };
 
 /** All day was midnight to midnight, which cut short that day's night. It gets back the night that the week has. */
-export const quietDays = convert('settings', (old: Partial<Settings>) => {
+export const quietDays = convertSettings((old: Partial<Settings>) => {
   if (!old.quietWeek) return old;
   const night = old.quietWeek.find(span => span && span.to < span.from);
   const quietWeek = old.quietWeek.map(span =>

@@ -3,7 +3,13 @@ import { unfilteredMe } from '../../model/me';
 import { repoKey } from '../../model/repository';
 import type { Server } from '../../model/server';
 import { isObject, isString, listOf } from '../../store/shapes';
-import { convert, removal, type Migration, type OldData } from '../part';
+import {
+  convert,
+  convertSettings,
+  removal,
+  type Migration,
+  type OldData,
+} from '../part';
 import { alertDeliveries, alertHistory, quietDays } from './alerts';
 import { repository } from './repository';
 import { views } from './views';
@@ -62,8 +68,8 @@ export const toFormat2: Migration = async (data, now) => {
     views,
     alertDeliveries,
     quietDays,
-    convert('settings', old =>
-      isObject(old) ? omit(old, ['silencedRepos']) : old,
+    convertSettings((old: { silencedRepos: unknown }) =>
+      omit(old, ['silencedRepos']),
     ),
     // Last, because the servers tell the format if its version is lost.
     convert('servers', (old: Server[]) => old.map(withTeams)),

@@ -3,7 +3,7 @@ import type { ListState, SavedView } from '../../model/settings/views';
 import { sharedSubject } from '../../query/filter';
 import { parse } from '../../query/parse';
 import { print, type Term } from '../../query/parse/syntax';
-import { convert } from '../part';
+import { convertSettings } from '../part';
 
 interface OldSettings {
   savedViews?: SavedView[];
@@ -54,7 +54,7 @@ function convertList(list: ListState, saved: SavedView[]): ListState {
   };
 }
 
-export const views = convert('settings', (old: OldSettings) => {
+export const views = convertSettings((old: OldSettings) => {
   const { savedViews, prList, issueList } = old;
   return {
     ...old,
