@@ -156,7 +156,7 @@ function summarize(checks: Check[], moreToStart: boolean) {
 }
 
 /** Reads a check list on from one of its pages. Undefined if it could not be read. */
-export async function readCheckList(
+export async function completeCheckList(
   client: Client,
   id: string,
   page: CheckPage | undefined,
@@ -191,7 +191,7 @@ export async function fetchChecks(
     'checks',
   )) {
     results.push(
-      await readCheckList(client, id, node?.checks, errors, earlier),
+      await completeCheckList(client, id, node?.checks, errors, earlier),
     );
   }
   return results;

@@ -3,7 +3,7 @@ import type { Identity } from '../model/item';
 import { kindOf, type ProblemKind } from '../model/problem';
 import { covers } from '../model/scope';
 import type { Server } from '../model/server';
-import { isCiError, readCheckList, readCi } from './checks';
+import { isCiError, completeCheckList, readCi } from './checks';
 import type { Client } from './client';
 import { commentReader } from './comments';
 import { toExtras } from './extras';
@@ -116,7 +116,7 @@ export async function fetchItems(
     if (node.reviews)
       comments.push(...(await reader.reviews(id, node.reviews)));
     item.ci = node.checks
-      ? await readCheckList(client, id, node.checks, errors)
+      ? await completeCheckList(client, id, node.checks, errors)
       : readCi(node.commits, errors);
     await nameTeams(client, item, teamNames, parts.timeline);
     const threadCount = node.reviewThreads?.totalCount;

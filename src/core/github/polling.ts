@@ -25,15 +25,15 @@ export interface PollResult<Item> {
   labels: Map<string, Label | null>;
 }
 
-type Polled = { row: Identity };
+type WithRow = { row: Identity };
 
-export const pollVariables = (poll: PollRequest<Polled>) => ({
+export const pollVariables = (poll: PollRequest<WithRow>) => ({
   polled: idsOf(poll.items.map(({ row }) => row)),
   labels: [...poll.labelIds],
   statuses: poll.statuses,
 });
 
-export function readPoll<Item extends Polled>(
+export function readPoll<Item extends WithRow>(
   answer: Answer<PollFragment>,
   poll: PollRequest<Item>,
 ): PollResult<Item> {

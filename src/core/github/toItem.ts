@@ -27,7 +27,7 @@ import type {
 } from './queries/types.generated';
 
 /** An entry of an item's timeline. */
-export interface Action extends Authored {
+export interface ItemAction extends Authored {
   id: string;
   type: ActionType;
   at: number;
@@ -47,7 +47,7 @@ export interface Fetched {
   /** Asked for only while comments are not synced. */
   participants: string[];
   /** Empty unless the timeline was asked for. GitHub can cut it short without saying so. */
-  actions: Action[];
+  actions: ItemAction[];
   /** The teams that are asked to review. Null stands for one that the token may not see. */
   teamIds: (string | null)[];
   mergedBy?: Authored;
@@ -82,7 +82,7 @@ export const ACTIONS = {
 export const loginOf = (named: NamedFragment | null) =>
   named && 'login' in named ? named.login : undefined;
 
-function toActions(node: ActionFragment): Action[] {
+function toActions(node: ActionFragment): ItemAction[] {
   if (!('id' in node)) return [];
   const named = 'target' in node ? node.target : null;
   return [

@@ -46,14 +46,15 @@ export interface ItemEvent {
   answered?: true;
 }
 
-const isOneOf = (types: readonly EventType[]) => (event: { type: EventType }) =>
-  types.includes(event.type);
+const hasTypeIn =
+  (types: readonly EventType[]) => (event: { type: EventType }) =>
+    types.includes(event.type);
 
-export const isWritten = isOneOf(WRITTEN);
-export const isPolled = isOneOf(POLLED);
-export const isComment = isOneOf(['comment']);
-export const isVerdict = isOneOf(['approval', 'changesRequested']);
-export const makesUnseen = isOneOf([
+export const isWritten = hasTypeIn(WRITTEN);
+export const isPolled = hasTypeIn(POLLED);
+export const isComment = hasTypeIn(['comment']);
+export const isVerdict = hasTypeIn(['approval', 'changesRequested']);
+export const makesUnseen = hasTypeIn([
   'newItem',
   'moved',
   'assignment',

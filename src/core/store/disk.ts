@@ -13,10 +13,10 @@ const JOURNAL = 'journal';
 /** They are saved in one call, together with their number. */
 const MOST_PAGES = KEYS_PER_CALL - 1;
 
-type Entry = readonly [key: string, text: string];
+type KeyedText = readonly [key: string, text: string];
 
 interface Write {
-  entries: readonly Entry[];
+  entries: readonly KeyedText[];
   removed: readonly string[];
 }
 
@@ -31,17 +31,17 @@ const isWrite = objectWith<Write>({
 });
 
 const pageKey = (page: number) => `${JOURNAL}/${page}`;
-const pageKeys = (length: number) =>
+const journalKeys = (length: number) =>
   Array.from({ length }, (_, page) => pageKey(page));
 
-function paginate(write: Write) {
+function toJournalPages(write: Write) {
   // Half an emoji at the end of a page would not survive being stored.
   const text = JSON.stringify(write).replace(
     /[\ud800-\udfff]/g,
     half => `\\u${half.charCodeAt(0).toString(16)}`,
   );
-  return pageKeys(Math.ceil(text.length / PAGE_LENGTH)).map(
-    (key, page): Entry => [
+  return journalKeys(Math.ceil(text.length / PAGE_LENGTH)).map(
+    (key, page): KeyedText => [
       key,
       text.slice(page * PAGE_LENGTH, (page + 1) * PAGE_LENGTH),
     ],
@@ -99,7 +99,7 @@ export class Disk {
       onSaved();
       return this.remove(removed);
     }
-    const pages = paginate(write);
+    const pages = toJournalPages(write);
     await this.set([...pages, [JOURNAL, String(pages.length)]]);
     this.journal = { ...write, pages: pages.length };
     onSaved();
@@ -130,7 +130,7 @@ export class Disk {
   /** One that is damaged becomes an empty one, whose replay removes it. */
   private async readJournal(count: number): Promise<Journal> {
     const pages = count > 0 && count < MOST_PAGES ? count : MOST_PAGES;
-    const write = parseJson((await this.get(pageKeys(pages))).join(''));
+    const write = parseJson((await this.get(journalKeys(pages))).join(''));
     if (isWrite(write)) return { ...(write as Write), pages };
     this.lostWrite = true;
     return { entries: [], removed: [], pages: MOST_PAGES };
@@ -142,7 +142,7 @@ export class Disk {
     // Removals go first, as the entries may need the room.
     await this.remove(journal.removed);
     await this.set(journal.entries);
-    await this.remove([JOURNAL, ...pageKeys(journal.pages)]);
+    await this.remove([JOURNAL, ...journalKeys(journal.pages)]);
     this.journal = null;
   }
 
@@ -157,7 +157,7 @@ export class Disk {
     );
   }
 
-  private async set(entries: readonly Entry[]) {
+  private async set(entries: readonly KeyedText[]) {
     for (const part of chunk(entries, KEYS_PER_CALL)) {
       await asStorageError(() =>
         this.storage.setMany(Object.fromEntries(part)),

@@ -12,7 +12,7 @@ import type { Draft } from './slot';
 import { baselinesSlot, repoIdsSlot, repoSlot, reposOf } from './slots';
 import { marks } from './tables';
 
-type Origin = 'watched' | 'added' | 'found';
+type NewOrigin = 'watched' | 'added' | 'found';
 
 export function putRepo(draft: Draft, repo: Repository) {
   const ids = repoIdsSlot(repo.serverId);
@@ -51,7 +51,7 @@ export const detachFromHost = (draft: Draft, repo: Repository) =>
 function visibilityAfter(
   known: Repository | undefined,
   kind: Kind,
-  origin: Origin,
+  origin: NewOrigin,
   { autoAddRepos }: Settings,
 ): Visibility {
   const chosen = known?.visibility[kind];
@@ -69,7 +69,7 @@ export function repoAdopter(
   now: number,
 ) {
   const stored = reposOf(draft, serverId);
-  return (facts: RepoFacts, origin: Origin) => {
+  return (facts: RepoFacts, origin: NewOrigin) => {
     const known =
       draft.get(repoSlot({ serverId, id: facts.id })) ??
       stored.find(

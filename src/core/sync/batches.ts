@@ -11,7 +11,7 @@ const FIRST_SIZE = 20;
 const GROWTH = 2.5;
 /** GitHub cuts a request off at 10 seconds, and charges extra for it. */
 const TARGET_MS = 4500;
-/** A reply to so few that is still slow is the network's doing. */
+/** If a batch this small is still slow, the network is the cause, and shrinking it would not help. */
 const LEAST_SIZE_WHEN_SLOW = 10;
 
 /** Failures that a smaller request may avoid, each weighed by how long it keeps the user waiting. */
@@ -83,7 +83,7 @@ export async function inBatches<T>(
     } catch (error) {
       const kind = kindOf(error);
       failures += FAILURE_WEIGHTS[kind] ?? Infinity;
-      // With no usable answer yet, neither a time-out nor the last entry's failure is an entry's fault.
+      // A server that has answered nothing counts as down after a time-out, or once the last entry has failed too.
       const isLast = start === list.length - 1;
       const down = !client.answered && (kind === 'timeout' || isLast);
       if (down || failures > MOST_FAILURES) throw error;

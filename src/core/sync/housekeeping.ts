@@ -92,7 +92,7 @@ async function check(connection: Connection, repos: Repository[]) {
 }
 
 /** Looks daily for what moves no update time: deleted and moved items, deleted and hidden comments, names and labels. */
-export async function keepHouse(connection: Connection) {
+export async function runHousekeeping(connection: Connection) {
   const { store, serverId, now } = connection;
   const synced = reposOf(store, serverId).filter(
     repo =>

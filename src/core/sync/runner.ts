@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { endBurst } from '../alerts/burst';
 import { unlessEmpty } from '../model/collections';
 import { kindOf, ongoing } from '../model/problem';
@@ -75,8 +76,8 @@ export class Runner {
       trigger: request.trigger,
       startedAt,
       durationMs: now() - startedAt,
-      requests: opened.reduce((sum, { client }) => sum + client.requests, 0),
-      changes: opened.reduce((sum, { changed }) => sum + changed.size, 0),
+      requests: sumBy(opened, ({ client }) => client.requests),
+      changes: sumBy(opened, ({ changed }) => changed.size),
       ...result,
     };
     // A full disk is already in the outcome.
@@ -166,11 +167,8 @@ export class Runner {
     if (progress) this.progress.set(serverId, progress);
     else if (!this.progress.delete(serverId)) return;
     const parts = [...this.progress.values()];
-    const sum = (field: keyof SyncProgress) =>
-      parts.reduce((total, part) => total + part[field], 0);
-    this.host.report({
-      progress:
-        parts.length > 0 ? { done: sum('done'), total: sum('total') } : null,
-    });
+    const done = sumBy(parts, part => part.done);
+    const total = sumBy(parts, part => part.total);
+    this.host.report({ progress: parts.length > 0 ? { done, total } : null });
   }
 }

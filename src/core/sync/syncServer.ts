@@ -17,7 +17,7 @@ import { searchMine } from './discover/search';
 import { refreshTeams } from './discover/teams';
 import { isWatchListDue, refreshWatchList } from './discover/watchList';
 import { queueFetcher } from './fetch/queue';
-import { keepHouse } from './housekeeping';
+import { runHousekeeping } from './housekeeping';
 import { dropExpired } from './retention';
 import { queueStaleRows } from './staleRows';
 
@@ -108,7 +108,7 @@ export async function syncServer(
     () => fetchQueued(PRIORITY.backlog),
     app.report,
   );
-  await keepHouse(connection);
+  await runHousekeeping(connection);
   await save(draft => queueStaleRows(draft, serverId, settings));
   await fetchQueued(PRIORITY.housekeeping);
   await save(draft => dropExpired(draft, serverId, settings, now()));

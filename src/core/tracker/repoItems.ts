@@ -6,7 +6,7 @@ import type { Reader } from '../store/slot';
 import { baselinesSlot, labelsSlot } from '../store/slots';
 import { marks, readLineOf, rows } from '../store/tables';
 import { deriveItem, type RepoContext } from '../model/derive';
-import { problemIn } from './repositories';
+import { firstProblemOf } from './repositories';
 
 interface ShardItems {
   inputs: readonly unknown[];
@@ -73,7 +73,7 @@ export function deriveRepo(
     pr: [],
     issue: [],
     counted: [],
-    problem: problemIn(reader, repo),
+    problem: firstProblemOf(reader, repo),
   };
   for (const range of reader.get(rows.index(repo))) {
     const inputs = [

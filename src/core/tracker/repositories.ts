@@ -10,7 +10,7 @@ export const isShown = (reader: Reader, repo: Repository) =>
   (repo.origin !== 'unwatched' && !isMerelyFound(repo)) ||
   !rows.isEmpty(reader, repo);
 
-export const problemIn = (reader: Reader, repo: Repository) =>
+export const firstProblemOf = (reader: Reader, repo: Repository) =>
   present([
     ...feedsOf(repo).map(feed => positionOf(reader, feed).problem),
     ...queue.all(reader, repo).map(entry => entry.problem),

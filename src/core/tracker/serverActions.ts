@@ -24,7 +24,7 @@ import { watchPagesSlot } from '../sync/discover/watchList';
 import type { Core } from './core';
 import { sweep } from './opening';
 
-interface ServerInput {
+interface ServerFields {
   bases: Bases;
   label: string;
   enabled: boolean;
@@ -123,7 +123,7 @@ export function serverActions({
     label,
     enabled,
     signal,
-  }: ServerInput & { token: string }) =>
+  }: ServerFields & { token: string }) =>
     change(async () => {
       const id = newId(now());
       const server: Server = {
@@ -162,7 +162,7 @@ export function serverActions({
       label,
       enabled,
       signal,
-    }: ServerInput & { token?: string },
+    }: ServerFields & { token?: string },
     { allowOtherAccount = false } = {},
   ) =>
     change(async () => {

@@ -27,11 +27,15 @@ import type {
 } from './format1';
 
 // These test what converting relies on. Loading tests the rest.
-const isWritten = objectWith({ id: isString, at: isNumber, author: isString });
+const isOldComment = objectWith({
+  id: isString,
+  at: isNumber,
+  author: isString,
+});
 const isOldRow = objectWith<OldRow>({
   updatedAt: isNumber,
   assignees: optional(listOf(isString)),
-  unread: optional(listOf(isWritten)),
+  unread: optional(listOf(isOldComment)),
   pull: optional(isObject),
 });
 const areChanges = optional(listOf(objectWith({ id: isString, at: isNumber })));
@@ -67,7 +71,11 @@ const needsText = ({ row, notice }: OldItem) =>
     row.pull?.changesRequested ??
     changesIn(notice).length > 0);
 
-async function readTexts(data: StoredData, prefix: string, items: OldItem[]) {
+async function readOldTexts(
+  data: StoredData,
+  prefix: string,
+  items: OldItem[],
+) {
   const wanted = items.filter(needsText).map(({ id, row }) => {
     const pages = Array.from({ length: row?.pages ?? 0 }, (_, page) => page);
     return { id, keys: ['body', ...pages].map(one => `${prefix}${id}/${one}`) };
@@ -115,7 +123,7 @@ export async function takeRepository(data: StoredData, ref: RepoRef) {
       : undefined,
     cache: (cache ?? {}) as OldRepoCache,
     items,
-    texts: await readTexts(data, `s/${ref.serverId}/cache/text/`, items),
+    texts: await readOldTexts(data, `s/${ref.serverId}/cache/text/`, items),
     damaged: {
       rows: rows.damaged,
       marks: marks.damaged,

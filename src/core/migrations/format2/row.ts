@@ -1,6 +1,6 @@
 import { sortBy, uniqBy } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
-import type { Action, Fetched } from '../../github/toItem';
+import type { ItemAction, Fetched } from '../../github/toItem';
 import { present } from '../../model/collections';
 import type { Comment } from '../../model/conversation';
 import { eventId, type ActionType, type ItemEvent } from '../../model/event';
@@ -24,11 +24,15 @@ const ACTIONS: ActionType[] = [...ADDRESSED, 'merge', 'close', 'reopen'];
 
 /** The alerts are all that is left of an item's timeline. */
 const actionsIn = (changes: OldChange[], { login }: Me) =>
-  sortBy(changes, ['at']).flatMap(({ id, event, at, actor, bot }): Action[] => {
-    const type = ACTIONS.find(one => one === event);
-    const target = type && ADDRESSED.includes(type) ? login : undefined;
-    return type && actor ? [{ id, type, at, author: actor, bot, target }] : [];
-  });
+  sortBy(changes, ['at']).flatMap(
+    ({ id, event, at, actor, bot }): ItemAction[] => {
+      const type = ACTIONS.find(one => one === event);
+      const target = type && ADDRESSED.includes(type) ? login : undefined;
+      return type && actor
+        ? [{ id, type, at, author: actor, bot, target }]
+        : [];
+    },
+  );
 
 /** What a fetch would have found when the row was stored. */
 function asFetched(

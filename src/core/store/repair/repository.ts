@@ -21,7 +21,7 @@ import type { Table } from '../table';
 import { alertStates, marks, rows } from '../tables';
 
 /** Keeps the entries that are whole. True if any may have been lost. */
-function salvage<T extends Identity>(
+function salvageTable<T extends Identity>(
   draft: Draft,
   table: Table<T>,
   repo: RepoRef,
@@ -91,7 +91,7 @@ export function repairRepository(
   damaged: DamagedValues,
 ) {
   const lost = <T extends Identity>(table: Table<T>) =>
-    salvage(draft, table, repo, damaged);
+    salvageTable(draft, table, repo, damaged);
   const { key: recordKey } = repoSlot(repo);
 
   if (damaged.has(repoPositionSlot(repo).key))

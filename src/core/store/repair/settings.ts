@@ -10,7 +10,7 @@ const nameOf = (view: unknown) =>
   isObject(view) && typeof view.name === 'string' ? view.name : undefined;
 
 /** What can be kept of a damaged setting: of a list, the entries that are whole. */
-function salvage(draft: Draft, key: SettingKey, value: unknown) {
+function salvageSetting(draft: Draft, key: SettingKey, value: unknown) {
   const [whole, lost] = partition(Array.isArray(value) ? value : [], entry =>
     isAllowed(key, [entry]),
   );
@@ -24,7 +24,8 @@ function salvage(draft: Draft, key: SettingKey, value: unknown) {
 export function repairSettings(draft: Draft, stored: unknown) {
   const settings = isObject(stored) ? { ...stored } : {};
   const damaged = damagedSettings(settings);
-  for (const key of damaged) settings[key] = salvage(draft, key, settings[key]);
+  for (const key of damaged)
+    settings[key] = salvageSetting(draft, key, settings[key]);
   draft.set(settingsSlot, settings);
 
   if (!isObject(stored)) noteDamage(draft, 'settings');

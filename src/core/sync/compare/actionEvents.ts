@@ -1,4 +1,4 @@
-import type { Action, Fetched } from '../../github/toItem';
+import type { ItemAction, Fetched } from '../../github/toItem';
 import { present } from '../../model/collections';
 import { eventId, type ActionType, type ItemEvent } from '../../model/event';
 import type { Authored, Row } from '../../model/item';
@@ -12,7 +12,7 @@ const by = (who: Authored | undefined) =>
   who && { actor: who.author, bot: who.bot };
 
 /** The last request to a login or team. One that was made on a draft counts from when that was marked ready. */
-export function lastRequest(actions: Action[], name: string) {
+export function lastRequest(actions: ItemAction[], name: string) {
   const request = actions.findLast(
     ({ type, target }) =>
       type === 'reviewRequest' &&

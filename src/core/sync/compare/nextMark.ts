@@ -32,7 +32,7 @@ interface Viewpoint {
   replyMarksRead: boolean;
 }
 
-/** For an item that is new to this device, gives a test that overrules the read line, or else is undefined. */
+/** For an item that is new to this device, tells whether an event is unread. Undefined leaves that to the read line. */
 function firstSight(
   line: ReadLine,
   { row, news }: Comparison,

@@ -6,14 +6,18 @@ import { isByMe, namesOf, type Me } from '../../model/me';
 import { OVERLAP_MS } from '../../model/time';
 import { findMentions } from '../../text';
 
-type Text = Authored & Pick<Comment, 'id' | 'at' | 'editedAt' | 'body'>;
+type WrittenText = Authored & Pick<Comment, 'id' | 'at' | 'editedAt' | 'body'>;
 
 const VERDICT_EVENTS: Record<string, EventType | undefined> = {
   approved: 'approval',
   changes_requested: 'changesRequested',
 };
 
-const eventOf = (text: Text, type: EventType, id = text.id): ItemEvent => ({
+const eventOf = (
+  text: WrittenText,
+  type: EventType,
+  id = text.id,
+): ItemEvent => ({
   id,
   type,
   at: text.at,
@@ -44,14 +48,14 @@ export function writtenEvents(
   const known = new Map(previous?.events.map(({ id, at }) => [id, at]));
 
   /** A mention that is new in a text that is not was added by an edit, and counts from then. */
-  function mentionTime({ at, editedAt = 0 }: Text) {
+  function mentionTime({ at, editedAt = 0 }: WrittenText) {
     const byEdit = previous
       ? at <= previous.updatedAt && editedAt > previous.updatedAt - OVERLAP_MS
       : editedAt > since;
     return byEdit ? editedAt : at;
   }
 
-  function mentionsIn(text: Text): ItemEvent[] {
+  function mentionsIn(text: WrittenText): ItemEvent[] {
     if (isByMe(text, me)) return [];
     const names = findMentions(text.body, namesOf(me));
     const teams = names.includes(me.login) ? [undefined] : names;

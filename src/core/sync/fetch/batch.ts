@@ -42,7 +42,7 @@ function accept(
   return isOld ? 'badReply' : answer;
 }
 
-/** It matters who did what on the user's items, and wherever an alert might be of their own doing. */
+/** The timeline says who did what. The user's items show that, and elsewhere it keeps their own actions from alerting. */
 const needsTimeline = (
   { repo, row, previous, since }: RowUpdate,
   me: Me,
@@ -56,7 +56,7 @@ const needsTimeline = (
       alertsForAll(event.type, repo, settings, me.login),
   );
 
-/** An item is not found in a repository that is not found either, and that one keeps its rows. */
+/** An item counts as gone only if its repository can be read, because a missing repository keeps its rows. */
 async function confirmGone({ client }: Connection, results: FetchResult[]) {
   const gone = results.filter(({ found }) => found === 'gone');
   if (gone.length === 0) return;
