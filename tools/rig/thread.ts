@@ -13,6 +13,9 @@ import type { NativeModule } from './modules/nativeModule';
 import type { Phone } from './phone';
 import { ViewTree } from './screen/viewTree';
 
+/** A phone's disk and services take time, in which React draws. Answers that came at once would starve it. */
+const NATIVE_REPLY_MS = 5;
+
 /** The app's JavaScript thread, as the native side sees it. It runs only when stepped. */
 export class Thread {
   readonly views: ViewTree;
@@ -127,9 +130,14 @@ export class Thread {
       ...(args as never[]),
     );
     if (!(value instanceof Promise)) return { value };
+    const reply = (...answer: unknown[]) =>
+      this.post(
+        { type: 'callback', id: settle, args: answer },
+        NATIVE_REPLY_MS,
+      );
     await value.then(
-      result => this.callBack(settle, null, result),
-      error => this.callBack(settle, { ...error, message: error.message }),
+      result => reply(null, result),
+      error => reply({ ...error, message: error.message }),
     );
     return { promised: true };
   }
