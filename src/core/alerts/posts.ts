@@ -19,11 +19,13 @@ export interface Post {
   advance(draft: Draft, state: 'posting' | 'shown'): void;
 }
 
+type Saved = ReturnType<typeof allAlertStates>;
+
 /** The listed items with events in these stages, the most important first. */
-function newsIn(tracker: TrackerState, ...stages: Stage[]) {
+function newsIn(tracker: TrackerState, saved: Saved, ...stages: Stage[]) {
   const { privateServers } = tracker.snapshot().settings;
   return byImportance(
-    allAlertStates(tracker.store).flatMap(({ key, state }) => {
+    saved.flatMap(({ key, state }) => {
       const item = tracker.item(key);
       const alerts = item && new ItemAlerts(item, state);
       if (!item || !alerts?.has(...stages)) return [];
@@ -34,8 +36,12 @@ function newsIn(tracker: TrackerState, ...stages: Stage[]) {
 }
 
 /** The items of the summary or digest: those that it last sounded for, and those left from before. */
-export function rollupNews(tracker: TrackerState, kind: Rollup) {
-  const all = newsIn(tracker, kind);
+export function rollupNews(
+  tracker: TrackerState,
+  kind: Rollup,
+  saved = allAlertStates(tracker.store),
+) {
+  const all = newsIn(tracker, saved, kind);
   const last = largest(all.map(({ alerts }) => alerts.round));
   const [news, earlier] = partition(all, ({ alerts }) => alerts.round === last);
   return { news, earlier };
@@ -63,8 +69,8 @@ function itemPost({ alerts, ...news }: News & { alerts: ItemAlerts }): Post {
 }
 
 /** The ids of the notifications that tell of an item whose row is being fetched again after Clear cache. */
-const awaitingRows = (tracker: TrackerState) =>
-  allAlertStates(tracker.store)
+const awaitingRows = (tracker: TrackerState, saved: Saved) =>
+  saved
     .filter(({ key }) => !tracker.item(key))
     .flatMap(({ key, state }) => [key, ...ROLLUPS.filter(id => state[id])]);
 
@@ -78,13 +84,14 @@ export function plannedPosts(tracker: TrackerState) {
     advance: (draft, state) => setDelivery(draft, id, state),
   });
 
-  const untouched = new Set(awaitingRows(tracker));
+  const saved = allAlertStates(tracker.store);
+  const untouched = new Set(awaitingRows(tracker, saved));
   const tokens = needingTokens(tracker.snapshot())
     .filter(server => server.enabled)
     .map(server => postOf(tokenAlertId(server), { kind: 'token', server }));
-  const items = newsIn(tracker, ...OWN_STAGES).map(itemPost);
+  const items = newsIn(tracker, saved, ...OWN_STAGES).map(itemPost);
   const rollups = ROLLUPS.filter(kind => !untouched.has(kind))
-    .map(kind => ({ kind, ...rollupNews(tracker, kind) }))
+    .map(kind => ({ kind, ...rollupNews(tracker, kind, saved) }))
     .filter(({ news }) => news.length > 0)
     .map(alert => postOf(alert.kind, alert));
   return { posts: [...tokens, ...items, ...rollups], untouched };

@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit/predicate';
-import { keepIfSame } from '../model/collections';
-import type { Item, Kind } from '../model/item';
+import { keepIfSame, present } from '../model/collections';
+import type { Item, Kind, Row } from '../model/item';
+import type { Mark } from '../model/mark';
 import type { Problem } from '../model/problem';
 import type { Reader } from '../store/slot';
 import { baselinesSlot, labelsSlot } from '../store/slots';
@@ -8,8 +9,14 @@ import { marks, readLineOf, rows } from '../store/tables';
 import { deriveItem, type RepoContext } from '../model/derive';
 import { firstProblemOf } from './repositories';
 
-interface ShardItems {
-  inputs: readonly unknown[];
+interface ShardInputs {
+  rows: readonly Row[];
+  marks: readonly Mark[];
+  /** What all of a repository's shards rest on. */
+  shared: readonly unknown[];
+}
+
+interface ShardItems extends ShardInputs {
   /** When a snooze in it ends. */
   staleAt: number;
   items: Item[];
@@ -20,33 +27,45 @@ export interface RepoItems extends Record<Kind, Item[]> {
   /** The keys of those values. */
   keys: ReadonlySet<string>;
   staleAt: number;
+  shared: ShardInputs['shared'];
   shards: Map<number, ShardItems>;
   /** The items that add to a total. */
   counted: Item[];
   problem: Problem | undefined;
 }
 
+const markOf = ({ number }: Row, shard: Pick<ShardItems, 'marks'>) =>
+  shard.marks.find(mark => mark.number === number);
+
+/** Keeps the items whose row and mark are unchanged, or Done on 50 rows would derive and compare 600. */
 function deriveShard(
   reader: Reader,
-  range: number,
+  inputs: ShardInputs,
   context: RepoContext,
-  earlier: readonly Item[] = [],
-) {
-  const { repo } = context;
-  const marked = reader.get(marks.shard(repo, range));
-  const items: Item[] = [];
-  let staleAt = Infinity;
-  for (const row of reader.get(rows.shard(repo, range))) {
-    const mark = marked.find(({ number }) => number === row.number);
-    const line = readLineOf(reader, repo, row, mark ?? null);
+  earlier: ShardItems | undefined,
+): ShardItems {
+  const holds =
+    earlier?.shared === inputs.shared && earlier.staleAt > context.now;
+  if (holds && earlier.rows === inputs.rows && earlier.marks === inputs.marks)
+    return earlier;
+
+  const itemOf = (row: Row) => {
+    const mark = markOf(row, inputs);
+    const before = earlier?.items.find(item => item.row.id === row.id);
+    if (holds && before?.row === row && mark === markOf(row, earlier))
+      return before;
+    const line = readLineOf(reader, context.repo, row, mark ?? null);
     const item = deriveItem(row, mark, line, context);
-    if (!item) continue;
-    const before = earlier.find(({ key }) => key === item.key);
-    items.push(before && isEqual(before, item) ? before : item);
-    if (typeof item.snoozedUntil === 'number')
-      staleAt = Math.min(staleAt, item.snoozedUntil);
+    return before && isEqual(before, item) ? before : item;
+  };
+
+  const items = present(inputs.rows.map(itemOf));
+  let staleAt = Infinity;
+  for (const { snoozedUntil } of items) {
+    if (typeof snoozedUntil === 'number')
+      staleAt = Math.min(staleAt, snoozedUntil);
   }
-  return { items, staleAt };
+  return { ...inputs, items, staleAt };
 }
 
 /** Derives only the shards that have changed, so that an action in a huge repository is as quick as in a small one. */
@@ -63,12 +82,20 @@ export function deriveRepo(
       return store.get(slot);
     },
   };
-  const { server, repo, now } = given;
+  const { server, repo } = given;
   const labels = reader.get(labelsSlot(repo));
-  const shared = [rules, server, repo, labels, reader.get(baselinesSlot(repo))];
+  const context = { ...given, labels };
+  const shared = keepIfSame(earlier?.shared ?? [], [
+    rules,
+    server,
+    repo,
+    labels,
+    reader.get(baselinesSlot(repo)),
+  ]);
   const result: RepoItems = {
     keys,
     staleAt: Infinity,
+    shared,
     shards: new Map(),
     pr: [],
     issue: [],
@@ -76,20 +103,13 @@ export function deriveRepo(
     problem: firstProblemOf(reader, repo),
   };
   for (const range of reader.get(rows.index(repo))) {
-    const inputs = [
-      reader.get(rows.shard(repo, range)),
-      reader.get(marks.shard(repo, range)),
-      ...shared,
-    ];
-    let shard = earlier?.shards.get(range);
-    if (
-      !shard ||
-      shard.staleAt <= now ||
-      keepIfSame(shard.inputs, inputs) === inputs
-    ) {
-      const context = { ...given, labels };
-      shard = { inputs, ...deriveShard(store, range, context, shard?.items) };
-    }
+    const inputs = {
+      rows: reader.get(rows.shard(repo, range)),
+      marks: reader.get(marks.shard(repo, range)),
+      shared,
+    };
+    const before = earlier?.shards.get(range);
+    const shard = deriveShard(store, inputs, context, before);
     result.shards.set(range, shard);
     result.staleAt = Math.min(result.staleAt, shard.staleAt);
     for (const item of shard.items) {
