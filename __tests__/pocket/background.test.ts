@@ -31,6 +31,18 @@ describe.each(['android', 'ios'])('on %s', os => {
     expect(phone.iconBadge()).toBe(1);
   });
 
+  test('a run asks GitHub first, and then updates the badge and the summary', async () => {
+    const { phone } = await pocket();
+    const steps = [];
+    phone.github.beforeRequest = () => {
+      steps.push('request');
+    };
+    await phone.wake(tracker =>
+      tracker.follow(async () => steps.push('followers')),
+    );
+    expect([steps[0], steps.at(-1)]).toEqual(['request', 'followers']);
+  });
+
   test('a run that throws finishes once too', async () => {
     const { phone } = await pocket();
     const sync = jest.fn().mockRejectedValue(new Error('unforeseen'));

@@ -1,3 +1,4 @@
+import type { Overview } from '../../core/model/snapshot';
 import { background } from '../../platform/background';
 import { network } from '../../platform/network';
 import { canSync } from '../../shared/sync/schedule';
@@ -8,14 +9,13 @@ const TIME_ALLOWED_MS = 25_000;
 
 async function refresh(signal: AbortSignal) {
   const deadline = tracker.now() + TIME_ALLOWED_MS;
-  const [{ online, wifi }] = await Promise.all([
+  const [{ online, wifi }, overview] = await Promise.all([
     network.current(),
-    tracker.open(),
+    tracker.load(),
   ]);
-  const snapshot = tracker.snapshot();
-  const { backgroundSync, backgroundWifiOnly } = snapshot.settings;
+  const { backgroundSync, backgroundWifiOnly } = overview.settings;
   const allowed = backgroundSync && online && (wifi || !backgroundWifiOnly);
-  if (allowed && canSync(snapshot, tracker.now())) {
+  if (allowed && canSync(overview, tracker.now())) {
     await tracker.sync({ trigger: 'background', deadline, signal });
   } else {
     // Snoozes and quiet hours end whether or not GitHub may be asked.
@@ -26,11 +26,16 @@ async function refresh(signal: AbortSignal) {
 /** Runs the sync whenever the system wakes the app, and keeps the system's schedule in step with the settings. */
 export function startBackgroundRefresh() {
   const schedule = background.register(refresh);
-  tracker.follow(() => {
-    const { settings, servers } = tracker.snapshot();
+  function keepSchedule({ settings, servers }: Overview) {
     const wanted =
       settings.backgroundSync && servers.some(server => server.enabled);
     return schedule(wanted ? settings.syncIntervalMin : null);
+  }
+  tracker.follow(() => keepSchedule(tracker.snapshot()));
+  if (!background.needsScheduleAtLaunch) return;
+  void tracker.load().then(async overview => {
+    // If it fails, the follower tries again.
+    if (overview.phase === 'ready')
+      await Promise.allSettled([keepSchedule(overview)]);
   });
-  if (background.needsScheduleAtLaunch) tracker.open();
 }

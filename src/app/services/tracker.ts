@@ -1,5 +1,6 @@
 import { followAlerts } from '../../core/alerts';
 import { followSummary } from '../../core/summary';
+import type { Translate } from '../../core/summary/ports';
 import { createTracker } from '../../core/tracker';
 import { setLanguage, t } from '../../i18n';
 import { surfaces } from '../../platform/surfaces';
@@ -23,4 +24,6 @@ tracker.follow(async () => {
   setLanguage(language === 'system' ? systemLanguage() : language);
 });
 followAlerts(tracker, notifier);
-followSummary(tracker, surfaces, t);
+// Naming `t` here would load the strings and their libraries before a background run's first request.
+followSummary(tracker, surfaces, ((...args: Parameters<Translate>) =>
+  t(...args)) as Translate);

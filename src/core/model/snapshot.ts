@@ -53,6 +53,12 @@ export interface Snapshot {
   syncWanted: number;
 }
 
+/** What is known without deriving any item. */
+export type Overview = Pick<
+  Snapshot,
+  'phase' | 'settings' | 'servers' | 'statuses'
+>;
+
 /** The lists are as old as the enabled server that synced longest ago. Null if none has synced. */
 export function oldestSyncAt({ servers, statuses }: Snapshot) {
   const times = servers.flatMap(

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { keepIfSame, sameJson } from '../model/collections';
 import type { ItemKey } from '../model/item';
 import { withDefaults } from '../model/settings';
-import type { Snapshot } from '../model/snapshot';
+import type { Overview, Snapshot } from '../model/snapshot';
 import type { Clock, Storage } from '../ports';
 import { damageSlot } from '../store/damage';
 import {
@@ -56,6 +56,19 @@ export class State {
       this.parsed = { stored, settings: withDefaults(stored) };
     }
     return this.parsed.settings;
+  }
+
+  overview(): Overview {
+    const servers = this.store.get(serversSlot);
+    const statuses = servers.map(
+      ({ id }) => [id, this.store.get(statusSlot(id))] as const,
+    );
+    return {
+      phase: this.activity.phase,
+      settings: this.settings(),
+      servers,
+      statuses: Object.fromEntries(statuses),
+    };
   }
 
   snapshot() {
@@ -121,12 +134,8 @@ export class State {
 
   private derive(): Snapshot {
     const { store, catalog, latest } = this;
-    const settings = this.settings();
-    const servers = store.get(serversSlot);
+    const { settings, servers, statuses } = this.overview();
     const enabled = servers.filter(server => server.enabled);
-    const statuses = servers.map(
-      ({ id }) => [id, store.get(statusSlot(id))] as const,
-    );
     catalog.refresh(store, enabled, settings, this.now(), this.changed);
     this.changed = [];
     return {
@@ -134,7 +143,7 @@ export class State {
       damage: store.get(damageSlot),
       settings,
       servers,
-      statuses: keepIfEqual(latest?.statuses, Object.fromEntries(statuses)),
+      statuses: keepIfEqual(latest?.statuses, statuses),
       repositories: keepIfSame(
         latest?.repositories ?? [],
         allRepos(store).filter(repo => isShown(store, repo)),

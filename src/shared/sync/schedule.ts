@@ -2,17 +2,17 @@ import { isQuiet } from '../../core/alerts';
 import { KINDS } from '../../core/model/item';
 import { isPaused } from '../../core/model/server';
 import { isWithin } from '../../core/model/time';
-import type { Snapshot } from '../../core/model/snapshot';
+import type { Overview, Snapshot } from '../../core/model/snapshot';
 
-const activeStatuses = ({ servers, statuses }: Snapshot) =>
+const activeStatuses = ({ servers, statuses }: Overview) =>
   servers
     .filter(server => server.enabled && !server.tokenRejected)
     .flatMap(({ id }) => statuses[id] ?? []);
 
 /** Whether any server may be asked. */
-export const canSync = (snapshot: Snapshot, now: number) =>
-  snapshot.phase === 'ready' &&
-  activeStatuses(snapshot).some(status => !isPaused(status.pausedUntil, now));
+export const canSync = (overview: Overview, now: number) =>
+  overview.phase === 'ready' &&
+  activeStatuses(overview).some(status => !isPaused(status.pausedUntil, now));
 
 export const pausedCount = (snapshot: Snapshot, now: number) =>
   activeStatuses(snapshot).filter(status => isPaused(status.pausedUntil, now))
