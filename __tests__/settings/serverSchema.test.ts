@@ -1,13 +1,17 @@
+import * as v from 'valibot';
 import { GITHUB_COM, parseHost } from '../../src/core/github/hosts';
 import { serverSchema, valuesOf } from '../../src/shared/serverForm/schema';
 
 const parse = (values, mayOmitToken = false) =>
-  serverSchema(() => mayOmitToken).safeParse({
-    ...valuesOf(undefined),
-    ...values,
-  });
+  v.safeParse(
+    serverSchema(() => mayOmitToken),
+    {
+      ...valuesOf(undefined),
+      ...values,
+    },
+  );
 
-const faultyFields = result => result.error.issues.map(({ path }) => path[0]);
+const faultyFields = result => result.issues.map(v.getDotPath);
 
 test('a bad host and an empty token are reported together', () => {
   expect(faultyFields(parse({ type: 'enterprise', host: 'a b' }))).toEqual([
@@ -17,7 +21,7 @@ test('a bad host and an empty token are reported together', () => {
 });
 
 test('a host left in the hidden field does not count for GitHub', () => {
-  expect(parse({ host: 'http://old', token: ' ghp_x\n' }).data).toEqual({
+  expect(parse({ host: 'http://old', token: ' ghp_x\n' }).output).toEqual({
     bases: GITHUB_COM,
     token: 'ghp_x',
     label: '',
@@ -26,7 +30,7 @@ test('a host left in the hidden field does not count for GitHub', () => {
 });
 
 test('only a blank token keeps the saved one', () => {
-  expect(parse({ token: '  ' }, true).data.token).toBe('');
+  expect(parse({ token: '  ' }, true).output.token).toBe('');
   expect(faultyFields(parse({ token: 'ghp_a b' }, true))).toEqual(['token']);
 });
 
@@ -35,7 +39,7 @@ test.each(['github.com', 'git.acme.test:8443', 'corp.ghe.com', '[::1]:444'])(
   host => {
     const bases = parseHost(host);
     const values = valuesOf({ ...bases, label: 'Work', enabled: false });
-    expect(parse(values, true).data).toEqual({
+    expect(parse(values, true).output).toEqual({
       bases,
       token: '',
       label: 'Work',

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { followSummary } from '../../src/core/summary';
 import { summarySchema } from '../../src/core/summary/schema';
 import { t } from '../../src/i18n';
@@ -16,7 +17,8 @@ export function memorySurfaces(limit = Infinity) {
     /** Called once a change to the index has taken effect; throw to lose the answer. */
     afterSearch: undefined,
 
-    summary: () => summarySchema.strict().parse(JSON.parse(surfaces.json)),
+    summary: () =>
+      v.parse(v.strictObject(summarySchema.entries), JSON.parse(surfaces.json)),
     titles: () => [...surfaces.index.values()].map(({ title }) => title).sort(),
     takeLog: () => surfaces.log.splice(0),
 

@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function';
 import i18next, { type TFunction } from 'i18next';
 import moment from 'moment';
 import 'moment/locale/zh-cn';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { Client } from '../../src/core/github/client';
 import { kindOf } from '../../src/core/model/problem';
 import { feedsOf, type Repository } from '../../src/core/model/repository';
@@ -8,12 +8,12 @@ import type { Tracker } from '../../src/core/tracker';
 
 const MOST_REPOS = 10;
 
-const repoSchema = z.object({ open_issues_count: z.number() });
-const issuesSchema = z.array(
-  z.object({
-    number: z.number(),
-    comments: z.number(),
-    updated_at: z.string(),
+const repoSchema = v.object({ open_issues_count: v.number() });
+const issuesSchema = v.array(
+  v.object({
+    number: v.number(),
+    comments: v.number(),
+    updated_at: v.string(),
   }),
 );
 
@@ -28,10 +28,10 @@ async function compareRepo(tracker: Tracker, client: Client, repo: Repository) {
   const url = `${client.bases.apiBase}/repos/${repo.fullName}`;
   const { pr, issue } = tracker.snapshot().items;
   const items = [...pr, ...issue].filter(item => item.repo === repo);
-  const rest = repoSchema.parse((await client.get(url)).body);
+  const rest = v.parse(repoSchema, (await client.get(url)).body);
   const latest = await client.get(`${url}/issues?sort=updated&per_page=100`);
   const comments = { here: 0, rest: 0 };
-  for (const listed of issuesSchema.parse(latest.body)) {
+  for (const listed of v.parse(issuesSchema, latest.body)) {
     // An item that has changed since the sync would prove nothing.
     const item = items.find(
       ({ row }) =>

@@ -1,6 +1,6 @@
 import axios, { type AxiosAdapter } from 'axios';
 import { countBy, groupBy, median, sumBy } from 'es-toolkit';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { parseJson } from '../../src/core/model/json';
 
 interface LoggedRequest {
@@ -11,33 +11,36 @@ interface LoggedRequest {
   errors: string[];
 }
 
-const requestSchema = z.object({
-  query: z.string(),
-  variables: z.record(z.string(), z.unknown()),
+const requestSchema = v.object({
+  query: v.string(),
+  variables: v.record(v.string(), v.unknown()),
 });
 
 /** Takes only numbers and GitHub's own error types, because a message can name a repository. */
-const replySchema = z.object({
-  data: z
-    .object({ rateLimit: z.object({ cost: z.number() }).nullish() })
-    .nullish(),
-  errors: z
-    .array(
-      z.object({
-        type: z
-          .string()
-          .regex(/^[A-Z_]+$/)
-          .catch('OTHER'),
+const replySchema = v.object({
+  data: v.nullish(
+    v.object({ rateLimit: v.nullish(v.object({ cost: v.number() })) }),
+  ),
+  errors: v.optional(
+    v.array(
+      v.object({
+        type: v.fallback(v.pipe(v.string(), v.regex(/^[A-Z_]+$/)), 'OTHER'),
       }),
-    )
-    .default([]),
+    ),
+    [],
+  ),
 });
+
+function read<Output>(schema: v.GenericSchema<unknown, Output>, body: unknown) {
+  const { success, output } = v.safeParse(schema, parseJson(String(body)));
+  return success ? output : undefined;
+}
 
 /** An adapter that logs each request, and has each query say what it cost. */
 export function loggingAdapter(log: LoggedRequest[]): AxiosAdapter {
   const send = axios.getAdapter('http');
   return async config => {
-    const graph = requestSchema.safeParse(parseJson(String(config.data))).data;
+    const graph = read(requestSchema, config.data);
     const lists = Object.values(graph?.variables ?? {}).filter(Array.isArray);
     const entry: LoggedRequest = {
       kind: graph?.query.match(/query (\w+)/)?.[1] ?? 'REST',
@@ -53,7 +56,7 @@ export function loggingAdapter(log: LoggedRequest[]): AxiosAdapter {
     const response = await send({ ...config, data }).finally(() => {
       entry.ms = Date.now() - start;
     });
-    const reply = replySchema.safeParse(parseJson(String(response.data))).data;
+    const reply = read(replySchema, response.data);
     entry.points = reply?.data?.rateLimit?.cost ?? 0;
     entry.errors =
       response.status >= 400

@@ -1,5 +1,5 @@
 import type { components } from '@octokit/openapi-types';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { kindOf, TrackerError } from '../model/problem';
 import type { RepoFacts } from '../model/repository';
 import type { Client } from './client';
@@ -7,31 +7,34 @@ import { readRestList, type RestPage } from './restList';
 
 type Schemas = components['schemas'];
 
-const userSchema = z.object({
-  login: z.string().min(1),
-  node_id: z.string(),
-}) satisfies z.ZodType<Pick<Schemas['public-user'], 'login' | 'node_id'>>;
+const userSchema = v.object({
+  login: v.pipe(v.string(), v.nonEmpty()),
+  node_id: v.string(),
+}) satisfies v.GenericSchema<Pick<Schemas['public-user'], 'login' | 'node_id'>>;
 
-const restRepoSchema = z.object({
-  id: z.number(),
-  node_id: z.string(),
-  full_name: z.string(),
-  fork: z.boolean(),
-  archived: z.boolean().optional(),
-}) satisfies z.ZodType<
+const restRepoSchema = v.object({
+  id: v.number(),
+  node_id: v.string(),
+  full_name: v.string(),
+  fork: v.boolean(),
+  archived: v.optional(v.boolean()),
+}) satisfies v.GenericSchema<
   Pick<
     Schemas['minimal-repository'],
     'id' | 'node_id' | 'full_name' | 'fork' | 'archived'
   >
 >;
 
-const repoSchema = restRepoSchema.transform((repo): RepoFacts => ({
-  id: repo.node_id,
-  databaseId: repo.id,
-  fullName: repo.full_name,
-  isFork: repo.fork,
-  isArchived: repo.archived === true,
-}));
+const repoSchema = v.pipe(
+  restRepoSchema,
+  v.transform((repo): RepoFacts => ({
+    id: repo.node_id,
+    databaseId: repo.id,
+    fullName: repo.full_name,
+    isFork: repo.fork,
+    isArchived: repo.archived === true,
+  })),
+);
 
 export async function readAccount(client: Client) {
   const reply = await client
@@ -42,8 +45,8 @@ export async function readAccount(client: Client) {
       );
       throw answered ? new TrackerError('notGitHub') : error;
     });
-  const user = userSchema.safeParse(reply.body).data;
-  if (!user) throw new TrackerError('notGitHub');
+  const user = reply.body;
+  if (!v.is(userSchema, user)) throw new TrackerError('notGitHub');
   return { login: user.login, userId: user.node_id };
 }
 

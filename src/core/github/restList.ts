@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import * as v from 'valibot';
 import { TrackerError } from '../model/problem';
 import type { Client } from './client';
 
@@ -17,7 +17,7 @@ export interface RestPage<Entry> {
 export async function readRestList<Entry>(
   client: Client,
   path: string,
-  schema: z.ZodType<Entry>,
+  schema: v.GenericSchema<unknown, Entry>,
   earlier: readonly RestPage<Entry>[],
 ) {
   const pages: RestPage<Entry>[] = [];
@@ -35,8 +35,8 @@ export async function readRestList<Entry>(
     if (status === 304 && reusable) return reusable;
     if (!Array.isArray(body)) throw new TrackerError('badReply');
     const entries = body.flatMap(entry => {
-      const parsed = schema.safeParse(entry);
-      return parsed.success ? [parsed.data] : [];
+      const parsed = v.safeParse(schema, entry);
+      return parsed.success ? [parsed.output] : [];
     });
     const next = /<([^>]+)>;\s*rel="next"/.exec(header('link') ?? '')?.[1];
     const gap = entries.length < body.length;

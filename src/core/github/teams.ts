@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { present, unlessEmpty } from '../model/collections';
 import { ignoring, REFUSALS } from '../model/problem';
 import type { Client } from './client';
@@ -12,28 +12,30 @@ export interface Team {
 }
 
 /** It goes into searches, where anything more could add a term. */
-const slug = z.string().regex(/^[\w.-]+$/);
-const teamSchema = z.object({ node_id: z.string(), slug });
+const slug = v.pipe(v.string(), v.regex(/^[\w.-]+$/));
+const teamSchema = v.object({ node_id: v.string(), slug });
 
 /** A team of the user's, followed by its parent, whose requests and mentions reach it too. */
-const membershipSchema = teamSchema
-  .extend({
-    organization: z.object({ login: slug }),
-    parent: teamSchema.nullish(),
-  })
-  .transform(team =>
+const membershipSchema = v.pipe(
+  v.object({
+    ...teamSchema.entries,
+    organization: v.object({ login: slug }),
+    parent: v.nullish(teamSchema),
+  }),
+  v.transform(team =>
     present([team, team.parent]).map((each): Team => ({
       id: each.node_id,
       name: `${team.organization.login}/${each.slug}`,
     })),
-  );
+  ),
+);
 
 export const readMyTeams = (
   client: Client,
   earlier: readonly RestPage<Team[]>[],
 ) => readRestList(client, '/user/teams', membershipSchema, earlier);
 
-const requestedSchema = z.object({ teams: z.array(teamSchema) });
+const requestedSchema = v.object({ teams: v.array(teamSchema) });
 
 async function readRequestedTeams(client: Client, { repo, row }: Fetched) {
   const [owner, name] = repo.fullName.split('/').map(encodeURIComponent);
@@ -42,8 +44,10 @@ async function readRequestedTeams(client: Client, { repo, row }: Fetched) {
       `${client.bases.apiBase}/repos/${owner}/${name}/pulls/${row.number}/requested_reviewers`,
     )
     .catch(ignoring(...REFUSALS, 'moved', 'rateLimited'));
-  const requested = requestedSchema.safeParse(reply?.body).data;
-  return requested?.teams.map(team => `${owner}/${team.slug}`);
+  const requested = reply?.body;
+  return v.is(requestedSchema, requested)
+    ? requested.teams.map(team => `${owner}/${team.slug}`)
+    : undefined;
 }
 
 /**

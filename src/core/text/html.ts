@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math';
 import {
   defaultTreeAdapter,
   html as standard,

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function';
 import { URL } from 'whatwg-url-minimum';
 import { BlockWriter, type TextFormat } from './BlockWriter';
 import { attribute, type HtmlElement } from './html';

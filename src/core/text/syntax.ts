@@ -1,4 +1,4 @@
-import { dropRightWhile } from 'es-toolkit';
+import { dropRightWhile } from 'es-toolkit/array';
 import { parse, type ParseOptions, type TokenType } from 'sugar-high/core';
 import { lang, languages } from 'sugar-high/lang';
 

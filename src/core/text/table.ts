@@ -1,4 +1,6 @@
-import { clamp, memoize, sumBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
+import { clamp, sumBy } from 'es-toolkit/math';
 import { attribute, childrenNamed, type HtmlElement } from './html';
 import { checkLimit, costCounter, MAX_COLUMNS } from './limits';
 import type { BlockOf, TableCell, TextBlock } from './tree';

@@ -1,4 +1,5 @@
-import { identity, trimEnd } from 'es-toolkit';
+import { identity } from 'es-toolkit/function';
+import { trimEnd } from 'es-toolkit/string';
 import type { MarkdownIt } from 'markdown-it';
 
 const MAX_WWW_LENGTH = 2000;

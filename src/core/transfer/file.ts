@@ -1,5 +1,5 @@
 import { mapValues, omit } from 'es-toolkit/object';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { parseHost } from '../github/hosts';
 import { KINDS } from '../model/item';
 import { parseJson } from '../model/json';
@@ -15,62 +15,74 @@ export const LARGEST_FILE_BYTES = 5_000_000;
 const fitsInOneValue = (value: unknown) =>
   JSON.stringify(value).length < 250_000;
 
-const nodeId = z.string().regex(/^[\w+/=-]{1,200}$/);
+const nodeId = v.pipe(v.string(), v.regex(/^[\w+/=-]{1,200}$/));
 
-const host = z.string().transform((text, context) => {
-  const bases = parseHost(text);
-  if (typeof bases !== 'string') return bases;
-  context.addIssue(bases);
-  return z.NEVER;
-});
+const host = v.pipe(
+  v.string(),
+  v.rawTransform(({ dataset, addIssue, NEVER }) => {
+    const bases = parseHost(dataset.value);
+    if (typeof bases !== 'string') return bases;
+    addIssue({ message: bases });
+    return NEVER;
+  }),
+);
 
-const item = z.object({
+const positive = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
+
+const item = v.object({
   id: nodeId,
-  number: z.int().positive(),
-  kind: z.literal(KINDS),
-  muted: z.boolean().optional(),
-  starred: z.boolean().optional(),
+  number: positive,
+  kind: v.picklist(KINDS),
+  muted: v.optional(v.boolean()),
+  starred: v.optional(v.boolean()),
 });
 
-const repository = z.object({
-  fullName: z.string().regex(/^[\w.-]+\/[\w.-]+$/),
+const repository = v.object({
+  fullName: v.pipe(v.string(), v.regex(/^[\w.-]+\/[\w.-]+$/)),
   /** Absent where the server's host had just been changed. */
-  id: nodeId.optional(),
-  origin: z.literal(['watched', 'added', 'found', 'unwatched']),
-  visibility: z.record(z.literal(KINDS), z.literal(VISIBILITIES)),
-  alerts: z.literal(['everything', 'nothing']).optional(),
-  items: z.array(item).default([]),
+  id: v.optional(nodeId),
+  origin: v.picklist(['watched', 'added', 'found', 'unwatched']),
+  visibility: v.strictObject(
+    v.entriesFromList(KINDS, v.picklist(VISIBILITIES)),
+  ),
+  alerts: v.optional(v.picklist(['everything', 'nothing'])),
+  items: v.optional(v.array(item), []),
 });
 
-const server = z.object({
+const server = v.object({
   /** All addresses follow from this one, so a file cannot send a token anywhere but where it says. */
   host,
-  label: z.string().min(1),
-  login: z.string().regex(/^[\w.-]{1,100}$/),
+  label: v.pipe(v.string(), v.nonEmpty()),
+  login: v.pipe(v.string(), v.regex(/^[\w.-]{1,100}$/)),
   userId: nodeId,
-  enabled: z.boolean(),
-  hideTitles: z.boolean(),
-  teamsOff: z.array(z.string()),
-  repositories: z.array(repository),
+  enabled: v.boolean(),
+  hideTitles: v.boolean(),
+  teamsOff: v.array(v.string()),
+  repositories: v.array(repository),
 });
 
-const file = z.object({
-  settings: z
-    .object(mapValues(settingsTable, ({ schema }) => schema))
-    .partial()
-    .refine(fitsInOneValue) as z.ZodType<Partial<Settings>, Partial<Settings>>,
-  servers: z
-    .array(server)
-    .refine(all => fitsInOneValue(all.map(one => omit(one, ['repositories'])))),
+const settings = v.pipe(
+  // With every field optional, a list would pass for an object.
+  v.custom(value => !Array.isArray(value)),
+  v.partial(v.object(mapValues(settingsTable, ({ schema }) => schema))),
+  v.check(all => fitsInOneValue(all)),
+) as v.GenericSchema<Partial<Settings>>;
+
+const file = v.object({
+  settings,
+  servers: v.pipe(
+    v.array(server),
+    v.check(all => fitsInOneValue(all.map(one => omit(one, ['repositories'])))),
+  ),
 });
 
-const header = z.object({
-  app: z.literal(FILE_HEADER.app),
-  version: z.int().positive(),
+const header = v.object({
+  app: v.literal(FILE_HEADER.app),
+  version: positive,
 });
 
-export type WrittenChoices = z.input<typeof file>;
-export type Choices = z.output<typeof file>;
+export type WrittenChoices = v.InferInput<typeof file>;
+export type Choices = v.InferOutput<typeof file>;
 
 export interface FileFault {
   fault: 'notChoices' | 'cutOff' | 'newer' | 'badValue';
@@ -85,9 +97,12 @@ export function readChoices(text: string): Choices | FileFault {
     return {
       fault: text.includes(`"${FILE_HEADER.app}"`) ? 'cutOff' : 'notChoices',
     };
-  const version = header.safeParse(value).data?.version;
-  if (!version) return { fault: 'notChoices' };
-  if (version > FILE_HEADER.version) return { fault: 'newer' };
-  const { data, error } = file.safeParse(value);
-  return data ?? { fault: 'badValue', where: error.issues[0]?.path.join('.') };
+  if (!v.is(header, value)) return { fault: 'notChoices' };
+  if (value.version > FILE_HEADER.version) return { fault: 'newer' };
+  const { success, output, issues } = v.safeParse(file, value, {
+    abortEarly: true,
+  });
+  return success
+    ? output
+    : { fault: 'badValue', where: v.getDotPath(issues[0]) ?? undefined };
 }

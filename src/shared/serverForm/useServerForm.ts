@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -20,7 +20,7 @@ type Act = (input: ServerInput) => Promise<unknown>;
 export function useServerForm(server?: Server, needsToken = false) {
   const form: ServerForm = useForm({
     defaultValues: valuesOf(server),
-    resolver: zodResolver(
+    resolver: valibotResolver(
       serverSchema(({ enabled }) => !!server && !(needsToken && enabled)),
     ),
   });

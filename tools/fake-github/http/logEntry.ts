@@ -1,15 +1,15 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { FakeRequest, LoggedRequest } from './types';
 
-const graphqlBody = z.object({
-  query: z.string(),
-  operationName: z.string().nullish(),
-  variables: z.record(z.string(), z.unknown()).nullish(),
+const graphqlBody = v.object({
+  query: v.string(),
+  operationName: v.nullish(v.string()),
+  variables: v.nullish(v.record(v.string(), v.unknown())),
 });
 
 function readGraphql(body: string) {
   try {
-    return graphqlBody.parse(JSON.parse(body));
+    return v.parse(graphqlBody, JSON.parse(body));
   } catch {
     // The GraphQL endpoint answers 400 to a request with no query.
     return undefined;

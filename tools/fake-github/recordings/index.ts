@@ -1,6 +1,6 @@
 import { groupBy, maxBy, once, uniqBy } from 'es-toolkit';
 import assert from 'node:assert';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { Review } from '../world/comments';
 import { CHECK_STATES, STATUS_STATES } from '../world/commit';
 import type { ItemOptions } from '../world/item';
@@ -22,7 +22,7 @@ const refOf = (item: RecordedItem) => `${repoName(item)}#${item.number}`;
 const upperCase = <const Value extends string>(
   values: readonly Value[],
   text: string,
-) => z.enum(values).parse(text.toUpperCase());
+) => v.parse(v.picklist(values), text.toUpperCase());
 
 /** Many payloads show one object. Keeps the one that says most about each. */
 function fullest<Payload>(

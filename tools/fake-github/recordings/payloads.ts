@@ -1,65 +1,76 @@
 import { readFileSync } from 'node:fs';
-import { z } from 'zod';
+import * as v from 'valibot';
 
-const login = z.object({ login: z.string() }).transform(user => user.login);
-const time = z.string().transform(Date.parse);
-const optionalText = z
-  .string()
-  .nullish()
-  .transform(text => text ?? undefined);
+const login = v.pipe(
+  v.object({ login: v.string() }),
+  v.transform(user => user.login),
+);
+const time = v.pipe(v.string(), v.transform(Date.parse));
+const optionalText = v.optional(
+  v.pipe(
+    v.nullable(v.string()),
+    v.transform(text => text ?? undefined),
+  ),
+);
 
-const label = z.object({
-  name: z.string(),
-  color: z.string(),
-  description: z.string().nullable().default(null),
+const label = v.object({
+  name: v.string(),
+  color: v.string(),
+  description: v.nullish(v.string(), null),
 });
 
-const item = z.object({
-  html_url: z.string(),
-  number: z.number(),
+const item = v.object({
+  html_url: v.string(),
+  number: v.number(),
   state: optionalText,
   user: login,
-  title: z.string(),
+  title: v.string(),
   body: optionalText,
   created_at: time,
-  labels: label.array().default([]),
-  assignees: login.array().default([]),
-  milestone: z.object({ title: z.string() }).nullish(),
+  labels: v.optional(v.array(label), []),
+  assignees: v.optional(v.array(login), []),
+  milestone: v.nullish(v.object({ title: v.string() })),
 });
 
-const pull = item.extend({
-  head: z.object({ ref: z.string(), sha: z.string() }),
-  draft: z.boolean().optional(),
-  requested_reviewers: login.array(),
-  additions: z.number().optional(),
-  deletions: z.number().optional(),
+const pull = v.object({
+  ...item.entries,
+  head: v.object({ ref: v.string(), sha: v.string() }),
+  draft: v.optional(v.boolean()),
+  requested_reviewers: v.array(login),
+  additions: v.optional(v.number()),
+  deletions: v.optional(v.number()),
 });
 
-const reply = z.object({ id: z.number(), user: login, body: optionalText });
-const comment = reply.extend({ created_at: time });
+const reply = v.object({ id: v.number(), user: login, body: optionalText });
+const comment = v.object({ ...reply.entries, created_at: time });
 
-const inlineComment = comment.extend({
-  pull_request_review_id: z.number(),
-  in_reply_to_id: z.number().optional(),
-  path: z.string(),
-  diff_hunk: z.string(),
-  original_line: z.number().nullish(),
+const inlineComment = v.object({
+  ...comment.entries,
+  pull_request_review_id: v.number(),
+  in_reply_to_id: v.optional(v.number()),
+  path: v.string(),
+  diff_hunk: v.string(),
+  original_line: v.nullish(v.number()),
 });
 
-const review = reply.extend({ state: z.string(), submitted_at: time });
+const review = v.object({
+  ...reply.entries,
+  state: v.string(),
+  submitted_at: time,
+});
 
-const checkRun = z.object({
-  head_sha: z.string(),
-  name: z.string(),
-  status: z.string(),
+const checkRun = v.object({
+  head_sha: v.string(),
+  name: v.string(),
+  status: v.string(),
   conclusion: optionalText,
-  app: z.object({ name: z.string() }),
-  output: z.object({ title: optionalText }),
+  app: v.object({ name: v.string() }),
+  output: v.object({ title: optionalText }),
 });
 
-const status = z.object({
-  context: z.string(),
-  state: z.string(),
+const status = v.object({
+  context: v.string(),
+  state: v.string(),
   description: optionalText,
   target_url: optionalText,
 });
@@ -72,30 +83,33 @@ function responses(scenario: string): unknown[] {
   const path = require.resolve(
     `@octokit/fixtures/scenarios/api.github.com/${scenario}/normalized-fixture.json`,
   );
-  const calls = z
-    .object({ response: z.unknown() })
-    .array()
-    .parse(readJson(path));
+  const calls = v.parse(
+    v.array(v.object({ response: v.unknown() })),
+    readJson(path),
+  );
   return calls.flatMap(call => call.response);
 }
 
 /** GitHub's recorded payloads, cut down to the fields that the fake holds. */
 export function readRecordings() {
-  const webhooks = z
-    .object({ name: z.string(), examples: z.unknown().array() })
-    .array()
-    .parse(readJson(require.resolve('@octokit/webhooks-examples')));
-  const examples = <Shape extends z.ZodRawShape>(name: RegExp, shape: Shape) =>
+  const webhooks = v.parse(
+    v.array(v.object({ name: v.string(), examples: v.array(v.unknown()) })),
+    readJson(require.resolve('@octokit/webhooks-examples')),
+  );
+  const examples = <Shape extends v.ObjectEntries>(
+    name: RegExp,
+    shape: Shape,
+  ) =>
     webhooks
       .filter(webhook => name.test(webhook.name))
-      .flatMap(webhook => z.object(shape).array().parse(webhook.examples));
+      .flatMap(webhook => v.parse(v.array(v.object(shape)), webhook.examples));
 
   const [unlabelled, ...added] = responses('add-labels-to-issue');
   const [found] = responses('search-issues');
   const onPull = { pull_request: pull };
   const threads = examples(/^pull_request_review_thread$/, {
     ...onPull,
-    thread: z.object({ comments: inlineComment.array() }),
+    thread: v.object({ comments: v.array(inlineComment) }),
   });
   return {
     pulls: examples(/^pull_request/, onPull).map(event => event.pull_request),
@@ -103,13 +117,13 @@ export function readRecordings() {
       ...examples(/^issue(s|_comment)$/, { issue: item }).map(
         event => event.issue,
       ),
-      ...item.array().parse(responses('paginate-issues')),
-      ...z.object({ items: item.array() }).parse(found).items,
-      { ...item.parse(unlabelled), labels: label.array().parse(added) },
+      ...v.parse(v.array(item), responses('paginate-issues')),
+      ...v.parse(v.object({ items: v.array(item) }), found).items,
+      { ...v.parse(item, unlabelled), labels: v.parse(v.array(label), added) },
     ],
     labels: examples(/^label$/, {
       label,
-      repository: z.object({ full_name: z.string() }),
+      repository: v.object({ full_name: v.string() }),
     }),
     comments: examples(/^issue_comment$/, { issue: item, comment }),
     reviews: examples(/^pull_request_review$/, { ...onPull, review }),
@@ -126,9 +140,9 @@ export function readRecordings() {
       event => event.check_run,
     ),
     statuses: [
-      ...examples(/^status$/, status.shape),
+      ...examples(/^status$/, status.entries),
       // The scenario creates two statuses, and then reads them back.
-      ...status.array().parse(responses('create-status').slice(0, 2)),
+      ...v.parse(v.array(status), responses('create-status').slice(0, 2)),
     ],
   };
 }

@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import {
+  int,
   SUMMARY_VERSION,
   summarySchema,
 } from '../../../src/core/summary/schema';
@@ -9,6 +10,14 @@ const NOTICE = `// ${noticeFor('src/core/summary/schema.ts')}`;
 const READ_HELP =
   'Gives nothing for a missing, corrupt or newer summary, which shows the empty face.';
 
+type Schema =
+  | v.StringSchema<undefined>
+  | v.NumberSchema<undefined>
+  | v.LiteralSchema<number, undefined>
+  | v.PicklistSchema<v.PicklistOptions, undefined>
+  | v.ArraySchema<v.GenericSchema, undefined>
+  | v.ObjectSchema<v.ObjectEntries, undefined>;
+
 interface Language {
   list(element: string): string;
   record(name: string, fields: (readonly [string, string])[]): string;
@@ -17,23 +26,21 @@ interface Language {
 
 function declarations(language: Language) {
   const declared = new Map<string, string>();
-  const typeOf = (schema: z.core.$ZodType): string => {
-    if (schema instanceof z.ZodString) return 'String';
-    if (schema instanceof z.ZodLiteral) return 'Int';
-    if (schema instanceof z.ZodNumber && schema.isInt) return 'Int';
-    if (schema instanceof z.ZodArray) {
-      return language.list(typeOf(schema.element));
-    }
-    const name = z.globalRegistry.get(schema)?.title;
-    if (name && schema instanceof z.ZodEnum) {
+  const typeOf = (schema: Schema): string => {
+    if (schema.type === 'string') return 'String';
+    if (schema.type === 'literal' || schema === int) return 'Int';
+    if (schema.type === 'array')
+      return language.list(typeOf(schema.item as Schema));
+    const name = v.getTitle(schema);
+    if (name && schema.type === 'picklist') {
       declared.set(name, language.choice(name, schema.options.map(String)));
-    } else if (name && schema instanceof z.ZodObject) {
-      const fields = Object.entries(schema.shape).map(
-        ([field, type]) => [field, typeOf(type)] as const,
+    } else if (name && schema.type === 'object') {
+      const fields = Object.entries(schema.entries).map(
+        ([field, type]) => [field, typeOf(type as Schema)] as const,
       );
       declared.set(name, language.record(name, fields));
     } else {
-      throw new Error(`No native type for ${schema._zod.def.type}`);
+      throw new Error(`No native type for ${schema.type}`);
     }
     return name;
   };

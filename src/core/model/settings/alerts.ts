@@ -1,21 +1,18 @@
-import { z } from 'zod';
-import { names, oneOf, setting, toggle } from './setting';
+import * as v from 'valibot';
+import { names, oneOf, setting, toggle, wholeNumber } from './setting';
 
 const reach = () => oneOf(['off', 'involved', 'all'], 'involved');
 
-const minuteOfDay = z
-  .int()
-  .min(0)
-  .lt(24 * 60);
-const quietSpan = z.object({
+const minuteOfDay = wholeNumber(0, 24 * 60 - 1);
+const quietSpan = v.object({
   from: minuteOfDay,
   to: minuteOfDay,
   /** The rest of the day is quiet too. A span that runs into the next day still does. */
-  allDay: z.literal(true).optional(),
+  allDay: v.optional(v.literal(true)),
 });
 
 /** Minutes after local midnight. Unless `to` is the later one, it falls on the next day. */
-export type QuietSpan = z.infer<typeof quietSpan>;
+export type QuietSpan = v.InferOutput<typeof quietSpan>;
 
 export const NIGHT: QuietSpan = { from: 22 * 60, to: 7 * 60 };
 
@@ -45,7 +42,7 @@ export const alertSettings = {
   quietHours: toggle(false),
   /** The span that begins on each weekday, Sunday first. */
   quietWeek: setting(
-    z.array(quietSpan.nullable()).length(7),
+    v.pipe(v.array(v.nullable(quietSpan)), v.length(7)),
     Array.from({ length: 7 }, () => NIGHT),
   ),
   /** Lets mentions and review requests through. */

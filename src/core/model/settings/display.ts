@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { between, names, oneOf, setting, toggle } from './setting';
 
 /** What a swipe can do, in the order of a row's menu. */
@@ -53,7 +53,7 @@ export const displaySettings = {
   accent: oneOf(['blue', 'teal', 'green', 'orange'], 'blue'),
   ...rowSettings,
   /** The buttons that a swipe to the left uncovers. */
-  swipeActions: setting(z.array(z.literal(SWIPE_ACTIONS)), [
+  swipeActions: setting(v.array(v.picklist(SWIPE_ACTIONS)), [
     'read',
     'mute',
     'snooze',

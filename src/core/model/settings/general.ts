@@ -1,10 +1,10 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { between, oneOf, setting, toggle } from './setting';
 
 export const generalSettings = {
   language: oneOf(['system', 'en', 'zh'], 'system'),
   /** The share of a wide window that the lists take. */
-  splitRatio: setting(z.number().min(0).max(1), 0.42),
+  splitRatio: setting(v.pipe(v.number(), v.minValue(0), v.maxValue(1)), 0.42),
   /** After Done, Mute or Snooze. `auto` is in two panes, or by key. */
   goToNext: oneOf(['auto', 'always', 'never'], 'auto'),
   keyboardShortcuts: toggle(true),

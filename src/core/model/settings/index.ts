@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { alertSettings } from './alerts';
 import { displaySettings } from './display';
 import { generalSettings } from './general';
@@ -17,7 +18,7 @@ export type Settings = {
 };
 
 export const isAllowed = (key: SettingKey, value: unknown) =>
-  settingsTable[key].schema.safeParse(value).success;
+  v.is(settingsTable[key].schema, value);
 
 /** Fills in the default wherever nothing allowed is stored. */
 export const withDefaults = (stored: Partial<Settings>) =>

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { SECTIONS } from '../item';
 import { setting } from './setting';
 
@@ -30,40 +30,40 @@ export const GROUPINGS = [
 ] as const;
 export type Grouping = (typeof GROUPINGS)[number];
 
-const query = z.string().max(LONGEST_QUERY);
+const query = v.pipe(v.string(), v.maxLength(LONGEST_QUERY));
 
-const layout = z.object({
-  field: z.literal(SORT_FIELDS),
-  ascending: z.boolean(),
-  grouping: z.literal(GROUPINGS),
+const layout = v.object({
+  field: v.picklist(SORT_FIELDS),
+  ascending: v.boolean(),
+  grouping: v.picklist(GROUPINGS),
   /** Limits the groups by label to one family, such as `kind/`. */
-  family: z.string().optional(),
+  family: v.optional(v.string()),
 });
-export type Layout = z.infer<typeof layout>;
+export type Layout = v.InferOutput<typeof layout>;
 
-const savedView = z.object({
-  id: z.string(),
+const savedView = v.object({
+  id: v.string(),
   /** Empty for a supplied view that goes by its translated name. */
-  name: z.string().max(LONGEST_VIEW_NAME),
+  name: v.pipe(v.string(), v.maxLength(LONGEST_VIEW_NAME)),
   query,
   /** Null to keep the tab's own. */
-  layout: layout.nullable(),
+  layout: v.nullable(layout),
   /** Alert when an item enters it. */
-  alerts: z.boolean().optional(),
+  alerts: v.optional(v.boolean()),
 });
-export type SavedView = z.infer<typeof savedView>;
+export type SavedView = v.InferOutput<typeof savedView>;
 
-const listState = z.object({
+const listState = v.object({
   /** What is typed. It narrows the view. */
   query,
-  viewId: z.string(),
+  viewId: v.string(),
   layout,
   /** A change to the open view's own layout, which lasts until another view is chosen. */
-  viewLayout: layout.nullable(),
+  viewLayout: v.nullable(layout),
   /** Ids of the collapsed groups. */
-  collapsed: z.array(z.string()),
+  collapsed: v.array(v.string()),
 });
-export type ListState = z.infer<typeof listState>;
+export type ListState = v.InferOutput<typeof listState>;
 
 const byReason = {
   field: 'waiting',
@@ -89,7 +89,7 @@ const list = setting(listState, {
 export const viewSettings = {
   prList: list,
   issueList: list,
-  savedViews: setting(z.array(savedView), [...SUPPLIED_VIEWS]),
-  sectionOrder: setting(z.array(z.literal(SECTIONS)), [...SECTIONS]),
-  hiddenSections: setting(z.array(z.literal(SECTIONS)), []),
+  savedViews: setting(v.array(savedView), [...SUPPLIED_VIEWS]),
+  sectionOrder: setting(v.array(v.picklist(SECTIONS)), [...SECTIONS]),
+  hiddenSections: setting(v.array(v.picklist(SECTIONS)), []),
 };

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array';
 import { Fragment, memo } from 'react';
 import { Text as InheritingText, View } from 'react-native';
 import { colorLines, type CodeToken, type DiffLine } from '../../../core/text';

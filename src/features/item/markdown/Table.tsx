@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math';
 import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { BlockOf, TableCell } from '../../../core/text';

@@ -1,4 +1,4 @@
-import { clamp, sumBy } from 'es-toolkit';
+import { clamp, sumBy } from 'es-toolkit/math';
 import type { BlockOf, ImageSpan, Span, TextBlock } from '../../../core/text';
 import { space } from '../../../shared/theme';
 import { inlineSize, isInline } from './imageLayout';

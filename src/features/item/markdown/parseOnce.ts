@@ -1,4 +1,5 @@
-import { memoize, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 import { imagesOf, parseMarkdown } from '../../../core/text';
 import type { Origin } from './origin';
 

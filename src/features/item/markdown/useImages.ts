@@ -1,4 +1,5 @@
-import { once, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array';
+import { once } from 'es-toolkit/function';
 import { signedUploads, uploadId } from '../../../core/text';
 import { useTranslation } from '../../../i18n';
 import { loadImage } from '../../../platform/remoteImage';

@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import {
   LONGEST_QUERY,
   LONGEST_VIEW_NAME,
@@ -19,36 +19,40 @@ export const canAlert = (query: string) =>
   filterOf(parse(query), { now: 0 }).sought.length === 0;
 
 const schemaFor = (rivals: readonly SavedView[]) =>
-  z
-    .object({
-      name: z
-        .string()
-        .trim()
-        .min(1, t('filter.views.nameMissing'))
-        .max(
+  v.pipe(
+    v.object({
+      name: v.pipe(
+        v.string(),
+        v.trim(),
+        v.nonEmpty(t('filter.views.nameMissing')),
+        v.maxLength(
           LONGEST_VIEW_NAME,
           t('filter.views.nameTooLong', { limit: LONGEST_VIEW_NAME }),
-        )
-        .refine(name => !viewNamed(rivals, name), t('filter.views.nameTaken')),
-      query: z
-        .string()
-        .trim()
-        .max(LONGEST_QUERY, {
-          error: t('filter.tooLong', { limit: LONGEST_QUERY }),
-          abort: true,
-        })
-        .superRefine((query, context) => {
-          const [fault] = filterOf(parse(query), { now: 0 }).faults;
-          if (fault) context.addIssue(faultText(fault));
+        ),
+        v.check(name => !viewNamed(rivals, name), t('filter.views.nameTaken')),
+      ),
+      query: v.pipe(
+        v.string(),
+        v.trim(),
+        v.maxLength(
+          LONGEST_QUERY,
+          t('filter.tooLong', { limit: LONGEST_QUERY }),
+        ),
+        v.rawCheck(({ dataset, addIssue }) => {
+          if (dataset.issues) return;
+          const [fault] = filterOf(parse(dataset.value), { now: 0 }).faults;
+          if (fault) addIssue({ message: faultText(fault) });
         }),
-      alerts: z.boolean().optional(),
-    })
-    .transform(view =>
+      ),
+      alerts: v.optional(v.boolean()),
+    }),
+    v.transform(view =>
       canAlert(view.query) ? view : { ...view, alerts: false },
-    );
+    ),
+  );
 
 /** The form behind saving and editing a view. The name may not be that of one of `rivals`. */
 export const useViewForm = (
   defaultValues: Pick<SavedView, 'name' | 'query' | 'alerts'>,
   rivals: readonly SavedView[],
-) => useForm({ defaultValues, resolver: zodResolver(schemaFor(rivals)) });
+) => useForm({ defaultValues, resolver: valibotResolver(schemaFor(rivals)) });
