@@ -31,6 +31,25 @@ describe('an index with no limit', () => {
     expect(surfaces.titles()).toEqual(['Mend a typo']);
   });
 
+  it('is not brought up to date by each action during a first sync', async () => {
+    const { h, surfaces } = summaryHarness();
+    workloadS(h.github);
+    const actions = [];
+    h.github.beforeRequest = () => {
+      if (h.tracker.snapshot().progress) actions.push(h.tracker.tick());
+    };
+    const sizesMeanwhile = new Set();
+    surfaces.afterSearch = () => {
+      if (h.tracker.snapshot().progress)
+        sizesMeanwhile.add(surfaces.index.size);
+    };
+    await h.connect();
+    await Promise.all(actions);
+    expect(actions.length).toBeGreaterThan(5);
+    expect(sizesMeanwhile.size).toBe(1);
+    expect(surfaces.index.size).toBe(h.items().length);
+  });
+
   it("loses a deleted server's entries, and keeps another's with the same ids", async () => {
     const { h, surfaces, server } = await connected();
     h.addWorld('git.acme.test')

@@ -27,13 +27,12 @@ export function followSummary(
     });
   };
 
-  const listed = ({ items, servers, settings }: Snapshot) => [
-    items.pr,
-    items.issue,
-    servers.length,
+  const choices = ({ servers, settings }: Snapshot) => [
+    servers.map(({ enabled }) => enabled).join(),
     settings.privateServers.join(),
     t('summary.locale'),
   ];
+  const listed = (snapshot: Snapshot) => [snapshot.items, ...choices(snapshot)];
 
   const summarize = summarizer(t);
   follow(listed, async snapshot => {
@@ -52,5 +51,12 @@ export function followSummary(
   follow(listed, snapshot => updatePinned(snapshot, surfaces, t));
 
   const pick = entryPicker(surfaces.searchLimit(), t);
-  follow(listed, snapshot => updateSearch(tracker, surfaces, pick(snapshot)));
+  // Items that pour in are indexed when the sync ends. Each action meanwhile would hold the thread for 100 ms to do it.
+  follow(
+    snapshot => [
+      snapshot.progress ? snapshot.repositories : snapshot.items,
+      ...choices(snapshot),
+    ],
+    snapshot => updateSearch(tracker, surfaces, pick(snapshot)),
+  );
 }
