@@ -111,7 +111,7 @@ export function createTracker({
 
     follow: (follower: () => Promise<void>) => state.follow(follower),
 
-    /** Loads the stored data and derives nothing. With 20,000 items, a background run's first request goes 200 ms sooner than after `open`. */
+    /** Loads the stored data and derives nothing. A background run that began with `open` would take twice as long to its first request. */
     async load() {
       await load();
       return state.overview();
