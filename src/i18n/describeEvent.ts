@@ -17,7 +17,7 @@ const isAction = (
 ): type is EventType & keyof typeof events.did => type in events.did;
 
 const teamOf = ({ team }: Described) =>
-  ({ team, context: team && 'team' }) as { team?: string };
+  (team && { team, context: 'team' }) as { team?: string };
 
 /** What follows the actor's name: "asked you to review". Undefined if the event names nobody. */
 export const describeAction = (event: Described) =>

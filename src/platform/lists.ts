@@ -5,3 +5,6 @@ export const draggableSideways: ViewStyle = {};
 
 /** Whether the controls of a tab that is out of sight can still be found by their names. */
 export const hiddenTabsAreFound = false as boolean;
+
+/** How far past the screen a list must draw for a fast scroll to show no blank. */
+export const scrollingDrawDistance = 250;

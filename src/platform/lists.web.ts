@@ -2,3 +2,5 @@
 export const draggableSideways = { touchAction: 'pan-y' };
 
 export const hiddenTabsAreFound = true;
+
+export const scrollingDrawDistance = 500;

@@ -41,6 +41,8 @@ export function Segments<Value extends string>({
   const x = options
     .slice(0, Math.max(chosen, 0))
     .reduce((sum, option) => sum + (widths[option.value] ?? 0), 0);
+  const noteWidth = (tab: Value, measured: number) =>
+    setWidths(known => ({ ...known, [tab]: measured }));
 
   useEffect(() => {
     scroller.current?.scrollTo({ x: Math.max(0, x - size.touch) });
@@ -61,36 +63,60 @@ export function Segments<Value extends string>({
           style={[styles.tabs, styles.grow]}
         >
           {options.map(option => (
-            <Touchable
+            <Tab
               key={option.value}
-              role="tab"
-              aria-selected={option.value === value}
-              testID={option.testID}
-              style={styles.tab}
-              onPress={() => onChange(option.value)}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setWidths(known => ({ ...known, [option.value]: layout.width }))
-              }
-            >
-              <Text
-                variant="tab"
-                tone={option.value === value ? 'text' : 'quiet'}
-                numberOfLines={1}
-                style={styles.label}
-              >
-                {option.label}
-              </Text>
-              {!!option.count && (
-                <Text variant="caption" tone="quiet">
-                  {option.count}
-                </Text>
-              )}
-            </Touchable>
+              {...option}
+              chosen={option.value === value}
+              onChoose={onChange}
+              onWidth={noteWidth}
+            />
           ))}
         </View>
         {!!width && <Underline x={x} width={width} />}
       </ScrollView>
     </View>
+  );
+}
+
+interface TabProps<Value extends string> extends Segment<Value> {
+  chosen: boolean;
+  onChoose: (value: Value) => void;
+  onWidth: (value: Value, width: number) => void;
+}
+
+function Tab<Value extends string>({
+  value,
+  label,
+  count,
+  testID,
+  chosen,
+  onChoose,
+  onWidth,
+}: TabProps<Value>) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={chosen}
+      testID={testID}
+      style={styles.tab}
+      onPress={() => onChoose(value)}
+      onLayout={({ nativeEvent }) => onWidth(value, nativeEvent.layout.width)}
+    >
+      <Text
+        variant="tab"
+        tone={chosen ? 'text' : 'quiet'}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      {!!count && (
+        <Text variant="caption" tone="quiet">
+          {count}
+        </Text>
+      )}
+    </Touchable>
   );
 }
 

@@ -1,5 +1,6 @@
-import { Text as NativeText, type TextProps } from 'react-native';
-import { typeScale, useTheme, type TextVariant, type Tone } from '../theme';
+import { mapValues } from 'es-toolkit/object';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { stylesHook, typeScale, type TextVariant, type Tone } from '../theme';
 
 export type Ink = Tone | 'text' | 'onStrong';
 
@@ -14,11 +15,13 @@ export function Text({
   style,
   ...rest
 }: Props) {
-  const { colors } = useTheme();
+  const inks = useInks();
   return (
-    <NativeText
-      style={[typeScale[variant], { color: colors[tone] }, style]}
-      {...rest}
-    />
+    <NativeText style={[variants[variant], inks[tone], style]} {...rest} />
   );
 }
+
+const variants = StyleSheet.create(typeScale);
+const useInks = stylesHook(({ colors }) =>
+  mapValues(colors, color => ({ color })),
+);

@@ -11,6 +11,7 @@ export { CountBadge } from './CountBadge';
 export { CrashBoundary } from './CrashBoundary';
 export { DateTimeField } from './DateTimeField';
 export { acceptTap } from './doubleTap';
+export { drawDistance } from './drawDistance';
 export { Icon, IconTile, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { LinkRow, type RowProps } from './LinkRow';

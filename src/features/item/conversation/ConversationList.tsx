@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { drawDistance } from '../../../shared/ui';
 import { JumpButtons } from './JumpButtons';
 import { indexOf } from './places';
 import type { ConversationRow } from './rows';
@@ -26,6 +27,7 @@ export function ConversationList({ rows, scroller, onTitleHidden }: Props) {
   const [firstIndex] = useState(() => indexOf(scroller.place, rows));
   const { height } = useWindowDimensions();
   const [isLong, setIsLong] = useState(false);
+  const [scrolled, setScrolled] = useState(false);
   const { attach, onLayout, onRowsLaidOut, onScroll, onTouch } = scroller;
   useEffect(() => () => onTitleHidden(false), [onTitleHidden]);
   const noteTouch = () => {
@@ -46,10 +48,12 @@ export function ConversationList({ rows, scroller, onTitleHidden }: Props) {
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={drawRow}
+        drawDistance={drawDistance(scrolled)}
         initialScrollIndex={firstIndex >= FAR_ROW ? firstIndex : undefined}
         onCommitLayoutEffect={onRowsLaidOut}
         onScroll={event => {
           onScroll(event);
+          if (!scroller.isHolding()) setScrolled(true);
           onTitleHidden(event.nativeEvent.contentOffset.y > TITLE_HIDDEN_FROM);
         }}
         onContentSizeChange={(_, content) =>

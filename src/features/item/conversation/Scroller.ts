@@ -36,6 +36,10 @@ export class Scroller {
     if (!isOpening && this.held !== undefined) this.waitToSettle();
   }
 
+  isHolding() {
+    return this.held !== undefined;
+  }
+
   toRow(key: string) {
     this.goTo({ key, share: 0 });
   }

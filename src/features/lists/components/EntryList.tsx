@@ -6,7 +6,7 @@ import type { GroupHeader, ListEntry } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
 import { useOpenItemKey } from '../../../shared/navigation';
 import { radius, size, space } from '../../../shared/theme';
-import { Button } from '../../../shared/ui';
+import { Button, drawDistance } from '../../../shared/ui';
 import type { ListView } from '../filter';
 import { useListScroll } from '../hooks/useListScroll';
 import { useRefresh } from '../hooks/useRefresh';
@@ -35,7 +35,7 @@ export function EntryList({ view, unnamed }: Props) {
   const refresh = useRefresh();
   const [pulled, setPulled] = useState(false);
   const [scrolled, setScrolled] = useState(false);
-  const [touching, setTouching] = useState(false);
+  const [touchedToken, setTouchedToken] = useState<string | null>(null);
   const window = useWindowDimensions();
   const [width, setWidth] = useState(window.width);
   const { gesture, swipe, swipedId } = useSwipe(width);
@@ -43,10 +43,9 @@ export function EntryList({ view, unnamed }: Props) {
   const [topHeader, setTopHeader] = useState(-1);
 
   // A new filter can take away the row that was touched, and with it the news that the finger has lifted.
-  useEffect(() => {
-    setTouching(false);
-    swipe.close();
-  }, [view.token, swipe]);
+  const touching = touchedToken === view.token;
+  if (touchedToken !== null && !touching) setTouchedToken(null);
+  useEffect(() => swipe.close(), [view.token, swipe]);
 
   const entries = useSteadyEntries(view, {
     scrolled,
@@ -115,9 +114,9 @@ export function EntryList({ view, unnamed }: Props) {
           layout.width > 0 && setWidth(layout.width)
         }
         onStartShouldSetResponderCapture={() => swipe.touch(null)}
-        onTouchStart={() => setTouching(true)}
-        onTouchEnd={() => setTouching(false)}
-        onTouchCancel={() => setTouching(false)}
+        onTouchStart={() => setTouchedToken(view.token)}
+        onTouchEnd={() => setTouchedToken(null)}
+        onTouchCancel={() => setTouchedToken(null)}
       >
         <FlashList
           ref={list}
@@ -126,6 +125,7 @@ export function EntryList({ view, unnamed }: Props) {
           renderItem={renderEntry}
           keyExtractor={keyOf}
           getItemType={typeOf}
+          drawDistance={drawDistance(scrolled)}
           stickyHeaderIndices={headerIndices}
           onChangeStickyIndex={setTopHeader}
           maintainVisibleContentPosition={NO_ANCHORING}
