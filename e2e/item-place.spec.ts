@@ -175,9 +175,12 @@ test('in two panes, the place outlasts Settings and a change of language', async
     await page
       .getByTestId('conversation')
       .evaluate(list => list.scrollBy(0, 500));
-    await expect(remark).toBeAttached({ timeout: 100 });
-  }).toPass({ intervals: [0] });
-  await remark.evaluate(text => text.scrollIntoView());
+    // In one step, since a row drawn ahead of a fast scroll goes again when that stops.
+    const found = await remark.evaluateAll(
+      texts => texts.map(text => text.scrollIntoView()).length,
+    );
+    expect(found).toBe(1);
+  }).toPass({ intervals: [100] });
   await expectAtTop(remark);
 
   await app.button('Settings').click();
