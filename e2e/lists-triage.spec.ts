@@ -44,7 +44,7 @@ test('a busy morning is worked down to nothing, and stays so after a sync and a 
 
 async function connectToTwoPulls({ app, github }) {
   const repo = github.addRepo('acme/app');
-  for (const title of ['Fix login', 'Add search']) {
+  for (const title of ['Fix login', 'Refresh the session']) {
     repo.openPull({ by: 'me', title }).comment('other', 'Hello');
   }
   await app.connect();
@@ -90,6 +90,33 @@ test('a double tap is one action, with a working Undo', async ({
   await doubleTap(endSnooze.first());
   await expect(toast).toContainText('Snooze ended: app #1');
   await expect(endSnooze).toHaveCount(1);
+});
+
+test('quick clicks that are each meant all act', async ({
+  app,
+  page,
+  github,
+}) => {
+  const row = await connectToTwoPulls({ app, github });
+  const toast = page.getByTestId('toast');
+  // However slow the machine, no time passes between the clicks.
+  await page.evaluate(() => {
+    Object.defineProperty(MouseEvent.prototype, 'timeStamp', { value: 1 });
+  });
+  await row.click();
+  for (const name of ['Done', 'Not done', 'Star', 'Unstar', 'Mute', 'Unmute']) {
+    await app.button(name).click();
+  }
+  await expect(toast).toContainText('Unmuted: app #1');
+  await expect(app.button('Done')).toBeVisible();
+  await expect(app.button('Star')).toBeVisible();
+  await app.button('Snooze').click();
+  await page.getByRole('button', { name: '1 hour' }).click();
+  await expect(toast).toContainText('Snoozed until');
+  await app.button('Back').click();
+  await app.sync();
+  // A row is a link, so its title is never taken for a button's name.
+  await expect(page.getByRole('button', { name: 'Refresh' })).toHaveCount(1);
 });
 
 test('the swipes hold what Display says, and a long one acts either way', async ({

@@ -3,9 +3,14 @@ import { Button } from '../../src/shared/ui';
 
 let timestamp = 0;
 
-const tap = (name, after, pageX) =>
+const tap = (name, after, pageX, pointerType = 'touch') =>
   fireEvent.press(screen.getByText(name), {
-    nativeEvent: { pageX, pageY: 0, timestamp: (timestamp += after) },
+    nativeEvent: {
+      pageX,
+      pageY: 0,
+      pointerType,
+      timestamp: (timestamp += after),
+    },
   });
 
 test.each([
@@ -26,4 +31,26 @@ test.each([
   await tap(first, 1000, 100);
   await tap(second, after, x);
   expect(onPress).toHaveBeenCalledTimes(presses);
+});
+
+test('a mouse that has moved at all was aimed', async () => {
+  const onPress = jest.fn();
+  await render(<Button label="Done" onPress={onPress} />);
+  await tap('Done', 1000, 100, 'mouse');
+  await tap('Done', 50, 101, 'mouse');
+  expect(onPress).toHaveBeenCalledTimes(1);
+  await tap('Done', 50, 104, 'mouse');
+  expect(onPress).toHaveBeenCalledTimes(2);
+});
+
+test('a toggle is switched back at once, but the next item’s is left alone', async () => {
+  const onPress = jest.fn();
+  const mute = item => <Button label="Mute" toggles={item} onPress={onPress} />;
+  await render(mute('first'));
+  await tap('Mute', 1000, 100);
+  await tap('Mute', 50, 100);
+  expect(onPress).toHaveBeenCalledTimes(2);
+  await screen.rerender(mute('second'));
+  await tap('Mute', 50, 100);
+  expect(onPress).toHaveBeenCalledTimes(2);
 });

@@ -57,7 +57,7 @@ export function ItemRow({
   return (
     <Touchable
       testID={unnamed ? undefined : `row:${referenceOf(item)}`}
-      role={selecting ? 'checkbox' : 'button'}
+      role={selecting ? 'checkbox' : 'link'}
       aria-checked={checked}
       aria-current={current || undefined}
       accessibilityHint={current ? t('lists.beingRead') : undefined}

@@ -5,14 +5,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { size, stylesHook } from '../theme';
-import { acceptTap } from './doubleTap';
+import { acceptTap, type Repeats } from './doubleTap';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<PressableProps, 'style'>, Repeats {
   style?: StyleProp<ViewStyle>;
   /** `shrink` suits a control with a shape of its own; `highlight`, a row or a bare icon. */
   feedback?: 'shrink' | 'highlight';
-  /** People tap it several times running on purpose, as they do Back and Next. */
-  repeatable?: boolean;
 }
 
 /** These stay where they are and show their state, so a quick second tap is meant. */
@@ -28,17 +26,17 @@ export function Touchable({
   style,
   disabled,
   repeatable,
+  toggles,
   onPress,
   ...rest
 }: TouchableProps) {
   const styles = useStyles();
+  const repeats = { repeatable: repeatable ?? isToggle(rest), toggles };
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={event =>
-        acceptTap(event, repeatable ?? isToggle(rest)) && onPress?.(event)
-      }
+      onPress={event => acceptTap(event, repeats) && onPress?.(event)}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -56,6 +56,7 @@ export function Strip({ item, onMarkAllRead, onShowNewCommits }: Props) {
           size={20}
           tone={muted ? 'accent' : 'text'}
           label={t(muted ? 'lists.actions.unmute' : 'lists.actions.mute')}
+          toggles={`mute:${key}`}
           onPress={() => setMuted([key], !muted)}
         />
         <IconButton
@@ -94,7 +95,7 @@ function Facts({ item }: { item: Item }) {
         <FactText
           icon="notifications-off"
           tone="quiet"
-          text={t('item.muted')}
+          text={t('lists.muted')}
         />
       )}
       {snoozedUntil !== null && (

@@ -89,12 +89,13 @@ export function ItemDetail({
               size={20}
               tone={item.starred ? 'warning' : 'text'}
               label={t(`lists.actions.${item.starred ? 'unstar' : 'star'}`)}
+              toggles={`star:${item.key}`}
               onPress={() => setStarred([item.key], !item.starred)}
             />
             <IconButton
               icon="open-in-new"
               size={20}
-              label={t('item.openOnWeb')}
+              label={t('lists.actions.web')}
               onPress={() => openOnWeb(webUrlOf(item))}
             />
           </>
