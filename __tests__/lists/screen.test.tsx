@@ -74,6 +74,15 @@ test('a new assignment has a dot until it is read, and its tab has one until it 
   expect(find('tab-turn:pr')).toBeNull();
 });
 
+test('a header’s tick clears a group that is only unseen', async () => {
+  await showLists(h);
+  repo.openPull({ reviewers: ['me'] });
+  await pullToRefresh(h);
+  await press(screen.getByLabelText('Mark Mentioned read'));
+  expect(find('unseen-dot')).toBeNull();
+  expect(screen.queryByLabelText('Mark Mentioned read')).toBeNull();
+});
+
 test('in Unread, scrolled, a row that a sync has just changed goes when it is read, and Undo brings it back', async () => {
   await showLists(h);
   await press(find('view:unread'));

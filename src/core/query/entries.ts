@@ -16,6 +16,7 @@ export interface GroupHeader {
   count: number;
   /** Unread comments, as the badge counts them. */
   unread: number;
+  hasUnseen: boolean;
   collapsed: boolean;
   items(): readonly Item[];
 }
@@ -51,6 +52,7 @@ export function toEntries(
         name,
         count: items.length,
         unread: sumBy(items, item => item.badgeCount),
+        hasUnseen: items.some(item => item.unseen),
         collapsed,
         items: () => items,
       });

@@ -53,7 +53,7 @@ export function GroupBar({ header, unnamed, onToggle }: Props) {
           </Text>
         )}
       </Touchable>
-      {unread > 0 && (
+      {(unread > 0 || (counted && header.hasUnseen)) && (
         <IconButton
           icon="done-all"
           size={18}
