@@ -21,11 +21,20 @@ test('a pull request says what it waits for', async () => {
   await h.connect();
   await open(pull);
   expect(shown()).toContain(
-    'ana approved|bo requested changes|Asked to review again|Waiting for cy|Waiting for acme/web|' +
+    'ana approved|bo requested changes|Asked to review again|Waiting for cy|Waiting for @acme/web|' +
       'Conflicts with main|In the merge queue|Auto-merge is on|4 files changed · +8 −4|No description.',
   );
   await press(/4 files changed/);
   expect(shown()).toContain('src/d.ts|+2 −1');
+});
+
+test('a request to the user says so, and a team is named as in alerts', async () => {
+  h.github.addTeam('acme/web', { members: ['me'] });
+  const pull = repo.openPull({ by: 'ana', reviewers: ['me', 'acme/web'] });
+  await h.connect();
+  await open(pull);
+  expect(shown()).toContain('Waiting for you|Waiting for @acme/web');
+  expect(shown()).toContain('ana requested a review from me, @acme/web');
 });
 
 test('failed checks come first, and skipped and cancelled ones say so', async () => {

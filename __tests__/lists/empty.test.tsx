@@ -82,7 +82,9 @@ test('an empty My turn leads to what waits on others, and to the other tab', asy
   await showLists(h);
   await press('My turn');
   expect(screen.getByText('All caught up')).toBeTruthy();
-  expect(screen.getByText('4 items are waiting on others.')).toBeTruthy();
+  expect(
+    screen.getByText('4 pull requests are waiting on others.'),
+  ).toBeTruthy();
 
   await press('See what is waiting');
   expect(screen.getAllByTestId(/^row:/)).toHaveLength(4);

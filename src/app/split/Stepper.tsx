@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { t } from '../../i18n';
 import { useOpenItem } from '../../shared/navigation';
 import { radius, space } from '../../shared/theme';
@@ -11,6 +11,9 @@ const STEPS = [
   { name: 'next', icon: 'keyboard-arrow-down' },
   { name: 'nextUnread', icon: 'keyboard-double-arrow-down' },
 ] as const;
+
+/** At this text size or above, the three names no longer fit side by side on a phone. */
+const ICONS_ONLY_SCALE = 1.5;
 
 interface Props {
   cursor: ListCursor;
@@ -26,16 +29,26 @@ function Step({ name, icon, cursor }: Props & (typeof STEPS)[number]) {
   const target = () => cursor.neighbours()[name];
   const possible = useSyncExternalStore(cursor.subscribe, () => !!target());
   const tone = name === 'nextUnread' && possible ? 'accent' : 'text';
+  const { fontScale } = useWindowDimensions();
+  const label = t(`shell.${name}`);
   const go = () => {
     const key = target();
     if (key) open(key);
   };
   return (
-    <Touchable disabled={!possible} repeatable onPress={go} style={styles.step}>
+    <Touchable
+      aria-label={label}
+      disabled={!possible}
+      repeatable
+      onPress={go}
+      style={styles.step}
+    >
       <Icon name={icon} tone={tone} />
-      <Text variant="tab" tone={tone} numberOfLines={1} style={styles.label}>
-        {t(`shell.${name}`)}
-      </Text>
+      {(fontScale < ICONS_ONLY_SCALE || name === 'nextUnread') && (
+        <Text variant="tab" tone={tone} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

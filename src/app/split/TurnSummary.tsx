@@ -56,7 +56,7 @@ export function TurnSummary() {
   return (
     <SectionCard
       testID="turn-summary"
-      title={t('shell.summary.title', { count: turns.length })}
+      title={t('lists.yourTurn', { count: turns.length })}
       help={rest}
     >
       {TURNS.map(turn => (

@@ -81,8 +81,6 @@ export const display = {
     arrangeHelp:
       'Pinned labels come first. Hidden ones leave the rows, but still filter and show inside an item.',
     search: 'Search labels',
-    items_one: '{{count}} item',
-    items_other: '{{count}} items',
     pin: 'Pin {{name}}',
     hide: 'Hide {{name}}',
     none: 'No labels yet',

@@ -133,8 +133,6 @@ export const filter = {
     nameMissing: 'Give the view a name.',
     nameTooLong: 'Use at most {{limit}} characters.',
     nameTaken: 'Another view has this name.',
-    moveUp: 'Move {{name}} up',
-    moveDown: 'Move {{name}} down',
     deleted: 'Deleted {{name}}',
     restore: 'Restore the supplied views',
     restored: 'Restored the supplied views',

@@ -28,8 +28,12 @@ export const lists = {
   },
   caughtUp: {
     title: 'All caught up',
-    waiting_one: '{{count}} item is waiting on others.',
-    waiting_other: '{{count}} items are waiting on others.',
+    waiting: {
+      pr_one: '{{count}} pull request is waiting on others.',
+      pr_other: '{{count}} pull requests are waiting on others.',
+      issue_one: '{{count}} issue is waiting on others.',
+      issue_other: '{{count}} issues are waiting on others.',
+    },
     noneWaiting: 'Nothing in this list needs you.',
     showWaiting: 'See what is waiting',
     pr_one: '{{count}} pull request needs you',

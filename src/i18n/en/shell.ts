@@ -19,8 +19,6 @@ export const shell = {
     message: 'Choose a pull request or an issue to read it here.',
   },
   summary: {
-    title_one: '{{count}} item needs you',
-    title_other: '{{count}} items need you',
     nothing: 'Nothing needs you',
     waiting: '{{amount}} waiting on others',
     only: '{{item}}, {{time}}',

@@ -79,7 +79,6 @@ export const display: Translated<typeof english> = {
     arrangeHelp:
       '置顶的标签排在最前。隐藏的标签不在列表行中显示，但仍可用于筛选，也会显示在条目详情中。',
     search: '搜索标签',
-    items_other: '{{count}} 项',
     pin: '置顶 {{name}}',
     hide: '隐藏 {{name}}',
     none: '还没有标签',

@@ -124,8 +124,6 @@ export const filter: Translated<typeof english> = {
     nameMissing: '请为视图命名。',
     nameTooLong: '最多 {{limit}} 个字符。',
     nameTaken: '已有同名视图。',
-    moveUp: '上移“{{name}}”',
-    moveDown: '下移“{{name}}”',
     deleted: '已删除“{{name}}”',
     restore: '恢复预设视图',
     restored: '已恢复预设视图',

@@ -28,7 +28,10 @@ export const lists: Translated<typeof english> = {
   },
   caughtUp: {
     title: '全部处理完了',
-    waiting_other: '有 {{count}} 项正在等待他人。',
+    waiting: {
+      pr_other: '有 {{count}} 个拉取请求正在等待他人。',
+      issue_other: '有 {{count}} 个议题正在等待他人。',
+    },
     noneWaiting: '此列表中没有需要你处理的条目。',
     showWaiting: '查看等待中的条目',
     pr_other: '{{count}} 个拉取请求等你处理',

@@ -20,9 +20,8 @@ export const shell: Translated<typeof english> = {
     message: '选择一个拉取请求或议题，即可在此阅读。',
   },
   summary: {
-    title_other: '{{count}} 个条目需要你处理',
     nothing: '没有需要你处理的条目',
-    waiting: '{{amount}} 个在等待他人',
+    waiting: '{{amount}} 项正在等待他人',
     only: '{{item}}，{{time}}',
     oldest: '最早：{{item}}，{{time}}',
   },

@@ -15,6 +15,7 @@ export { drawDistance } from './drawDistance';
 export { Icon, IconTile, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { LinkRow, type RowProps } from './LinkRow';
+export { MoveButtons } from './MoveButtons';
 export { closeSheets, isSheetOpen } from './openSheets';
 export { Page } from './Page';
 export { Pill } from './Pill';

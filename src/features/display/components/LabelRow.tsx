@@ -42,7 +42,7 @@ export function LabelRow({ option, onUnfold }: Props) {
         )}
         <Text variant="caption" tone="quiet" numberOfLines={2}>
           {[
-            t('display.labels.items', { count: option.count ?? 0 }),
+            t('lists.items', { count: option.count ?? 0 }),
             members && t('filter.family.size', { count: members.length }),
             description,
           ]

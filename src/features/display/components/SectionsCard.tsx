@@ -4,7 +4,7 @@ import { orderedSections } from '../../../core/query';
 import { useTranslation } from '../../../i18n';
 import { stylesHook } from '../../../shared/theme';
 import { useAttempt, useSetting, useTracker } from '../../../shared/tracker';
-import { IconButton, SectionCard, SwitchRow } from '../../../shared/ui';
+import { MoveButtons, SectionCard, SwitchRow } from '../../../shared/ui';
 import { toggled } from '../toggled';
 
 function moved(stored: readonly Section[], section: Section, step: number) {
@@ -46,21 +46,11 @@ export function SectionsCard() {
           />
         </View>
         <View style={styles.arrows}>
-          <IconButton
-            icon="arrow-upward"
-            repeatable
-            label={t('filter.views.moveUp', { name })}
-            tone="quiet"
-            disabled={position === 0}
-            onPress={() => move(-1)}
-          />
-          <IconButton
-            icon="arrow-downward"
-            repeatable
-            label={t('filter.views.moveDown', { name })}
-            tone="quiet"
-            disabled={position === order.length - 1}
-            onPress={() => move(1)}
+          <MoveButtons
+            name={name}
+            position={position}
+            count={order.length}
+            onMove={move}
           />
         </View>
       </View>

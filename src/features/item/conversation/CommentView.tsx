@@ -75,7 +75,7 @@ function CommentText({
     <>
       <Touchable
         role="link"
-        accessibilityHint={t('item.openOnWeb')}
+        accessibilityHint={t('lists.actions.web')}
         onPress={open}
         style={styles.heading}
       >

@@ -4,6 +4,7 @@ import { t } from '../../../i18n';
 import { withEmoji } from '../../../shared/item';
 import type { Tone } from '../../../shared/theme';
 import type { IconName } from '../../../shared/ui';
+import { reviewerName } from '../reviewerName';
 import type { SameEntries } from './rows';
 
 export const entryIcons: Record<TimelineType, IconName> = {
@@ -41,9 +42,10 @@ export function entryText(entries: SameEntries) {
   const [{ type, author, subject: reason }] = entries;
   const why = type === 'close' && CLOSE_REASONS.find(known => known === reason);
   if (why) return t(`item.closed.${why}`, { author });
+  const isRequest = type === 'reviewRequest' || type === 'requestRemoved';
   // Only a team can lack a name: the token may not see it.
   const subjects = entries.map(({ subject = t('item.unnamedTeam') }) =>
-    withEmoji(subject),
+    isRequest ? reviewerName(subject) : withEmoji(subject),
   );
   const subject = uniq(subjects).join(t('item.listComma'));
   return t(`item.timeline.${type}`, { author, subject, count: entries.length });

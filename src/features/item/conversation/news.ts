@@ -4,6 +4,7 @@ import { isComment, type ItemEvent } from '../../../core/model/event';
 import type { Item } from '../../../core/model/item';
 import { isPush, type TimelineEntry } from '../../../core/model/timeline';
 import { t } from '../../../i18n';
+import { describeEvent } from '../../../i18n/describeEvent';
 
 /** What was new when a visit read it. It stays marked until the visit ends. */
 export interface News {
@@ -42,13 +43,21 @@ export function newPushes(
   );
 }
 
-function phraseOf({ type, actor = 'ghost', team, ci }: ItemEvent) {
-  if (type === 'comment') return [];
-  if (type === 'status') return ci ? t(`item.news.ci.${ci}`) : [];
-  return t(`item.news.events.${type}`, {
-    actor,
-    whom: team ?? t('item.news.you'),
-  });
+function phraseOf(event: ItemEvent) {
+  switch (event.type) {
+    case 'comment':
+      return [];
+    case 'status':
+      return event.ci ? t(`item.news.ci.${event.ci}`) : [];
+    case 'newItem':
+    case 'mention':
+    case 'reviewRequest':
+    case 'approval':
+    case 'changesRequested':
+      return describeEvent(event);
+    default:
+      return t(`item.news.events.${event.type}`);
+  }
 }
 
 /** "3 comments, 2 commits, ana approved", or nothing. */

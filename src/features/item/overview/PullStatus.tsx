@@ -39,7 +39,7 @@ export function PullStatus({ pull }: { pull: PullFacts }) {
           />
         </LineGroup>
       )}
-      <Reviewers pull={pull} isOpen={isOpen} />
+      <Reviewers pull={pull} isOpen={isOpen} me={item.server.login} />
       <Checks item={item} checks={conversation?.checks} loading={isOpening} />
       {facts.length > 0 && (
         <LineGroup>

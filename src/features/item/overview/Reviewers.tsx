@@ -1,18 +1,20 @@
 import type { PullFacts } from '../../../core/model/item';
 import { useTranslation } from '../../../i18n';
 import { Icon } from '../../../shared/ui';
+import { reviewerName } from '../reviewerName';
 import { verdictLooks } from '../verdicts';
 import { Line } from './Line';
 import { LineGroup } from './LineGroup';
 
-/** Each reviewer's standing verdict, and who has yet to give one. */
-export function Reviewers({
-  pull,
-  isOpen,
-}: {
+interface Props {
   pull: PullFacts;
   isOpen: boolean;
-}) {
+  /** The user's login. */
+  me: string;
+}
+
+/** Each reviewer's standing verdict, and who has yet to give one. */
+export function Reviewers({ pull, isOpen, me }: Props) {
   const { t } = useTranslation();
   const { verdicts = [] } = pull;
   const { requested = [], unnamedTeams = 0 } = isOpen ? pull : {};
@@ -47,7 +49,11 @@ export function Reviewers({
           <Line
             key={name}
             mark={<Icon name="hourglass-empty" size={17} />}
-            title={t('item.reviewer.awaited', { name })}
+            title={
+              name === me
+                ? t('item.reviewer.youAwaited')
+                : t('item.reviewer.awaited', { name: reviewerName(name) })
+            }
           />
         ))}
       </LineGroup>

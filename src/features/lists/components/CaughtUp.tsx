@@ -22,7 +22,7 @@ export function CaughtUp({ view }: { view: ListView }) {
       title={t('lists.caughtUp.title')}
       message={
         waiting > 0
-          ? t('lists.caughtUp.waiting', { count: waiting })
+          ? t(`lists.caughtUp.waiting.${view.kind}`, { count: waiting })
           : t('lists.caughtUp.noneWaiting')
       }
       action={

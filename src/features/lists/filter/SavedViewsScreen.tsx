@@ -8,6 +8,7 @@ import { space, stylesHook } from '../../../shared/theme';
 import {
   Button,
   IconButton,
+  MoveButtons,
   Page,
   SectionCard,
   Text,
@@ -50,21 +51,11 @@ export function SavedViewsScreen({ navigation }: ScreenProps<'SavedViews'>) {
             {viewSummary(view)}
           </Text>
         </View>
-        <IconButton
-          icon="arrow-upward"
-          repeatable
-          label={t('filter.views.moveUp', { name })}
-          tone="quiet"
-          disabled={position === 0}
-          onPress={() => move(-1)}
-        />
-        <IconButton
-          icon="arrow-downward"
-          repeatable
-          label={t('filter.views.moveDown', { name })}
-          tone="quiet"
-          disabled={position === views.length - 1}
-          onPress={() => move(1)}
+        <MoveButtons
+          name={name}
+          position={position}
+          count={views.length}
+          onMove={move}
         />
         <IconButton
           icon="edit"
