@@ -151,6 +151,16 @@ test.each(['rollupRefused', 'runsRefused'])(
   },
 );
 
+test('a token that may not read checks still follows commit statuses', async () => {
+  h.github.addToken('github_pat_1', { scopes: null, checks: 'runsRefused' });
+  const pull = repo.openPull({ by: 'me' }).idleApp('pages');
+  await h.connect({ token: 'github_pat_1' });
+  pull.status('jenkins', 'FAILURE');
+  await h.sync();
+
+  expect(h.heard()).toEqual(['#1: status failure']);
+});
+
 test('a job that fails on push is not replaced by its run on the pull request', async () => {
   const pull = repo
     .openPull()

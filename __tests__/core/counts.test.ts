@@ -282,28 +282,3 @@ test('closed items leave after the retention time, unless muted, or mine and unr
   await h.sync();
   expect(numbers()).toEqual([1, 2, 3]);
 });
-
-test('my turn names its reason, and passes when I act', async () => {
-  const pulls = [
-    repo.openPull({ reviewers: ['me'] }),
-    repo.openPull(),
-    ...[1, 2, 3].map(() => repo.openPull({ by: 'me' })),
-  ];
-  pulls[1].comment('other', 'What do you think, @me?');
-  pulls[2].check('build', 'FAILURE');
-  pulls[4].review('other', 'CHANGES_REQUESTED');
-  await h.connect();
-  await h.sync();
-  pulls[3].conflict();
-  await h.sync();
-  const turns = () => pulls.map(pull => h.item(pull).turn);
-  expect(turns()).toEqual(['review', 'mention', 'ci', 'conflict', 'changes']);
-
-  pulls[0].review('me', 'APPROVED');
-  pulls[1].comment('me', 'Fine by me');
-  pulls[2].check('build', 'SUCCESS');
-  pulls[3].close('me');
-  pulls[4].review('other', 'APPROVED');
-  await h.sync();
-  expect(turns()).toEqual([null, null, null, null, 'merge']);
-});

@@ -50,7 +50,10 @@ export function readCi(
   errors: GraphError[],
 ): CiResult | undefined {
   const commit = commits?.nodes?.[0]?.commit;
-  const failures = errors.filter(isCiError);
+  // A token that may not read suites can still read commit statuses.
+  const failures = errors.filter(
+    error => isCiError(error) && !error.path?.includes('checkSuites'),
+  );
   const oid = commit?.abbreviatedOid ?? '';
   if (isForbidden(failures)) {
     return { state: null, commit: oid, counts: 'denied', denied: true };
