@@ -1,7 +1,7 @@
-import type { Connection, Network } from './network';
+import type { NetworkState, Network } from './network';
 
 // NetInfo misses a browser's online and offline events. A browser does not tell the kind of connection.
-function read(): Connection {
+function read(): NetworkState {
   return { online: navigator.onLine, wifi: navigator.onLine };
 }
 

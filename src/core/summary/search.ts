@@ -3,7 +3,11 @@ import { linkTo } from '../model/link';
 import type { Clock } from '../ports';
 import type { Store } from '../store/store';
 import type { Surfaces } from './ports';
-import { toEntry, type Picked, type Wanted } from './searchEntries';
+import {
+  toEntry,
+  type PickedEntries,
+  type PlannedEntry,
+} from './searchEntries';
 import {
   differingPages,
   IN_DOUBT,
@@ -17,11 +21,11 @@ const BATCH = 500;
 /** Actions and background runs wait for a pass, so a large first index is spread over several. */
 const PASS_MS = 1500;
 
-type Step = Wanted | (SentEntry & { fingerprint: null });
+type Step = PlannedEntry | (SentEntry & { fingerprint: null });
 
 /** What must go or change, which cannot wait, and what is merely missing. */
 function compare(
-  candidates: Wanted[],
+  candidates: PlannedEntry[],
   held: ReadonlyMap<number, Record<string, number>>,
 ) {
   const keys = new Set(candidates.map(({ key }) => key));
@@ -58,7 +62,7 @@ async function send(store: Store, surfaces: Surfaces, steps: Step[]) {
 export async function updateSearch(
   { store, now }: { store: Store; now: Clock },
   surfaces: Surfaces,
-  { sums, on }: Picked,
+  { sums, on }: PickedEntries,
 ) {
   const deadline = now() + PASS_MS;
   let held = await differingPages(store, sums);

@@ -9,7 +9,7 @@ import { topItems, mostRelevant } from './ranking';
 import { emptySums, PAGES, type SentEntry } from './sentEntries';
 
 /** An entry that system search should hold. */
-export interface Wanted extends SentEntry {
+export interface PlannedEntry extends SentEntry {
   fingerprint: number;
   item: Item;
   title: string;
@@ -17,11 +17,11 @@ export interface Wanted extends SentEntry {
 }
 
 /** All that system search should hold. */
-export interface Picked {
+export interface PickedEntries {
   /** Of the fingerprints on each stored page. */
   sums: readonly number[];
   /** Makes the entries of some pages. None is kept, since there can be one for every item. */
-  on(pages: { has(page: number): boolean }): Wanted[];
+  on(pages: { has(page: number): boolean }): PlannedEntry[];
 }
 
 /* eslint-disable no-bitwise -- FNV-1a, which takes whole UTF-16 units here */
@@ -43,7 +43,7 @@ const hashServer = memoize((id: string) => hash(itemKey(id, '')));
 const hashName = memoize((name: string) => hash(name));
 const hashKey = ({ server, row }: Item) => hash(row.id, hashServer(server.id));
 
-function want(item: Item, title: string, rank: number): Wanted {
+function want(item: Item, title: string, rank: number): PlannedEntry {
   const { key, repo, row } = item;
   const keyHash = hashKey(item);
   const seed = keyHash + hashName(repo.fullName);
@@ -57,11 +57,15 @@ function want(item: Item, title: string, rank: number): Wanted {
   };
 }
 
-function add(sums: number[], { page, fingerprint }: Wanted, sign: 1 | -1) {
+function add(
+  sums: number[],
+  { page, fingerprint }: PlannedEntry,
+  sign: 1 | -1,
+) {
   sums[page] = (sums[page] ?? 0) + sign * fingerprint;
 }
 
-type Picker = (items: Snapshot['items'], titleOf: Titler) => Picked;
+type Picker = (items: Snapshot['items'], titleOf: Titler) => PickedEntries;
 
 function mostRelevantItems(limit: number): Picker {
   const changesIn = itemChanges();
@@ -112,7 +116,7 @@ export const toEntry = ({
   item,
   title,
   rank,
-}: Pick<Wanted, 'item' | 'title' | 'rank'>): SearchEntry => ({
+}: Pick<PlannedEntry, 'item' | 'title' | 'rank'>): SearchEntry => ({
   link: linkTo(item.key),
   title,
   reference: referenceOf(item),

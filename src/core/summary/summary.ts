@@ -35,7 +35,7 @@ const brief = (item: Item, titleOf: Titler, t: Translate): SummaryItem => ({
   ]).join(' · '),
 });
 
-type Listed = Pick<Snapshot, 'items' | 'totals' | 'settings'>;
+type SummaryInput = Pick<Snapshot, 'items' | 'totals' | 'settings'>;
 
 /** Gives the summary of each snapshot in turn. */
 export function summarizer(t: Translate) {
@@ -43,7 +43,7 @@ export function summarizer(t: Translate) {
   const count = itemCounter();
   const latest = topItems(LATEST_ITEMS, newest, isActive);
   const attention = topItems(WATCH_ITEMS, mostRelevant, hasNews);
-  return ({ items, totals, settings }: Listed): Summary => {
+  return ({ items, totals, settings }: SummaryInput): Summary => {
     const changes = changesIn(items);
     const { open, sections, withNews } = count(changes);
     const titleOf = titler(settings.privateServers, t);

@@ -18,7 +18,7 @@ import { toTable } from './table';
 import { PARAGRAPH_TAGS } from './tags';
 import type { LinkBase, ListItem, TextBlock } from './tree';
 
-type Reader = (element: HtmlElement, scope: ReadScope) => void;
+type BlockReader = (element: HtmlElement, scope: ReadScope) => void;
 
 /** Builds the safe tree. Nothing of the HTML reaches it but what the readers here take. */
 export function toBlocks(nodes: HtmlNode[], base?: LinkBase): TextBlock[] {
@@ -47,7 +47,7 @@ function readText(value: string, { writer, format, base }: ReadScope) {
   }
 }
 
-const readChildren: Reader = (element, scope) => {
+const readChildren: BlockReader = (element, scope) => {
   const isParagraph = PARAGRAPH_TAGS.has(element.tagName);
   if (isParagraph) scope.writer.endParagraph();
   const format = formatInside(element, scope);
@@ -73,7 +73,7 @@ function onlyText({ childNodes: [first, second] }: HtmlElement) {
   return first && !second && 'value' in first ? first.value : '';
 }
 
-const readLink: Reader = (element, scope) => {
+const readLink: BlockReader = (element, scope) => {
   const text = onlyText(element);
   const isBare = text && text === attribute(element, 'href');
   if (!isBare || !scope.base) {
@@ -84,7 +84,7 @@ const readLink: Reader = (element, scope) => {
   scope.writer.addText(name, formatInside(element, scope));
 };
 
-const readShifted: Reader = (element, scope) => {
+const readShifted: BlockReader = (element, scope) => {
   const { writer, format } = scope;
   const tag = element.tagName === 'sup' ? 'sup' : 'sub';
   const shifted = shiftedText(onlyText(element), tag);
@@ -96,13 +96,13 @@ const readShifted: Reader = (element, scope) => {
   readChildren(element, scope);
 };
 
-const readInlineQuote: Reader = (element, scope) => {
+const readInlineQuote: BlockReader = (element, scope) => {
   scope.writer.addText('“', scope.format);
   readChildren(element, scope);
   scope.writer.addText('”', scope.format);
 };
 
-const readImage: Reader = (element, { writer, format, webUrl }) => {
+const readImage: BlockReader = (element, { writer, format, webUrl }) => {
   const src = webUrl(attribute(element, 'src'));
   if (!src) {
     writer.addText(attribute(element, 'alt') ?? '', format);
@@ -113,7 +113,7 @@ const readImage: Reader = (element, { writer, format, webUrl }) => {
   }
 };
 
-const readVideo: Reader = (element, scope) => {
+const readVideo: BlockReader = (element, scope) => {
   const href = [element, ...childrenNamed(element, 'source')]
     .map(source => scope.webUrl(attribute(source, 'src')))
     .find(Boolean)?.href;
@@ -122,7 +122,7 @@ const readVideo: Reader = (element, scope) => {
   readChildren(element, scope);
 };
 
-const readCode: Reader = (element, { writer }) => {
+const readCode: BlockReader = (element, { writer }) => {
   const [code] = childrenNamed(element, 'code');
   const language =
     attribute(element, 'lang') ??
@@ -135,7 +135,7 @@ const readCode: Reader = (element, { writer }) => {
   });
 };
 
-const readList: Reader = (element, scope) => {
+const readList: BlockReader = (element, scope) => {
   const isNumbered = element.tagName === 'ol';
   const start = attribute(element, 'start') ?? '';
   const first = /^\d{1,9}$/.test(start) ? Number(start) : 1;
@@ -155,13 +155,13 @@ const readList: Reader = (element, scope) => {
   if (items.length > 0) scope.writer.addBlock({ type: 'list', items });
 };
 
-const readTable: Reader = (element, scope) => {
+const readTable: BlockReader = (element, scope) => {
   readNodes(childrenNamed(element, 'caption'), scope);
   const table = toTable(element, cell => blocksInside(cell, scope));
   if (table.rows.length > 0) scope.writer.addBlock(table);
 };
 
-const readDetails: Reader = (element, scope) => {
+const readDetails: BlockReader = (element, scope) => {
   const [title] = childrenNamed(element, 'summary');
   const body = element.childNodes.filter(node => node !== title);
   // The summary is a button, so it holds nothing else to tap.
@@ -182,7 +182,7 @@ const readDetails: Reader = (element, scope) => {
 };
 
 const READERS = new Map(
-  Object.entries<Reader>({
+  Object.entries<BlockReader>({
     a: readLink,
     blockquote: (element, scope) =>
       scope.writer.addBlock(toQuote(blocksInside(element, scope))),

@@ -1,7 +1,7 @@
 import { repoKey, type Repository } from '../../core/model/repository';
 import type { Server } from '../../core/model/server';
 
-export type Entry =
+export type RepositoryEntry =
   | { type: 'server'; key: string; server: Server; count: number }
   | { type: 'repo'; key: string; repo: Repository };
 
@@ -27,10 +27,14 @@ export function entriesOf(
   repos: readonly Repository[],
   searching: boolean,
 ) {
-  return servers.flatMap((server): Entry[] => {
+  return servers.flatMap((server): RepositoryEntry[] => {
     const own = repos
       .filter(repo => repo.serverId === server.id)
-      .map((repo): Entry => ({ type: 'repo', key: repoKey(repo), repo }));
+      .map((repo): RepositoryEntry => ({
+        type: 'repo',
+        key: repoKey(repo),
+        repo,
+      }));
     return searching && own.length === 0
       ? []
       : [{ type: 'server', key: server.id, server, count: own.length }, ...own];

@@ -12,9 +12,9 @@ import { files } from '../../platform/files';
 import { useAttempt, useTracker } from '../tracker';
 import { ConfirmPrompt, LinkRow, Sheet, useToast } from '../ui';
 
-type Picked = Choices | FileFault | { fault: 'unreadable'; where?: never };
+type PickedFile = Choices | FileFault | { fault: 'unreadable'; where?: never };
 
-async function pickChoices(): Promise<Picked | null> {
+async function pickChoices(): Promise<PickedFile | null> {
   try {
     const file = await files.pick();
     if (!file) return null;
@@ -31,7 +31,7 @@ export function useImport() {
   const tracker = useTracker();
   const attempt = useAttempt();
   const toast = useToast();
-  const [picked, setPicked] = useState<Picked | null>(null);
+  const [picked, setPicked] = useState<PickedFile | null>(null);
   const [visible, setVisible] = useState(false);
   const sheet = { visible, onClose: () => setVisible(false) };
 

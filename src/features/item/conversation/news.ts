@@ -7,14 +7,17 @@ import { t } from '../../../i18n';
 import { describeEvent } from '../../../i18n/describeEvent';
 
 /** What was new when a visit read it. It stays marked until the visit ends. */
-export interface News {
+export interface SinceLastLook {
   events: readonly ItemEvent[];
   pushes: readonly TimelineEntry[];
 }
 
-export const NO_NEWS: News = { events: [], pushes: [] };
+export const NO_NEWS: SinceLastLook = { events: [], pushes: [] };
 
-export function withNews(news: News, more: News): News {
+export function withNews(
+  news: SinceLastLook,
+  more: SinceLastLook,
+): SinceLastLook {
   const events = uniqBy([...news.events, ...more.events], ({ id }) => id);
   const pushes = uniqBy([...news.pushes, ...more.pushes], ({ id }) => id);
   const isSame =
@@ -61,7 +64,7 @@ function phraseOf(event: ItemEvent) {
 }
 
 /** "3 comments, 2 commits, ana approved", or nothing. */
-export function newsText({ events, pushes }: News) {
+export function newsText({ events, pushes }: SinceLastLook) {
   const comments = events.filter(isComment).length;
   const commits = pushes.filter(({ type }) => type === 'commit').length;
   const phrases = [

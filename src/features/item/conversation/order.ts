@@ -3,17 +3,17 @@ import { largest } from '../../../core/model/collections';
 import type { Comment } from '../../../core/model/conversation';
 import { isPolled, sourceOf } from '../../../core/model/event';
 import type { TimelineEntry } from '../../../core/model/timeline';
-import type { News } from './news';
+import type { SinceLastLook } from './news';
 
 /** A comment with any replies to it, or an entry of the timeline. */
-export type Post = { at: number; isNew: boolean } & (
+export type ConversationPost = { at: number; isNew: boolean } & (
   | { comments: [Comment, ...Comment[]]; entry?: undefined }
   | { entry: TimelineEntry }
 );
 
 /** A thread stands where it began, or where its first new reply would, so that all that is new is together. */
 function commentPosts(comments: readonly Comment[], newIds: Set<string>) {
-  const posts = new Map<string, Post & { entry?: undefined }>();
+  const posts = new Map<string, ConversationPost & { entry?: undefined }>();
   for (const comment of comments) {
     const { id, at, threadId = id } = comment;
     const isNew = newIds.has(id);
@@ -34,7 +34,7 @@ const earliest = (list: readonly { at: number }[]) =>
 export function splitAtNews(
   comments: readonly Comment[],
   timeline: readonly TimelineEntry[],
-  { events, pushes }: News,
+  { events, pushes }: SinceLastLook,
 ) {
   const newIds = new Set([
     ...events.map(sourceOf),
@@ -54,7 +54,7 @@ export function splitAtNews(
     isNew: newIds.has(entry.id),
     entry,
   }));
-  return partition<Post>(
+  return partition<ConversationPost>(
     [...written, ...entries].sort((a, b) => a.at - b.at),
     ({ isNew, at }) => !isNew && at <= start,
   );

@@ -1,8 +1,8 @@
 import type { Comment } from '../../../core/model/conversation';
 import { isComment } from '../../../core/model/event';
 import type { TimelineEntry } from '../../../core/model/timeline';
-import type { News } from './news';
-import { splitAtNews, type Post } from './order';
+import type { SinceLastLook } from './news';
+import { splitAtNews, type ConversationPost } from './order';
 import { changesState, sharesLine } from './timeline';
 
 /** Entries that are told in one line. */
@@ -42,7 +42,7 @@ export type Folds = Partial<Record<string, boolean>>;
 interface RowSources {
   comments: readonly Comment[];
   timeline: readonly TimelineEntry[];
-  news: News;
+  news: SinceLastLook;
   /** The ids of comments that are still unread. */
   arrivals: readonly string[];
   folds: Folds;
@@ -107,7 +107,7 @@ export function toRows({
       thread.forEach(one => addComment(one, first, one === thread.at(-1)));
   }
 
-  function addPosts(posts: Post[]) {
+  function addPosts(posts: ConversationPost[]) {
     const run: TimelineEntry[] = [];
     for (const post of posts) {
       if (post.entry && !changesState(post.entry)) {

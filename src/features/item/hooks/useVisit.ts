@@ -5,7 +5,12 @@ import { isComment, sourceOf } from '../../../core/model/event';
 import type { Item } from '../../../core/model/item';
 import type { Visit } from '../../../shared/navigation';
 import { useAttempt, useSnapshot, useTracker } from '../../../shared/tracker';
-import { newPushes, NO_NEWS, withNews, type News } from '../conversation/news';
+import {
+  newPushes,
+  NO_NEWS,
+  withNews,
+  type SinceLastLook,
+} from '../conversation/news';
 import { useVisitState } from './useVisitState';
 
 /** Runs once for a visit, offline too, and leaves no text in memory after it. */
@@ -20,7 +25,7 @@ const PER_VISIT = {
 const OPENING_MS = 5000;
 
 const NONE: readonly string[] = [];
-const newsOfVisits = new WeakMap<Visit, News>();
+const newsOfVisits = new WeakMap<Visit, SinceLastLook>();
 
 /**
  * Opening shows what is stored, marks it read and asks the server for more. The comments that this

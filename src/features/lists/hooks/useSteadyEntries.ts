@@ -5,7 +5,7 @@ import type { ListView } from '../filter';
 import { changedByUser, holdOrder } from '../holdOrder';
 import { useCountsReady } from './useCountsReady';
 
-interface Reader {
+interface ScrollState {
   scrolled: boolean;
   touching: boolean;
 }
@@ -13,7 +13,7 @@ interface Reader {
 /** Keeps a sync from moving rows while the list is scrolled or touched. */
 export function useSteadyEntries(
   { entries: latest, token }: ListView,
-  { scrolled, touching }: Reader,
+  { scrolled, touching }: ScrollState,
 ) {
   const tracker = useTracker();
   // A change of settings, such as a collapsed group, is the user's own and shows at once.

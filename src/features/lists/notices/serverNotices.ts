@@ -9,7 +9,7 @@ import { dateTime, relativeTime } from '../../../shared/item';
 import { problemText } from '../../../shared/tracker';
 import { ageText, fixFor, type Fix, type Notice, type Sources } from './notice';
 
-type Check = (server: Server, sources: Sources) => Notice | undefined;
+type NoticeRule = (server: Server, sources: Sources) => Notice | undefined;
 
 const GAP_FIXES: Record<WatchListGap, Fix[]> = {
   empty: ['repositories'],
@@ -19,7 +19,7 @@ const GAP_FIXES: Record<WatchListGap, Fix[]> = {
 };
 
 /** Offline, the banner above the list says all that a connection would mend. */
-const syncStopped: Check = (server, { statuses, now, online }) => {
+const syncStopped: NoticeRule = (server, { statuses, now, online }) => {
   const { id } = server;
   const { lastError: error, lastSyncAt, pausedUntil } = statuses[id] ?? {};
   const lastSync =
@@ -56,7 +56,7 @@ const syncStopped: Check = (server, { statuses, now, online }) => {
   }
 };
 
-const searchFailing: Check = (server, { statuses, now, online }) => {
+const searchFailing: NoticeRule = (server, { statuses, now, online }) => {
   const problem = statuses[server.id]?.searchProblem;
   if (!problem || !online) return undefined;
   return {
@@ -70,7 +70,7 @@ const searchFailing: Check = (server, { statuses, now, online }) => {
   };
 };
 
-const watchListShort: Check = ({ id }, { statuses, repositories }) => {
+const watchListShort: NoticeRule = ({ id }, { statuses, repositories }) => {
   const gap = statuses[id]?.watchListGap;
   // Someone who adds repositories by name needs no watch list.
   const hasSome = repositories.some(repo => repo.serverId === id);
@@ -85,7 +85,7 @@ const watchListShort: Check = ({ id }, { statuses, repositories }) => {
   };
 };
 
-const teamsUnreadable: Check = ({ id }, { statuses }) => {
+const teamsUnreadable: NoticeRule = ({ id }, { statuses }) => {
   const problem = statuses[id]?.teamsProblem;
   return (
     problem && {

@@ -4,16 +4,16 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { SwipeRange } from './swipeRange';
 
 /** `buttons` and `far` are to the left. */
-type Stage = 'right' | 'buttons' | 'far';
+type SwipeStage = 'right' | 'buttons' | 'far';
 
 /** What a swiped row has uncovered. */
 export function useSwipeStage(
   shift: SharedValue<number>,
   { longLeft }: SwipeRange,
 ) {
-  const [stage, setStage] = useState<Stage>('buttons');
+  const [stage, setStage] = useState<SwipeStage>('buttons');
   useAnimatedReaction(
-    (): Stage => {
+    (): SwipeStage => {
       if (shift.get() > 0) return 'right';
       return shift.get() < longLeft ? 'far' : 'buttons';
     },

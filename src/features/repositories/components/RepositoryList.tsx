@@ -10,7 +10,7 @@ import {
 import { Keyboard } from 'react-native';
 import { repoKey, type Repository } from '../../../core/model/repository';
 import { useSnapshot } from '../../../shared/tracker';
-import { entriesOf, type Entry } from '../entries';
+import { entriesOf, type RepositoryEntry } from '../entries';
 import { RepositoryRow } from './RepositoryRow';
 import { RepositorySheet } from './RepositorySheet';
 import { ServerHeading } from './ServerHeading';
@@ -26,7 +26,7 @@ interface Props {
 const unanchored = { disabled: true };
 
 export function RepositoryList({ results, query, empty }: Props) {
-  const list = useRef<FlashListRef<Entry>>(null);
+  const list = useRef<FlashListRef<RepositoryEntry>>(null);
   const searching = query !== '';
   const servers = useSnapshot(snapshot => snapshot.servers);
   const repoProblems = useSnapshot(snapshot => snapshot.repoProblems);
