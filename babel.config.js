@@ -7,7 +7,7 @@ module.exports = {
     reactCompiler,
     {
       plugins: [
-        // zod uses `export * as`, which the preset leaves alone.
+        // parse5 uses `export * as`, which the preset leaves alone.
         '@babel/plugin-transform-export-namespace-from',
         // Must stay last.
         'react-native-worklets/plugin',
