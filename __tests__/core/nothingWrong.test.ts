@@ -186,3 +186,16 @@ test('a failure that was re-run stays green when its repository is hidden and sh
 
   expect(h.item(pull)).toMatchObject({ ci: 'success', turn: null });
 });
+
+test('a draft that only asks my team for a review has its recent comments unread at first', async () => {
+  h.github.addTeam('acme/core', { members: ['me'] });
+  const far = h.github.addRepo('acme/far', { watched: false });
+  const pull = h.github.ago(HOUR, () => {
+    const draft = far.openPull().setDraft(true);
+    draft.requestReview('acme/core', draft.author);
+    return draft.comment().item;
+  });
+  await h.connect();
+
+  expect([h.item(pull).unreadCount, h.heard()]).toEqual([1, []]);
+});

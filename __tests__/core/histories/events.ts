@@ -8,6 +8,7 @@ import {
   hasConflict,
   isOpen,
   isReadyToMerge,
+  lastEntry,
   MENTIONS,
   mentions,
   outdatedReview,
@@ -84,10 +85,7 @@ function written(item, me) {
 }
 
 function fromTimeline(item, me) {
-  const last = (type, subject) =>
-    item.events.findLast(
-      one => one.type === `${type}Event` && one.subject === subject,
-    );
+  const last = (type, subject) => lastEntry(item, type, subject);
   const event = (type, entry, more) =>
     entry && {
       type,

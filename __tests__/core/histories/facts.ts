@@ -19,6 +19,11 @@ export const commentsOf = item =>
 export const repliesBy = (item, { login }) =>
   item.replies.filter(({ author }) => author === login);
 
+export const lastEntry = (item, type, subject) =>
+  item.events.findLast(
+    one => one.type === `${type}Event` && one.subject === subject,
+  );
+
 export const mentions = (post, me) =>
   post.author !== me.login && namesOf(me).includes(MENTIONS[post.body]);
 

@@ -1,7 +1,15 @@
 /** What a sync does to the model. One that was troubled may or may not have seen each item. */
 import { DAY, HOUR } from '../../support/harness';
 import { eventsOf, POLLED } from './events';
-import { isOpen, MENTIONS, namesOf, repliesBy, roleIn } from './facts';
+import {
+  isOpen,
+  lastEntry,
+  MENTIONS,
+  namesOf,
+  repliesBy,
+  roleIn,
+  whoIsAsked,
+} from './facts';
 import { followMark } from './marks';
 import { all, any, either, not, perhaps, when } from './maybe';
 import { WEEK } from './model';
@@ -41,11 +49,14 @@ function involvedSince(model, item, end) {
     .events(item)
     .filter(
       ({ type, actor }) =>
-        actor === model.login || /mention|assignment|reviewRequest/.test(type),
+        actor === model.login || /mention|assignment/.test(type),
     )
     .map(event => event.times?.[end] ?? event.at);
   const replies = repliesBy(item, model).map(({ publishedAt }) => publishedAt);
-  return Math.min(...times, ...replies);
+  const requests = whoIsAsked(item, model.everyTeam()).map(
+    name => lastEntry(item, 'ReviewRequested', name).createdAt,
+  );
+  return Math.min(...times, ...replies, ...requests);
 }
 
 /** For an item that is new to the app: gives whether an event is history, and if so whether it is unread. */

@@ -11,13 +11,17 @@ import { hasNewCommits } from '../../model/turn';
 const by = (who: Authored | undefined) =>
   who && { actor: who.author, bot: who.bot };
 
-/** The last request to a login or team. One that was made on a draft counts from when that was marked ready. */
-export function lastRequest(actions: ItemAction[], name: string) {
-  const request = actions.findLast(
+/** The last request to a login or team. */
+export const requestTo = (actions: ItemAction[], name: string) =>
+  actions.findLast(
     ({ type, target }) =>
       type === 'reviewRequest' &&
       (target ? target === name : name.includes('/')),
   );
+
+/** The same, dated from when the review was due: for a draft, when it was marked ready. */
+export function lastRequest(actions: ItemAction[], name: string) {
+  const request = requestTo(actions, name);
   const ready = actions.findLast(({ type }) => type === 'ready');
   return request && ready && actions.indexOf(ready) > actions.indexOf(request)
     ? { ...request, id: eventId(request.id, ready.id), at: ready.at }

@@ -1,10 +1,13 @@
+import type { ItemAction } from '../../github/toItem';
+import { present } from '../../model/collections';
 import { isPolled, type EventType, type ItemEvent } from '../../model/event';
 import type { Row } from '../../model/item';
 import { actorOf, isByMe, type Me } from '../../model/me';
-import { concernsMe, partOf } from '../../model/rules';
+import { askedNames, concernsMe, partOf } from '../../model/rules';
 import { covers } from '../../model/scope';
 import { DAY_MS, OVERLAP_MS } from '../../model/time';
 import type { QueueEntry } from '../../store/queue';
+import { requestTo } from './actionEvents';
 
 /** The searches start over daily, so whatever their index is late with turns up within this time. */
 const LONGEST_SEARCH_DELAY_MS = 2 * DAY_MS;
@@ -12,14 +15,18 @@ const LONGEST_SEARCH_DELAY_MS = 2 * DAY_MS;
 const INVOLVING: EventType[] = ['mention', 'assignment', 'reviewRequest'];
 
 /** When an item came to involve the user. The row must have all its events. */
-export const involvedSince = (row: Row, me: Me) =>
-  row.events.find(
+export function involvedSince(row: Row, actions: ItemAction[], me: Me) {
+  const first = row.events.find(
     event =>
       isByMe(actorOf(event), me) ||
       (INVOLVING.includes(event.type) && concernsMe(event, me)),
-  )?.at ??
-  row.myReply?.at ??
-  Infinity;
+  );
+  // A request involves the user at once, though on a draft it is no event yet.
+  const requests = askedNames(row, me).map(
+    name => requestTo(actions, name)?.at ?? row.pull?.requestedAt,
+  );
+  return Math.min(...present([first?.at, row.myReply?.at, ...requests]));
+}
 
 export const earliestNews = ({
   since = Infinity,
@@ -30,11 +37,16 @@ export const earliestNews = ({
  * Where history ends for an item that has no row: at the previous sync. What made it involve the user
  * is news even if search was slow to find it. What a transferred issue brings along is not.
  */
-export function historyEnd(row: Row, entry: QueueEntry, me: Me) {
+export function historyEnd(
+  row: Row,
+  actions: ItemAction[],
+  entry: QueueEntry,
+  me: Me,
+) {
   const movedAt = row.events.find(({ type }) => type === 'moved')?.at ?? 0;
   return Math.max(
     earliestNews(entry),
-    Math.min(entry.searchedAt ?? 0, involvedSince(row, me) - 1),
+    Math.min(entry.searchedAt ?? 0, involvedSince(row, actions, me) - 1),
     entry.lastKnown ? 0 : movedAt - 1,
   );
 }

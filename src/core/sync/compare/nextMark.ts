@@ -1,4 +1,5 @@
 import { partition } from 'es-toolkit/array';
+import type { ItemAction } from '../../github/toItem';
 import { isComment, isVerdict, type ItemEvent } from '../../model/event';
 import type { Row } from '../../model/item';
 import {
@@ -24,6 +25,7 @@ export interface Comparison {
   /** What others did in between. */
   news: ItemEvent[];
   since: number;
+  actions: ItemAction[];
 }
 
 interface Viewpoint {
@@ -35,10 +37,11 @@ interface Viewpoint {
 /** For an item that is new to this device, tells whether an event is unread. Undefined leaves that to the read line. */
 function firstSight(
   line: ReadLine,
-  { row, news }: Comparison,
+  { row, news, actions }: Comparison,
   { me, now }: Viewpoint,
 ) {
-  const waits = row.state === 'open' && involvedSince(row, me) <= line.after;
+  const waits =
+    row.state === 'open' && involvedSince(row, actions, me) <= line.after;
   // A closed item may have been here before, and read, with a mark that has gone since.
   const wasClosed =
     row.state !== 'open' || news.some(({ type }) => type === 'reopen');

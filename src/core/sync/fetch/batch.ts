@@ -101,7 +101,7 @@ export async function fetchBatch(
     const item = accept({ repo, entry }, answer, previous?.updatedAt);
     if (typeof item === 'string') return { repo, entry, found: item };
     const row = toRow(item, previous, entry, me, scope);
-    const since = live[index] ? 0 : historyEnd(row, entry, me);
+    const since = live[index] ? 0 : historyEnd(row, item.actions, entry, me);
     const found = {
       ...item,
       repo,

@@ -1,3 +1,4 @@
+import type { ItemAction } from '../../github/toItem';
 import { largest, sameJson } from '../../model/collections';
 import { isPolled, type EventType } from '../../model/event';
 import type { Row } from '../../model/item';
@@ -22,6 +23,8 @@ export interface RowUpdate extends PullStatus {
   previous: Row | undefined;
   /** What happened up to this server time is history. */
   since: number;
+  /** The timeline, which a poll does not read. */
+  actions?: ItemAction[];
 }
 
 /** Each fetch finds these again in the text, and no rule needs them once they are read. */
@@ -51,7 +54,7 @@ export function withoutOldEvents(
 export function saveRow(
   draft: Draft,
   connection: Connection,
-  { repo, previous, since, ...update }: RowUpdate,
+  { repo, previous, since, actions = [], ...update }: RowUpdate,
 ) {
   const { settings, now, changed } = connection;
   const me = meOn(serverOf(draft, repo.serverId), settings);
@@ -75,7 +78,7 @@ export function saveRow(
   const line = mark?.read ?? {
     after: baseline ?? previous?.updatedAt ?? Math.min(since, updatedAt),
   };
-  const comparison = { previous, row, news, since };
+  const comparison = { previous, row, news, since, actions };
   const { read, ...choices } = nextMark(mark ?? {}, line, comparison, {
     me,
     now: now(),
