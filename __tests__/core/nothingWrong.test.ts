@@ -199,3 +199,17 @@ test('a draft that only asks my team for a review has its recent comments unread
 
   expect([h.item(pull).unreadCount, h.heard()]).toEqual([1, []]);
 });
+
+test('what the first search could not read is not news when a later one finds it', async () => {
+  const far = h.github.addRepo('acme/far', { watched: false });
+  const issue = h.github.ago(
+    HOUR,
+    () => far.openIssue({ by: 'me' }).comment().item,
+  );
+  h.github.failAlways({ node: issue.id, as: 'malform' });
+  await h.connect();
+  h.github.clearFaults();
+  await h.sync();
+
+  expect([h.item(issue).unreadCount, h.heard()]).toEqual([1, []]);
+});

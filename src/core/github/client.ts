@@ -79,6 +79,8 @@ export class Client {
   requests = 0;
   /** Whether the server has given any usable answer. */
   answered = false;
+  /** The server's clock at its last usable answer, in whole seconds. A browser hides it, which leaves 0. */
+  serverTime = 0;
   /** How long each request took. */
   readonly durations: number[] = [];
   /** Learnt from the first refusal, so that it is asked for only once. */
@@ -145,6 +147,7 @@ export class Client {
     const empty = status === 304 || status === 204;
     if (empty || (status < 300 && reply.body !== undefined)) {
       this.answered = true;
+      this.serverTime = Date.parse(header('date') ?? '') || 0;
       return reply;
     }
     if (status < 300) throw new TrackerError('badReply');

@@ -64,8 +64,9 @@ export function saveSearchPages(
     // A first page of changes is read in every sync, also while an earlier walk is unfinished.
     if (from !== undefined && cursor !== position.changes?.cursor) continue;
     let { newest = 0 } = page;
+    // What came before the first search is history, even if that search missed it.
     if (!searchedAt && position.watermark === undefined)
-      since = Math.max(since, newest);
+      since = Math.max(since, newest, connection.client.serverTime - 1);
     // Hits that single sign-on hides have no times, so without the clock the same pages would be read in every sync.
     if (page.next) newest = Math.max(newest, leastServerTime(connection));
     positions[terms] = {
