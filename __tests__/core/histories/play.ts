@@ -8,8 +8,9 @@ import {
 } from './alertModel';
 import { checkLists, checkTotals, learnMarks, same } from './checks';
 import { CHOICES } from './choices';
+import { noteFindable } from './reach';
 import { aim, connect, formOf, setScene } from './scene';
-import { noteFindable, seeItem, seeSync } from './sight';
+import { seeItem, seeSync } from './sight';
 import { disarm, TROUBLES } from './troubles';
 import { upgrade } from './upgrade';
 

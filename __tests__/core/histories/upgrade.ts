@@ -3,10 +3,10 @@ import { createHash } from 'node:crypto';
 import { MINUTE } from '../../support/harness';
 import { ACTIVITY } from './activity';
 import { same } from './checks';
-
 import { all } from './maybe';
+import { noteFindable } from './reach';
 import { aim } from './scene';
-import { noteFindable, seeSync } from './sight';
+import { seeSync } from './sight';
 
 const OPTIONS_OF_RELEASE_1 = {
   syncInvolved: false,
