@@ -4,7 +4,7 @@
  */
 import { historyRule } from './baseline';
 import { POLLED } from './events';
-import { repliesBy } from './facts';
+import { repliesBy, roleIn, whoIsAsked } from './facts';
 import { all, any, not, perhaps, when } from './maybe';
 
 export const isOn = (model, item, option) =>
@@ -14,6 +14,13 @@ export const isOn = (model, item, option) =>
 export const wasOn = ({ options }, option) =>
   option in options ? options[option] : true;
 
+/** Whether my part in an item comes from a team that the app has yet to learn of. */
+function restsOnNewTeam(model, item) {
+  const known = { login: model.login, teams: model.teamsLastRead };
+  const partOf = me => [roleIn(item, me), whoIsAsked(item, me)].join();
+  return partOf(known) !== partOf(model.everyTeam());
+}
+
 /** What happens while its repository is hidden or its option is off is not announced later. */
 function silenceIfPassedOver({ model, item, copy, sync, seen }, event) {
   const { searchLag, searchRefused } = model.github;
@@ -22,7 +29,8 @@ function silenceIfPassedOver({ model, item, copy, sync, seen }, event) {
   const passedOver = model.isHidden(model.feedOf(item))
     ? all(sync.whole, copy.involved || !lags || undefined)
     : seen;
-  const needsRest = event.team || event.at <= copy.updatedAt;
+  const needsRest =
+    event.team || event.at <= copy.updatedAt || restsOnNewTeam(model, item);
   event.silent = any(
     event.silent,
     all(passedOver, !isOn(model, item, event.option)),

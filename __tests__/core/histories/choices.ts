@@ -103,12 +103,15 @@ export const CHOICES = {
       feed.visibility === 'hidden'
         ? pick(['all', 'all', 'mine'], n)
         : pick(['hidden', 'hidden', 'mine', 'all'], n);
+    // Search's default is no choice: the watch list still sets the repository to All when it is read.
+    const isDefault = visibility === 'mine' && repo()?.origin === 'found';
+    const lasting = isDefault && feed.watched ? 'all' : visibility;
     return (
       repo() && {
         perform: () =>
           h.tracker.repos.setVisibility([repo()], kind, visibility),
         took: () => repo()?.visibility[kind] === visibility,
-        record: () => (feed.visibility = visibility),
+        record: () => (feed.visibility = lasting),
       }
     );
   },
