@@ -213,3 +213,13 @@ test('what the first search could not read is not news when a later one finds it
 
   expect([h.item(issue).unreadCount, h.heard()]).toEqual([1, []]);
 });
+
+test('an old item that is deleted between its listing and its fetch is no problem', async () => {
+  const issue = h.github.ago(3 * HOUR, () => repo.openIssue());
+  h.github.beforeRequest = ({ operation }) => {
+    if (operation === 'Items') issue.delete();
+  };
+  await h.connect();
+
+  expect(h.tracker.snapshot().repoProblems).toEqual([]);
+});

@@ -11,6 +11,7 @@ import { isSameRepo } from '../../model/repository';
 import { involvesMe } from '../../model/rules';
 import { covers, scopeOf, withPart } from '../../model/scope';
 import type { Settings } from '../../model/settings';
+import { HOUR_MS } from '../../model/time';
 import { teamNamesSlot } from '../../store/positions';
 import type { Queued } from '../../store/queue';
 import { serverOf } from '../../store/slots';
@@ -19,6 +20,7 @@ import { readTexts } from '../../store/texts';
 import { compareRows, historyEnd } from '../compare/news';
 import { toRow } from '../compare/toRow';
 import type { Connection } from '../connection';
+import { leastServerTime } from '../freshness';
 import type { FetchResult } from '../save/batch';
 import type { RowUpdate } from '../save/row';
 import { addCheckLists } from './checkLists';
@@ -26,15 +28,22 @@ import { addCheckLists } from './checkLists';
 /** GitHub has been seen to cut timelines short when it is asked for many at once. */
 export const MOST_TIMELINES = 10;
 
+const LONGEST_REPLICA_LAG_MS = HOUR_MS;
+
 /** Tells an item that is gone from one that a lagging replica does not have yet, or has an old copy of. */
 function accept(
+  connection: Connection,
   { repo, entry }: Queued,
   answer: Fetched | ProblemKind = 'badReply',
   storedAt = 0,
 ): Fetched | ProblemKind | 'gone' {
   const { updatedAt = 0, problem, number } = entry;
-  if (answer === 'notFound')
-    return updatedAt && !storedAt && !problem ? 'badReply' : 'gone';
+  if (answer === 'notFound') {
+    const mayLag =
+      updatedAt &&
+      leastServerTime(connection) - updatedAt < LONGEST_REPLICA_LAG_MS;
+    return mayLag && !storedAt && !problem ? 'badReply' : 'gone';
+  }
   if (typeof answer === 'string') return answer;
   if (!isSameRepo(answer.repo, repo) || answer.row.number !== number)
     return 'gone';
@@ -98,7 +107,12 @@ export async function fetchBatch(
   const results = batch.map(({ repo, entry }, index): FetchResult => {
     const previous = live[index] ?? entry.lastKnown;
     const answer = answers.get(entry.id);
-    const item = accept({ repo, entry }, answer, previous?.updatedAt);
+    const item = accept(
+      connection,
+      { repo, entry },
+      answer,
+      previous?.updatedAt,
+    );
     if (typeof item === 'string') return { repo, entry, found: item };
     const row = toRow(item, previous, entry, me, scope);
     const since = live[index] ? 0 : historyEnd(row, item.actions, entry, me);
