@@ -276,3 +276,16 @@ test('an item that is closed and reopened in one second of a refetch comes back'
 
   expect(h.item(issue)?.section).toBe('others');
 });
+
+test('a comment from the second of the last fetch is unread after I join a team', async () => {
+  const issue = repo.openIssue();
+  await h.connect();
+  issue.comment();
+  await syncNow();
+  issue.comment();
+  h.github.addTeam('acme/web', { members: ['me'] });
+  await h.tracker.items.markRead([h.item(issue).key]);
+  await h.sync({ watchList: true });
+
+  expect(h.item(issue).unreadCount).toBe(1);
+});

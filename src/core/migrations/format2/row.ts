@@ -94,6 +94,7 @@ export function convertRow(
   const entry = { id, number, kind, priority: PRIORITY.housekeeping };
   const fetched = asFetched(old, texts, changes, me);
   const row = toRow(fetched, undefined, entry, me, ALL_TEXT);
+  const scope = withoutPart(old.scope, 'basics');
   const isLocated = row.events.some(({ type }) => type === 'mention');
   return {
     ...row,
@@ -109,7 +110,7 @@ export function convertRow(
       ...row.events.filter(({ type }) => texts ?? type !== 'newItem'),
       statusEvent(old),
     ]),
-    scope: withoutPart(old.scope, 'basics'),
+    scope: texts ? scope : withoutPart(scope, 'comments'),
   };
 }
 

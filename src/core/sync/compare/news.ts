@@ -1,6 +1,11 @@
 import type { ItemAction } from '../../github/toItem';
 import { present } from '../../model/collections';
-import { isPolled, type EventType, type ItemEvent } from '../../model/event';
+import {
+  isComment,
+  isPolled,
+  type EventType,
+  type ItemEvent,
+} from '../../model/event';
 import type { Row } from '../../model/item';
 import { actorOf, isByMe, type Me } from '../../model/me';
 import { askedNames, concernsMe, partOf } from '../../model/rules';
@@ -62,8 +67,10 @@ export function compareRows(
   const { scope, updatedAt } = previous;
   return row.events.filter(event => {
     // An event can turn up late. But if the previous row lacked its part, being absent from it means nothing.
+    // Only comments are the same whoever the user is.
     const hadPart =
-      covers(scope, 'basics') && covers(scope, partOf(event, row));
+      (isComment(event) || covers(scope, 'basics')) &&
+      covers(scope, partOf(event, row));
     const oldest = Math.max(since, updatedAt - (hadPart ? OVERLAP_MS : 0));
     return !known.has(event.id) && (isPolled(event) || event.at > oldest);
   });
