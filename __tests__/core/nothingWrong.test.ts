@@ -223,3 +223,16 @@ test('an old item that is deleted between its listing and its fetch is no proble
 
   expect(h.tracker.snapshot().repoProblems).toEqual([]);
 });
+
+test('a snooze that a fast clock ended holds again once the clock is right', async () => {
+  const issue = repo.openIssue();
+  await h.connect();
+  await h.tracker.items.snooze([h.item(issue).key], h.clock.time + HOUR);
+  h.clock.skew = 2 * HOUR;
+  await h.sync();
+  expect(h.item(issue).section).toBe('others');
+
+  h.clock.skew = 0;
+  await h.sync();
+  expect(h.item(issue).section).toBe('snoozed');
+});

@@ -32,6 +32,7 @@ export class Catalog {
   problems: Snapshot['repoProblems'] = [];
   private repos = new Map<Repository, RepoItems>();
   private inputs: readonly unknown[] = [];
+  private refreshedAt = 0;
   private readonly derived = new Map<ItemKey, Item>();
   private listed: ReadonlyMap<ItemKey, Item> = this.derived;
 
@@ -60,12 +61,16 @@ export class Catalog {
       changed !== 'any' &&
       !changed.some(key => keys.has(key));
 
+    // With the clock set back, a snooze that had ended may hold again.
+    const wasSetBack = now < this.refreshedAt;
+    this.refreshedAt = now;
+
     const next = new Map<Repository, RepoItems>();
     const fresh: RepoItems[] = [];
     for (const server of servers) {
       const me = meOn(server, settings);
       for (const repo of reposOf(reader, server.id)) {
-        let items = this.repos.get(repo);
+        let items = wasSetBack ? undefined : this.repos.get(repo);
         if (!items || !holds(items)) {
           const context = { server, me, repo, settings, now };
           items = deriveRepo(reader, context, rules, items);
