@@ -35,7 +35,12 @@ function checkItem(model, item, listed, { background }) {
     if (model.isUnread({ ...event, unread: true }))
       event.unread ??= unread.includes(event.name);
   }
-  const free = events.filter(event => model.isUnread(event) === undefined);
+  // On others' items no dot shows, so the timeline that names me as the actor may go unread.
+  const mayLackActor = ({ inTimeline, actor }) =>
+    inTimeline && actor === model.login && !model.involves(item);
+  const free = events.filter(
+    event => model.isUnread(event) === undefined || mayLackActor(event),
+  );
   const comments = events.filter(
     event => event.type === 'comment' && model.isUnread(event),
   );

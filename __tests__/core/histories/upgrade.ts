@@ -74,9 +74,12 @@ export async function upgrade(scene, past, { settings }) {
     for (const [item, { lapsed }] of model.copies) {
       if (wasCleared && model.mark(item).flagged)
         model.copy(item).options.syncComments = undefined;
+      const moved = model.events(item).find(({ type }) => type === 'moved');
       for (const event of [...lapsed, ...model.events(item)]) {
         const start = `${model.id}/${item.id} ${event.type} ${event.id ?? ''}`;
         event.toldEarlier = past.told.some(one => one.startsWith(start));
+        // After Clear cache, nothing shows that a transferred issue had been seen here.
+        if (wasCleared && event.at < moved?.at) event.unread ||= undefined;
         if (!event.arrived || event.type === 'comment') continue;
         // Format 1 kept no timeline, and after Clear cache only the times of what it had told.
         event.arrived = undefined;
