@@ -236,3 +236,19 @@ test('a snooze that a fast clock ended holds again once the clock is right', asy
   await h.sync();
   expect(h.item(issue).section).toBe('snoozed');
 });
+
+test('an item that is reopened in the second that un-hiding fetches it is open', async () => {
+  const syncNow = () => h.tracker.sync({ trigger: 'pull' });
+  const issue = repo.openIssue({ by: 'me' });
+  await h.connect();
+  issue.close();
+  await syncNow();
+  for (const visibility of ['hidden', 'all']) {
+    await show('issue', visibility);
+    await syncNow();
+  }
+  issue.reopen();
+  await h.sync();
+
+  expect(h.item(issue).row.state).toBe('open');
+});

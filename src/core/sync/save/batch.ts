@@ -6,6 +6,7 @@ import { teamNamesSlot } from '../../store/positions';
 import { PRIORITY, queue, type Queued } from '../../store/queue';
 import type { Draft } from '../../store/slot';
 import { repoSlot, serverOf } from '../../store/slots';
+import { rows } from '../../store/tables';
 import { writeExtras, writeTexts, type Texts } from '../../store/texts';
 import type { Connection } from '../connection';
 import { rereadPlanner } from '../freshness';
@@ -65,6 +66,7 @@ export function saveBatch(
 
   function saveFresh(draft: Draft, item: FreshItem) {
     const { repo, row, previous, stored } = item;
+    const storedAt = rows.get(draft, repo, row)?.updatedAt;
     const texts = opened ? item : withStoredReactions(item);
     const pages = writeTexts(draft, serverId, previous ?? row, texts, stored);
     if (item.extras) writeExtras(draft, serverId, row, item.extras);
@@ -76,7 +78,7 @@ export function saveBatch(
 
     const entry = queue.get(draft, repo, row);
     const { id, number, kind, updatedAt } = row;
-    const moved = updatedAt !== previous?.updatedAt && !repo.isArchived;
+    const moved = updatedAt !== storedAt && !repo.isArchived;
     const fetchedAt = planReread(
       moved ? updatedAt : undefined,
       entry?.fetchedAt,
