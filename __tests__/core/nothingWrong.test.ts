@@ -252,3 +252,15 @@ test('an item that is reopened in the second that un-hiding fetches it is open',
 
   expect(h.item(issue).row.state).toBe('open');
 });
+
+test('a mention that is edited in while its repository is hidden makes no old comment unread', async () => {
+  const issue = repo.openIssue().comment().item;
+  await h.connect();
+  await show('issue', 'hidden');
+  issue.edit('Hi @me');
+  await h.sync();
+  await show('issue', 'all');
+  await h.sync();
+
+  expect(h.item(issue).unreadCount).toBe(0);
+});

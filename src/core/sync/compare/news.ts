@@ -21,16 +21,20 @@ const INVOLVING: EventType[] = ['mention', 'assignment', 'reviewRequest'];
 
 /** When an item came to involve the user. The row must have all its events. */
 export function involvedSince(row: Row, actions: ItemAction[], me: Me) {
-  const first = row.events.find(
+  const events = row.events.filter(
     event =>
       isByMe(actorOf(event), me) ||
       (INVOLVING.includes(event.type) && concernsMe(event, me)),
+  );
+  // The last edit may be what added a mention.
+  const times = events.map(({ type, at, editedAt = at }) =>
+    type === 'mention' ? editedAt : at,
   );
   // A request involves the user at once, though on a draft it is no event yet.
   const requests = askedNames(row, me).map(
     name => requestTo(actions, name)?.at ?? row.pull?.requestedAt,
   );
-  return Math.min(...present([first?.at, row.myReply?.at, ...requests]));
+  return Math.min(...times, ...present([row.myReply?.at, ...requests]));
 }
 
 export const earliestNews = ({
