@@ -48,8 +48,9 @@ function doubtAnswer({ model, replies }, event) {
 
 function applyBaseline({ item, feed, copy, seen, rule }, event) {
   const { history, waits } = rule(event);
-  // In the very second of a first sync, it may have come before or after.
-  const tied = perhaps((event.at ?? item.createdAt) === feed.startedAt);
+  // In the very second of a first sync or a refetch, it may have come before or after.
+  const starts = [feed.firstAt, feed.startedAt];
+  const tied = perhaps(starts.includes(event.at ?? item.createdAt));
   const isOld = all(seen, not(copy.known), any(history, tied));
   event.unread = when(isOld, waits, event.unread);
   event.silent = any(event.silent, isOld);

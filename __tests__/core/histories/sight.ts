@@ -76,6 +76,7 @@ export function seeSync(model, sync) {
   for (const item of github.items) seeItem(model, item, sync);
 
   for (const feed of model.feeds.values()) {
+    if (!feed.started) feed.firstAt = github.time();
     if (!feed.live) feed.startedAt = github.time();
     feed.live = when(whole, model.isFollowed(feed), feed.live);
     feed.started = any(feed.started, feed.live);
