@@ -2,11 +2,11 @@ import { range } from 'es-toolkit';
 import { marks } from '../../src/core/store/tables';
 import { createHarness, HOUR } from '../support/harness';
 
-/** 130 issues fill eleven shards. The last is muted, and is the row that the app opens on. */
+/** 109 issues fill eleven shards. The last is muted, and is the row that the app opens on. */
 async function remembered() {
   const h = createHarness();
   const repo = h.github.addRepo('acme/app');
-  const issues = Array.from({ length: 130 }, () => repo.openIssue({}));
+  const issues = Array.from({ length: 109 }, () => repo.openIssue({}));
   h.github.addRepo('acme/docs').openIssue({});
   await h.connect();
   const { key } = h.item(issues.at(-1));
@@ -28,9 +28,9 @@ test('a start shows the shard of the first rows, with its marks, before the rest
   const h = await remembered();
   const first = await shownFirst(h);
   expect(first.map(({ row, muted }) => [row.number, muted])).toEqual(
-    range(120, 131).map(number => [number, number === 130]),
+    range(100, 110).map(number => [number, number === 109]),
   );
-  expect(h.items()).toHaveLength(131);
+  expect(h.items()).toHaveLength(110);
 });
 
 test('a damaged first shard is fetched again', async () => {
@@ -41,7 +41,7 @@ test('a damaged first shard is fetched again', async () => {
   h.storage.values.set(shard, '[{"id"');
   await h.restart();
   await h.sync();
-  expect(h.items()).toHaveLength(131);
+  expect(h.items()).toHaveLength(110);
   expect(h.items().filter(({ muted }) => muted)).toHaveLength(1);
 });
 
@@ -63,7 +63,7 @@ describe('what a kill left on disk, but no index lists, stays out of a start', (
     await h.sync();
     await killedIn(h, () => h.tracker.clearCache());
     await h.sync();
-    expect(h.items()).toHaveLength(131);
+    expect(h.items()).toHaveLength(110);
   });
 
   test('a mark', async () => {
@@ -78,6 +78,6 @@ describe('what a kill left on disk, but no index lists, stays out of a start', (
     await killedIn(h, () => h.tracker.repos.remove([repo]));
     await h.tracker.repos.add(repo.serverId, 'acme/app');
     await h.sync();
-    expect(h.items()).toHaveLength(131);
+    expect(h.items()).toHaveLength(110);
   });
 });

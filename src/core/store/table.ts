@@ -8,7 +8,7 @@ import type { Draft, Reader, Slot } from './slot';
 import { perRepo } from './slots';
 
 /** Item numbers to a shard: few enough that a change to one item rewrites only a few kilobytes. */
-const SHARD_WIDTH = 12;
+const SHARD_WIDTH = 10;
 
 export const rangeOf = (number: number) => Math.floor(number / SHARD_WIDTH);
 
